@@ -1,1 +1,5 @@
-export {};
+export * from './api';
+export * from './journey';
+export * from './journeyRequest';
+export * from './leg';
+export * from './travelOptions';

@@ -1,0 +1,95 @@
+import { z } from 'zod';
+
+import { accessOptionSchema } from '../stations';
+import { timeIsSchema } from './journeyRequest';
+import { journeyTimeSchema, legSchema } from './leg';
+import { travelOptionsSchema } from './travelOptions';
+
+export const MAX_JOURNEY_COUNT = 5;
+
+export const journeyLabelSchema = z.enum([
+  'fastest',
+  'fewestLifts',
+  'fewestChanges',
+  'cheapest',
+  'leastWalking',
+  'avoidsDisruption',
+]);
+export type JourneyLabel = z.infer<typeof journeyLabelSchema>;
+
+export const journeySchema = z.object({
+  id: z.string(),
+  /** From street to street, so they include the walks to and from the platforms. */
+  departAt: journeyTimeSchema,
+  arriveAt: journeyTimeSchema,
+  durationMin: z.int(),
+  legs: z.array(legSchema),
+  changeCount: z.int(),
+  /** Adult pay as you go. `null` where the fare tables do not cover the journey. */
+  farePence: z.int().nullable(),
+  /** Walking on the street and inside stations. */
+  walkMin: z.int(),
+  liftCount: z.int(),
+  /** The access options that the journey was planned with. */
+  access: z.array(accessOptionSchema),
+  /** How far the journey is known to be step-free. */
+  stepFree: z.enum(['vehicle', 'platform', 'none']),
+  /** Step-free boarding or alighting depends on a bus's ramp or a staff ramp. */
+  needsRamp: z.boolean(),
+  /** What this journey is best at among the results, most important first. */
+  labels: z.array(journeyLabelSchema),
+  hasDisruption: z.boolean(),
+  isAdjustedForAccess: z.boolean(),
+  /** The times come from headways and must not be shown as a timetable. */
+  isApproximate: z.boolean(),
+});
+export type Journey = z.infer<typeof journeySchema>;
+
+/** A station that the results avoid. `lifts` is empty when a notice, not a lift fault, caused it. */
+export const accessAdjustmentSchema = z.object({
+  stationId: z.string(),
+  stationName: z.string(),
+  lifts: z.array(z.object({ id: z.string(), name: z.string() })),
+});
+export type AccessAdjustment = z.infer<typeof accessAdjustmentSchema>;
+
+export const noJourneyReasonSchema = z.enum([
+  'sameLocation',
+  'christmasDay',
+  'modes',
+  'boardingLimits',
+  'access',
+  'liftOutage',
+  'disruption',
+  'noService',
+  'noRoute',
+]);
+export type NoJourneyReason = z.infer<typeof noJourneyReasonSchema>;
+
+const requestTimeSchema = z.object({ time: journeyTimeSchema, timeIs: timeIsSchema });
+export type RequestTime = z.infer<typeof requestTimeSchema>;
+
+/** The replacement for one part of the request with which the planner found a journey. */
+export const journeySuggestionSchema = z.object({
+  options: travelOptionsSchema.optional(),
+  when: requestTimeSchema.optional(),
+});
+export type JourneySuggestion = z.infer<typeof journeySuggestionSchema>;
+
+export const journeysResponseSchema = z.object({
+  /** Earliest arrival first, or latest departure first for `timeIs: 'arrive'`. */
+  journeys: z.array(journeySchema),
+  /** Present when `journeys` is empty. */
+  reason: noJourneyReasonSchema.optional(),
+  suggestion: journeySuggestionSchema.optional(),
+  adjustments: z.array(accessAdjustmentSchema),
+  /** `null` when no journey has a ride. */
+  earlier: requestTimeSchema.nullable(),
+  later: requestTimeSchema.nullable(),
+  isApproximate: z.boolean(),
+  /** The Sunday timetable was used, so times may differ. */
+  isBankHoliday: z.boolean(),
+  /** `null` when lift status is unavailable. */
+  liftStatusUpdatedAt: journeyTimeSchema.nullable(),
+});
+export type JourneysResponse = z.infer<typeof journeysResponseSchema>;

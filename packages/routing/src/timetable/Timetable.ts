@@ -1,0 +1,141 @@
+import { DAYS_PER_WEEK } from '@alight/core';
+
+import type { CallEvent, Stop, TimetableData, TimetableLine } from './timetableData';
+
+/** A station or a bus stop: the unit that has one position on the street. */
+export function getSiteId(stop: Stop): string {
+  return stop.stationId ?? stop.id;
+}
+
+/** Named accessors over `TimetableData`, which documents the layout. End indexes are exclusive. */
+export class Timetable {
+  readonly isApproximate: boolean;
+  readonly lines: readonly TimetableLine[];
+  readonly stops: readonly Stop[];
+  readonly patternCount: number;
+  private readonly stopIndexesBySiteId = new Map<string, number[]>();
+
+  constructor(private readonly data: TimetableData) {
+    this.isApproximate = data.isApproximate;
+    this.lines = data.lines;
+    this.stops = data.stops;
+    this.patternCount = data.patternLineIndexes.length;
+    data.stops.forEach((stop, stopIndex) => {
+      const siteId = getSiteId(stop);
+      this.stopIndexesBySiteId.set(siteId, [...this.listStopIndexes(siteId), stopIndex]);
+    });
+  }
+
+  getStop(stopIndex: number): Stop {
+    return this.stops[stopIndex]!;
+  }
+
+  /** A station's platforms, or the one bus stop; empty for an unknown `siteId`. */
+  listStopIndexes(siteId: string): readonly number[] {
+    return this.stopIndexesBySiteId.get(siteId) ?? [];
+  }
+
+  /** The calls at every stop of a station, or at a bus stop. */
+  listSiteCalls(siteId: string): number[] {
+    return this.listStopIndexes(siteId).flatMap((stopIndex) => [...this.listStopCalls(stopIndex)]);
+  }
+
+  listSiteLines(siteId: string): TimetableLine[] {
+    return [...new Set(this.listSiteCalls(siteId).map((callIndex) => this.getCallLine(callIndex)))];
+  }
+
+  listStopCalls(stopIndex: number): Uint32Array {
+    const { stopCallIndexes, firstCallByStop } = this.data;
+    return stopCallIndexes.subarray(firstCallByStop[stopIndex], firstCallByStop[stopIndex + 1]);
+  }
+
+  /** With `getStopCall`, iterates `listStopCalls` without allocating a view. */
+  countStopCalls(stopIndex: number): number {
+    return this.data.firstCallByStop[stopIndex + 1]! - this.data.firstCallByStop[stopIndex]!;
+  }
+
+  getStopCall(stopIndex: number, position: number): number {
+    return this.data.stopCallIndexes[this.data.firstCallByStop[stopIndex]! + position]!;
+  }
+
+  getLineIndex(patternIndex: number): number {
+    return this.data.patternLineIndexes[patternIndex]!;
+  }
+
+  getHeadsign(patternIndex: number): string {
+    return this.data.patternHeadsigns[patternIndex]!;
+  }
+
+  getFirstCall(patternIndex: number): number {
+    return this.data.firstCallByPattern[patternIndex]!;
+  }
+
+  getEndCall(patternIndex: number): number {
+    return this.data.firstCallByPattern[patternIndex + 1]!;
+  }
+
+  getCallStopIndex(callIndex: number): number {
+    return this.data.callStopIndexes[callIndex]!;
+  }
+
+  getCallStop(callIndex: number): Stop {
+    return this.getStop(this.getCallStopIndex(callIndex));
+  }
+
+  getCallPatternIndex(callIndex: number): number {
+    return this.data.callPatternIndexes[callIndex]!;
+  }
+
+  getCallLine(callIndex: number): TimetableLine {
+    return this.lines[this.getLineIndex(this.getCallPatternIndex(callIndex))]!;
+  }
+
+  getCallFlags(callIndex: number): number {
+    return this.data.callFlags[callIndex]!;
+  }
+
+  copyCallFlags(): Uint8Array {
+    return new Uint8Array(this.data.callFlags);
+  }
+
+  /** The shortest time of any trip from the previous call to `callIndex`. */
+  getMinRideSeconds(callIndex: number): number {
+    return this.data.callMinRideSeconds[callIndex]!;
+  }
+
+  getFirstTrip(patternIndex: number, weekdayIndex: number): number {
+    return this.data.firstTripByPatternDay[patternIndex * DAYS_PER_WEEK + weekdayIndex]!;
+  }
+
+  getEndTrip(patternIndex: number, weekdayIndex: number): number {
+    return this.getFirstTrip(patternIndex, weekdayIndex + 1);
+  }
+
+  /** Seconds from the start of the service date. `position` counts calls from the first. */
+  getTripSeconds(tripIndex: number, position: number, event: CallEvent): number {
+    const { tripStartSeconds, tripProfileOffsets, profileSeconds } = this.data;
+    const entryIndex = tripProfileOffsets[tripIndex]! + position * 2 + event;
+    return tripStartSeconds[tripIndex]! + profileSeconds[entryIndex]!;
+  }
+
+  /**
+   * Returns the first trip in `[firstTrip, endTrip)` whose `event` at `position` is at or after
+   * `minSeconds`, or `endTrip` if there is none.
+   */
+  searchTrips(
+    firstTrip: number,
+    endTrip: number,
+    position: number,
+    event: CallEvent,
+    minSeconds: number,
+  ): number {
+    let low = firstTrip;
+    let high = endTrip;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (this.getTripSeconds(middle, position, event) < minSeconds) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+}
