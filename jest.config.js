@@ -1,0 +1,60 @@
+// Keeps Node's fetch under the Expo presets, so axios and firebase/auth reach local servers.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+/** Dependencies that ship ES modules only. */
+const SERVER_ESM_PACKAGES = 'flatbush|flatqueue|lineclip|osm-pbf-parser-node|pbf';
+const APP_ESM_PACKAGES = 'firebase|@firebase|@shopify/flash-list|react-error-boundary';
+const modulePathIgnorePatterns = [
+  '<rootDir>/(\\.cache|\\.data|bench)/',
+  '<rootDir>/apps/\\w+/dist/',
+];
+
+function createNodeProject(displayName, testMatch) {
+  const babelOptions = {
+    configFile: false,
+    presets: [['@babel/preset-typescript', { allowDeclareFields: true }]],
+    plugins: ['@babel/plugin-transform-modules-commonjs'],
+  };
+  return {
+    displayName,
+    testMatch,
+    modulePathIgnorePatterns,
+    transform: { '\\.[jt]s$': ['babel-jest', babelOptions] },
+    transformIgnorePatterns: [`/node_modules/(?!(${SERVER_ESM_PACKAGES})/)`],
+  };
+}
+
+function createPhoneProject(platform, testMatch) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    modulePathIgnorePatterns,
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/support/mockNativeModules.js',
+    ],
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${APP_ESM_PACKAGES}|${SERVER_ESM_PACKAGES}|`),
+    ),
+  };
+}
+
+const BOTH_PLATFORM_TESTS = '<rootDir>/test/{acceptance,accessibility}/**/*.test.{ts,tsx}';
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createNodeProject('unit', [
+      '<rootDir>/{packages/*,apps/functions,scripts}/__tests__/**/*.test.ts',
+    ]),
+    createNodeProject('emulator', ['<rootDir>/test/{functions,rules}/**/*.test.ts']),
+    createPhoneProject('ios', [
+      BOTH_PLATFORM_TESTS,
+      '<rootDir>/apps/mobile/__tests__/**/*.test.{ts,tsx}',
+    ]),
+    createPhoneProject('android', [BOTH_PLATFORM_TESTS]),
+  ],
+};
