@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './cycling';
+export * from './directions';
 export * from './fares';
 export * from './feedback';
 export * from './geo';

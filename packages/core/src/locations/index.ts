@@ -1,2 +1,6 @@
 export * from './api';
+export * from './buildNameIndex';
 export * from './location';
+export * from './NameIndex';
+export * from './searchWords';
+export * from './stationSearch';

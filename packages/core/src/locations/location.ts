@@ -3,8 +3,16 @@ import { z } from 'zod';
 import { coordinatesSchema, type Coordinates } from '../geo';
 
 export const MAX_QUERY_LENGTH = 100;
+export const MAX_SEARCH_RESULT_COUNT = 20;
 
-export const locationTypeSchema = z.enum(['station', 'stop', 'place', 'street', 'postcode', 'coordinates']);
+export const locationTypeSchema = z.enum([
+  'station',
+  'stop',
+  'place',
+  'street',
+  'postcode',
+  'coordinates',
+]);
 export type LocationType = z.infer<typeof locationTypeSchema>;
 
 /** Anything that a journey can start or end at. A station's or bus stop's `id` is its own. */

@@ -1,0 +1,38 @@
+const STOP_WORDS = new Set(['and', 'of', 'the']);
+
+/** The other words that a typed word can stand for. */
+const SYNONYMS = new Map([
+  ['ct', ['court']],
+  ['gdns', ['gardens']],
+  ['gt', ['great']],
+  ['intl', ['international']],
+  ['jct', ['junction']],
+  ['jn', ['junction']],
+  ['lhr', ['heathrow']],
+  ['ln', ['lane']],
+  ['pk', ['park']],
+  ['rd', ['road']],
+  ['saint', ['st']],
+  ['sq', ['square']],
+  ['st', ['saint', 'street']],
+  ['stn', ['station']],
+  ['x', ['cross']],
+]);
+
+/** Splits a name or a query into words, without case, accents, punctuation or stop words. */
+export function listSearchWords(text: string): string[] {
+  const words = text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'‘’`ʼ]/g, '')
+    .replace(/\bt([2-5])\b/g, 'terminal $1')
+    .split(/[^a-z0-9]+/)
+    .filter((word) => word !== '');
+  const significantWords = words.filter((word) => !STOP_WORDS.has(word));
+  // "the" alone is the start of "Theydon Bois".
+  return significantWords.length > 0 ? significantWords : words;
+}
+
+export function listSynonyms(word: string): string[] {
+  return SYNONYMS.get(word) ?? [];
+}
