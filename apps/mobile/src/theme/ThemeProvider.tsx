@@ -1,0 +1,55 @@
+import { createContext, use, useMemo, type ReactNode } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+
+import { buildTones, darkColors, lightColors, type Colors, type Tones } from './colors';
+
+/** Rows stack when the window's width, divided by the font scale, is below this many points. */
+const MIN_UNSTACKED_WIDTH = 290;
+
+export interface Theme {
+  colors: Colors;
+  tones: Tones;
+  isDark: boolean;
+  /** The in-app multiplier. React Native applies the system's font scale on top of it. */
+  textScale: number;
+  /** The system's font scale multiplied by `textScale`. */
+  fontScale: number;
+  isLargeText: boolean;
+}
+
+const ThemeContext = createContext<Theme | undefined>(undefined);
+
+interface ThemeProviderProps {
+  appearance: 'system' | 'light' | 'dark';
+  textScale: number;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ appearance, textScale, children }: ThemeProviderProps) {
+  const systemColorScheme = useColorScheme();
+  const { width, fontScale: systemFontScale } = useWindowDimensions();
+
+  const isDark = (appearance === 'system' ? systemColorScheme : appearance) === 'dark';
+  const fontScale = systemFontScale * textScale;
+  const isLargeText = width / fontScale < MIN_UNSTACKED_WIDTH;
+
+  const theme = useMemo(() => {
+    const colors = isDark ? darkColors : lightColors;
+    return { colors, tones: buildTones(colors), isDark, textScale, fontScale, isLargeText };
+  }, [isDark, textScale, fontScale, isLargeText]);
+
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  const theme = use(ThemeContext);
+  if (!theme) {
+    throw new Error('useTheme requires a ThemeProvider ancestor');
+  }
+  return theme;
+}
+
+/** Returns true when text is too large for a row's parts to fit side by side. */
+export function useIsLargeText(): boolean {
+  return useTheme().isLargeText;
+}

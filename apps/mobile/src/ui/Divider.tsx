@@ -1,0 +1,11 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createThemedStyles } from '../theme';
+
+export function Divider({ style }: { style?: StyleProp<ViewStyle> }) {
+  return <View style={[useStyles().divider, style]} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  divider: { height: 1, backgroundColor: colors.outline },
+}));

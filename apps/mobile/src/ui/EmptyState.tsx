@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, useIsLargeText, type Tone } from '../theme';
+import { Button, type Action } from './Button';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  action?: Action;
+  secondaryAction?: Action;
+  /** For a sheet, or a section of a screen that has other content. */
+  isCompact?: boolean;
+}
+
+export function EmptyState({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+  secondaryAction,
+  isCompact = false,
+}: EmptyStateProps) {
+  const isSmall = useIsLargeText() || isCompact;
+
+  return (
+    <View style={[styles.container, isSmall ? styles.small : styles.regular]}>
+      <IconCircle icon={icon} tone={tone} size={isSmall ? 56 : 96} />
+      <View style={styles.text}>
+        <Text role="heading" variant={isSmall ? 'rowTitle' : 'title'} align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text variant={isSmall ? 'callout' : 'body'} color="textSecondary" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {(action ?? secondaryAction) && (
+        <View style={[styles.actions, !isCompact && styles.wideActions]}>
+          {action && (
+            <Button
+              {...action}
+              variant={isCompact ? 'secondary' : 'primary'}
+              style={styles.button}
+            />
+          )}
+          {secondaryAction && <Button {...secondaryAction} variant="text" />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center' },
+  regular: { gap: 20, paddingTop: 64, paddingBottom: spacing.lg, paddingHorizontal: spacing.lg },
+  small: { gap: spacing.md, paddingVertical: spacing.lg },
+  text: { alignSelf: 'stretch', gap: 6 },
+  actions: { gap: spacing.xs, maxWidth: '100%' },
+  wideActions: { width: 264, marginTop: spacing.sm },
+  button: { paddingHorizontal: spacing.xl },
+});

@@ -1,0 +1,31 @@
+import { playHaptic } from './haptics';
+import { Icon } from './Icon';
+import { ListRow, type ListRowProps } from './ListRow';
+
+interface RadioRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function RadioRow({ isSelected, onPress, ...rowProps }: RadioRowProps) {
+  function handlePress() {
+    playHaptic('selection');
+    onPress();
+  }
+
+  return (
+    <ListRow
+      {...rowProps}
+      role="radio"
+      isChecked={isSelected}
+      onPress={handlePress}
+      trailing={
+        <Icon
+          name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+          size={22}
+          color={isSelected ? 'primary' : 'outlineStrong'}
+        />
+      }
+    />
+  );
+}

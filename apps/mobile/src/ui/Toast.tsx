@@ -1,0 +1,86 @@
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  createThemedStyles,
+  MIN_CONTROL_HEIGHT,
+  MIN_TOUCH_TARGET,
+  motion,
+  radius,
+  spacing,
+} from '../theme';
+import type { Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+
+/** Exceeds the height of the tab bar and of a one-row `ScreenFooter`. */
+const BOTTOM_OFFSET = 84;
+
+export interface ToastContent {
+  message: string;
+  icon?: IconName;
+  action?: Action;
+}
+
+export function Toast({
+  message,
+  icon,
+  action,
+  onDismiss,
+}: ToastContent & { onDismiss: () => void }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      style={[
+        styles.container,
+        { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'box-none' : 'none' },
+      ]}
+    >
+      <Animated.View entering={FadeIn.duration(motion.shortMs)} style={styles.toast}>
+        {icon && <Icon name={icon} size={18} color="onInverseSurface" />}
+        <Text variant="callout" color="onInverseSurface" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Pressable
+            accessibilityLabel={action.label}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <Text variant="label" color="onInverseSurface" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  toast: {
+    minHeight: MIN_CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: radius.card,
+    backgroundColor: colors.inverseSurface,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: {
+    minHeight: MIN_TOUCH_TARGET,
+    minWidth: MIN_TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+}));
