@@ -1,0 +1,70 @@
+import { getLineInfo } from '@alight/core';
+import { Fragment } from 'react';
+import { Path } from 'react-native-svg';
+
+import { getLineStrokeColor, useTheme } from '../../theme';
+import type { RouteShape, RouteStroke } from './routeShape';
+import { StopMarkers } from './StopMarkers';
+
+// In points, at every scale. `dotInterval` makes a stroke dotted.
+const STROKE_METRICS: Record<RouteStroke['kind'], { width: number; dotInterval?: number }> = {
+  ride: { width: 5.5 },
+  cycle: { width: 5 },
+  shuttle: { width: 5, dotInterval: 8.5 },
+  walking: { width: 3.5, dotInterval: 6 },
+};
+const CASING_WIDTH = 3;
+const LEG_END_MARKER = { radius: 7, ringWidth: 2.5 };
+const INTERMEDIATE_MARKER = { radius: 1.6, ringWidth: 0 };
+
+export function RouteDrawing({ route, scale }: { route: RouteShape; scale: number }) {
+  const { colors, isDark } = useTheme();
+
+  function getStrokeColor(stroke: RouteStroke): string {
+    if (stroke.kind === 'ride') {
+      return getLineStrokeColor(stroke.lineId, getLineInfo(stroke.lineId).colour, isDark);
+    }
+    return { cycle: colors.primary, shuttle: colors.textPrimary, walking: colors.primary }[
+      stroke.kind
+    ];
+  }
+
+  return (
+    <>
+      {route.strokes.map((stroke, index) => {
+        const { width, dotInterval } = STROKE_METRICS[stroke.kind];
+        return (
+          <Fragment key={index}>
+            <Path
+              d={stroke.path}
+              stroke={colors.background}
+              strokeWidth={(width + CASING_WIDTH) / scale}
+            />
+            <Path
+              testID={`map-route-${stroke.kind}`}
+              d={stroke.path}
+              stroke={getStrokeColor(stroke)}
+              strokeWidth={width / scale}
+              strokeDasharray={dotInterval && [0.1 / scale, dotInterval / scale]}
+            />
+          </Fragment>
+        );
+      })}
+      <StopMarkers
+        stops={route.intermediateStops}
+        scale={scale}
+        {...INTERMEDIATE_MARKER}
+        ringColor={colors.background}
+      />
+      <StopMarkers stops={route.legEnds.slice(1)} scale={scale} {...LEG_END_MARKER} />
+      <StopMarkers
+        stops={route.legEnds.slice(0, 1)}
+        scale={scale}
+        radius={LEG_END_MARKER.radius + LEG_END_MARKER.ringWidth}
+        ringWidth={LEG_END_MARKER.ringWidth}
+        ringColor={colors.background}
+        fillColor={colors.primary}
+      />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getTransform } from './camera';
+import type { MapFrame } from './mapFrame';
+
+interface FrameViewProps {
+  frame: MapFrame;
+  backgroundColor: string;
+  children: ReactNode;
+}
+
+/**
+ * Positions a frame in map units inside the camera's view. Its transform and its content change in
+ * one commit and the camera's transform is never reset, so a redraw cannot move the picture.
+ */
+export function FrameView({ frame, backgroundColor, children }: FrameViewProps) {
+  const { region, scale, size } = frame;
+  const transform = getTransform(
+    { translateX: region.x, translateY: region.y, scale: 1 / scale },
+    size,
+  );
+  return (
+    <View testID="map-frame" style={[styles.frame, size, { backgroundColor, transform }]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', left: 0, top: 0 },
+});

@@ -1,0 +1,125 @@
+import { getCenter, type Point, type Rect, type Size } from './geometry';
+
+/** Maps map units to screen points: `screen = map * scale + translate`. */
+export interface Camera {
+  translateX: number;
+  translateY: number;
+  scale: number;
+}
+
+/** The heights, in points, that controls and sheets cover at the viewport's edges. */
+export interface MapInsets {
+  top: number;
+  bottom: number;
+}
+
+export interface CameraLimits {
+  bounds: Rect;
+  viewport: Size;
+  insets: MapInsets;
+  maxScale: number;
+}
+
+export type CameraFocus =
+  /** Shows the whole of `bounds`. */
+  | { bounds: Rect; maxScale: number }
+  /** Centres `point`, and zooms only if the scale is below `minScale`. */
+  | { point: Point; minScale: number };
+
+const FIT_PADDING = { horizontal: 60, vertical: 32 };
+const MIN_FIT_LENGTH = 80;
+
+// A worklet captures the functions that it calls when it is defined, so callees come first.
+
+export function clampScale(scale: number, { bounds, viewport, maxScale }: CameraLimits): number {
+  'worklet';
+  const minScale = Math.min(viewport.width / bounds.width, viewport.height / bounds.height);
+  return Math.min(maxScale, Math.max(minScale, scale));
+}
+
+/** An empty range means that the map is smaller than the viewport, where it is centred. */
+function clampTranslation(translation: number, min: number, max: number): number {
+  'worklet';
+  return min > max ? (min + max) / 2 : Math.min(max, Math.max(min, translation));
+}
+
+/** Keeps each edge of `limits.bounds` from moving inside the unobscured part of the viewport. */
+export function clampCamera(camera: Camera, { bounds, viewport, insets }: CameraLimits): Camera {
+  'worklet';
+  const { scale } = camera;
+  return {
+    translateX: clampTranslation(
+      camera.translateX,
+      viewport.width - (bounds.x + bounds.width) * scale,
+      -bounds.x * scale,
+    ),
+    translateY: clampTranslation(
+      camera.translateY,
+      viewport.height - insets.bottom - (bounds.y + bounds.height) * scale,
+      insets.top - bounds.y * scale,
+    ),
+    scale,
+  };
+}
+
+export function convertToMapPoint(screenPoint: Point, camera: Camera): Point {
+  'worklet';
+  return {
+    x: (screenPoint.x - camera.translateX) / camera.scale,
+    y: (screenPoint.y - camera.translateY) / camera.scale,
+  };
+}
+
+function alignCamera(mapPoint: Point, screenPoint: Point, scale: number): Camera {
+  'worklet';
+  return {
+    translateX: screenPoint.x - mapPoint.x * scale,
+    translateY: screenPoint.y - mapPoint.y * scale,
+    scale,
+  };
+}
+
+export function panCamera(camera: Camera, offset: Point, limits: CameraLimits): Camera {
+  'worklet';
+  const translateX = camera.translateX + offset.x;
+  const translateY = camera.translateY + offset.y;
+  return clampCamera({ translateX, translateY, scale: camera.scale }, limits);
+}
+
+/** The map point under `focalPoint` stays under it. */
+export function zoomCamera(
+  camera: Camera,
+  factor: number,
+  focalPoint: Point,
+  limits: CameraLimits,
+): Camera {
+  'worklet';
+  const scale = clampScale(camera.scale * factor, limits);
+  return clampCamera(alignCamera(convertToMapPoint(focalPoint, camera), focalPoint, scale), limits);
+}
+
+export function getFocusCamera(focus: CameraFocus, limits: CameraLimits, currentScale = 0): Camera {
+  const { viewport, insets } = limits;
+  const visibleHeight = viewport.height - insets.top - insets.bottom;
+  const screenCenter = { x: viewport.width / 2, y: insets.top + visibleHeight / 2 };
+  if ('point' in focus) {
+    const scale = Math.max(currentScale, focus.minScale);
+    return clampCamera(alignCamera(focus.point, screenCenter, scale), limits);
+  }
+  const scale = Math.min(
+    focus.maxScale,
+    Math.max(MIN_FIT_LENGTH, viewport.width - 2 * FIT_PADDING.horizontal) / focus.bounds.width,
+    Math.max(MIN_FIT_LENGTH, visibleHeight - 2 * FIT_PADDING.vertical) / focus.bounds.height,
+  );
+  return clampCamera(alignCamera(getCenter(focus.bounds), screenCenter, scale), limits);
+}
+
+/** React Native scales a view about its centre; the offsets move that origin to its top left. */
+export function getTransform({ translateX, translateY, scale }: Camera, viewSize: Size) {
+  'worklet';
+  return [
+    { translateX: translateX + ((scale - 1) * viewSize.width) / 2 },
+    { translateY: translateY + ((scale - 1) * viewSize.height) / 2 },
+    { scale },
+  ];
+}

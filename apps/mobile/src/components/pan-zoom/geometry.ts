@@ -1,0 +1,85 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export type Rect = Point & Size;
+
+export function getDistance(from: Point, to: Point): number {
+  return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
+  return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
+}
+
+/** `points` must not be empty. */
+export function getNearestPoint(points: readonly Point[], target: Point): Point {
+  return points.reduce((nearest, point) =>
+    getDistance(point, target) < getDistance(nearest, target) ? point : nearest,
+  );
+}
+
+export function getNearestPointOnSegment(point: Point, start: Point, end: Point): Point {
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  const squaredLength = deltaX * deltaX + deltaY * deltaY;
+  if (squaredLength === 0) return start;
+  const fraction = ((point.x - start.x) * deltaX + (point.y - start.y) * deltaY) / squaredLength;
+  return interpolatePoint(start, end, Math.min(1, Math.max(0, fraction)));
+}
+
+/** Returns points at every `interval` along `polyline`, starting with its first. */
+export function samplePolyline(polyline: readonly Point[], interval: number): Point[] {
+  const samples: Point[] = [];
+  let offset = 0;
+  polyline.forEach((start, index) => {
+    const end = polyline[index + 1] ?? start;
+    const length = getDistance(start, end);
+    for (; offset < length; offset += interval) {
+      samples.push(interpolatePoint(start, end, offset / length));
+    }
+    offset -= length;
+  });
+  return samples;
+}
+
+export function getCenter(rect: Rect): Point {
+  return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
+}
+
+export function createSquare(center: Point, side: number): Rect {
+  return { x: center.x - side / 2, y: center.y - side / 2, width: side, height: side };
+}
+
+/** `points` must not be empty. */
+export function getBoundingRect(points: readonly Point[]): Rect {
+  const xValues = points.map(({ x }) => x);
+  const yValues = points.map(({ y }) => y);
+  const x = Math.min(...xValues);
+  const y = Math.min(...yValues);
+  return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
+}
+
+export function containsPoint(rect: Rect, { x, y }: Point): boolean {
+  return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;
+}
+
+export function containsRect(outer: Rect, inner: Rect): boolean {
+  const bottomRight = { x: inner.x + inner.width, y: inner.y + inner.height };
+  return containsPoint(outer, inner) && containsPoint(outer, bottomRight);
+}
+
+export function intersectsRect(first: Rect, second: Rect): boolean {
+  return (
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width &&
+    first.y < second.y + second.height &&
+    second.y < first.y + first.height
+  );
+}

@@ -1,0 +1,75 @@
+import type { NetworkStatus } from '@alight/core';
+import { memo, useCallback, useMemo, useRef } from 'react';
+
+import { useTheme } from '../../theme';
+import type { CameraFocus, MapInsets } from '../pan-zoom/camera';
+import type { Point } from '../pan-zoom/geometry';
+import { PanZoomView } from '../pan-zoom/PanZoomView';
+import type { MapTarget } from './badgePlacement';
+import { LAYOUT_BOUNDS } from './layout';
+import { NetworkAnnotations, type NetworkAnnotationsHandle } from './NetworkAnnotations';
+import { NetworkDrawing } from './NetworkDrawing';
+import { MAX_SCHEMATIC_SCALE } from './schematicMetrics';
+import { useMapStatus } from './useMapStatus';
+import { listVisibleStations } from './visibleStations';
+
+interface SchematicMapProps {
+  status: NetworkStatus | undefined;
+  isStepFreeMode: boolean;
+  selectedStationId?: string;
+  focus: CameraFocus | null;
+  insets: MapInsets;
+  /** `target` is `undefined` for a tap on empty space. */
+  onTap: (target: MapTarget | undefined) => void;
+}
+
+/** The whole network, with its live status. */
+export const SchematicMap = memo(function SchematicMap({
+  status,
+  isStepFreeMode,
+  selectedStationId,
+  focus,
+  insets,
+  onTap,
+}: SchematicMapProps) {
+  const { colors } = useTheme();
+  const annotationsRef = useRef<NetworkAnnotationsHandle>(null);
+  const stations = useMemo(() => listVisibleStations(isStepFreeMode), [isStepFreeMode]);
+  const { lineDisruptions, closedSegments, stationBadgeKinds } = useMapStatus(
+    status,
+    isStepFreeMode,
+  );
+  const handleTap = useCallback(
+    (mapPoint: Point) => onTap(annotationsRef.current?.findTarget(mapPoint)),
+    [onTap],
+  );
+
+  const drawingProps = { stations, closedSegments, isStepFreeMode };
+  const stationKind = isStepFreeMode ? 'step-free stations' : 'stations';
+  return (
+    <PanZoomView
+      accessibilityLabel={`Line map of ${stations.length} ${stationKind}. The Stations A to Z button lists them.`}
+      backgroundColor={colors.background}
+      bounds={LAYOUT_BOUNDS}
+      maxScale={MAX_SCHEMATIC_SCALE}
+      insets={insets}
+      focus={focus}
+      onTap={handleTap}
+      renderOverview={(frame) => <NetworkDrawing frame={frame} {...drawingProps} />}
+      renderDetail={(frame) => (
+        <>
+          <NetworkDrawing frame={frame} {...drawingProps} />
+          <NetworkAnnotations
+            ref={annotationsRef}
+            frame={frame}
+            stations={stations}
+            lineDisruptions={lineDisruptions}
+            stationBadgeKinds={stationBadgeKinds}
+            isStepFreeMode={isStepFreeMode}
+            selectedStationId={selectedStationId}
+          />
+        </>
+      )}
+    />
+  );
+});

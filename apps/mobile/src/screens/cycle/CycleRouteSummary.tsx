@@ -1,0 +1,58 @@
+import {
+  CYCLE_PROFILE_NAMES,
+  formatDistance,
+  type CycleProfile,
+  type CycleRoute,
+} from '@alight/core';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCount } from '../../components/formatCount';
+import { spacing } from '../../theme';
+import { FigureTile, SegmentedControl, Text, TileRow, useAnnouncement } from '../../ui';
+
+interface CycleRouteSummaryProps {
+  routes: CycleRoute[];
+  route: CycleRoute;
+  onProfileChange: (profile: CycleProfile) => void;
+}
+
+export function CycleRouteSummary({ routes, route, onProfileChange }: CycleRouteSummaryProps) {
+  const spokenDuration = formatCount(route.durationMin, 'minute');
+  const distance = formatDistance(route.distanceMeters);
+  const trafficFreeShare = `${Math.round(route.trafficFreeShare * 100)}%`;
+  useAnnouncement(`Cycle route, ${spokenDuration}, ${distance}, ${trafficFreeShare} traffic-free`);
+
+  return (
+    <View style={styles.summary}>
+      {routes.length > 1 ? (
+        <SegmentedControl
+          accessibilityLabel="Route type"
+          options={routes.map(({ profile }) => ({
+            value: profile,
+            label: CYCLE_PROFILE_NAMES[profile],
+          }))}
+          value={route.profile}
+          onChange={onProfileChange}
+        />
+      ) : (
+        <Text role="heading" variant="section">
+          Cycle route
+        </Text>
+      )}
+      <TileRow>
+        <FigureTile
+          size="large"
+          label="Time"
+          value={`${route.durationMin} min`}
+          accessibilityLabel={`Time, ${spokenDuration}`}
+        />
+        <FigureTile size="large" label="Distance" value={distance} />
+        <FigureTile size="large" label="Traffic-free" value={trafficFreeShare} />
+      </TileRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md },
+});

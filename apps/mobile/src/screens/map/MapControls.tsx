@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Ref } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { setStepFreeMode, useStepFreeModeStore } from '../../stores/stepFreeModeStore';
+import {
+  createThemedStyles,
+  MIN_CONTROL_HEIGHT,
+  radius,
+  shadows,
+  spacing,
+  useIsLargeText,
+} from '../../theme';
+import { Chip, ChipScroller, Icon, IconButton, Pressable, Text } from '../../ui';
+import { MapStatusBanner } from './MapStatusBanner';
+import { StatusChip } from './StatusChip';
+
+/** The search bar, chips and banner that float over the top of the map. */
+export function MapControls({ searchBarRef }: { searchBarRef: Ref<View> }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  const isStepFreeMode = useStepFreeModeStore((state) => state.isStepFreeMode);
+
+  return (
+    <View style={[styles.controls, { top: top + spacing.sm }]}>
+      <View accessible role="heading" accessibilityLabel="Map" style={styles.heading} />
+      <View style={styles.searchRow}>
+        <Pressable
+          ref={searchBarRef}
+          accessibilityLabel="Search for a station, bus stop or place"
+          onPress={() => navigation.navigate('Search', { purpose: 'map' })}
+          feedback="highlight"
+          style={styles.searchBar}
+        >
+          <Icon name="search" size={18} color="textSecondary" />
+          <Text color="textSecondary" numberOfLines={1} style={styles.searchText}>
+            {isLargeText ? 'Search' : 'Station, bus stop or place'}
+          </Text>
+        </Pressable>
+        <IconButton
+          icon="list"
+          variant="floating"
+          accessibilityLabel="Stations A to Z"
+          onPress={() => navigation.navigate('StationList')}
+          style={styles.listButton}
+        />
+      </View>
+      <ChipScroller alwaysBounceHorizontal={false} contentContainerStyle={styles.chips}>
+        <Chip
+          label="Step-free"
+          icon="wheelchair-accessibility"
+          variant="floating"
+          role="switch"
+          accessibilityHint="Shows only step-free stations, and plans step-free journeys"
+          isSelected={isStepFreeMode}
+          onPress={() => setStepFreeMode(!isStepFreeMode)}
+        />
+        <StatusChip />
+      </ChipScroller>
+      <MapStatusBanner />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  controls: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  // The map has no visible title; screen readers skip an element that has no area.
+  heading: { position: 'absolute', top: -spacing.xs, width: '100%', height: spacing.xs },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  searchBar: {
+    flex: 1,
+    minHeight: MIN_CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.full,
+    backgroundColor: colors.surface,
+    ...shadows.floating,
+  },
+  searchText: { flex: 1 },
+  listButton: { width: MIN_CONTROL_HEIGHT, height: MIN_CONTROL_HEIGHT },
+  // A scroll view clips its content, so the padding makes room for the chips' shadows.
+  chips: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+}));

@@ -1,0 +1,116 @@
+import type BottomSheet from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { MapTarget } from '../../components/schematic-map/badgePlacement';
+import { SchematicMap } from '../../components/schematic-map/SchematicMap';
+import { useStatus } from '../../queries/useStatus';
+import { useStepFreeModeStore } from '../../stores/stepFreeModeStore';
+import { spacing } from '../../theme';
+import { moveAccessibilityFocus } from '../../ui';
+import { LocateButton } from './LocateButton';
+import { MapControls } from './MapControls';
+import { NearbySheet } from './NearbySheet';
+import { StationPreviewSheet } from './StationPreviewSheet';
+import { StepFreeLegend } from './StepFreeLegend';
+import { useMapFocus } from './useMapFocus';
+
+const INITIAL_COLLAPSED_SHEET_HEIGHT = 76;
+
+export function MapScreen() {
+  const navigation = useNavigation();
+  const { data: status } = useStatus();
+  const isStepFreeMode = useStepFreeModeStore((state) => state.isStepFreeMode);
+  const { focus, insets, focusedStationId, focusStation, clearFocus } = useMapFocus();
+  const [previewStationId, setPreviewStationId] = useState<string>();
+  const [collapsedSheetHeight, setCollapsedSheetHeight] = useState(INITIAL_COLLAPSED_SHEET_HEIGHT);
+  const [isNearbyExpanded, setIsNearbyExpanded] = useState(false);
+  const previewSheetRef = useRef<BottomSheet>(null);
+  const searchBarRef = useRef<View>(null);
+
+  const changeNearbyExpansion = useCallback(
+    (isExpanded: boolean) => {
+      setIsNearbyExpanded(isExpanded);
+      if (!isExpanded) clearFocus();
+    },
+    [clearFocus],
+  );
+
+  const handleMapTap = useCallback(
+    (target: MapTarget | undefined) => {
+      if (target?.type === 'line') {
+        navigation.navigate('LineStatus', { lineId: target.id });
+      } else if (target) {
+        setIsNearbyExpanded(false);
+        setPreviewStationId(target.id);
+        focusStation(target.id);
+      } else {
+        previewSheetRef.current?.close();
+        changeNearbyExpansion(false);
+      }
+    },
+    [navigation, focusStation, changeNearbyExpansion],
+  );
+
+  const closePreview = useCallback(() => {
+    setPreviewStationId(undefined);
+    clearFocus();
+    moveAccessibilityFocus(searchBarRef);
+  }, [clearFocus]);
+
+  function showNearby(nearestStationId: string) {
+    focusStation(nearestStationId);
+    setIsNearbyExpanded(true);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <SchematicMap
+        status={status}
+        isStepFreeMode={isStepFreeMode}
+        selectedStationId={focusedStationId}
+        focus={focus}
+        insets={insets}
+        onTap={handleMapTap}
+      />
+      <MapControls searchBarRef={searchBarRef} />
+      {previewStationId === undefined ? (
+        <>
+          <View
+            aria-hidden={isNearbyExpanded}
+            style={[styles.bottomControls, { bottom: collapsedSheetHeight }]}
+          >
+            <LocateButton onLocate={showNearby} />
+            {isStepFreeMode && <StepFreeLegend />}
+          </View>
+          <NearbySheet
+            isExpanded={isNearbyExpanded}
+            onExpansionChange={changeNearbyExpansion}
+            collapsedHeight={collapsedSheetHeight}
+            onCollapsedHeightChange={setCollapsedSheetHeight}
+          />
+        </>
+      ) : (
+        <StationPreviewSheet
+          sheetRef={previewSheetRef}
+          stationId={previewStationId}
+          onClose={closePreview}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  bottomControls: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'flex-end',
+    gap: spacing.md,
+    paddingBottom: spacing.md,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,58 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, useIsLargeText } from '../../theme';
+import { Sheet, SHEET_HANDLE_HEIGHT } from '../../ui';
+import { FavouritesHint, FavouritesSection } from './FavouritesSection';
+import { NearbySection } from './NearbySection';
+import { NearbySheetHeader } from './NearbySheetHeader';
+
+interface NearbySheetProps {
+  isExpanded: boolean;
+  onExpansionChange: (isExpanded: boolean) => void;
+  collapsedHeight: number;
+  onCollapsedHeightChange: (height: number) => void;
+}
+
+/** Favourite and nearby stops with their next departures. Collapsed, it shows only its header. */
+export function NearbySheet({
+  isExpanded,
+  onExpansionChange,
+  collapsedHeight,
+  onCollapsedHeightChange,
+}: NearbySheetProps) {
+  const isLargeText = useIsLargeText();
+  const snapPoints = useMemo(
+    () => [collapsedHeight, isLargeText ? '100%' : '60%'],
+    [collapsedHeight, isLargeText],
+  );
+  const collapseSheet = useCallback(() => onExpansionChange(false), [onExpansionChange]);
+
+  return (
+    <Sheet
+      index={Number(isExpanded)}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      onChange={(index) => onExpansionChange(index > 0)}
+      onBackPress={isExpanded ? collapseSheet : undefined}
+    >
+      <View
+        onLayout={({ nativeEvent }) => {
+          if (!isExpanded) onCollapsedHeightChange(SHEET_HANDLE_HEIGHT + nativeEvent.layout.height);
+        }}
+      >
+        <NearbySheetHeader isExpanded={isExpanded} onPress={() => onExpansionChange(!isExpanded)} />
+      </View>
+      <BottomSheetScrollView aria-hidden={!isExpanded} contentContainerStyle={styles.content}>
+        <FavouritesSection isVisible={isExpanded} />
+        <NearbySection isVisible={isExpanded} />
+        <FavouritesHint />
+      </BottomSheetScrollView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

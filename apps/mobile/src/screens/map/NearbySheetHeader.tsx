@@ -1,0 +1,96 @@
+import { StyleSheet, View } from 'react-native';
+
+import { describeArrival } from '../../components/arrivals/arrivalText';
+import { ArrivalTime } from '../../components/arrivals/ArrivalTime';
+import { LineBadge } from '../../components/LineBadge';
+import { useArrivals } from '../../queries/useArrivals';
+import { useCurrentLocation } from '../../queries/useCurrentLocation';
+import { useNearbyLocations } from '../../queries/useNearbyLocations';
+import { useFavouritesStore } from '../../stores/favouritesStore';
+import { MIN_TOUCH_TARGET, spacing, useIsLargeText } from '../../theme';
+import { Icon, Pressable, Text } from '../../ui';
+import type { ListedStop } from './StopRow';
+
+interface NearbySheetHeaderProps {
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+const TITLE = 'Departures';
+
+/** The collapsed sheet's one stop, with its next departure while that is current. */
+function FeaturedStop({ stop, onPress }: { stop: ListedStop; onPress: () => void }) {
+  const { arrivals, isStale } = useArrivals(stop.id);
+  const arrival = isStale ? undefined : arrivals[0];
+  const overline = stop.walkMin === undefined ? 'Favourite' : `Nearest · ${stop.walkMin} min walk`;
+
+  return (
+    <Pressable
+      accessibilityLabel={[TITLE, overline, stop.name, arrival && describeArrival(arrival)]
+        .filter(Boolean)
+        .join('. ')}
+      aria-expanded={false}
+      onPress={onPress}
+      style={styles.header}
+    >
+      <View style={styles.text}>
+        <Text variant="overline">{overline}</Text>
+        <Text variant="rowTitle">{stop.name}</Text>
+      </View>
+      {arrival && (
+        <View style={styles.departure}>
+          <View style={styles.departureTime}>
+            <View style={styles.badge}>
+              <LineBadge lineId={arrival.lineId} />
+            </View>
+            <ArrivalTime arrival={arrival} />
+          </View>
+          <Text variant="caption" numberOfLines={1}>
+            {arrival.isLive ? `to ${arrival.destination}` : 'Scheduled'}
+          </Text>
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+export function NearbySheetHeader({ isExpanded, onPress }: NearbySheetHeaderProps) {
+  const isLargeText = useIsLargeText();
+  const { location, isAvailable } = useCurrentLocation();
+  const { data: nearbyStops } = useNearbyLocations(location);
+  const firstFavourite = useFavouritesStore((state) => state.favourites[0]);
+  const stop =
+    nearbyStops?.find(({ type }) => type === 'station') ?? nearbyStops?.[0] ?? firstFavourite;
+  const subtitle = isAvailable ? 'Nearby and favourite stops' : 'Your favourite stops';
+
+  if (stop && !isExpanded && !isLargeText) return <FeaturedStop stop={stop} onPress={onPress} />;
+  return (
+    <Pressable
+      accessibilityLabel={`${TITLE}. ${subtitle}`}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={styles.header}
+    >
+      <View style={styles.text}>
+        <Text variant="section">{TITLE}</Text>
+        {!isLargeText && <Text variant="caption">{subtitle}</Text>}
+      </View>
+      <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} color="textSecondary" />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: MIN_TOUCH_TARGET + spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  text: { flex: 1 },
+  departure: { maxWidth: '55%', alignItems: 'flex-end' },
+  departureTime: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  badge: { flexShrink: 1 },
+});

@@ -1,0 +1,54 @@
+import { formatLineName, type StationSummary } from '@alight/core';
+import { useNavigation } from '@react-navigation/native';
+
+import { LineBadge } from '../../components/LineBadge';
+import { findLayoutStation } from '../../components/schematic-map/layout';
+import type { StationBadgeKind } from '../../components/schematic-map/mapStatus';
+import { spacing } from '../../theme';
+import { ListRow, Pill, WrapRow } from '../../ui';
+import { STATION_WARNINGS } from './StationWarning';
+import { StepFreeSymbol } from './StepFreeSymbol';
+
+const STEP_FREE_DESCRIPTIONS = {
+  full: 'step-free to all platforms',
+  partial: 'step-free to some platforms',
+  none: 'not step-free',
+};
+
+interface StationListRowProps {
+  station: StationSummary;
+  badgeKind?: StationBadgeKind;
+}
+
+export function StationListRow({
+  station: { id, name, stepFreeLevel },
+  badgeKind,
+}: StationListRowProps) {
+  const navigation = useNavigation();
+  const lineIds = findLayoutStation(id)?.lineIds ?? [];
+  const warning = badgeKind && STATION_WARNINGS[badgeKind];
+  const phrases = [
+    name,
+    warning?.title,
+    ...lineIds.map(formatLineName),
+    STEP_FREE_DESCRIPTIONS[stepFreeLevel],
+  ];
+
+  return (
+    <ListRow
+      title={name}
+      accessibilityLabel={phrases.filter(Boolean).join(', ')}
+      trailing={stepFreeLevel !== 'none' && <StepFreeSymbol level={stepFreeLevel} />}
+      hasChevron
+      onPress={() => navigation.navigate('Station', { stationId: id })}
+    >
+      <WrapRow gap={spacing.xs}>
+        {/* Index keys let FlashList recycle the badges with their row. */}
+        {lineIds.map((lineId, index) => (
+          <LineBadge key={index} lineId={lineId} />
+        ))}
+        {warning && <Pill tone={warning.tone} icon={warning.icon} label={warning.title} />}
+      </WrapRow>
+    </ListRow>
+  );
+}

@@ -1,0 +1,26 @@
+import {
+  getStationBadgeKinds,
+  type StationBadgeKind,
+} from '../../components/schematic-map/mapStatus';
+import { useStatus } from '../../queries/useStatus';
+import { Banner, type BannerProps } from '../../ui';
+
+export const STATION_WARNINGS = {
+  closed: { tone: 'error', icon: 'x-circle', title: 'Station closed' },
+  liftFault: {
+    tone: 'warning',
+    icon: 'elevator-passenger-outline',
+    title: 'Step-free access affected',
+  },
+  information: { tone: 'neutral', icon: 'info', title: 'Station notice' },
+} satisfies Record<StationBadgeKind, BannerProps>;
+
+/** Explains the badge that the map shows on a station. */
+export function StationWarning({ stationId, onPress }: { stationId: string; onPress: () => void }) {
+  const { data: status } = useStatus();
+  const kind = getStationBadgeKinds(status, true).get(stationId);
+  if (!kind) return null;
+
+  const { title, ...bannerProps } = STATION_WARNINGS[kind];
+  return <Banner {...bannerProps} title={`${title}.`} action={{ label: 'Details', onPress }} />;
+}

@@ -1,0 +1,51 @@
+import { getSeverityRule, isDisrupted, type Line } from '@alight/core';
+import { useNavigation } from '@react-navigation/native';
+
+import { formatCount } from '../../components/formatCount';
+import { useStatus } from '../../queries/useStatus';
+import type { ColorName } from '../../theme';
+import { Chip, type IconName } from '../../ui';
+import { useIsStatusStale } from './useIsStatusStale';
+
+interface StatusSummary {
+  label: string;
+  icon: IconName;
+  iconColor: ColorName;
+}
+
+/** Missing or stale status is never summarised as good. */
+function summarizeLines(lines: Line[], isStale: boolean): StatusSummary {
+  const disruptedLines = lines.filter(({ severity, mode }) => isDisrupted(severity, mode));
+  if (disruptedLines.length > 0) {
+    const isSevere = disruptedLines.some(
+      ({ severity, mode }) => getSeverityRule(severity, mode).tone === 'error',
+    );
+    return {
+      label: `${formatCount(disruptedLines.length, 'line')} disrupted`,
+      icon: 'alert-triangle',
+      iconColor: isSevere ? 'error' : 'warning',
+    };
+  }
+  if (isStale || lines.every(({ severity }) => severity === null)) {
+    return { label: 'Status unavailable', icon: 'help-circle', iconColor: 'textSecondary' };
+  }
+  return lines.every(({ severity, mode }) => getSeverityRule(severity, mode).level === 'good')
+    ? { label: 'Good service', icon: 'check', iconColor: 'success' }
+    : { label: 'Line status', icon: 'activity', iconColor: 'textSecondary' };
+}
+
+export function StatusChip() {
+  const navigation = useNavigation();
+  const { data: status, isLoading } = useStatus();
+  const isStale = useIsStatusStale();
+  if (isLoading) return null;
+
+  return (
+    <Chip
+      {...summarizeLines(status?.lines ?? [], isStale)}
+      variant="floating"
+      accessibilityHint="Opens Status"
+      onPress={() => navigation.navigate('Tabs', { screen: 'Status' })}
+    />
+  );
+}

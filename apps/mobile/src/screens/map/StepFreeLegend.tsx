@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { MapBadgeIcon } from '../../components/schematic-map/MapBadgeIcon';
+import { useStatus } from '../../queries/useStatus';
+import { createThemedStyles, radius, shadows, spacing } from '../../theme';
+import { Text } from '../../ui';
+import { StepFreeSymbol } from './StepFreeSymbol';
+import { useIsStatusStale } from './useIsStatusStale';
+
+const BADGE_SIZE = 22;
+
+function LegendItem({ symbol, label }: { symbol: ReactNode; label: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.item}>
+      {symbol}
+      <Text variant="badge" style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function StepFreeLegend() {
+  const styles = useStyles();
+  const { data: status, isLoading } = useStatus();
+  const isStale = useIsStatusStale();
+  const isLiftStatusUnknown = !isLoading && (isStale || !status?.isLiftStatusAvailable);
+  const liftDescription = isLiftStatusUnknown
+    ? 'Lift status not available'
+    : 'An amber warning marks a lift fault';
+
+  return (
+    <View
+      accessible
+      accessibilityLabel={`Map key. A solid symbol: all platforms are step-free. A hollow symbol: some are. ${liftDescription}.`}
+      style={styles.legend}
+    >
+      <LegendItem symbol={<StepFreeSymbol level="full" />} label="All platforms" />
+      <LegendItem symbol={<StepFreeSymbol level="partial" />} label="Some platforms" />
+      <LegendItem symbol={<MapBadgeIcon kind="liftFault" size={BADGE_SIZE} />} label="Lift out" />
+      {isLiftStatusUnknown && (
+        <LegendItem
+          symbol={<MapBadgeIcon kind="unavailable" size={BADGE_SIZE} />}
+          label={liftDescription}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  legend: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+    ...shadows.floating,
+  },
+  item: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flexShrink: 1, fontWeight: '600' },
+}));

@@ -1,0 +1,96 @@
+import { formatLondonTime, type Arrival, type Location } from '@alight/core';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { removeRepeatedHeadways } from '../../components/arrivals/arrivalGroups';
+import { describeArrival } from '../../components/arrivals/arrivalText';
+import { ArrivalTime } from '../../components/arrivals/ArrivalTime';
+import { LineBadge } from '../../components/LineBadge';
+import { useArrivals, type ArrivalsState } from '../../queries/useArrivals';
+import { createThemedStyles, spacing } from '../../theme';
+import { ListRow, Skeleton, Text, type ListRowProps } from '../../ui';
+
+export type ListedStop = Pick<Location, 'id' | 'type' | 'name' | 'description'> & {
+  walkMin?: number;
+};
+
+const DEPARTURE_COUNT = 2;
+
+function findArrivalsNote({ query, arrivals, updatedAt, isStale, isOnline }: ArrivalsState) {
+  if (arrivals.length > 0)
+    return isStale && updatedAt ? `Last updated ${formatLondonTime(updatedAt)}` : undefined;
+  if (!isOnline) return "No departure times while you're offline";
+  if (query.isError) return "Couldn't load departures";
+  return query.isPending || isStale ? undefined : 'No departures';
+}
+
+function DepartureLine({ arrival }: { arrival: Arrival }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.departure}>
+      <LineBadge lineId={arrival.lineId} />
+      <Text variant="callout" style={styles.destination}>
+        {arrival.destination}
+        {!arrival.isLive && (
+          <Text variant="caption" color="textSecondary">
+            {' '}
+            Scheduled
+          </Text>
+        )}
+      </Text>
+      <ArrivalTime arrival={arrival} />
+    </View>
+  );
+}
+
+function DeparturesSkeleton() {
+  const styles = useStyles();
+  return Array.from({ length: DEPARTURE_COUNT }, (_, index) => (
+    <View key={index} style={styles.departure}>
+      <Skeleton width="100%" height={16} />
+    </View>
+  ));
+}
+
+function DeparturesRow({ stopId, ...rowProps }: ListRowProps & { stopId: string }) {
+  const state = useArrivals(stopId);
+  const arrivals = removeRepeatedHeadways(state.arrivals).slice(0, DEPARTURE_COUNT);
+  const note = findArrivalsNote(state);
+  const phrases = [rowProps.title, rowProps.subtitle, ...arrivals.map(describeArrival), note];
+
+  return (
+    <ListRow {...rowProps} accessibilityLabel={phrases.filter(Boolean).join('. ')}>
+      {arrivals.length === 0 && !note && <DeparturesSkeleton />}
+      {arrivals.map((arrival, index) => (
+        <DepartureLine key={index} arrival={arrival} />
+      ))}
+      {note && <Text variant="caption">{note}</Text>}
+    </ListRow>
+  );
+}
+
+/** A station or bus stop and its next departures, which it polls only while `isVisible`. */
+export function StopRow({ stop, isVisible }: { stop: ListedStop; isVisible: boolean }) {
+  const navigation = useNavigation();
+  const rowProps = {
+    title: stop.name,
+    subtitle: [stop.walkMin !== undefined && `${stop.walkMin} min walk`, stop.description]
+      .filter(Boolean)
+      .join(' · '),
+    hasChevron: false,
+    onPress: () =>
+      stop.type === 'station'
+        ? navigation.navigate('Station', { stationId: stop.id })
+        : navigation.navigate('BusStop', { stopId: stop.id }),
+  };
+
+  if (isVisible) return <DeparturesRow stopId={stop.id} {...rowProps} />;
+  return <ListRow {...rowProps} />;
+}
+
+const useStyles = createThemedStyles(({ isLargeText }) => ({
+  departure: isLargeText
+    ? { alignItems: 'flex-start', paddingTop: spacing.xs }
+    : { minHeight: 26, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  destination: isLargeText ? {} : { flex: 1 },
+}));
