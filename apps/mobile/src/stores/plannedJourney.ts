@@ -1,20 +1,42 @@
-import { isRideLeg, journeySchema, travelOptionsSchema } from '@alight/core';
+import {
+  isRideLeg,
+  journeySchema,
+  requestTimeSchema,
+  travelOptionsSchema,
+  type JourneyRequest,
+  type JourneysResponse,
+} from '@alight/core';
 import { z } from 'zod';
 
 import { endpointSchema } from './journeyEndpoint';
 
-export const plannedJourneySchema = z.object({
-  /** The current location is stored as the coordinates that it resolved to. */
+const journeyQuerySchema = z.object({
+  /** The current location appears as the coordinates that it resolved to. */
   from: endpointSchema,
   to: endpointSchema,
+  /** `null` is "Leave now". */
+  when: requestTimeSchema.nullable(),
   options: travelOptionsSchema,
+});
+
+/** A complete planner form. */
+export type JourneyQuery = z.infer<typeof journeyQuerySchema>;
+
+export const plannedJourneySchema = journeyQuerySchema.extend({
   journey: journeySchema,
-  /** The time of the disruptions stored on the journey's legs. */
+  /** The time of the disruptions that are stored on the journey's legs. */
   plannedAtMs: z.number(),
+  wasLiftStatusAvailable: z.boolean(),
+  /** The times were moved to a later departure on the phone, without the timetable. */
+  isRetimed: z.boolean(),
 });
 
 /** A journey with everything needed to read it offline and to plan it again. */
 export type PlannedJourney = z.infer<typeof plannedJourneySchema>;
+
+export function buildJourneyRequest({ from, to, when, options }: JourneyQuery): JourneyRequest {
+  return { from: from.id, to: to.id, ...when, ...options };
+}
 
 /** Equal for the same route, with the same access options, at any departure time. */
 export function getRouteKey({ from, to, journey }: PlannedJourney): string {
@@ -22,4 +44,22 @@ export function getRouteKey({ from, to, journey }: PlannedJourney): string {
     isRideLeg(leg) ? `${leg.lineId}:${leg.fromId}:${leg.toId}` : leg.mode,
   );
   return [from.id, ...legKeys, to.id, ...journey.access].join('|');
+}
+
+export function listPlannedJourneys(
+  { from, to, when, options }: JourneyQuery,
+  { journeys, liftStatusUpdatedAt }: JourneysResponse,
+  plannedAtMs: number,
+): PlannedJourney[] {
+  const wasLiftStatusAvailable = liftStatusUpdatedAt !== null;
+  return journeys.map((journey) => ({
+    from,
+    to,
+    when,
+    options,
+    journey,
+    plannedAtMs,
+    wasLiftStatusAvailable,
+    isRetimed: false,
+  }));
 }

@@ -1,16 +1,15 @@
-import type { RideLeg } from '@alight/core';
+import type { AccessNeeds, RideLeg } from '@alight/core';
 
 /** What a chosen search result is used for. */
 export type SearchPurpose = 'map' | 'from' | 'to' | 'home' | 'work';
 
 export type PlanRoutes = {
   Search: { purpose: SearchPurpose };
-  JourneyTime: undefined;
   TravelOptions: undefined;
   DefaultTravelOptions: undefined;
   /** Shows `lastOpenedJourney` of the saved journeys store. */
   JourneyDetail: undefined;
-  LiftFallback: { ride: RideLeg; destinationName: string };
+  LiftFallback: { ride: RideLeg; needs: AccessNeeds };
   Guidance: undefined;
   /** The parameters come from a URL, so the screen validates them. */
   PlanLink: Record<string, unknown> | undefined;

@@ -1,0 +1,4 @@
+/** Formats "1 lift" or "2 lifts". `noun` must form its plural with "s". */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}

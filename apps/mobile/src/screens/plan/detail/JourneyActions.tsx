@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useGuidanceStore } from '../../../stores/guidanceStore';
+import type { PlannedJourney } from '../../../stores/plannedJourney';
+import {
+  MAX_SAVED_JOURNEY_COUNT,
+  removeSavedJourney,
+  saveJourney,
+  useIsJourneySaved,
+} from '../../../stores/savedJourneysStore';
+import { Button, ButtonRow, useToast } from '../../../ui';
+import { useGuidanceActions } from '../guidance/useGuidanceActions';
+
+export function JourneyActions({ planned }: { planned: PlannedJourney }) {
+  const navigation = useNavigation();
+  const { showToast } = useToast();
+  const { startGuidance } = useGuidanceActions();
+  const isSaved = useIsJourneySaved(planned);
+  const guidedJourney = useGuidanceStore((state) => state.guidance?.planned.journey);
+  const isGuided =
+    guidedJourney?.id === planned.journey.id && guidedJourney.departAt === planned.journey.departAt;
+
+  function addToSaved() {
+    const message = saveJourney(planned)
+      ? 'Saved. You can open it with no signal.'
+      : `You can save ${MAX_SAVED_JOURNEY_COUNT} journeys. Remove one to save this.`;
+    showToast({ message });
+  }
+
+  function removeFromSaved() {
+    removeSavedJourney(planned);
+    showToast({ message: 'Removed from saved journeys' });
+  }
+
+  function openGuidance() {
+    if (!isGuided) startGuidance(planned);
+    navigation.navigate('Guidance', undefined, { pop: true });
+  }
+
+  return (
+    <ButtonRow>
+      {isSaved ? (
+        <Button
+          variant="secondary"
+          icon="check"
+          label="Saved"
+          accessibilityHint="Removes it from saved journeys"
+          onPress={removeFromSaved}
+        />
+      ) : (
+        <Button variant="secondary" icon="bookmark" label="Save" onPress={addToSaved} />
+      )}
+      <Button icon="navigation" label={isGuided ? 'Resume' : 'Start'} onPress={openGuidance} />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { Share, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { JourneyMap } from '../../../components/journey-map/JourneyMap';
+import type { PlannedJourney } from '../../../stores/plannedJourney';
+import { useSavedJourneysStore } from '../../../stores/savedJourneysStore';
+import { createThemedStyles, MIN_TOUCH_TARGET, spacing, useIsLargeText } from '../../../theme';
+import { BackButton, IconButton, ScreenFooter, Sheet, useToast } from '../../../ui';
+import { NoJourneyScreen } from '../journey/NoJourneyScreen';
+import { JourneyActions } from './JourneyActions';
+import { JourneySteps } from './JourneySteps';
+import { formatShareText } from './shareText';
+
+const COLLAPSED_SHEET_FRACTION = 0.58;
+const TOOLBAR_HEIGHT = MIN_TOUCH_TARGET + 2 * spacing.sm;
+
+export function JourneyDetailScreen() {
+  const planned = useSavedJourneysStore((state) => state.lastOpenedJourney);
+  return planned ? (
+    <JourneyDetail planned={planned} />
+  ) : (
+    <NoJourneyScreen title="No journey open" />
+  );
+}
+
+function JourneyDetail({ planned }: { planned: PlannedJourney }) {
+  const styles = useStyles();
+  const safeArea = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  const { showToast } = useToast();
+  const [mapHeight, setMapHeight] = useState(useWindowDimensions().height);
+  const collapsedSheetHeight = Math.round(mapHeight * COLLAPSED_SHEET_FRACTION);
+  const toolbarBottom = safeArea.top + TOOLBAR_HEIGHT;
+
+  function shareJourney() {
+    Share.share({ message: formatShareText(planned) }).catch(() =>
+      showToast({ message: "We couldn't open sharing. Try again." }),
+    );
+  }
+
+  return (
+    <View style={styles.screen}>
+      <View
+        key={planned.journey.id}
+        style={styles.mapArea}
+        onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}
+      >
+        <JourneyMap
+          legs={planned.journey.legs}
+          insets={{ top: toolbarBottom, bottom: collapsedSheetHeight }}
+        />
+        <View style={[styles.toolbar, { top: safeArea.top + spacing.sm }]}>
+          <BackButton variant="floating" />
+          <IconButton
+            variant="floating"
+            icon="share"
+            accessibilityLabel="Share journey"
+            onPress={shareJourney}
+          />
+        </View>
+        <Sheet
+          enableDynamicSizing={false}
+          animateOnMount={false}
+          index={isLargeText ? 1 : 0}
+          snapPoints={[collapsedSheetHeight, '100%']}
+          topInset={toolbarBottom}
+        >
+          <JourneySteps planned={planned} />
+        </Sheet>
+      </View>
+      <ScreenFooter>
+        <JourneyActions planned={planned} />
+      </ScreenFooter>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  mapArea: { flex: 1, overflow: 'hidden' },
+  toolbar: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+}));

@@ -1,0 +1,75 @@
+import { isRideLeg, type Leg } from '@alight/core';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import type { PlannedJourney } from '../../../stores/plannedJourney';
+import { spacing } from '../../../theme';
+import { Banner, SectionHeading } from '../../../ui';
+import { BlockedJourneyBanner } from '../journey/BlockedJourneyBanner';
+import { DataFreshnessBanners } from '../journey/DataFreshnessBanners';
+import { listBlockingDisruptions } from '../journey/disruptions';
+import { useLiveJourney } from '../journey/useLiveJourney';
+import { usePlanAgain } from '../journey/usePlanAgain';
+import { JourneyTimeline } from '../timeline/JourneyTimeline';
+import { TimelineLink } from '../timeline/TimelineLink';
+import { JourneySummary } from './JourneySummary';
+import { ReplacementJourney } from './ReplacementJourney';
+
+/** The content of Journey detail's sheet. */
+export function JourneySteps({ planned }: { planned: PlannedJourney }) {
+  const navigation = useNavigation();
+  const planAgain = usePlanAgain();
+  const live = useLiveJourney(planned);
+  const { journey } = live;
+  const blockingDisruptions = listBlockingDisruptions(journey.legs);
+
+  function renderFallbackLink(leg: Leg) {
+    if (!isRideLeg(leg) || leg.liftFallbacks.length === 0) return null;
+    return (
+      <TimelineLink
+        label="If a lift is out here"
+        accessibilityLabel={`If a lift is out at ${leg.toName}`}
+        onPress={() => navigation.navigate('LiftFallback', { ride: leg, needs: planned.options })}
+      />
+    );
+  }
+
+  // The key scrolls back to the warning, and plans again, whenever a further disruption blocks the journey.
+  return (
+    <BottomSheetScrollView key={blockingDisruptions.length} contentContainerStyle={styles.content}>
+      <JourneySummary journey={journey} destinationName={planned.to.name} />
+      {blockingDisruptions.length > 0 && <BlockedJourneyBanner disruptions={blockingDisruptions} />}
+      <DataFreshnessBanners live={live} />
+      {planned.isRetimed && (
+        <Banner
+          icon="clock"
+          message="Times are estimated from when you planned this journey."
+          action={
+            live.isOffline
+              ? undefined
+              : { label: 'Get current times', onPress: () => planAgain(planned) }
+          }
+        />
+      )}
+      {blockingDisruptions.length > 0 && (
+        <>
+          <ReplacementJourney planned={planned} />
+          <SectionHeading title="Your original journey" />
+        </>
+      )}
+      <JourneyTimeline
+        legs={journey.legs}
+        departAt={journey.departAt}
+        arriveAt={journey.arriveAt}
+        isApproximate={journey.isApproximate}
+        needs={planned.options}
+        renderLegEnd={renderFallbackLink}
+      />
+    </BottomSheetScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,49 @@
+import { MS_PER_MINUTE, type Journey } from '@alight/core';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCount } from '../../../components/formatCount';
+import { useNow } from '../../../queries/useNow';
+import { Pill, Text, WrapRow } from '../../../ui';
+import { listBlockingDisruptions } from '../journey/disruptions';
+import { joinDetails } from '../journey/joinParts';
+import { ADJUSTED_PILL, findAccessPill } from '../journey/journeyPills';
+import { formatArrival, formatFare, formatOtherDay } from '../journey/journeyText';
+
+export function JourneySummary({
+  journey,
+  destinationName,
+}: {
+  journey: Journey;
+  destinationName: string;
+}) {
+  const nowMs = useNow(MS_PER_MINUTE);
+  const { durationMin, access, liftCount } = journey;
+  const pill = journey.isAdjustedForAccess ? ADJUSTED_PILL : findAccessPill(journey);
+  const isBlocked = listBlockingDisruptions(journey.legs).length > 0;
+  return (
+    <View>
+      <WrapRow style={styles.titleRow}>
+        <Text
+          role="heading"
+          variant="figure"
+          accessibilityLabel={`${formatCount(durationMin, 'minute')} to ${destinationName}`}
+        >
+          {durationMin} min
+        </Text>
+        {pill && !isBlocked && <Pill {...pill} />}
+      </WrapRow>
+      <Text variant="caption">
+        {joinDetails([
+          formatOtherDay(journey.departAt, nowMs),
+          formatArrival(journey),
+          formatFare(journey),
+          access.length > 0 && liftCount > 0 && formatCount(liftCount, 'lift'),
+        ])}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { justifyContent: 'space-between' },
+});

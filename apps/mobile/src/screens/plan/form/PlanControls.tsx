@@ -1,0 +1,68 @@
+import { formatLondonTime, MS_PER_MINUTE, type RequestTime } from '@alight/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useNow } from '../../../queries/useNow';
+import {
+  resetTravelOptions,
+  updatePlannerForm,
+  usePlannerFormStore,
+} from '../../../stores/plannerFormStore';
+import { useTravelOptions } from '../../../stores/useTravelOptions';
+import { Button, Chip, WrapRow } from '../../../ui';
+import { joinDetails } from '../journey/joinParts';
+import { formatOtherDay } from '../journey/journeyText';
+import { JourneyTimeSheet } from './JourneyTimeSheet';
+
+function formatWhen(when: RequestTime | null, nowMs: number): string {
+  if (!when) return 'Leave now';
+  const verb = when.timeIs === 'arrive' ? 'Arrive' : 'Leave';
+  return joinDetails([`${verb} ${formatLondonTime(when.time)}`, formatOtherDay(when.time, nowMs)]);
+}
+
+export function PlanControls() {
+  const navigation = useNavigation();
+  const when = usePlannerFormStore((state) => state.when);
+  const { isCustom } = useTravelOptions();
+  const nowMs = useNow(MS_PER_MINUTE);
+  const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
+
+  return (
+    <WrapRow>
+      <Chip
+        icon="clock"
+        label={formatWhen(when, nowMs)}
+        accessibilityHint="Changes when you travel"
+        onPress={() => setIsTimeSheetOpen(true)}
+      />
+      <Chip
+        icon="sliders"
+        label={isCustom ? 'Customised' : 'Options'}
+        variant={isCustom ? 'tinted' : 'filled'}
+        accessibilityHint="Opens travel options"
+        onPress={() => navigation.navigate('TravelOptions')}
+      />
+      {isCustom && (
+        <Button
+          variant="text"
+          label="Reset"
+          accessibilityHint="Restores your default travel options"
+          onPress={resetTravelOptions}
+          style={styles.reset}
+        />
+      )}
+      {isTimeSheetOpen && (
+        <JourneyTimeSheet
+          when={when}
+          onChange={(newWhen) => updatePlannerForm({ when: newWhen })}
+          onClose={() => setIsTimeSheetOpen(false)}
+        />
+      )}
+    </WrapRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  reset: { marginLeft: 'auto' },
+});

@@ -1,0 +1,13 @@
+import { Banner } from '../../../ui';
+import { STEP_FREE_ICON } from '../journey/accessIcons';
+
+export function StepFreeModeBanner() {
+  return (
+    <Banner
+      tone="primary"
+      icon={STEP_FREE_ICON}
+      title="Step-free mode is on."
+      message="Journeys are step-free to the platform."
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { Linking } from 'react-native';
+
+import { useGuidanceStore } from '../../../stores/guidanceStore';
+import { Banner, Text } from '../../../ui';
+
+export function GuidanceNotices() {
+  const alertState = useGuidanceStore((state) => state.alertState);
+  return (
+    <>
+      {alertState === 'denied' && (
+        <Banner
+          tone="warning"
+          icon="bell-off"
+          title="Notifications are off,"
+          message="so we can't tell you when to get off."
+          action={{ label: 'Open settings', onPress: () => Linking.openSettings() }}
+        />
+      )}
+      {alertState === 'failed' && (
+        <Banner
+          tone="warning"
+          icon="bell-off"
+          title="We couldn't set your alerts."
+          message="Keep an eye on the stops."
+        />
+      )}
+      <Text variant="caption">
+        Steps follow the clock, so they work with no signal. If you are ahead or behind, use
+        Previous and Next.
+        {alertState === 'scheduled' && " We'll alert you before each stop where you get off."}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,166 @@
+import { formatLondonTime, isRideLeg, MS_PER_SECOND } from '@alight/core';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { useNow } from '../../../queries/useNow';
+import { useGuidanceStore, type Guidance } from '../../../stores/guidanceStore';
+import { spacing } from '../../../theme';
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  Card,
+  ListRow,
+  ProgressBar,
+  RowGroup,
+  Screen,
+  Text,
+  useAnnouncement,
+  useToast,
+} from '../../../ui';
+import { LIFT_ICON } from '../journey/accessIcons';
+import { BlockedJourneyBanner } from '../journey/BlockedJourneyBanner';
+import { DataFreshnessBanners } from '../journey/DataFreshnessBanners';
+import { listDisruptions } from '../journey/disruptions';
+import { NoJourneyScreen } from '../journey/NoJourneyScreen';
+import { useLiveJourney } from '../journey/useLiveJourney';
+import { useOpenJourney } from '../journey/useOpenJourney';
+import { DisruptionBanner } from '../timeline/DisruptionBanner';
+import { GuidanceNotices } from './GuidanceNotices';
+import {
+  getArrivalMs,
+  getStepIndex,
+  listBlockingDisruptionsAhead,
+  selectNextStep,
+  selectPreviousStep,
+} from './guidanceProgress';
+import { listGuidanceSteps } from './guidanceSteps';
+import { StepDetails } from './StepDetails';
+import { useGuidanceActions } from './useGuidanceActions';
+
+const CLOCK_INTERVAL_MS = 5 * MS_PER_SECOND;
+
+export function GuidanceScreen() {
+  const guidance = useGuidanceStore((state) => state.guidance);
+  return guidance ? (
+    <ActiveGuidance guidance={guidance} />
+  ) : (
+    <NoJourneyScreen title="No journey in progress" />
+  );
+}
+
+function ActiveGuidance({ guidance }: { guidance: Guidance }) {
+  const navigation = useNavigation();
+  const openJourney = useOpenJourney();
+  const { showToast } = useToast();
+  const { setGuidance } = useGuidanceActions();
+  const nowMs = useNow(CLOCK_INTERVAL_MS);
+  const { planned, delayMs, isPaused } = guidance;
+  const live = useLiveJourney(planned);
+
+  const steps = listGuidanceSteps(live.journey);
+  const stepIndex = getStepIndex(guidance, nowMs);
+  const [step, nextStep] = steps.slice(stepIndex);
+  useAnnouncement(step?.title);
+  if (!step) return <NoJourneyScreen title="No journey in progress" />;
+
+  const { leg } = step;
+  const blockingDisruptions = listBlockingDisruptionsAhead(steps.slice(stepIndex));
+  const advisories = nextStep ? listDisruptions([leg]).filter(({ isBlocking }) => !isBlocking) : [];
+
+  function endGuidance() {
+    navigation.goBack();
+    setGuidance(null);
+    showToast({
+      message: 'Journey ended',
+      action: { label: 'Undo', onPress: () => setGuidance(guidance) },
+    });
+  }
+
+  return (
+    <Screen
+      title={`To ${planned.to.name}`}
+      subtitle={`Arrive about ${formatLondonTime(getArrivalMs(guidance))}`}
+      headerTrailing={
+        nextStep && (
+          <Button
+            variant="text"
+            label="End"
+            accessibilityLabel="End journey"
+            onPress={endGuidance}
+          />
+        )
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label="Previous"
+            isDisabled={stepIndex === 0}
+            onPress={() => setGuidance(selectPreviousStep(guidance, stepIndex))}
+          />
+          {nextStep ? (
+            <Button
+              label={step.kind === 'board' ? "I'm on board" : 'Next'}
+              onPress={() => setGuidance(selectNextStep(guidance, stepIndex, Date.now()))}
+            />
+          ) : (
+            <Button label="Finish" onPress={endGuidance} />
+          )}
+        </ButtonRow>
+      }
+    >
+      <ProgressBar fraction={(stepIndex + 1) / steps.length} />
+      {blockingDisruptions.length > 0 && (
+        <BlockedJourneyBanner
+          disruptions={blockingDisruptions}
+          action={{ label: 'See what to do', onPress: () => openJourney(planned) }}
+        />
+      )}
+      <DataFreshnessBanners live={live} />
+      {isPaused && <Banner icon="pause" title="Paused on this step" message="until you move on." />}
+      <Card style={styles.currentStep}>
+        <Text
+          variant="overline"
+          color="primary"
+        >{`Now · step ${stepIndex + 1} of ${steps.length}`}</Text>
+        <Text role="heading" variant="title">
+          {step.title}
+        </Text>
+        <StepDetails
+          step={step}
+          needs={planned.options}
+          isApproximate={planned.journey.isApproximate}
+          planTimeMs={nowMs - delayMs}
+        />
+      </Card>
+      {advisories.map((disruption, disruptionIndex) => (
+        <DisruptionBanner key={disruptionIndex} disruption={disruption} />
+      ))}
+      {nextStep && (
+        <Card accessibilityLabel={`Then: ${nextStep.title}`} style={styles.nextStep}>
+          <Text variant="overline">Then</Text>
+          <Text variant="rowTitle">{nextStep.title}</Text>
+        </Card>
+      )}
+      <RowGroup>
+        {nextStep && isRideLeg(leg) && leg.liftFallbacks.length > 0 && (
+          <ListRow
+            icon={LIFT_ICON}
+            title={`If a lift is out at ${leg.toName}`}
+            onPress={() =>
+              navigation.navigate('LiftFallback', { ride: leg, needs: planned.options })
+            }
+          />
+        )}
+        <ListRow icon="map" title="Map and all steps" onPress={() => openJourney(planned)} />
+      </RowGroup>
+      <GuidanceNotices />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  currentStep: { gap: spacing.md },
+  nextStep: { gap: spacing.xs },
+});

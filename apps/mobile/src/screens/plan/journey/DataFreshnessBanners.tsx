@@ -1,0 +1,14 @@
+import { StaleBanner } from '../../../ui';
+import { LiftStatusUnavailableBanner } from './LiftStatusUnavailableBanner';
+import type { LiveJourney } from './useLiveJourney';
+
+/** States what is not known about a journey, so that the absence of a warning is not good news. */
+export function DataFreshnessBanners({ live }: { live: LiveJourney }) {
+  const { journey, updatedAtMs, isOffline, isStale, isLiftStatusAvailable } = live;
+  return (
+    <>
+      {isStale && <StaleBanner updatedAt={updatedAtMs} isOffline={isOffline} />}
+      {journey.access.length > 0 && !isLiftStatusAvailable && <LiftStatusUnavailableBanner />}
+    </>
+  );
+}

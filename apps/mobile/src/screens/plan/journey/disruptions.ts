@@ -1,0 +1,36 @@
+import { getSeverityRule, isRideLeg, type LegDisruption, type RouteLeg } from '@alight/core';
+
+import { SEVERITY_ICONS } from '../../../components/severityIcons';
+import type { Tone } from '../../../theme';
+import type { IconName } from '../../../ui';
+import { LIFT_ICON } from './accessIcons';
+
+const TONES_WORST_FIRST: Tone[] = ['error', 'warning', 'neutral'];
+
+export function getDisruptionAppearance({ kind, isBlocking, severity }: LegDisruption): {
+  tone: Tone;
+  icon: IconName;
+} {
+  if (kind === 'lift') return { tone: isBlocking ? 'error' : 'warning', icon: LIFT_ICON };
+  if (isBlocking) return { tone: 'error', icon: 'alert-triangle' };
+  if (kind === 'station') return { tone: 'neutral', icon: 'info' };
+  // The mode changes a severity's rank, but not its tone.
+  const { tone, level } = getSeverityRule(severity, 'tube');
+  return { tone, icon: SEVERITY_ICONS[level] };
+}
+
+export function findWorstDisruption(disruptions: LegDisruption[]): LegDisruption | undefined {
+  const getRank = (disruption: LegDisruption) =>
+    disruption.isBlocking
+      ? -1
+      : TONES_WORST_FIRST.indexOf(getDisruptionAppearance(disruption).tone);
+  return [...disruptions].sort((first, second) => getRank(first) - getRank(second))[0];
+}
+
+export function listDisruptions(legs: RouteLeg[]): LegDisruption[] {
+  return legs.filter(isRideLeg).flatMap((ride) => ride.disruptions);
+}
+
+export function listBlockingDisruptions(legs: RouteLeg[]): LegDisruption[] {
+  return listDisruptions(legs).filter((disruption) => disruption.isBlocking);
+}

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radius } from '../../../theme';
+import { Card, Skeleton, SkeletonGroup } from '../../../ui';
+
+export function JourneySkeletons({ cardCount }: { cardCount: number }) {
+  return (
+    <SkeletonGroup accessibilityLabel="Finding journeys">
+      {Array.from({ length: cardCount }, (_, cardIndex) => (
+        <Card key={cardIndex}>
+          <View style={styles.row}>
+            <Skeleton width="48%" height={24} />
+            <Skeleton width={56} height={24} />
+          </View>
+          <View style={styles.row}>
+            <Skeleton width="32%" height={20} />
+            <Skeleton width="28%" height={20} />
+          </View>
+          <Skeleton width="40%" height={24} radius={radius.full} />
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+});

@@ -1,0 +1,142 @@
+import {
+  formatDay,
+  formatLondonTime,
+  getLondonDate,
+  isStepFreeRequired,
+  MODE_NAMES,
+  type JourneysResponse,
+  type NoJourneyReason,
+  type RequestTime,
+  type TravelOptions,
+} from '@alight/core';
+import { useNavigation } from '@react-navigation/native';
+
+import { updatePlannerForm } from '../../../stores/plannerFormStore';
+import { setStepFreeMode, useStepFreeModeStore } from '../../../stores/stepFreeModeStore';
+import { EmptyState, useAnnouncement, type Action, type IconName } from '../../../ui';
+import { LIFT_ICON, STEP_FREE_ICON } from '../journey/accessIcons';
+
+const EXPLANATIONS: Record<NoJourneyReason, { icon: IconName; title: string; message: string }> = {
+  sameLocation: {
+    icon: 'map-pin',
+    title: "You're already there",
+    message: 'The start and the destination are the same place.',
+  },
+  christmasDay: {
+    icon: 'calendar',
+    title: 'No service on Christmas Day',
+    message: 'Trains, trams and buses do not run on 25 December.',
+  },
+  modes: {
+    icon: 'sliders',
+    title: 'No journey by these modes',
+    message: 'There is one if you allow more ways to travel.',
+  },
+  boardingLimits: {
+    icon: STEP_FREE_ICON,
+    title: 'No journey within your boarding needs',
+    message: 'There is one with a larger gap or step, or with a staff ramp.',
+  },
+  access: {
+    icon: STEP_FREE_ICON,
+    title: 'No journey with your access options',
+    message: 'The routes we found have stairs or escalators, or access that we cannot confirm.',
+  },
+  liftOutage: {
+    icon: LIFT_ICON,
+    title: 'A lift is out of service',
+    message: 'Every route with your access options needs a lift that is out.',
+  },
+  disruption: {
+    icon: 'alert-triangle',
+    title: 'Closures block this journey',
+    message: 'Every route uses a line or station that is closed at this time.',
+  },
+  noService: {
+    icon: 'moon',
+    title: 'Nothing runs at this time',
+    message: 'There is a journey at another time.',
+  },
+  noRoute: {
+    icon: 'map',
+    title: 'No journey found',
+    message: 'Try a station or bus stop near one of these places.',
+  },
+};
+
+function formatTimeSuggestion({ time, timeIs }: RequestTime): string {
+  return `${timeIs === 'arrive' ? 'Arrive by' : 'Leave at'} ${formatLondonTime(time)} on ${formatDay(getLondonDate(time))}`;
+}
+
+function formatOptionsSuggestion(
+  reason: NoJourneyReason,
+  current: TravelOptions,
+  suggested: TravelOptions,
+): string {
+  if (reason === 'boardingLimits') return 'Relax boarding needs';
+  if (reason !== 'modes') return 'Plan without access options';
+  const [addedMode, ...otherAddedModes] = suggested.modes.filter(
+    (mode) => !current.modes.includes(mode),
+  );
+  return addedMode && otherAddedModes.length === 0
+    ? `Include ${MODE_NAMES[addedMode]}`
+    : 'Include more modes';
+}
+
+interface NoJourneysProps {
+  response: JourneysResponse;
+  options: TravelOptions;
+}
+
+export function NoJourneys({
+  response: { reason = 'noRoute', suggestion },
+  options,
+}: NoJourneysProps) {
+  const navigation = useNavigation();
+  const isStepFreeMode = useStepFreeModeStore((state) => state.isStepFreeMode);
+  const { icon, title, message } = EXPLANATIONS[reason];
+  const { when, options: suggestedOptions } = suggestion ?? {};
+  const endsStepFreeMode =
+    isStepFreeMode && suggestedOptions && !isStepFreeRequired(suggestedOptions.access);
+  useAnnouncement(title);
+
+  function getAction(): Action {
+    if (when)
+      return { label: formatTimeSuggestion(when), onPress: () => updatePlannerForm({ when }) };
+    if (suggestedOptions) {
+      return {
+        label: formatOptionsSuggestion(reason, options, suggestedOptions),
+        onPress: () => {
+          if (endsStepFreeMode) setStepFreeMode(false);
+          updatePlannerForm({ customOptions: suggestedOptions });
+        },
+      };
+    }
+    return {
+      label: 'Change destination',
+      onPress: () => navigation.navigate('Search', { purpose: 'to' }),
+    };
+  }
+
+  const statusAction = {
+    label: 'See status',
+    onPress: () => navigation.navigate('Tabs', { screen: 'Status' }),
+  };
+
+  return (
+    <EmptyState
+      isCompact
+      icon={icon}
+      title={title}
+      message={
+        endsStepFreeMode
+          ? `${message} Planning without access options turns off step-free mode.`
+          : message
+      }
+      action={getAction()}
+      secondaryAction={
+        reason === 'liftOutage' || reason === 'disruption' ? statusAction : undefined
+      }
+    />
+  );
+}

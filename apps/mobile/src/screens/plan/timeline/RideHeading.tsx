@@ -1,0 +1,36 @@
+import { formatLineName, type RouteRide } from '@alight/core';
+import { StyleSheet, View } from 'react-native';
+
+import { LineBadge } from '../../../components/LineBadge';
+import { spacing } from '../../../theme';
+import { Text, WrapRow } from '../../../ui';
+import { joinDetails, joinSpokenParts } from '../journey/joinParts';
+import { formatClockTime } from '../journey/journeyText';
+
+export function RideHeading({ ride, isApproximate }: { ride: RouteRide; isApproximate: boolean }) {
+  const { lineId, towards, fromPlatform, headwayMin, departAt } = ride;
+  const direction = `towards ${towards}`;
+  const details = [
+    fromPlatform,
+    headwayMin ? `Every ${headwayMin} min` : `Departs ${formatClockTime(departAt, isApproximate)}`,
+  ];
+  return (
+    <View
+      accessible
+      accessibilityLabel={joinSpokenParts([`${formatLineName(lineId)} ${direction}`, ...details])}
+      style={styles.heading}
+    >
+      <WrapRow gap={spacing.xs} style={styles.line}>
+        <LineBadge lineId={lineId} />
+        <Text style={styles.direction}>{direction}</Text>
+      </WrapRow>
+      <Text variant="caption">{joinDetails(details)}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs },
+  line: { columnGap: spacing.sm },
+  direction: { flexShrink: 1 },
+});
