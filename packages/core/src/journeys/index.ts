@@ -1,4 +1,5 @@
 export * from './api';
+export * from './disruptions';
 export * from './journey';
 export * from './journeyRequest';
 export * from './leg';

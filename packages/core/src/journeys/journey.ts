@@ -66,7 +66,7 @@ export const noJourneyReasonSchema = z.enum([
 ]);
 export type NoJourneyReason = z.infer<typeof noJourneyReasonSchema>;
 
-const requestTimeSchema = z.object({ time: journeyTimeSchema, timeIs: timeIsSchema });
+export const requestTimeSchema = z.object({ time: journeyTimeSchema, timeIs: timeIsSchema });
 export type RequestTime = z.infer<typeof requestTimeSchema>;
 
 /** The replacement for one part of the request with which the planner found a journey. */

@@ -29,9 +29,8 @@ export const legStationPathSchema = z.object({
   /** Flights of stairs and escalators. `null` is unknown. */
   stairCount: z.int().nullable(),
   escalatorCount: z.int().nullable(),
+  /** In the user's words, such as "Lift status not available". */
   notes: z.array(z.string()),
-  /** False where the feed cannot report a fault: "Lift status not available". */
-  hasLiftStatus: z.boolean(),
 });
 export type LegStationPath = z.infer<typeof legStationPathSchema>;
 

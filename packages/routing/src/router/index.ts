@@ -1,1 +1,15 @@
-export {};
+export { BACKWARD, FORWARD, getEndSeconds, type Direction } from './direction';
+export * from './findFastestPaths';
+export * from './findItineraries';
+export * from './findNextRide';
+export * from './Itinerary';
+export type { LineSection } from './lineSections';
+export * from './Raptor';
+export * from './Ride';
+export * from './SearchQuery';
+export * from './ServiceFilter';
+export * from './StationWalks';
+export * from './stopFootpaths';
+export { UNREACHABLE } from './StopLabels';
+export * from './TransferModel';
+export * from './TransitRouter';

@@ -13,12 +13,14 @@ export class Timetable {
   readonly lines: readonly TimetableLine[];
   readonly stops: readonly Stop[];
   readonly patternCount: number;
+  readonly lastArrivalSeconds: number;
   private readonly stopIndexesBySiteId = new Map<string, number[]>();
 
   constructor(private readonly data: TimetableData) {
     this.isApproximate = data.isApproximate;
     this.lines = data.lines;
     this.stops = data.stops;
+    this.lastArrivalSeconds = data.lastArrivalSeconds;
     this.patternCount = data.patternLineIndexes.length;
     data.stops.forEach((stop, stopIndex) => {
       const siteId = getSiteId(stop);
@@ -96,11 +98,6 @@ export class Timetable {
 
   copyCallFlags(): Uint8Array {
     return new Uint8Array(this.data.callFlags);
-  }
-
-  /** The shortest time of any trip from the previous call to `callIndex`. */
-  getMinRideSeconds(callIndex: number): number {
-    return this.data.callMinRideSeconds[callIndex]!;
   }
 
   getFirstTrip(patternIndex: number, weekdayIndex: number): number {

@@ -1,6 +1,6 @@
 import { partitionTrips } from './partitionTrips';
 import { CAN_ALIGHT, CAN_BOARD, type TimetableData } from './timetableData';
-import type { PatternInput, RunTimeProfile, TimetableInput } from './timetableInput';
+import type { PatternInput, TimetableInput } from './timetableInput';
 
 const MAX_PROFILE_SECONDS = 0xffff;
 
@@ -42,12 +42,11 @@ function appendProfiles({ lineId, calls, profiles }: PatternInput, profileSecond
   });
 }
 
-function getMinRideSeconds(profiles: RunTimeProfile[], position: number): number {
-  if (position === 0) return 0;
-  return profiles.reduce(
-    (minSeconds, { arrivalSeconds, departureSeconds }) =>
-      Math.min(minSeconds, arrivalSeconds[position]! - departureSeconds[position - 1]!),
-    MAX_PROFILE_SECONDS,
+function getLastArrivalSeconds({ trips, profiles }: PatternInput): number {
+  return trips.reduce(
+    (lastSeconds, { startSeconds, profileIndex }) =>
+      Math.max(lastSeconds, startSeconds + profiles[profileIndex]!.arrivalSeconds.at(-1)!),
+    0,
   );
 }
 
@@ -56,16 +55,17 @@ export function buildTimetableData(input: TimetableInput): TimetableData {
   const getLineIndex = createIndexLookup(lines, 'lineId');
   const getStopIndex = createIndexLookup(stops, 'stopId');
   const profileSeconds: number[] = [];
+  let lastArrivalSeconds = 0;
 
   const patterns = Array.from(input.patterns).flatMap((pattern) => {
     const lineIndex = getLineIndex(pattern.lineId);
+    lastArrivalSeconds = Math.max(lastArrivalSeconds, getLastArrivalSeconds(pattern));
     const profileOffsets = appendProfiles(pattern, profileSeconds);
     const calls = pattern.calls.map(({ stopId, canBoard, canAlight }, position) => ({
       stopIndex: getStopIndex(stopId),
       flags:
         (canBoard && position < pattern.calls.length - 1 ? CAN_BOARD : 0) |
         (canAlight && position > 0 ? CAN_ALIGHT : 0),
-      minRideSeconds: getMinRideSeconds(pattern.profiles, position),
     }));
     return partitionTrips(pattern).map((weeklyTrips) => {
       return { lineIndex, headsign: pattern.headsign, calls, weeklyTrips, profileOffsets };
@@ -81,6 +81,7 @@ export function buildTimetableData(input: TimetableInput): TimetableData {
     isApproximate,
     lines,
     stops,
+    lastArrivalSeconds,
     patternLineIndexes: Uint16Array.from(patterns, ({ lineIndex }) => lineIndex),
     patternHeadsigns: patterns.map(({ headsign }) => headsign),
     firstCallByPattern: buildRangeOffsets(patterns.map((pattern) => pattern.calls.length)),
@@ -90,7 +91,6 @@ export function buildTimetableData(input: TimetableInput): TimetableData {
       patterns.flatMap((pattern, patternIndex) => pattern.calls.map(() => patternIndex)),
     ),
     callFlags: Uint8Array.from(calls, ({ flags }) => flags),
-    callMinRideSeconds: Uint16Array.from(calls, ({ minRideSeconds }) => minRideSeconds),
     firstCallByStop: buildRangeOffsets(callIndexesByStop.map(({ length }) => length)),
     stopCallIndexes: Uint32Array.from(callIndexesByStop.flat()),
     tripStartSeconds: Int32Array.from(dailyTrips.flat(), ({ startSeconds }) => startSeconds),

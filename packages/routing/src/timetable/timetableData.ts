@@ -18,6 +18,8 @@ export interface Stop extends Coordinates {
   platformCode: string;
   /** "Westbound Platform 1" or "Towards Aldgate"; empty if unknown. */
   description: string;
+  /** The five-digit code on a bus stop's sign; empty if there is none. */
+  smsCode: string;
 }
 
 /** Bits of `TimetableData.callFlags`. */
@@ -38,6 +40,8 @@ export interface TimetableData {
   isApproximate: boolean;
   lines: TimetableLine[];
   stops: Stop[];
+  /** The latest arrival of any trip, in seconds from the start of its service date. */
+  lastArrivalSeconds: number;
 
   patternLineIndexes: Uint16Array;
   patternHeadsigns: string[];
@@ -51,8 +55,6 @@ export interface TimetableData {
   callStopIndexes: Uint32Array;
   callPatternIndexes: Uint32Array;
   callFlags: Uint8Array;
-  /** The shortest time of any trip from the previous call to this one. */
-  callMinRideSeconds: Uint16Array;
 
   /** `stopCallIndexes` holds every call index, grouped by stop. */
   firstCallByStop: Uint32Array;

@@ -1,0 +1,46 @@
+import type { ServiceDay } from '../timetable';
+import type { Direction } from './direction';
+import type { Ride } from './Ride';
+import type { ServiceFilter } from './ServiceFilter';
+import type { TransferModel } from './TransferModel';
+
+/** The street distance between one end of a journey and each stop near it, by stop index. */
+export type EndWalks = ReadonlyMap<number, number>;
+
+/** What a journey may use. It has no direction. */
+export interface SearchSpace {
+  originWalks: EndWalks;
+  destinationWalks: EndWalks;
+  serviceDays: readonly ServiceDay[];
+  filter: ServiceFilter;
+  transfers: TransferModel;
+}
+
+/** Exclusive limits on the search time of the labels at each stop. */
+export interface StopLimits {
+  ready: Int32Array;
+  alighted: Int32Array;
+}
+
+/** Every time here is a search time: see `Direction`. */
+export interface SearchQuery {
+  space: SearchSpace;
+  direction: Direction;
+  startSeconds: number;
+  /** No path may end later. */
+  deadlineSeconds: number;
+  /** Paths that end up to this long after the best one are kept. */
+  slackSeconds: number;
+  maxRideCount: number;
+  /** The search starts as if a ride had just ended at this stop, and not from the street. */
+  startStopIndex?: number;
+  /** From a search in the opposite direction over the same space, or over a superset of it. */
+  limits?: StopLimits;
+}
+
+export interface Path {
+  /** In travel order. */
+  rides: Ride[];
+  /** The search time at which the path reaches the far end of the journey. */
+  endSeconds: number;
+}

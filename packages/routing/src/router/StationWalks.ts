@@ -1,0 +1,89 @@
+import type { PathCost, StationAccess } from '../stations';
+import type { Timetable } from '../timetable';
+import { FORWARD, type Direction } from './direction';
+
+/** A walk between two platforms that stays inside the station. `stopIndex` is its other end. */
+export interface Change extends PathCost {
+  stopIndex: number;
+}
+
+export interface IndexedWalks {
+  entry: PathCost | null;
+  exit: PathCost | null;
+  changes: Change[];
+}
+
+type WalkSource = Pick<StationAccess, 'findWalks'>;
+
+const NO_CHANGES: readonly Change[] = [];
+
+/** The walks inside every station under one `StationAccess`, by stop index. */
+export class StationWalks {
+  private incomingChanges?: Map<number, Change[]>;
+
+  private constructor(
+    private readonly timetable: Timetable,
+    private readonly platformIndexById: ReadonlyMap<string, number>,
+    readonly walksByPlatform: ReadonlyMap<number, IndexedWalks>,
+  ) {}
+
+  static fromAccess(timetable: Timetable, access: WalkSource): StationWalks {
+    const platformIndexById = new Map<string, number>();
+    timetable.stops.forEach(({ id, stationId }, stopIndex) => {
+      if (stationId !== null) platformIndexById.set(id, stopIndex);
+    });
+    const emptyWalks = new StationWalks(timetable, platformIndexById, new Map());
+    return emptyWalks.replacePlatforms(platformIndexById.values(), access);
+  }
+
+  /** Returns a copy in which the stations, and any joined to them indoors, follow `access`. */
+  replaceStations(stationIds: readonly string[], access: WalkSource): StationWalks {
+    if (stationIds.length === 0) return this;
+    const platforms = stationIds.flatMap((stationId) => this.timetable.listStopIndexes(stationId));
+    const joinedPlatforms = platforms
+      .flatMap((stopIndex) => this.getIncomingChanges().get(stopIndex) ?? [])
+      .map(({ stopIndex }) => stopIndex);
+    return this.replacePlatforms(new Set([...platforms, ...joinedPlatforms]), access);
+  }
+
+  listChanges(stopIndex: number, direction: Direction): readonly Change[] {
+    const changes =
+      direction === FORWARD
+        ? this.walksByPlatform.get(stopIndex)?.changes
+        : this.getIncomingChanges().get(stopIndex);
+    return changes ?? NO_CHANGES;
+  }
+
+  private getIncomingChanges(): Map<number, Change[]> {
+    if (this.incomingChanges) return this.incomingChanges;
+    this.incomingChanges = new Map(
+      [...this.walksByPlatform.keys()].map((stopIndex) => [stopIndex, []]),
+    );
+    for (const [fromStopIndex, { changes }] of this.walksByPlatform) {
+      for (const { stopIndex, durationSec, liftCount } of changes) {
+        this.incomingChanges
+          .get(stopIndex)
+          ?.push({ stopIndex: fromStopIndex, durationSec, liftCount });
+      }
+    }
+    return this.incomingChanges;
+  }
+
+  private replacePlatforms(stopIndexes: Iterable<number>, access: WalkSource): StationWalks {
+    const { timetable, platformIndexById } = this;
+    const walksByPlatform = new Map(this.walksByPlatform);
+    for (const fromStopIndex of stopIndexes) {
+      const walks = access.findWalks(timetable.getStop(fromStopIndex).id);
+      const changes = (walks?.transfers ?? []).flatMap(({ toStopId, durationSec, liftCount }) => {
+        const stopIndex = platformIndexById.get(toStopId);
+        return stopIndex === undefined ? [] : [{ stopIndex, durationSec, liftCount }];
+      });
+      walksByPlatform.set(fromStopIndex, {
+        entry: walks?.entry ?? null,
+        exit: walks?.exit ?? null,
+        changes,
+      });
+    }
+    return new StationWalks(timetable, platformIndexById, walksByPlatform);
+  }
+}

@@ -1,0 +1,58 @@
+import { IndexSet } from './IndexSet';
+
+/** Later than any search time, yet a sum of three is still a small integer to V8. */
+export const UNREACHABLE = 2 ** 28;
+export const NO_INDEX = -1;
+
+/** The best way found so far to each stop. */
+export class StopLabels {
+  readonly seconds: Int32Array;
+  /** Riding time plus weighted walking time. It decides between ways to catch the same trip. */
+  readonly costs: Int32Array;
+  /** The last ride: an index into the search's boardings, and the call at which it ended. */
+  readonly boardingIndexes: Int32Array;
+  readonly alightCalls: Int32Array;
+  readonly updatedStops: IndexSet;
+  private limits?: Int32Array;
+
+  constructor(stopCount: number) {
+    this.seconds = new Int32Array(stopCount);
+    this.costs = new Int32Array(stopCount);
+    this.boardingIndexes = new Int32Array(stopCount);
+    this.alightCalls = new Int32Array(stopCount);
+    this.updatedStops = new IndexSet(stopCount);
+  }
+
+  /** A label is only ever replaced by an earlier one, so `limits` prunes at no further cost. */
+  resetLabels(limits?: Int32Array): void {
+    this.limits = limits;
+    if (limits) this.seconds.set(limits);
+    else this.seconds.fill(UNREACHABLE);
+    this.updatedStops.clear();
+  }
+
+  setLabel(
+    stopIndex: number,
+    seconds: number,
+    cost: number,
+    boardingIndex: number,
+    alightCall: number,
+  ): void {
+    this.seconds[stopIndex] = seconds;
+    this.costs[stopIndex] = cost;
+    this.boardingIndexes[stopIndex] = boardingIndex;
+    this.alightCalls[stopIndex] = alightCall;
+    this.updatedStops.add(stopIndex);
+  }
+
+  /** The exclusive limits that these labels put on a search in the opposite direction. */
+  buildOppositeLimits(): Int32Array {
+    const limits = new Int32Array(this.seconds.length);
+    for (let stopIndex = 0; stopIndex < limits.length; stopIndex++) {
+      const seconds = this.seconds[stopIndex]!;
+      const hasLabel = seconds < (this.limits ? this.limits[stopIndex]! : UNREACHABLE);
+      limits[stopIndex] = hasLabel ? 1 - seconds : -UNREACHABLE;
+    }
+    return limits;
+  }
+}

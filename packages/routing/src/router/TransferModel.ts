@@ -1,0 +1,98 @@
+import type { PathCost } from '../stations';
+import { FORWARD } from './direction';
+import type { Change, StationWalks } from './StationWalks';
+import type { StopFootpaths } from './stopFootpaths';
+import { UNREACHABLE } from './StopLabels';
+
+export interface WalkingRates {
+  secondsPerMeter: number;
+  /** Multiplies the time of walks inside stations. */
+  stationTimeFactor: number;
+  /** A penalty, in addition to the time that a lift takes. */
+  secondsPerLift: number;
+  /** Added to every transfer by the street. */
+  streetMarginSeconds: number;
+}
+
+/** The walk between two rides. */
+export interface Transfer {
+  seconds: number;
+  liftCount: number;
+  /** `null` for a change inside a station. */
+  streetMeters: number | null;
+}
+
+/** The time of every walk to, from and between stops, for one traveller. */
+export class TransferModel {
+  /** By stop index: 0 for a bus stop, `UNREACHABLE` for a platform without a usable path. */
+  readonly entrySeconds: Int32Array;
+  readonly exitSeconds: Int32Array;
+  readonly isPlatform: Uint8Array;
+
+  constructor(
+    readonly stationWalks: StationWalks,
+    readonly footpaths: StopFootpaths,
+    readonly rates: WalkingRates,
+  ) {
+    const stopCount = footpaths.firstFootpathByStop.length - 1;
+    this.entrySeconds = new Int32Array(stopCount);
+    this.exitSeconds = new Int32Array(stopCount);
+    this.isPlatform = new Uint8Array(stopCount);
+    stationWalks.walksByPlatform.forEach(({ entry, exit }, stopIndex) => {
+      this.entrySeconds[stopIndex] = entry ? this.getPathSeconds(entry) : UNREACHABLE;
+      this.exitSeconds[stopIndex] = exit ? this.getPathSeconds(exit) : UNREACHABLE;
+      this.isPlatform[stopIndex] = 1;
+    });
+  }
+
+  replaceRates(rates: Partial<WalkingRates>): TransferModel {
+    return new TransferModel(this.stationWalks, this.footpaths, { ...this.rates, ...rates });
+  }
+
+  getPathSeconds({ durationSec, liftCount }: PathCost): number {
+    const { stationTimeFactor, secondsPerLift } = this.rates;
+    return Math.ceil(durationSec * stationTimeFactor) + liftCount * secondsPerLift;
+  }
+
+  getStreetSeconds(distanceMeters: number): number {
+    return Math.ceil(distanceMeters * this.rates.secondsPerMeter);
+  }
+
+  countLifts(stopIndex: number, walk: 'entry' | 'exit'): number {
+    return this.stationWalks.walksByPlatform.get(stopIndex)?.[walk]?.liftCount ?? 0;
+  }
+
+  /** Returns the quicker of the change inside the station and the walk by the street. */
+  getTransfer(fromStopIndex: number, toStopIndex: number): Transfer {
+    const streetMeters = this.findFootpathMeters(fromStopIndex, toStopIndex);
+    const change = this.findChange(fromStopIndex, toStopIndex);
+    const changeSeconds = change ? this.getPathSeconds(change) : UNREACHABLE;
+    if (streetMeters !== undefined) {
+      const seconds =
+        this.exitSeconds[fromStopIndex]! +
+        this.rates.streetMarginSeconds +
+        this.getStreetSeconds(streetMeters) +
+        this.entrySeconds[toStopIndex]!;
+      const liftCount =
+        this.countLifts(fromStopIndex, 'exit') + this.countLifts(toStopIndex, 'entry');
+      if (seconds < changeSeconds) return { seconds, liftCount, streetMeters };
+    }
+    if (!change)
+      throw new Error(`no transfer from stopIndex ${fromStopIndex} to stopIndex ${toStopIndex}`);
+    return { seconds: changeSeconds, liftCount: change.liftCount, streetMeters: null };
+  }
+
+  private findChange(fromStopIndex: number, toStopIndex: number): Change | undefined {
+    const changes = this.stationWalks.listChanges(fromStopIndex, FORWARD);
+    return changes.find(({ stopIndex }) => stopIndex === toStopIndex);
+  }
+
+  private findFootpathMeters(fromStopIndex: number, toStopIndex: number): number | undefined {
+    const { firstFootpathByStop, stopIndexes, distancesMeters } = this.footpaths;
+    const first = firstFootpathByStop[fromStopIndex]!;
+    const offset = stopIndexes
+      .subarray(first, firstFootpathByStop[fromStopIndex + 1])
+      .indexOf(toStopIndex);
+    return offset < 0 ? undefined : distancesMeters[first + offset];
+  }
+}

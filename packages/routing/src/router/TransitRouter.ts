@@ -1,0 +1,146 @@
+import {
+  canBoard,
+  CYCLE_SHUTTLE_LINE_ID,
+  getPathProfile,
+  WALKING_METERS_PER_SECOND,
+  type AccessNeeds,
+  type Coordinates,
+  type PathProfile,
+  type TransitMode,
+  type TravelOptions,
+  type WalkingPace,
+} from '@alight/core';
+import { LRUCache } from 'lru-cache';
+
+import type { StationNetwork } from '../stations';
+import { listNearbySites, type StreetNetwork } from '../streets';
+import { listServiceDays, type Timetable } from '../timetable';
+import { Raptor } from './Raptor';
+import type { EndWalks, SearchSpace } from './SearchQuery';
+import { ServiceFilter } from './ServiceFilter';
+import { StationWalks } from './StationWalks';
+import { buildStopFootpaths, type StopFootpaths } from './stopFootpaths';
+import { TransferModel, type WalkingRates } from './TransferModel';
+
+/** A location's `id` is that of its station or bus stop, if it is one. */
+export type JourneyEnd = Coordinates & { id: string };
+
+/** The second limit applies where the first reaches no stop. */
+const MAX_END_WALKS_METERS = [1500, 4000];
+/** How much further than the nearest site a bus stop may be. */
+const MAX_BUS_STOP_DETOUR_METERS = 700;
+const STREET_MARGIN_SECONDS = 60;
+/** Lifts and escalators do not follow the pace, so it matters less inside a station. */
+const STATION_TIME_FACTORS: Record<WalkingPace, number> = { slow: 1.3, average: 1, fast: 0.85 };
+
+export function getWalkingRates(walkingPace: WalkingPace): WalkingRates {
+  return {
+    secondsPerMeter: 1 / WALKING_METERS_PER_SECOND[walkingPace],
+    stationTimeFactor: STATION_TIME_FACTORS[walkingPace],
+    secondsPerLift: 0,
+    streetMarginSeconds: STREET_MARGIN_SECONDS,
+  };
+}
+
+export function isStairFree(profile: PathProfile): boolean {
+  return profile === 'stepFree' || profile === 'noStairs';
+}
+
+export function isAlwaysBoardable(mode: TransitMode): boolean {
+  return mode === 'bus' || mode === 'tram';
+}
+
+/** Joins the timetable, stations and streets into search spaces, and caches what they share. */
+export class TransitRouter {
+  readonly raptor: Raptor;
+  private readonly stationWalks = new LRUCache<PathProfile, StationWalks>({
+    max: 4,
+    memoMethod: (profile) =>
+      StationWalks.fromAccess(this.timetable, this.stations.getAccess(profile)),
+  });
+  private readonly footpaths = new LRUCache<boolean, StopFootpaths>({
+    max: 2,
+    memoMethod: (isStepFree) => this.buildFootpaths(isStepFree),
+  });
+  private readonly boardingFilters = new LRUCache<string, ServiceFilter, AccessNeeds>({
+    max: 16,
+    memoMethod: (_key, _staleFilter, { context }) => this.buildBoardingFilter(context),
+  });
+
+  constructor(
+    private readonly timetable: Timetable,
+    private readonly stations: StationNetwork,
+    private readonly streets: StreetNetwork,
+  ) {
+    this.raptor = new Raptor(timetable);
+  }
+
+  /** The space with no disruption. Its times count from `referenceMs`, a whole second. */
+  buildSearchSpace(
+    from: JourneyEnd,
+    to: JourneyEnd,
+    referenceMs: number,
+    options: TravelOptions,
+  ): SearchSpace {
+    const { modes, access, maxGapMm, maxStepMm, avoidStaffRamp, walkingPace } = options;
+    const profile = getPathProfile(access);
+    const isStepFree = isStairFree(profile);
+    const boardingKey = [
+      access.includes('stepFreeVehicle'),
+      maxGapMm,
+      maxStepMm,
+      avoidStaffRamp,
+    ].join();
+    return {
+      originWalks: this.buildEndWalks(from, isStepFree),
+      destinationWalks: this.buildEndWalks(to, isStepFree),
+      serviceDays: listServiceDays(referenceMs),
+      filter: this.boardingFilters
+        .memo(boardingKey, { context: options })
+        .excludeLines(({ id, mode }) => id === CYCLE_SHUTTLE_LINE_ID || !modes.includes(mode)),
+      transfers: new TransferModel(
+        this.stationWalks.memo(profile),
+        this.footpaths.memo(isStepFree),
+        getWalkingRates(walkingPace),
+      ),
+    };
+  }
+
+  private buildEndWalks(end: JourneyEnd, isStepFree: boolean): EndWalks {
+    const { timetable } = this;
+    const walks = new Map<number, number>();
+    for (const maxMeters of MAX_END_WALKS_METERS) {
+      const sites = listNearbySites(this.streets, end, { maxMeters, isStepFree });
+      for (const { siteId, distanceMeters } of [...sites, { siteId: end.id, distanceMeters: 0 }]) {
+        const isNear =
+          distanceMeters <= (sites[0]?.distanceMeters ?? 0) + MAX_BUS_STOP_DETOUR_METERS;
+        for (const stopIndex of timetable.listStopIndexes(siteId)) {
+          if (isNear || timetable.getStop(stopIndex).stationId !== null)
+            walks.set(stopIndex, distanceMeters);
+        }
+      }
+      if (walks.size > 0) break;
+    }
+    return walks;
+  }
+
+  private buildFootpaths(isStepFree: boolean): StopFootpaths {
+    const { sites, footpaths } = this.streets;
+    const distancesMeters = isStepFree
+      ? footpaths.stepFreeDistancesMeters
+      : footpaths.distancesMeters;
+    return buildStopFootpaths(this.timetable, {
+      ...footpaths,
+      siteIds: sites.ids,
+      distancesMeters,
+    });
+  }
+
+  private buildBoardingFilter(needs: AccessNeeds): ServiceFilter {
+    return new ServiceFilter(this.timetable).excludePlatforms(
+      (platform, line) =>
+        !isAlwaysBoardable(line.mode) &&
+        !canBoard(this.stations.getBoarding(platform.id, line.id), needs),
+    );
+  }
+}

@@ -1,0 +1,158 @@
+import { SECONDS_PER_MINUTE } from '@alight/core';
+
+import type { Timetable, TimetableLine } from '../timetable';
+import { getEndSeconds, reverseDirection, type Direction } from './direction';
+import { findFastestPaths, MAX_RIDE_COUNT } from './findFastestPaths';
+import { buildItinerary, scheduleItinerary, type Itinerary } from './Itinerary';
+import type { Raptor } from './Raptor';
+import type { Path, SearchQuery, SearchSpace } from './SearchQuery';
+import { UNREACHABLE } from './StopLabels';
+import type { WalkingRates } from './TransferModel';
+
+/** How much later than the fastest an alternative route may end. */
+const SLACK_SECONDS = 15 * SECONDS_PER_MINUTE;
+const CHANGE_PENALTY_SECONDS = 4 * SECONDS_PER_MINUTE;
+const WALK_PENALTY_FACTOR = 0.5;
+const LIFT_PENALTY_SECONDS = 5 * SECONDS_PER_MINUTE;
+const LEAST_WALKING_FACTOR = 3;
+const MAX_BUS_ONLY_RIDE_COUNT = 2;
+const MAX_ITINERARY_COUNT = 24;
+
+export interface ItineraryQuery {
+  space: SearchSpace;
+  direction: Direction;
+  shouldMinimizeLifts: boolean;
+}
+
+/** The end time plus penalties for changes and walking, in seconds. Lower is better. */
+export function getGeneralizedCost(itinerary: Itinerary, direction: Direction): number {
+  const { rides, walkSeconds } = itinerary;
+  return (
+    getEndSeconds(itinerary, direction) +
+    (rides.length - 1) * CHANGE_PENALTY_SECONDS +
+    walkSeconds * WALK_PENALTY_FACTOR
+  );
+}
+
+export function excludeLines(
+  space: SearchSpace,
+  isExcluded: (line: TimetableLine) => boolean,
+): SearchSpace {
+  return { ...space, filter: space.filter.excludeLines(isExcluded) };
+}
+
+/** Keeps the itinerary of lowest generalized cost for each sequence of lines, lowest first. */
+function keepBestByLines(itineraries: Itinerary[], direction: Direction): Itinerary[] {
+  const sorted = [...itineraries].sort(
+    (a, b) => getGeneralizedCost(a, direction) - getGeneralizedCost(b, direction),
+  );
+  const bestByLines = new Map<string, Itinerary>();
+  for (const itinerary of sorted) {
+    const key = itinerary.rides.map(({ lineIndex }) => lineIndex).join();
+    if (!bestByLines.has(key)) bestByLines.set(key, itinerary);
+  }
+  return [...bestByLines.values()];
+}
+
+/**
+ * Adds a penalty to the walks of `query`. It starts earlier by the penalty of `fastest`, so that
+ * every route with a smaller penalty stays within the query's limits.
+ */
+function penalizeWalks(
+  query: SearchQuery,
+  fastest: Itinerary,
+  rates: Partial<WalkingRates>,
+): SearchQuery {
+  const space = { ...query.space, transfers: query.space.transfers.replaceRates(rates) };
+  const penaltySeconds = buildItinerary(space, fastest.rides).walkSeconds - fastest.walkSeconds;
+  return { ...query, space, startSeconds: -penaltySeconds };
+}
+
+function listVariantQueries(
+  timetable: Timetable,
+  query: SearchQuery,
+  fastest: Itinerary,
+  shouldMinimizeLifts: boolean,
+): SearchQuery[] {
+  const { space, direction } = query;
+  const { secondsPerMeter, stationTimeFactor } = space.transfers.rates;
+  const durationSeconds = fastest.arriveSeconds - fastest.departSeconds;
+
+  const withoutOneLine = fastest.rides
+    .map(({ lineIndex }) => timetable.lines[lineIndex]!)
+    .filter(({ mode }) => mode !== 'bus')
+    .map((usedLine) => ({ ...query, space: excludeLines(space, (line) => line === usedLine) }));
+  const leastWalking = penalizeWalks(query, fastest, {
+    secondsPerMeter: secondsPerMeter * LEAST_WALKING_FACTOR,
+    stationTimeFactor: stationTimeFactor * LEAST_WALKING_FACTOR,
+  });
+  const fewestLifts =
+    shouldMinimizeLifts && fastest.liftCount > 0
+      ? [penalizeWalks(query, fastest, { secondsPerLift: LIFT_PENALTY_SECONDS })]
+      : [];
+  // The flat fare makes this the cheapest, and it needs no lift, so it may take much longer.
+  const busAndTramOnly = {
+    ...query,
+    space: excludeLines(space, ({ mode }) => mode !== 'bus' && mode !== 'tram'),
+    limits: undefined,
+    maxRideCount: MAX_BUS_ONLY_RIDE_COUNT,
+    deadlineSeconds: getEndSeconds(fastest, direction) + durationSeconds + SLACK_SECONDS,
+  };
+  return [...withoutOneLine, leastWalking, ...fewestLifts, busAndTramOnly];
+}
+
+/**
+ * Finds the fastest itinerary and candidates for the alternatives to it. Only the first search
+ * covers the network. The second runs the other way within the labels of the first, which leaves
+ * the stops that can be on a journey within `SLACK_SECONDS` of the fastest; the variants search those.
+ */
+export function findItineraries(
+  raptor: Raptor,
+  { space, direction, shouldMinimizeLifts }: ItineraryQuery,
+): Itinerary[] {
+  const { timetable } = raptor;
+  const buildItineraries = (paths: Path[]) =>
+    paths.map(({ rides }) => buildItinerary(space, rides));
+  const outward = buildItineraries(
+    findFastestPaths(raptor, { space, direction, slackSeconds: SLACK_SECONDS }),
+  );
+  const [fastest] = outward;
+  if (!fastest) return [];
+
+  const deadlineSeconds = getEndSeconds(fastest, direction) + SLACK_SECONDS;
+  const maxRideCount = Math.min(fastest.rides.length + 2, MAX_RIDE_COUNT);
+  const inward = buildItineraries(
+    raptor.findPaths({
+      space,
+      direction: reverseDirection(direction),
+      startSeconds: -deadlineSeconds,
+      deadlineSeconds: 0,
+      slackSeconds: UNREACHABLE,
+      maxRideCount,
+      limits: raptor.buildOppositeLimits(),
+    }),
+  );
+
+  const limits = raptor.buildOppositeLimits();
+  const query = {
+    space,
+    direction,
+    startSeconds: 0,
+    deadlineSeconds,
+    slackSeconds: 0,
+    maxRideCount,
+    limits,
+  };
+  const variants = listVariantQueries(timetable, query, fastest, shouldMinimizeLifts).flatMap(
+    (variant) => buildItineraries(raptor.findPaths(variant)),
+  );
+
+  const fastestByRideCount = outward.filter(
+    (itinerary) =>
+      itinerary === outward.find(({ rides }) => rides.length <= itinerary.rides.length),
+  );
+  const others = keepBestByLines([...outward, ...inward], direction).slice(0, MAX_ITINERARY_COUNT);
+  return [...new Set([...fastestByRideCount, ...variants, ...others])].flatMap(
+    (itinerary) => scheduleItinerary(timetable, space, itinerary, direction) ?? [],
+  );
+}

@@ -1,0 +1,27 @@
+import type { ServiceDay, Timetable } from '../timetable';
+import type { Direction } from './direction';
+import type { ServiceFilter } from './ServiceFilter';
+import { NO_INDEX } from './StopLabels';
+
+/** Returns the first trip of `day` that can be boarded at `callIndex` from the search time `readySeconds`, or `NO_INDEX`. */
+export function findNextTrip(
+  timetable: Timetable,
+  filter: ServiceFilter,
+  { sign, boardEvent }: Direction,
+  day: ServiceDay,
+  callIndex: number,
+  readySeconds: number,
+): number {
+  const patternIndex = timetable.getCallPatternIndex(callIndex);
+  const position = callIndex - timetable.getFirstCall(patternIndex);
+  const firstTrip = timetable.getFirstTrip(patternIndex, day.weekdayIndex);
+  const endTrip = timetable.getEndTrip(patternIndex, day.weekdayIndex);
+  const serviceSeconds = sign * readySeconds - day.startSeconds;
+
+  let tripIndex =
+    sign > 0
+      ? timetable.searchTrips(firstTrip, endTrip, position, boardEvent, serviceSeconds)
+      : timetable.searchTrips(firstTrip, endTrip, position, boardEvent, serviceSeconds + 1) - 1;
+  while (!filter.hasTrip(tripIndex)) tripIndex += sign;
+  return tripIndex >= firstTrip && tripIndex < endTrip ? tripIndex : NO_INDEX;
+}
