@@ -1,0 +1,27 @@
+import path from 'node:path';
+
+import { packNetwork } from '@alight/importer';
+
+import { assertNoDevCode, checkAppExport } from './support/bundleChecks';
+import { bundleFunctions } from './support/functionsBundle';
+import { ROOT_DIRECTORY } from './support/paths';
+import { runCommand, runScript } from './support/processes';
+
+const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile');
+const FUNCTIONS_BUNDLE_PATH = path.join(ROOT_DIRECTORY, 'apps/functions/dist/production/index.js');
+
+runScript(async () => {
+  const { packedDirectory, networkName } = await packNetwork({ reportProgress: console.log });
+  await bundleFunctions('production', packedDirectory);
+  assertNoDevCode(FUNCTIONS_BUNDLE_PATH);
+  // Fails if the bundle does not load.
+  await runCommand(process.execPath, [FUNCTIONS_BUNDLE_PATH]);
+  console.log(`Built the functions with the ${networkName} network`);
+
+  // Without --clear, Metro's cache keeps the previous EXPO_PUBLIC_* values.
+  await runCommand('expo', ['export', '--platform', 'ios', '--platform', 'android', '--clear'], {
+    cwd: APP_DIRECTORY,
+  });
+  checkAppExport(path.join(APP_DIRECTORY, 'dist'));
+  console.log('Built and checked the iOS and Android bundles');
+});

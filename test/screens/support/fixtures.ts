@@ -1,0 +1,82 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { startTransitServer } from '../../support/transitServer';
+import { captureScreen, DEFAULT_VARIANT } from './captureScreen';
+
+const FIRST_BUNDLE_TIMEOUT_MS = 180_000;
+const CORS_HEADERS = { 'access-control-allow-origin': '*' };
+
+/** Each scenario has its own transit server, so that scenarios can set the feed in parallel. */
+async function routeTransitRequests(page, transit) {
+  await page.route('**/serveTransit/**', async (route) => {
+    const url = route
+      .request()
+      .url()
+      .replace(/^.*?(?=\/serveTransit)/, transit.baseUrl);
+    const response = await route.fetch({ url });
+    await route.fulfill({
+      response,
+      headers: { ...CORS_HEADERS, 'content-type': 'application/json' },
+    });
+  });
+}
+
+function createAppDriver(page, devTools) {
+  const abortRequest = (route) => route.abort('internetdisconnected');
+  return {
+    async openApp(linkPath = '') {
+      await page.goto(`/${linkPath}`, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
+      await page.waitForFunction(() => globalThis.alight?.navigation.isReady());
+    },
+    openScreen: (routeName, params = undefined) =>
+      page.evaluate(
+        (route) => globalThis.alight.navigation.navigate(...route),
+        [routeName, params],
+      ),
+    captureScreen: (screenName) => captureScreen(page, devTools, screenName),
+    /** Leaves matching requests unanswered, which shows a loading state. */
+    suspendRequests: (urlGlob) => page.route(urlGlob, () => {}),
+    failRequests: (urlGlob, status = 503, code = 'unavailable') =>
+      page.route(urlGlob, (route) =>
+        route.fulfill({ status, headers: CORS_HEADERS, json: { error: { code, message: code } } }),
+      ),
+    restoreRequests: (urlGlob) => page.unroute(urlGlob),
+    async setOnline(isOnline) {
+      // Offline emulation does not apply to intercepted requests.
+      if (isOnline) await page.unroute('**/europe-west2/**', abortRequest);
+      else await page.route('**/europe-west2/**', abortRequest);
+      await page.context().setOffline(!isOnline);
+      // NetInfo listens for this event, which Chromium does not send for emulated changes.
+      await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+    },
+  };
+}
+
+export const test = baseTest.extend({
+  transit: async ({ page }, provideFixture) => {
+    const transit = await startTransitServer({
+      packedDirectory: 'apps/functions/dist/dev/network',
+    });
+    await routeTransitRequests(page, transit);
+    await provideFixture(transit);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    transit.stopServer();
+  },
+  app: async ({ page, transit: _transit }, provideFixture) => {
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: DEFAULT_VARIANT.insets });
+    // Hot reloading would restart the app in the middle of a scenario.
+    await page.routeWebSocket(/./, () => {});
+    const pageErrors = [];
+    page.on('pageerror', (error) => pageErrors.push(error.stack));
+    page.on('console', (message) => {
+      const isProblem = ['error', 'warning'].includes(message.type());
+      if (isProblem && !message.text().startsWith('Failed to load resource'))
+        console.warn(message.text().slice(0, 500));
+    });
+    await provideFixture(createAppDriver(page, devTools));
+    expect(pageErrors).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,119 @@
+import { createApiClient, TransportError } from '@alight/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { deleteApp, getApps } from 'firebase/app';
+import { getReactNativePersistence } from 'firebase/auth';
+
+import { App } from '../../apps/mobile/src/App';
+import { navigationRef } from '../../apps/mobile/src/navigation/navigationRef';
+import { createQueryClient } from '../../apps/mobile/src/queries/queryClient';
+import { FirebaseAuthService } from '../../apps/mobile/src/services/FirebaseAuthService';
+import { nativeDateTimePicker } from '../../apps/mobile/src/services/nativeDateTimePicker';
+import { usePlannerFormStore } from '../../apps/mobile/src/stores/plannerFormStore';
+import { getFunctionsUrl } from '../../dev/addresses';
+import { createEmulatorAuth } from '../../dev/mobile/createEmulatorAuth';
+import { FakePushService } from '../../dev/mobile/FakePushService';
+import { FakeConnectivityService } from '../fakes/FakeConnectivityService';
+import { FakeLocationService } from '../fakes/FakeLocationService';
+import { lockEmulatorFeed, setEmulatorScenario } from './emulatorFeed';
+import { startTransitServer } from './transitServer';
+
+/** Allows for the cold start of a function in the emulator. */
+const REQUEST_TIMEOUT_MS = 45_000;
+
+configure({ asyncUtilTimeout: Number(process.env.FIND_TIMEOUT_MS ?? REQUEST_TIMEOUT_MS) });
+
+const cleanupCallbacks = [];
+
+afterEach(async () => {
+  for (const runCleanup of cleanupCallbacks.splice(0)) await runCleanup();
+  await clearProcessState();
+  await AsyncStorage.clear();
+});
+
+/** Discards what a phone loses when the app's process ends. */
+async function clearProcessState() {
+  usePlannerFormStore.setState(usePlannerFormStore.getInitialState(), true);
+  await Promise.all(getApps().map(deleteApp));
+}
+
+/** Records each request's path, and fails while `connectivity` is offline. */
+function createTestApi({ transitUrl, headers, connectivity, requestPaths }) {
+  const createSender =
+    (methodName) =>
+    async (path, ...otherArguments) => {
+      requestPaths.push(path);
+      if (!connectivity.isOnline)
+        throw new TransportError('unreachable', 'connectivity.isOnline is false');
+      const baseUrl = path.startsWith('/serveTransit') ? transitUrl : getFunctionsUrl();
+      return createApiClient({ baseUrl, headers, timeoutMs: REQUEST_TIMEOUT_MS })[methodName](
+        path,
+        ...otherArguments,
+      );
+    };
+  return { getJson: createSender('getJson'), postJson: createSender('postJson') };
+}
+
+async function launchApp(deviceServices) {
+  const services = {
+    // A finite gcTime leaves a timer that keeps Jest running.
+    queryClient: createQueryClient({
+      queries: { gcTime: Infinity, retryDelay: 0 },
+      mutations: { gcTime: Infinity },
+    }),
+    auth: new FirebaseAuthService(createEmulatorAuth(getReactNativePersistence(AsyncStorage))),
+    ...deviceServices,
+  };
+  render(<App services={services} />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  return services;
+}
+
+async function startApp(transit, { isOnline = true, headers, services, wrapApi = (api) => api }) {
+  const connectivity = new FakeConnectivityService(isOnline);
+  const requestPaths = [];
+  const deviceServices = {
+    api: wrapApi(
+      createTestApi({ transitUrl: transit.baseUrl, headers, connectivity, requestPaths }),
+    ),
+    checkout: { openCheckout: jest.fn(async () => {}) },
+    connectivity,
+    dateTimePicker: nativeDateTimePicker,
+    fileExport: { shareCsvFile: jest.fn(async () => {}), deleteExportedFiles: jest.fn() },
+    location: new FakeLocationService(),
+    push: new FakePushService(),
+    ...services,
+  };
+
+  const app = {
+    services: await launchApp(deviceServices),
+    requestPaths,
+    setScenario: transit.setScenario,
+    setOnline: (nextIsOnline) => act(async () => connectivity.setOnline(nextIsOnline)),
+    openTab: (tabName) => act(async () => fireEvent.press(screen.getByTestId(`tab-${tabName}`))),
+    openScreen: (routeName, params) => act(async () => navigationRef.navigate(routeName, params)),
+    /** A cold start: only AsyncStorage and the device's services remain. */
+    async restartApp() {
+      screen.unmount();
+      await clearProcessState();
+      app.services = await launchApp(deviceServices);
+    },
+  };
+  return app;
+}
+
+/** Renders the real app. `serveTransit` runs in this process; other functions on the emulators. */
+export async function renderApp({ scenario, now, ...options } = {}) {
+  const transit = await startTransitServer({ scenario, now });
+  cleanupCallbacks.push(transit.stopServer);
+  return startApp(transit, options);
+}
+
+/** Renders the real app on the emulators. A test that depends on the feed passes `scenario`. */
+export async function renderAppOnEmulators({ scenario, ...options } = {}) {
+  if (scenario) {
+    cleanupCallbacks.push(await lockEmulatorFeed());
+    await setEmulatorScenario(scenario);
+  }
+  return startApp({ baseUrl: getFunctionsUrl(), setScenario: setEmulatorScenario }, options);
+}
