@@ -1,0 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+import {
+  createPersistedStore,
+  createStoredListSchema,
+  hydrateStores,
+} from '../../src/stores/createPersistedStore';
+
+const schema = z.object({ label: z.string(), stopIds: createStoredListSchema(z.string()) });
+const initialState = { label: 'Home', stopIds: [] };
+
+async function hydrateStore(name, storedText, options = {}) {
+  await AsyncStorage.setItem(`alight.${name}`, storedText);
+  const store = createPersistedStore({ name, version: 1, schema, initialState, ...options });
+  await hydrateStores();
+  return store;
+}
+
+function serializeState(state) {
+  return JSON.stringify({ version: 1, state });
+}
+
+test('saves a change with the format version', async () => {
+  const store = await hydrateStore('saved', serializeState(initialState));
+
+  store.setState({ label: 'Work' });
+
+  expect(JSON.parse(await AsyncStorage.getItem('alight.saved'))).toEqual({
+    version: 1,
+    state: { label: 'Work', stopIds: [] },
+  });
+});
+
+test('resets only the invalid field', async () => {
+  const store = await hydrateStore('field', serializeState({ label: 7, stopIds: ['A'] }));
+
+  expect(store.getState()).toEqual({ label: 'Home', stopIds: ['A'] });
+});
+
+test('drops only the invalid list item', async () => {
+  const store = await hydrateStore('list', serializeState({ stopIds: ['A', null, 'B'] }));
+
+  expect(store.getState().stopIds).toEqual(['A', 'B']);
+});
+
+test('uses the initial state when the entry is not JSON', async () => {
+  const store = await hydrateStore('truncated', '{"version":1,"sta');
+
+  expect(store.getState()).toEqual(initialState);
+});
+
+test('migrates an older format version', async () => {
+  const store = await hydrateStore('migrated', serializeState({ title: 'Gym' }), {
+    version: 2,
+    migrate: ({ title }) => ({ label: title }),
+  });
+
+  expect(store.getState().label).toBe('Gym');
+});

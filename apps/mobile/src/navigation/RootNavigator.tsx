@@ -1,0 +1,43 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+
+import { useTheme } from '../theme';
+import { accountScreens } from './accountScreens';
+import { linking } from './linking';
+import { mapScreens } from './mapScreens';
+import { navigationRef } from './navigationRef';
+import { planScreens } from './planScreens';
+import { Stack } from './Stack';
+import { stationScreens } from './stationScreens';
+import { statusScreens } from './statusScreens';
+import { Tabs } from './Tabs';
+
+export function RootNavigator() {
+  const { colors, isDark } = useTheme();
+  const navigationTheme: Theme = {
+    dark: isDark,
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.background,
+      text: colors.textPrimary,
+      border: colors.outline,
+      notification: colors.error,
+    },
+  };
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} linking={linking}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {mapScreens}
+        {planScreens}
+        {stationScreens}
+        {statusScreens}
+        {accountScreens}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,59 @@
+import { networkStatusSchema } from '@alight/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { dehydrate, QueryClient } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
+import { z } from 'zod';
+
+import { createStoredListSchema } from '../stores/createPersistedStore';
+
+const FORMAT_VERSION = '1';
+
+/** The queries that are readable offline, by the first element of their key. */
+export const PERSISTED_QUERY_SCHEMAS = new Map<unknown, z.ZodType>([
+  ['status', networkStatusSchema],
+]);
+
+const storedQuerySchema = z.object({
+  queryKey: z.array(z.unknown()),
+  state: z.object({ data: z.unknown(), dataUpdatedAt: z.number() }),
+});
+const storedClientSchema = z.object({
+  timestamp: z.number(),
+  buster: z.string(),
+  clientState: z.object({ queries: createStoredListSchema(storedQuerySchema) }),
+});
+
+/** Restores the data and time of each valid query, and none of its stored error state. */
+function parseStoredClient(json: string): PersistedClient {
+  const { timestamp, buster, clientState } = storedClientSchema.parse(JSON.parse(json));
+  const validQueries = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  for (const { queryKey, state } of clientState.queries) {
+    const result = PERSISTED_QUERY_SCHEMAS.get(queryKey[0])?.safeParse(state.data);
+    if (result?.success)
+      validQueries.setQueryData(queryKey, result.data, { updatedAt: state.dataUpdatedAt });
+  }
+  return { timestamp, buster, clientState: dehydrate(validQueries) };
+}
+
+export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'alight.queries',
+    deserialize: parseStoredClient,
+    // A delayed write could leave account data in storage if the app is closed after sign-out.
+    throttleTime: 0,
+  }),
+  buster: FORMAT_VERSION,
+  // Screens show the age of cached data, so it never expires.
+  maxAge: Infinity,
+  dehydrateOptions: {
+    // A query whose refetch failed still holds its last data.
+    shouldDehydrateQuery: ({ queryKey, state }) =>
+      PERSISTED_QUERY_SCHEMAS.has(queryKey[0]) && state.data !== undefined,
+    shouldDehydrateMutation: () => false,
+  },
+};

@@ -1,0 +1,66 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+interface PersistedStoreOptions<State> {
+  /** The AsyncStorage key is `alight.<name>`. */
+  name: string;
+  /** The stored format's version. Raising it requires `migrate`, or the stored state is lost. */
+  version: number;
+  schema: z.ZodType<State> & { shape: Record<string, z.ZodType> };
+  initialState: NoInfer<State>;
+  migrate?: (storedState: unknown, storedVersion: number) => unknown;
+}
+
+const storedStateSchema = z.record(z.string(), z.unknown()).catch({});
+const persistedStores: { rehydrate(): Promise<void> | void }[] = [];
+
+/**
+ * Creates a store of plain data that is saved on every change. Each field is validated on read,
+ * and an invalid one takes its initial value without affecting the others.
+ */
+export function createPersistedStore<State extends object>({
+  name,
+  version,
+  schema,
+  initialState,
+  migrate,
+}: PersistedStoreOptions<State>): UseBoundStore<StoreApi<State>> {
+  function parseStoredState(storedState: unknown): State {
+    const storedFields = storedStateSchema.parse(storedState);
+    const validFields = Object.entries(schema.shape).flatMap(([fieldName, fieldSchema]) => {
+      const result = fieldSchema.safeParse(storedFields[fieldName]);
+      return result.success ? [[fieldName, result.data] as const] : [];
+    });
+    return { ...initialState, ...Object.fromEntries(validFields) };
+  }
+
+  const useStore = create<State>()(
+    persist<State, [], [], unknown>(() => initialState, {
+      name: `alight.${name}`,
+      version,
+      migrate,
+      merge: parseStoredState,
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    }),
+  );
+  persistedStores.push(useStore.persist);
+  return useStore;
+}
+
+/** Reads every store. The app renders no screen before it resolves, so no write precedes a read. */
+export async function hydrateStores(): Promise<void> {
+  await Promise.all(persistedStores.map((store) => store.rehydrate()));
+}
+
+/** An array schema that drops invalid items and keeps the rest. */
+export function createStoredListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z.array(z.unknown()).transform((items) =>
+    items.flatMap((item) => {
+      const result = itemSchema.safeParse(item);
+      return result.success ? [result.data] : [];
+    }),
+  );
+}
