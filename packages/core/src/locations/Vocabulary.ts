@@ -47,7 +47,8 @@ export class Vocabulary {
 
 /** A word that matches nothing as typed is a typing error; two swapped letters are two edits. */
 function getMaxEditCount(typedWord: string, isKnownWord: boolean): number {
-  if (typedWord.length < 4) return 0;
+  // A bus stop code with one digit changed is another stop.
+  if (typedWord.length < 4 || /\d/.test(typedWord)) return 0;
   const knownWordEditCount = typedWord.length === 4 ? 0 : 1;
   return isKnownWord ? knownWordEditCount : knownWordEditCount + 1;
 }

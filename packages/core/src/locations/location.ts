@@ -42,3 +42,24 @@ export function parseCoordinatesId(locationId: string): Coordinates | undefined 
   if (!match) return undefined;
   return coordinatesSchema.safeParse({ lat: Number(match[1]), lon: Number(match[2]) }).data;
 }
+
+const namedLocationTypeSchema = locationTypeSchema.extract(['place', 'street', 'postcode']);
+
+/**
+ * A place, street or postcode has no identifier that survives a data refresh, and users save them.
+ * Its id therefore holds all that a journey needs: `place:51.50761,-0.09936:Tate Modern`.
+ */
+export function createNamedLocation(
+  fields: Omit<Location, 'id'> & { type: z.infer<typeof namedLocationTypeSchema> },
+): Location {
+  return { id: `${fields.type}:${formatCoordinatesId(fields)}:${fields.name}`, ...fields };
+}
+
+/** The inverse of `createNamedLocation`, less the description. */
+export function parseNamedLocationId(locationId: string): Location | undefined {
+  const [, typeText, coordinatesText = '', name] = /^(\w+):([^:]+):(.+)$/.exec(locationId) ?? [];
+  const type = namedLocationTypeSchema.safeParse(typeText).data;
+  const coordinates = parseCoordinatesId(coordinatesText);
+  if (!type || !coordinates || !name) return undefined;
+  return { id: locationId, name, type, description: '', ...coordinates };
+}

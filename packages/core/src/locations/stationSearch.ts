@@ -1,5 +1,7 @@
+import { getLineInfo, MODE_NAMES } from '../lines';
+import { formatStationZones, type StationSummary } from '../stations';
 import { buildNameIndex, type NameEntry } from './buildNameIndex';
-import { MAX_SEARCH_RESULT_COUNT } from './location';
+import { MAX_SEARCH_RESULT_COUNT, type Location } from './location';
 import { NameIndex } from './NameIndex';
 import { listSearchWords } from './searchWords';
 
@@ -32,4 +34,23 @@ export function createStationSearch<Station extends SearchableStation>(
     index
       .listMatches(query, MAX_SEARCH_RESULT_COUNT)
       .flatMap(({ entryIndex }) => stations[entryIndex] ?? []);
+}
+
+export function createStationLocation({
+  id,
+  name,
+  lat,
+  lon,
+  zones,
+  lineIds,
+}: StationSummary): Location {
+  const lineNames = new Set(
+    lineIds
+      .map(getLineInfo)
+      .map((line) => (line.mode === 'national-rail' ? MODE_NAMES[line.mode] : line.name)),
+  );
+  const description = [formatStationZones(zones), [...lineNames].join(', ')]
+    .filter(Boolean)
+    .join(' · ');
+  return { id, name, type: 'station', lat, lon, description };
 }

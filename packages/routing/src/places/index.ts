@@ -1,1 +1,3 @@
-export {};
+export type { LocationMatch } from './Gazetteer';
+export * from './Places';
+export * from './placesData';

@@ -1,0 +1,34 @@
+import { coordinatesSchema, isInLondon, MAX_QUERY_LENGTH } from '@alight/core';
+import { Router } from 'express';
+import { z } from 'zod';
+
+import { parseInput } from '../../http';
+import type { TransitDependencies } from '../TransitDependencies';
+import { listNearbyLocations } from './listNearbyLocations';
+import { searchLocations } from './searchLocations';
+import { SiteSearch } from './SiteSearch';
+
+const searchQuerySchema = z.object({ query: z.string().max(MAX_QUERY_LENGTH) });
+
+// `z.coerce.number()` would read an empty parameter as 0.
+const numberParameterSchema = z.string().trim().min(1).transform(Number);
+const nearbyQuerySchema = z
+  .object({ lat: numberParameterSchema, lon: numberParameterSchema })
+  .pipe(coordinatesSchema);
+
+export function createLocationsRouter({ network }: TransitDependencies): Router {
+  let siteSearch: SiteSearch | undefined;
+
+  return Router().get('/locations', (request, response) => {
+    if ('lat' in request.query || 'lon' in request.query) {
+      const coordinates = parseInput(nearbyQuerySchema, request.query);
+      response.json({
+        locations: isInLondon(coordinates) ? listNearbyLocations(network, coordinates) : [],
+      });
+      return;
+    }
+    const { query } = parseInput(searchQuerySchema, request.query);
+    siteSearch ??= new SiteSearch(network);
+    response.json({ locations: searchLocations(siteSearch, network.places, query) });
+  });
+}

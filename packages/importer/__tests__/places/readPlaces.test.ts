@@ -1,0 +1,50 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+
+import { readPlaces } from '../../src/places/readPlaces';
+
+let directory;
+beforeEach(() => {
+  directory = mkdtempSync(join(tmpdir(), 'places-'));
+});
+afterEach(() => rmSync(directory, { recursive: true }));
+
+function readSources({ osmRow = '', geoNamesRow = '' }) {
+  writeFileSync(
+    join(directory, 'places.csv.gz'),
+    gzipSync(`name,category,lat,lon,borough,alt_names,wikidata\n${osmRow}`),
+  );
+  writeFileSync(join(directory, 'neighbourhoods.csv'), 'name,kind,lat,lon,borough\n');
+  writeFileSync(join(directory, 'geonames-landmarks.csv'), `name,category,lat,lon\n${geoNamesRow}`);
+  return readPlaces(directory);
+}
+
+test('merges two entries for one place', async () => {
+  const places = await readSources({
+    osmRow: 'The Clock Museum,museum,51.5,-0.1,Camden,,',
+    geoNamesRow: 'Clock Museum,museum,51.501,-0.1',
+  });
+
+  expect(places).toMatchObject([{ name: 'The Clock Museum', isNotable: true }]);
+});
+
+test('keeps distant namesakes', async () => {
+  const places = await readSources({
+    osmRow: 'Clock Museum,museum,51.5,-0.1,Camden,,',
+    geoNamesRow: 'Clock Museum,museum,51.6,-0.1',
+  });
+
+  expect(places).toHaveLength(2);
+});
+
+test('converts an upper-case name to title case', async () => {
+  const places = await readSources({ osmRow: "QUEEN'S SPORTS HALL,leisure,51.5,-0.1,Camden,," });
+
+  expect(places).toMatchObject([{ name: "Queen's Sports Hall" }]);
+});
+
+test('omits a closed site', async () => {
+  expect(await readSources({ geoNamesRow: 'Boleyn Ground,stadium,51.53,0.04' })).toEqual([]);
+});

@@ -1,0 +1,36 @@
+import type { Coordinates, NameIndexData } from '@alight/core';
+
+/** Parallel columns, by entry index. */
+export interface NamedPoints {
+  names: string[];
+  lats: Float32Array;
+  lons: Float32Array;
+}
+
+/** Places or streets, with their search index. */
+export interface GazetteerData extends NamedPoints {
+  /** The distinct descriptions; `descriptionIndexes` refers to them by entry index. */
+  descriptions: string[];
+  descriptionIndexes: Uint16Array;
+  nameIndex: NameIndexData;
+}
+
+export interface PlacesData {
+  places: GazetteerData;
+  streets: GazetteerData;
+  /** Districts ("SW1A"), sectors ("SW1A 1") and units ("SW1A 1AA"), sorted. */
+  postcodes: NamedPoints;
+}
+
+export function buildNamedPoints(rows: (Coordinates & { name: string })[]): NamedPoints {
+  return {
+    names: rows.map(({ name }) => name),
+    lats: Float32Array.from(rows, ({ lat }) => lat),
+    lons: Float32Array.from(rows, ({ lon }) => lon),
+  };
+}
+
+/** Rounds away the digits that the conversion from 32 bits adds. */
+export function getPointCoordinates({ lats, lons }: NamedPoints, index: number): Coordinates {
+  return { lat: Number(lats[index]!.toFixed(5)), lon: Number(lons[index]!.toFixed(5)) };
+}
