@@ -1,1 +1,10 @@
-export {};
+export * from './accessNeeds';
+export * from './api';
+export * from './arrivalName';
+export * from './boarding';
+export * from './busStop';
+export * from './busyness';
+export * from './nearestStepFree';
+export * from './offlineStations';
+export * from './station';
+export * from './stationDetail';

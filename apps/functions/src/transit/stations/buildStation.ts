@@ -1,0 +1,53 @@
+import {
+  classifyBusyness,
+  formatLondonIso,
+  getLondonClockSeconds,
+  getLondonDate,
+  getWeekdayIndex,
+  isBankHoliday,
+  SECONDS_PER_HOUR,
+  type Station,
+  type StationSummary,
+} from '@alight/core';
+import type { StationRecord } from '@alight/routing';
+
+import type { BusynessReading } from '../../live-feed';
+
+const SUNDAY_INDEX = 6;
+
+/** An instant, as the indexes of `StationRecord.typicalBusyness`. */
+export interface ProfileTime {
+  weekdayIndex: number;
+  hour: number;
+  instant: string;
+}
+
+export function getProfileTime(now: Date): ProfileTime {
+  const date = getLondonDate(now);
+  return {
+    weekdayIndex: isBankHoliday(date) ? SUNDAY_INDEX : getWeekdayIndex(date),
+    hour: Math.floor(getLondonClockSeconds(now) / SECONDS_PER_HOUR),
+    instant: formatLondonIso(now),
+  };
+}
+
+export function buildStationSummary(station: StationRecord): StationSummary {
+  const { id, name, lat, lon, zones, lineIds, stepFreeLevel, toilets, wifi } = station;
+  return { id, name, lat, lon, zones, lineIds, stepFreeLevel, toilets, wifi };
+}
+
+/** Without a `reading`, busyness is what is typical for `time`. */
+export function buildStation(
+  station: StationRecord,
+  time: ProfileTime,
+  reading?: BusynessReading,
+): Station {
+  const percent =
+    reading?.percentOfBaseline ?? station.typicalBusyness[time.weekdayIndex]?.[time.hour];
+  return {
+    ...buildStationSummary(station),
+    busyness: percent === undefined ? 'unknown' : classifyBusyness(percent),
+    busynessUpdatedAt: reading?.measuredAt ?? time.instant,
+    isBusynessLive: reading !== undefined,
+  };
+}

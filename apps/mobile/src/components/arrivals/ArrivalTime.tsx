@@ -1,0 +1,20 @@
+import type { Arrival } from '@alight/core';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Figure, Text } from '../../ui';
+import { getArrivalTimeText } from './arrivalText';
+
+export function ArrivalTime({ arrival }: { arrival: Arrival }) {
+  const { prefix, value, unit } = getArrivalTimeText(arrival);
+  return (
+    <View style={styles.time}>
+      {prefix ? <Text variant="caption">{prefix}</Text> : null}
+      <Figure value={value} unit={unit} color={value === 'Due' ? 'success' : undefined} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+});

@@ -1,0 +1,40 @@
+import type { ArrivalsState } from '../../queries/useArrivals';
+import { EmptyState, OfflineState, SkeletonRows } from '../../ui';
+import { RequestErrorState } from '../RequestErrorState';
+
+/** What stands where a list of departures has no rows. */
+export function ArrivalsPlaceholder({
+  state,
+  rowCount,
+}: {
+  state: ArrivalsState;
+  rowCount: number;
+}) {
+  const { query, isOnline, isStale } = state;
+  const refetchArrivals = () => void query.refetch();
+  const offlineMessage = "Departures will appear when you're back online.";
+
+  if (!isOnline) return <OfflineState isCompact message={offlineMessage} />;
+  if (query.isError) {
+    return (
+      <RequestErrorState
+        isCompact
+        title="Couldn't load departures"
+        offlineMessage={offlineMessage}
+        error={query.error}
+        onRetry={refetchArrivals}
+      />
+    );
+  }
+  if (query.isPending || (isStale && query.isFetching)) {
+    return <SkeletonRows rowCount={rowCount} accessibilityLabel="Loading departures" />;
+  }
+  return (
+    <EmptyState
+      isCompact
+      icon="clock"
+      title="No departures"
+      message="Nothing is due to leave from here. Plan a journey to find another way."
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { getLineInfo } from '@alight/core';
+import { StyleSheet, View } from 'react-native';
+
+import { getContrastingTextColor, spacing } from '../../theme';
+import { Text } from '../../ui';
+
+/** A bus route's number, at one width so that a column of destinations aligns. */
+export function RouteBadge({ lineId }: { lineId: string }) {
+  const { colour } = getLineInfo(lineId);
+  return (
+    <View style={[styles.badge, { backgroundColor: colour }]}>
+      <Text variant="bodyStrong" style={{ color: getContrastingTextColor(colour) }}>
+        {lineId.toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { minWidth: 48, alignItems: 'center', padding: 6, borderRadius: spacing.sm },
+});

@@ -1,0 +1,45 @@
+import { formatStationZones, isStepFreeAccessSuspended, type StationSummary } from '@alight/core';
+
+import { findStation } from '../../data/stations';
+import { useArrivals } from '../../queries/useArrivals';
+import { Pill, WrapRow } from '../../ui';
+import { ArrivalSourcePill } from '../arrivals/ArrivalSourcePill';
+import { BUSYNESS_LABELS, STEP_FREE_LABELS } from './stationLabels';
+import { useStationInfo, type StationInfo } from './useStationInfo';
+
+export function StationPills({ stationId }: { stationId: string }) {
+  const station = findStation(stationId);
+  return station ? <PillRow station={station} /> : null;
+}
+
+function PillRow({ station }: { station: StationSummary }) {
+  const { info } = useStationInfo(station);
+  const { arrivals, isLive, isStale } = useArrivals(station.id);
+  const { busyness = 'unknown', isBusynessLive } = info.station;
+  const busynessLabel = BUSYNESS_LABELS[busyness];
+  const zonesLabel = formatStationZones(station.zones);
+
+  return (
+    <WrapRow gap={6}>
+      {arrivals.length > 0 && !(isLive && isStale) && <ArrivalSourcePill isLive={isLive} />}
+      <StepFreePill info={info} />
+      {busyness !== 'unknown' && (
+        <Pill
+          icon="users"
+          label={isBusynessLive ? `${busynessLabel} now` : `Usually ${busynessLabel.toLowerCase()}`}
+        />
+      )}
+      {zonesLabel ? <Pill label={zonesLabel} /> : null}
+    </WrapRow>
+  );
+}
+
+function StepFreePill({ info: { station, notices, liftOutages } }: { info: StationInfo }) {
+  const label = STEP_FREE_LABELS[station.stepFreeLevel];
+  if (station.stepFreeLevel === 'none') return <Pill icon="stairs" label={label} />;
+  if (notices.some(isStepFreeAccessSuspended))
+    return <Pill tone="warning" icon="alert-triangle" label="Not step-free now" />;
+  if (liftOutages.length > 0)
+    return <Pill tone="warning" icon="elevator-passenger-outline" label="Lift out" />;
+  return <Pill tone="primary" icon="wheelchair-accessibility" label={label} />;
+}

@@ -1,0 +1,104 @@
+import { HttpError, type Arrival, type BusStop } from '@alight/core';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  groupByRoute,
+  removeRepeatedHeadways,
+  type ArrivalGroup,
+} from '../../components/arrivals/arrivalGroups';
+import { ArrivalsPlaceholder } from '../../components/arrivals/ArrivalsPlaceholder';
+import { FavouriteButton } from '../../components/FavouriteButton';
+import { PlanActions } from '../../components/PlanActions';
+import type { ScreenProps } from '../../navigation/types';
+import { useArrivals } from '../../queries/useArrivals';
+import { useBusStop } from '../../queries/useBusStop';
+import { useFavouritesStore, type Favourite } from '../../stores/favouritesStore';
+import { spacing } from '../../theme';
+import { RowGroupItem } from '../../ui';
+import { ArrivalsSummary } from './ArrivalsSummary';
+import { LineFilter } from './LineFilter';
+import { RouteArrivals } from './RouteArrivals';
+import { StopLayout } from './StopLayout';
+import { StopLetter } from './StopLetter';
+import { StopNotFound } from './StopNotFound';
+
+export function BusStopScreen({ route }: ScreenProps<'BusStop'>) {
+  const { stopId } = route.params;
+  return <BusStopContent key={stopId} stopId={stopId} />;
+}
+
+function BusStopContent({ stopId }: { stopId: string }) {
+  const stopQuery = useBusStop(stopId);
+  const state = useArrivals(stopId);
+  const [selectedLineId, setSelectedLineId] = useState<string>();
+  const savedStop = useFavouritesStore(({ favourites }) =>
+    favourites.find(({ id }) => id === stopId),
+  );
+  const { data: stop, error } = stopQuery;
+
+  if (error instanceof HttpError && [400, 404].includes(error.status))
+    return <StopNotFound noun="bus stop" />;
+
+  // Offline, a favourite still has its name.
+  const favourite = stop ? buildFavourite(stop) : savedStop;
+  const name = favourite?.name ?? 'Bus stop';
+  const groups = listRows(state.arrivals, selectedLineId);
+  const alertStop = { name, arrivals: state.arrivals, clockOffsetMs: state.clockOffsetMs };
+
+  return (
+    <StopLayout
+      title={name}
+      subtitle={stop?.towards ? `Towards ${stop.towards}` : favourite?.description}
+      headerTrailing={
+        <View style={styles.trailing}>
+          {stop?.letter ? <StopLetter letter={stop.letter} /> : null}
+          {favourite && <FavouriteButton favourite={favourite} />}
+        </View>
+      }
+      actions={<PlanActions location={{ id: stopId, name }} />}
+      onRefresh={() => (state.isOnline ? state.query.refetch() : Promise.resolve())}
+      beforeList={
+        <>
+          {stop && stop.lineIds.length > 1 && (
+            <LineFilter
+              lineIds={stop.lineIds}
+              selectedLineId={selectedLineId}
+              onChange={setSelectedLineId}
+            />
+          )}
+          <ArrivalsSummary state={state} />
+        </>
+      }
+      groups={groups}
+      renderGroup={(group, index) => (
+        <View style={index === groups.length - 1 && styles.lastRow}>
+          <RowGroupItem isFirst={index === 0} isLast={index === groups.length - 1}>
+            <RouteArrivals group={group} stop={alertStop} />
+          </RowGroupItem>
+        </View>
+      )}
+      afterList={groups.length === 0 && <ArrivalsPlaceholder state={state} rowCount={4} />}
+    />
+  );
+}
+
+/** A row for each route; with one route selected, a row for each of its buses. */
+function listRows(arrivals: Arrival[], lineId: string | undefined): ArrivalGroup[] {
+  if (lineId === undefined) return groupByRoute(arrivals);
+  return removeRepeatedHeadways(arrivals)
+    .filter((arrival) => arrival.lineId === lineId)
+    .map((arrival, index) => ({ key: String(index), arrivals: [arrival] }));
+}
+
+function buildFavourite({ id, name, letter, towards }: BusStop): Favourite {
+  const description = [letter && `Stop ${letter}`, towards && `Towards ${towards}`]
+    .filter(Boolean)
+    .join(' · ');
+  return { id, type: 'stop', name, description: description || 'Bus stop' };
+}
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', gap: spacing.sm },
+  lastRow: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,59 @@
+import { getLineInfo } from '@alight/core';
+import { StyleSheet } from 'react-native';
+
+import { listLineIds, type ArrivalGroup } from '../../components/arrivals/arrivalGroups';
+import { describeArrival } from '../../components/arrivals/arrivalText';
+import { ArrivalTime } from '../../components/arrivals/ArrivalTime';
+import { LineBadge } from '../../components/LineBadge';
+import { LineBar } from '../../components/LineBar';
+import { spacing } from '../../theme';
+import { ListRow, RowGroup, RowGroupHeader } from '../../ui';
+import { AlertBell } from './AlertBell';
+import type { AlertStop } from './useToggleAlert';
+
+interface PlatformArrivalsProps {
+  group: ArrivalGroup;
+  stop: AlertStop;
+  maxRowCount: number;
+}
+
+export function PlatformArrivals({
+  group: { arrivals },
+  stop,
+  maxRowCount,
+}: PlatformArrivalsProps) {
+  const [{ platform, lineId }] = arrivals;
+  const hasOneLine = listLineIds(arrivals).length === 1;
+  const hasLiveArrivals = stop.arrivals.some(({ isLive }) => isLive);
+
+  return (
+    <RowGroup style={styles.group}>
+      <RowGroupHeader
+        title={platform || 'Departures'}
+        trailing={hasOneLine && <LineBadge lineId={lineId} />}
+      />
+      {arrivals.slice(0, maxRowCount).map((arrival, index) => (
+        <ListRow
+          key={index}
+          leading={<LineBar lineId={arrival.lineId} />}
+          title={arrival.destination}
+          subtitle={[
+            !hasOneLine && getLineInfo(arrival.lineId).name,
+            hasLiveArrivals && !arrival.isLive && 'Scheduled',
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          trailing={<ArrivalTime arrival={arrival} />}
+          action={
+            arrival.headwayMin === undefined && <AlertBell stop={stop} arrivals={[arrival]} />
+          }
+          accessibilityLabel={describeArrival(arrival)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { paddingBottom: spacing.md },
+});

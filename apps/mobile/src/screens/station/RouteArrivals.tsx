@@ -1,0 +1,57 @@
+import { getCountdown, type Arrival } from '@alight/core';
+
+import type { ArrivalGroup } from '../../components/arrivals/arrivalGroups';
+import { describeArrival } from '../../components/arrivals/arrivalText';
+import { ArrivalTime } from '../../components/arrivals/ArrivalTime';
+import { RouteBadge } from '../../components/arrivals/RouteBadge';
+import { useIsLargeText } from '../../theme';
+import { ListRow, WrapRow } from '../../ui';
+import { AlertBell } from './AlertBell';
+import type { AlertStop } from './useToggleAlert';
+
+const MAX_LATER_COUNT = 2;
+
+export function RouteArrivals({
+  group: { arrivals },
+  stop,
+}: {
+  group: ArrivalGroup;
+  stop: AlertStop;
+}) {
+  const isLargeText = useIsLargeText();
+  const [next, ...laterArrivals] = arrivals;
+  const laterText = listMinutes(
+    laterArrivals.filter(({ isLive }) => isLive === next.isLive).slice(0, MAX_LATER_COUNT),
+  ).join(', ');
+  const isScheduledAmongLive = !next.isLive && stop.arrivals.some(({ isLive }) => isLive);
+  const badge = <RouteBadge lineId={next.lineId} />;
+  const time = <ArrivalTime arrival={next} />;
+
+  return (
+    <ListRow
+      leading={!isLargeText && badge}
+      title={next.destination}
+      subtitle={[isScheduledAmongLive && 'Scheduled', laterText && `Then ${laterText} min`]
+        .filter(Boolean)
+        .join(' · ')}
+      trailing={
+        isLargeText ? (
+          <WrapRow>
+            {badge}
+            {time}
+          </WrapRow>
+        ) : (
+          time
+        )
+      }
+      action={next.headwayMin === undefined && <AlertBell stop={stop} arrivals={arrivals} />}
+      accessibilityLabel={describeArrival(next) + (laterText && `, then ${laterText} minutes`)}
+    />
+  );
+}
+
+function listMinutes(arrivals: Arrival[]): number[] {
+  return arrivals
+    .map(getCountdown)
+    .flatMap((countdown) => (countdown.type === 'minutes' ? [countdown.minutes] : []));
+}

@@ -1,0 +1,13 @@
+import type { Dataset } from '../Dataset';
+import { importStations } from './importStations';
+import { packStations } from './packStations';
+import { summarizeStations } from './summarizeStations';
+
+export const stationsDataset: Dataset = {
+  name: 'stations',
+  packDependencies: ['timetable'],
+  importSource: importStations,
+  summarize: summarizeStations,
+  pack: ({ inputDirectory, getInputDirectory }) =>
+    packStations(inputDirectory, getInputDirectory('timetable')),
+};

@@ -1,0 +1,121 @@
+import type { Lift, PathProfile } from '@alight/core';
+
+import { describePath } from './describePath';
+import { computeCostMatrix, findPathCost } from './pathCosts';
+import type { PathEnds, PlatformWalks, StationAccess, StationPath } from './StationAccess';
+import {
+  getPlatformNode,
+  listUsableEdges,
+  searchStationPaths,
+  STREET_NODE,
+  type EdgePath,
+} from './stationGraph';
+import type { CostMatrix, StationRecord } from './stationRecord';
+
+export function createStationAccess(
+  stationsByStopId: ReadonlyMap<string, StationRecord>,
+  profile: PathProfile,
+  brokenLiftIds: ReadonlySet<string>,
+): StationAccess {
+  const recomputedCosts = new Map<StationRecord, CostMatrix>();
+
+  function getCosts(station: StationRecord): CostMatrix {
+    if (!station.lifts.some(({ id }) => brokenLiftIds.has(id))) return station.costs[profile];
+    const costs =
+      recomputedCosts.get(station) ?? computeCostMatrix(station.layout, { profile, brokenLiftIds });
+    recomputedCosts.set(station, costs);
+    return costs;
+  }
+
+  function listIndoorLinks(station: StationRecord, stopId?: string): PlatformWalks['transfers'] {
+    if (profile !== 'unrestricted') return [];
+    return station.indoorLinks
+      .filter(({ fromStopId }) => fromStopId === stopId)
+      .map(({ toStopId, durationSec }) => ({ durationSec, liftCount: 0, toStopId }));
+  }
+
+  function findStation({ fromStopId, toStopId }: PathEnds): StationRecord | undefined {
+    const stopId = fromStopId ?? toStopId;
+    return stopId === undefined ? undefined : stationsByStopId.get(stopId);
+  }
+
+  function findEdgePath(
+    station: StationRecord,
+    nodes: PathNodes,
+    excludedLiftIds?: ReadonlySet<string>,
+  ): EdgePath | undefined {
+    const edges = listUsableEdges(station.layout.edges, {
+      profile,
+      brokenLiftIds: excludedLiftIds,
+    });
+    return searchStationPaths(edges, nodes.fromNode).get(nodes.toNode);
+  }
+
+  function findWalks(stopId: string): PlatformWalks | undefined {
+    const station = stationsByStopId.get(stopId);
+    if (!station) return undefined;
+    const costs = getCosts(station);
+    const node = findNode(station, stopId)!;
+
+    const transfers = listIndoorLinks(station, stopId);
+    station.layout.stopIds.forEach((toStopId, platformIndex) => {
+      const cost = findPathCost(costs, node, getPlatformNode(platformIndex));
+      if (cost)
+        transfers.push({ durationSec: cost.durationSec, liftCount: cost.liftCount, toStopId });
+    });
+    return {
+      entry: findPathCost(costs, STREET_NODE, node) ?? null,
+      exit: findPathCost(costs, node, STREET_NODE) ?? null,
+      transfers,
+    };
+  }
+
+  function findPath(ends: PathEnds): StationPath | undefined {
+    const station = findStation(ends);
+    if (!station) return undefined;
+
+    const nodes = findNodes(station, ends);
+    if (!nodes) {
+      const link = listIndoorLinks(station, ends.fromStopId).find(
+        ({ toStopId }) => toStopId === ends.toStopId,
+      );
+      return link && { ...link, lifts: [], stairCount: null, escalatorCount: null, notes: [] };
+    }
+    const path = findEdgePath(station, nodes, brokenLiftIds);
+    const cost = findPathCost(getCosts(station), nodes.fromNode, nodes.toNode);
+    return path && cost && describePath(station, path, cost, profile);
+  }
+
+  function listBlockingLifts(ends: PathEnds): Lift[] {
+    const station = findStation(ends);
+    const nodes = station && findNodes(station, ends);
+    if (!station || !nodes) return [];
+    if (findPathCost(getCosts(station), nodes.fromNode, nodes.toNode)) return [];
+
+    const usualLiftIds = findEdgePath(station, nodes)?.edges.map(({ liftId }) => liftId) ?? [];
+    return station.lifts.filter(({ id }) => brokenLiftIds.has(id) && usualLiftIds.includes(id));
+  }
+
+  return { findWalks, findPath, listBlockingLifts };
+}
+
+interface PathNodes {
+  fromNode: number;
+  toNode: number;
+}
+
+/** `undefined` if an end belongs to another station. */
+function findNodes(
+  station: StationRecord,
+  { fromStopId, toStopId }: PathEnds,
+): PathNodes | undefined {
+  const fromNode = findNode(station, fromStopId);
+  const toNode = findNode(station, toStopId);
+  return fromNode === undefined || toNode === undefined ? undefined : { fromNode, toNode };
+}
+
+function findNode({ layout }: StationRecord, stopId: string | undefined): number | undefined {
+  if (stopId === undefined) return STREET_NODE;
+  const platformIndex = layout.stopIds.indexOf(stopId);
+  return platformIndex === -1 ? undefined : getPlatformNode(platformIndex);
+}
