@@ -1,9 +1,15 @@
-import BottomSheet, { type BottomSheetProps } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  type BottomSheetProps,
+} from '@gorhom/bottom-sheet';
 import type { Ref } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, radius, shadows, spacing } from '../theme';
+import { createThemedStyles, radius, shadows } from '../theme';
 import { useAndroidBack } from './useAndroidBack';
+
+export const SHEET_HANDLE_HEIGHT = 20;
 
 interface SheetProps extends BottomSheetProps {
   ref?: Ref<BottomSheet>;
@@ -13,31 +19,49 @@ interface SheetProps extends BottomSheetProps {
 
 /** A draggable sheet inside a screen. The content behind it stays interactive. */
 export function Sheet({ onBackPress, ...sheetProps }: SheetProps) {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   useAndroidBack(onBackPress);
 
-  // The library defaults to `accessible`, which hides the sheet's children from VoiceOver.
+  // By default the container hides its children from VoiceOver, and the background and the handle
+  // are "adjustable" elements with no actions.
   return (
     <BottomSheet
       accessible={false}
       topInset={insets.top}
-      backgroundStyle={styles.background}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.handleIndicator}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       {...sheetProps}
     />
   );
 }
 
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   background: {
-    borderRadius: 0,
+    pointerEvents: 'none',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
     ...shadows.sheet,
   },
-  handle: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
-  handleIndicator: { width: 44, height: 4, backgroundColor: colors.outline },
+  handle: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  handleIndicator: {
+    width: 44,
+    height: 4,
+    borderRadius: radius.full,
+    backgroundColor: colors.outline,
+  },
 }));

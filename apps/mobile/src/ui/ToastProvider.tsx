@@ -1,4 +1,5 @@
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { announceMessage } from './announcements';
 import { Toast, type ToastContent } from './Toast';
@@ -21,6 +22,8 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     if (!toast) {
       return;
     }
+    // An open keyboard would cover the toast.
+    Keyboard.dismiss();
     announceMessage(toast.message);
     const durationMs = toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
     const timeoutId = setTimeout(() => setToast(undefined), durationMs);

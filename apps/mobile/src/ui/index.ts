@@ -49,3 +49,4 @@ export * from './useRefreshControl';
 export * from './ValueRow';
 export * from './WrapRow';
 export { EqualWidthRow as ButtonRow, EqualWidthRow as TileRow } from './EqualWidthRow';
+export type { ToastContent } from './Toast';

@@ -6,7 +6,8 @@ export type AccountRoutes = {
   CardDetail: { cardId: string };
   TopUp: { cardId: string };
   TravelcardPurchase: { cardId: string };
-  PaymentResult: { paymentId: string };
+  /** The checkout's return link carries no params, and shows the payment that was opened last. */
+  PaymentResult: { paymentId: string } | undefined;
   History: { cardId: string };
   Settings: undefined;
   Appearance: undefined;
@@ -18,4 +19,4 @@ export type AccountRoutes = {
   DeleteAccount: undefined;
 };
 
-export const accountLinks = { PaymentResult: 'payment/:paymentId', Settings: 'settings' };
+export const accountLinks = { PaymentResult: 'checkout-return', Settings: 'settings' };

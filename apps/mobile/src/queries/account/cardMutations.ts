@@ -1,0 +1,81 @@
+import {
+  addStoredValueCard,
+  linkContactlessCard,
+  removeCard,
+  renameCard,
+  reorderCards,
+  type AddStoredValueCardRequest,
+  type ApiClient,
+  type CardsResponse,
+} from '@alight/core';
+import { useMutation } from '@tanstack/react-query';
+
+import { useServices } from '../../services/Services';
+import { setPendingCardLinkId } from '../../stores/checkoutStore';
+import { useAccountApi } from './useAccountApi';
+import { useAccountCache } from './useAccountCache';
+
+export function useAddStoredValueCard() {
+  const api = useAccountApi();
+  const { updateAccount, invalidateAccount } = useAccountCache();
+
+  return useMutation({
+    mutationFn: (request: AddStoredValueCardRequest) => addStoredValueCard(api, request),
+    onSuccess: ({ card }) =>
+      updateAccount(({ cards }) => ({
+        cards: [...cards.filter(({ id }) => id !== card.id), card],
+      })),
+    onSettled: invalidateAccount,
+  });
+}
+
+export function useLinkContactlessCard() {
+  const api = useAccountApi();
+  const { checkout } = useServices();
+
+  return useMutation({
+    mutationFn: ({ label }: { label: string }) =>
+      linkContactlessCard(api, { label, returnUrl: checkout.createReturnUrl('account') }),
+    onSuccess: ({ cardLink }) => setPendingCardLinkId(cardLink.id),
+  });
+}
+
+/** Unlike the options of `mutate`, these also run after the calling component has unmounted. */
+interface MutationCallbacks {
+  onSuccess?: () => void;
+  onError?: (error: Error) => void;
+}
+
+function useCardListMutation<Request>(
+  sendRequest: (api: ApiClient, request: Request) => Promise<CardsResponse>,
+  { onSuccess, onError }: MutationCallbacks = {},
+) {
+  const api = useAccountApi();
+  const { setCards, invalidateAccount } = useAccountCache();
+
+  return useMutation({
+    // Each response replaces the whole list, so these writes run one at a time.
+    scope: { id: 'cardList' },
+    mutationFn: (request: Request) => sendRequest(api, request),
+    onSuccess: (response) => {
+      setCards(response);
+      onSuccess?.();
+    },
+    onError,
+    onSettled: invalidateAccount,
+  });
+}
+
+export function useReorderCards(callbacks: MutationCallbacks) {
+  return useCardListMutation(reorderCards, callbacks);
+}
+
+export function useRenameCard(cardId: string) {
+  return useCardListMutation((api, { label }: { label: string }) =>
+    renameCard(api, { cardId, label }),
+  );
+}
+
+export function useRemoveCard(callbacks: MutationCallbacks) {
+  return useCardListMutation(removeCard, callbacks);
+}

@@ -1,0 +1,97 @@
+import { deleteAccountFormSchema, formatPence, sumPence, type Account } from '@alight/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { useAccount } from '../../../queries/account/useAccount';
+import { useDeleteAccount } from '../../../queries/account/useDeleteAccount';
+import { Banner, Button, FormTextField, Screen, Text, useToast } from '../../../ui';
+import { AccountQueryFallback, findVisibleData } from '../AccountQueryFallback';
+import { createSubmitHandler } from '../createSubmitHandler';
+import { isCredentialsError } from '../describeAccountError';
+import { useOpenAccountTab } from '../useOpenAccountTab';
+import { CURRENT_PASSWORD_INPUT_PROPS } from './inputProps';
+import { PasswordErrorBanner } from './PasswordErrorBanner';
+
+const TITLE = 'Delete account';
+
+export function DeleteAccountScreen() {
+  const accountQuery = useAccount();
+  const account = findVisibleData(accountQuery);
+
+  return account ? (
+    <DeleteAccountForm account={account} />
+  ) : (
+    <Screen title={TITLE}>
+      <AccountQueryFallback query={accountQuery} errorTitle="We couldn't load your account" />
+    </Screen>
+  );
+}
+
+function DeleteAccountForm({ account }: { account: Account }) {
+  const openAccountTab = useOpenAccountTab();
+  const { showToast } = useToast();
+  const form = useForm({
+    resolver: zodResolver(deleteAccountFormSchema),
+    defaultValues: { password: '' },
+  });
+  const mutation = useDeleteAccount(() => {
+    showToast({ icon: 'check', message: 'Your account has been deleted.' });
+    openAccountTab();
+  });
+
+  const balancePence = sumPence(account.cards.map((card) => Math.max(card.balancePence ?? 0, 0)));
+  const hasTravelcard = account.travelcards.some(({ state }) => state !== 'expired');
+  const hasPendingPayment = account.pendingPayments.length > 0;
+
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <Button
+          variant="destructive"
+          label="Delete my account"
+          isDisabled={hasPendingPayment}
+          isLoading={mutation.isPending}
+          onPress={createSubmitHandler(form, mutation)}
+        />
+      }
+    >
+      <Text>
+        This deletes the account for <Text variant="bodyStrong">{account.user.email}</Text> and
+        removes its cards and journey history. It cannot be undone.
+      </Text>
+      {balancePence > 0 && (
+        <Banner
+          tone="warning"
+          title={`You still have ${formatPence(balancePence)} of credit.`}
+          message="It stays on your cards and is not refunded."
+        />
+      )}
+      {hasTravelcard && (
+        <Banner
+          tone="warning"
+          title="You still have a Travelcard."
+          message="It stays on its card until it ends and is not refunded."
+        />
+      )}
+      {hasPendingPayment ? (
+        <Banner
+          tone="error"
+          title="A payment is still in progress."
+          message="You can delete your account when it has finished."
+        />
+      ) : (
+        <FormTextField
+          control={form.control}
+          name="password"
+          label="Password"
+          hint="Enter your password to confirm."
+          {...CURRENT_PASSWORD_INPUT_PROPS}
+          isInvalid={isCredentialsError(mutation.error)}
+          returnKeyType="done"
+        />
+      )}
+      <PasswordErrorBanner error={mutation.error} />
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import {
+  DAYS_PER_WEEK,
+  formatPence,
+  getCapProgress,
+  getLondonDate,
+  MS_PER_MINUTE,
+  type CapProgress,
+} from '@alight/core';
+import { StyleSheet, View } from 'react-native';
+
+import { getRecentRange, useCardHistory } from '../../../queries/account/useCardHistory';
+import { useNow } from '../../../queries/useNow';
+import { radius, spacing } from '../../../theme';
+import { Banner, ProgressBar, RowGroup, Skeleton, SkeletonGroup, Text, WrapRow } from '../../../ui';
+
+/** Sunday's service date runs into Monday, so a capping week touches eight calendar dates. */
+const HISTORY_DAY_COUNT = DAYS_PER_WEEK + 1;
+const SKELETON_HEIGHT = 177;
+
+export function CapProgressCard({ cardId }: { cardId: string }) {
+  const now = useNow(MS_PER_MINUTE);
+  const {
+    data: history,
+    isLoading,
+    isError,
+    refetch,
+  } = useCardHistory(cardId, getRecentRange(HISTORY_DAY_COUNT, getLondonDate(now)));
+
+  if (isLoading) {
+    return (
+      <SkeletonGroup accessibilityLabel="Loading caps">
+        <Skeleton height={SKELETON_HEIGHT} radius={radius.card} />
+      </SkeletonGroup>
+    );
+  }
+  if (!history) {
+    return (
+      isError && (
+        <Banner
+          message="We couldn't load your caps."
+          action={{ label: 'Try again', onPress: () => void refetch() }}
+        />
+      )
+    );
+  }
+
+  const { daily, weekly } = getCapProgress(history.taps, now);
+  return (
+    <RowGroup>
+      <CapRow name="Today's cap" period="today" progress={daily} />
+      <CapRow name="Weekly cap" period="the week" progress={weekly} />
+    </RowGroup>
+  );
+}
+
+interface CapRowProps {
+  name: string;
+  period: string;
+  progress: CapProgress;
+}
+
+function CapRow({ name, period, progress }: CapRowProps) {
+  const { outerZone, spentPence, capPence, remainingPence } = progress;
+  const isReached = remainingPence === 0;
+  const title = `${name} · ${outerZone === null ? 'Bus and tram' : `Zones 1–${outerZone}`}`;
+  const figures = `${formatPence(spentPence)} of ${formatPence(capPence)}`;
+  const advice = isReached
+    ? `Capped. The rest of ${period} is free.`
+    : `${formatPence(remainingPence)} more and the rest of ${period} is free.`;
+
+  return (
+    <View accessible accessibilityLabel={`${title}, ${figures}. ${advice}`} style={styles.row}>
+      <WrapRow gap={spacing.xs} style={styles.heading}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="caption">{figures}</Text>
+      </WrapRow>
+      <ProgressBar
+        fraction={isReached ? 1 : spentPence / capPence}
+        tone={isReached ? 'success' : 'primary'}
+      />
+      <Text variant="caption">{advice}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 13 },
+  heading: { justifyContent: 'space-between' },
+});

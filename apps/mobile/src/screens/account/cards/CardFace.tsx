@@ -1,0 +1,69 @@
+import type { Card } from '@alight/core';
+import { StyleSheet, View } from 'react-native';
+
+import { brandColors, spacing, type CardGradientName } from '../../../theme';
+import { Icon, WrapRow, type IconName } from '../../../ui';
+import { formatMaskedNumber } from '../formatCards';
+import { CardSurface, CardText } from './CardSurface';
+import type { CardSummary } from './summarizeCard';
+
+const STORED_VALUE_GRADIENTS: CardGradientName[] = ['plum', 'blue', 'teal', 'rust'];
+
+/** The colour depends on the card's number, so it survives reordering and renaming. */
+function getCardGradient({ status, type, last4 }: Card): CardGradientName {
+  if (status === 'blocked') {
+    return 'grey';
+  }
+  if (type === 'contactless') {
+    return 'graphite';
+  }
+  return STORED_VALUE_GRADIENTS[Number(last4) % STORED_VALUE_GRADIENTS.length] ?? 'blue';
+}
+
+interface CardFaceProps {
+  card: Card;
+  summary: CardSummary;
+  title: string;
+  icon?: IconName;
+  size?: 'compact' | 'regular';
+}
+
+export function CardFace({ card, summary, ...surfaceProps }: CardFaceProps) {
+  return (
+    <CardSurface gradient={getCardGradient(card)} {...surfaceProps}>
+      {summary.pendingNote ? (
+        <View style={styles.pendingNote}>
+          <Icon name="clock" size={13} color={brandColors.foreground} />
+          <CardText variant="captionStrong" style={styles.pendingText}>
+            {summary.pendingNote}
+          </CardText>
+        </View>
+      ) : null}
+      <View>
+        <CardText variant="caption">{summary.caption}</CardText>
+        <WrapRow gap={spacing.xs} style={styles.figures}>
+          <CardText
+            variant={card.balancePence === null ? 'title' : 'largeTitle'}
+            style={styles.amount}
+          >
+            {summary.amount}
+          </CardText>
+          <CardText variant="bodyStrong">{formatMaskedNumber(card)}</CardText>
+        </WrapRow>
+      </View>
+    </CardSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  pendingNote: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginTop: -spacing.lg,
+    marginBottom: 'auto',
+  },
+  pendingText: { flex: 1 },
+  figures: { justifyContent: 'space-between', alignItems: 'baseline' },
+  amount: { fontWeight: '800' },
+});

@@ -1,0 +1,42 @@
+import type { Account } from '@alight/core';
+import { useEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { CardListItem } from './CardListItem';
+import { CARD_MIN_HEIGHTS } from './CardSurface';
+import { DraggableItem, ITEM_GAP } from './DraggableItem';
+import { useCardOrder } from './useCardOrder';
+
+export function CardList({ account }: { account: Account }) {
+  const { orderedCards, moveCard } = useCardOrder(account.cards);
+  const cardIds = useMemo(() => orderedCards.map(({ id }) => id), [orderedCards]);
+  const orderedIds = useSharedValue(cardIds);
+  const [itemHeight, setItemHeight] = useState(CARD_MIN_HEIGHTS.compact);
+
+  useEffect(() => orderedIds.set(cardIds), [orderedIds, cardIds]);
+
+  return (
+    <View style={{ height: cardIds.length * (itemHeight + ITEM_GAP) - ITEM_GAP }}>
+      {orderedCards.map((card, index) => (
+        <DraggableItem
+          key={card.id}
+          id={card.id}
+          orderedIds={orderedIds}
+          itemHeight={itemHeight}
+          isEnabled={cardIds.length > 1}
+          onMeasure={(height) => setItemHeight((maxHeight) => Math.max(maxHeight, height))}
+          onDrop={moveCard}
+        >
+          <CardListItem
+            card={card}
+            pendingPayments={account.pendingPayments}
+            index={index}
+            cardCount={cardIds.length}
+            onMove={(toIndex) => moveCard(card.id, toIndex)}
+          />
+        </DraggableItem>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { formatPence } from '@alight/core';
+
+import { useIsLargeText, type ColorName } from '../../../theme';
+import { IconCircle, ListRow, Pill, Text } from '../../../ui';
+import { listEntryTimes, type HistoryEntry } from './historyEntries';
+
+const AMOUNT_COLORS: Record<HistoryEntry['effect'], ColorName> = {
+  charge: 'textPrimary',
+  credit: 'success',
+  none: 'textSecondary',
+};
+
+export function HistoryRow({ entry }: { entry: HistoryEntry }) {
+  const isLargeText = useIsLargeText();
+  const { icon, title, amountPence, effect, note } = entry;
+  const times = listEntryTimes(entry);
+  const amount = `${effect === 'credit' ? '+' : ''}${formatPence(amountPence)}`;
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={[times.join(' – '), !note?.tone && note?.label].filter(Boolean).join(' · ')}
+      accessibilityLabel={[title, times.join(' to '), amount, note?.label]
+        .filter(Boolean)
+        .join(', ')}
+      leading={
+        !isLargeText && (
+          <IconCircle icon={icon} tone={effect === 'credit' ? 'success' : 'neutral'} />
+        )
+      }
+      trailing={
+        <Text variant="rowTitle" color={AMOUNT_COLORS[effect]} isTabular>
+          {amount}
+        </Text>
+      }
+    >
+      {note?.tone && <Pill label={note.label} tone={note.tone} />}
+    </ListRow>
+  );
+}

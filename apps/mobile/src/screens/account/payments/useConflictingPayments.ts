@@ -1,0 +1,14 @@
+import type { Payment } from '@alight/core';
+
+import { getPurchaseId, useCheckoutStore, type Purchase } from '../../../stores/checkoutStore';
+
+/**
+ * Returns the pending payments that count against `purchase`. A retry after a lost response reuses
+ * its idempotency key, so the payment that the first attempt created is not one of them.
+ */
+export function useConflictingPayments(purchase: Purchase, pendingPayments: Payment[]): Payment[] {
+  const purchaseId = getPurchaseId(purchase);
+  const isRetry = useCheckoutStore((state) => purchaseId in state.idempotencyKeys);
+
+  return pendingPayments.filter((payment) => !isRetry || getPurchaseId(payment) !== purchaseId);
+}

@@ -1,0 +1,133 @@
+import { TransportError } from '@alight/core';
+import { FirebaseError } from 'firebase/app';
+import {
+  createUserWithEmailAndPassword,
+  EmailAuthProvider,
+  onAuthStateChanged,
+  reauthenticateWithCredential,
+  sendPasswordResetEmail,
+  signInWithEmailAndPassword,
+  updatePassword,
+  updateProfile,
+  type Auth,
+  type User,
+} from 'firebase/auth';
+import { createStore } from 'zustand';
+
+import {
+  AuthError,
+  type AccountDetails,
+  type AuthErrorReason,
+  type AuthService,
+  type Credentials,
+  type Session,
+} from './AuthService';
+
+const REASONS_BY_CODE: Record<string, AuthErrorReason> = {
+  'auth/invalid-credential': 'invalidCredentials',
+  // A project without e-mail enumeration protection returns these two instead.
+  'auth/wrong-password': 'invalidCredentials',
+  'auth/user-not-found': 'invalidCredentials',
+  'auth/email-already-in-use': 'emailInUse',
+  'auth/weak-password': 'weakPassword',
+  'auth/password-does-not-meet-requirements': 'weakPassword',
+  'auth/user-disabled': 'accountDisabled',
+  'auth/too-many-requests': 'rateLimited',
+  'auth/user-token-expired': 'sessionExpired',
+};
+
+function throwConvertedError(error: unknown): never {
+  if (!(error instanceof FirebaseError)) {
+    throw error;
+  }
+  if (error.code === 'auth/network-request-failed') {
+    throw new TransportError('unreachable', error.message);
+  }
+  const reason = REASONS_BY_CODE[error.code];
+  throw reason ? new AuthError(reason, error.message) : error;
+}
+
+export class FirebaseAuthService implements AuthService {
+  private readonly store = createStore<{ session?: Session | null }>(() => ({}));
+  private isCreatingAccount = false;
+
+  constructor(private readonly auth: Auth) {
+    onAuthStateChanged(auth, () => {
+      // A new user's session is published once it has a name, which the first getAccount stores.
+      if (!this.isCreatingAccount) {
+        this.publishSession();
+      }
+    });
+  }
+
+  getSession(): Session | null | undefined {
+    return this.store.getState().session;
+  }
+
+  addSessionListener(listener: () => void): () => void {
+    return this.store.subscribe(listener);
+  }
+
+  async findIdToken(options?: { isRefreshForced: boolean }): Promise<string | undefined> {
+    await this.auth.authStateReady();
+    return this.auth.currentUser?.getIdToken(options?.isRefreshForced).catch(throwConvertedError);
+  }
+
+  async createAccount({ name, email, password }: AccountDetails): Promise<void> {
+    this.isCreatingAccount = true;
+    try {
+      // An earlier attempt can have created the user and then lost the connection.
+      if (this.auth.currentUser?.email !== email) {
+        await createUserWithEmailAndPassword(this.auth, email, password);
+      }
+      await updateProfile(this.getUser(), { displayName: name });
+    } catch (error) {
+      throwConvertedError(error);
+    } finally {
+      this.isCreatingAccount = false;
+    }
+    this.publishSession();
+  }
+
+  async signIn({ email, password }: Credentials): Promise<void> {
+    await signInWithEmailAndPassword(this.auth, email, password).catch(throwConvertedError);
+    this.publishSession();
+  }
+
+  async sendPasswordReset(email: string): Promise<void> {
+    await sendPasswordResetEmail(this.auth, email).catch((error: unknown) => {
+      if (!(error instanceof FirebaseError && error.code === 'auth/user-not-found')) {
+        throwConvertedError(error);
+      }
+    });
+  }
+
+  async verifyPassword(password: string): Promise<void> {
+    const user = this.getUser();
+    const credential = EmailAuthProvider.credential(user.email ?? '', password);
+    await reauthenticateWithCredential(user, credential).catch(throwConvertedError);
+  }
+
+  async changePassword(currentPassword: string, newPassword: string): Promise<void> {
+    await this.verifyPassword(currentPassword);
+    await updatePassword(this.getUser(), newPassword).catch(throwConvertedError);
+  }
+
+  signOut(): Promise<void> {
+    return this.auth.signOut();
+  }
+
+  private getUser(): User {
+    if (!this.auth.currentUser) {
+      throw new AuthError('sessionExpired', 'auth.currentUser is null');
+    }
+    return this.auth.currentUser;
+  }
+
+  private publishSession(): void {
+    const user = this.auth.currentUser;
+    this.store.setState({
+      session: user && { userId: user.uid, email: user.email ?? '', name: user.displayName },
+    });
+  }
+}
