@@ -1,1 +1,2 @@
-export {};
+export * from './lineInfo';
+export * from './mode';

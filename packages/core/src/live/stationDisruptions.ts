@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import type { Instant } from '../time';
+import { isPeriodInForce, validityPeriodSchema } from './validityPeriod';
+
+export const noticeEffectSchema = z.enum([
+  /** No entry, exit or change. */
+  'closed',
+  /** No entry, exit or change under any access option. */
+  'noStepFreeAccess',
+  /** Reports lifts that a `LiftOutage` names, so only the paths through those lifts are lost. */
+  'liftOutage',
+  'information',
+]);
+export type NoticeEffect = z.infer<typeof noticeEffectSchema>;
+
+export const stationNoticeSchema = validityPeriodSchema.extend({
+  stationId: z.string(),
+  stationName: z.string(),
+  text: z.string(),
+  effect: noticeEffectSchema,
+});
+export type StationNotice = z.infer<typeof stationNoticeSchema>;
+
+/** Has no dates: it applies to every date until the feed drops it. */
+export const liftOutageSchema = z.object({
+  stationId: z.string(),
+  stationName: z.string(),
+  liftIds: z.array(z.string()),
+  text: z.string(),
+});
+export type LiftOutage = z.infer<typeof liftOutageSchema>;
+
+export function isStationClosed(notices: StationNotice[], stationId: string, at: Instant): boolean {
+  return notices.some(
+    (notice) =>
+      notice.stationId === stationId && notice.effect === 'closed' && isPeriodInForce(notice, at),
+  );
+}
