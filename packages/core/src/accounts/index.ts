@@ -1,1 +1,10 @@
-export {};
+export * from './api';
+export * from './cardRules';
+export * from './errorCodes';
+export * from './forms';
+export * from './models';
+export * from './paymentState';
+export * from './requests';
+export * from './responses';
+export * from './topUpRules';
+export * from './travelcardRules';

@@ -1,1 +1,7 @@
-export {};
+export * from './capProgress';
+export * from './journeyFare';
+export * from './money';
+export { isIncompleteTap, priceTaps } from './priceTaps';
+export * from './schemas';
+export * from './travelcardAdvice';
+export * from './travelcards';
