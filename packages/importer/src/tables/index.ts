@@ -1,0 +1,4 @@
+export * from './columns';
+export * from './DataError';
+export * from './readCsv';
+export * from './table';

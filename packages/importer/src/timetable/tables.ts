@@ -1,0 +1,79 @@
+import { z } from 'zod';
+
+import {
+  createListColumn,
+  defineTable,
+  idColumn,
+  integerColumn,
+  numberColumn,
+  textColumn,
+  type RowOf,
+} from '../tables';
+import { serviceTimeColumn } from './serviceTime';
+
+export const stationsTable = defineTable('stations.csv', {
+  id: idColumn,
+  name: idColumn,
+  lat: numberColumn,
+  lon: numberColumn,
+  /** `1`, `2/3`, `tram` or empty. */
+  zone: textColumn,
+});
+export type StationRow = RowOf<typeof stationsTable>;
+
+export const platformsTable = defineTable('platforms.csv', {
+  id: idColumn,
+  stationId: idColumn,
+  code: textColumn,
+  description: textColumn,
+  crs: textColumn,
+  lat: numberColumn,
+  lon: numberColumn,
+});
+export type PlatformRow = RowOf<typeof platformsTable>;
+
+export const busStopsTable = defineTable('bus-stops.csv', {
+  id: idColumn,
+  name: idColumn,
+  lat: numberColumn,
+  lon: numberColumn,
+  letter: textColumn,
+  /** Without the word "Towards". */
+  towards: textColumn,
+  smsCode: textColumn,
+});
+export type BusStopRow = RowOf<typeof busStopsTable>;
+
+/** A position is an index into `stopIds`. */
+export const patternsTable = defineTable('patterns.csv', {
+  id: integerColumn,
+  lineId: idColumn,
+  directionId: integerColumn,
+  headsign: textColumn,
+  stopIds: createListColumn(idColumn),
+  noBoardingPositions: createListColumn(integerColumn),
+  noAlightingPositions: createListColumn(integerColumn),
+});
+export type PatternRow = RowOf<typeof patternsTable>;
+
+/** A pattern's rows are its run-time profiles, numbered from 0 in file order. */
+export const runTimesTable = defineTable('run-times.csv', {
+  patternId: integerColumn,
+  /** From each stop to the next. */
+  ridesMin: createListColumn(numberColumn),
+  /** At each stop after the first. Trailing zeros are omitted. */
+  dwellsMin: createListColumn(numberColumn),
+});
+export type RunTimeRow = RowOf<typeof runTimesTable>;
+
+/** The lists are parallel, with one item for each time band. An exact trip is a band of one. */
+export const servicesTable = defineTable('services.csv', {
+  patternId: integerColumn,
+  /** ISO weekday numbers: `12345` is Monday to Friday. */
+  weekdays: z.string().regex(/^[1-7]+$/, 'expected digits from 1 to 7'),
+  firstDepartures: createListColumn(serviceTimeColumn),
+  headwaysMin: createListColumn(numberColumn),
+  tripCounts: createListColumn(integerColumn),
+  profileIndexes: createListColumn(integerColumn),
+});
+export type ServiceRow = RowOf<typeof servicesTable>;
