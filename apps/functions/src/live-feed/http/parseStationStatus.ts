@@ -1,0 +1,82 @@
+import type { LiftOutage, NoticeEffect, StationNotice } from '@alight/core';
+import { z } from 'zod';
+
+import type { BusynessReading } from '../LiveFeed';
+import {
+  optionalTimeField,
+  parseRows,
+  removeDuplicates,
+  textField,
+  type StationLookup,
+} from './feedRows';
+
+const NO_STEP_FREE_PATTERN =
+  /no step[- ]?free|step[- ]?free access (is|will be) (not |un)available|step[- ]?free access will not be available/i;
+
+const noticeRowSchema = z.object({
+  atcoCode: z.string(),
+  stationAtcoCode: textField,
+  description: textField.refine((text) => text !== ''),
+  type: textField,
+  fromDate: optionalTimeField,
+  toDate: optionalTimeField,
+});
+
+const liftRowSchema = z.object({
+  stationUniqueId: z.string(),
+  disruptedLiftUniqueIds: z.array(z.string().trim()),
+  message: textField,
+});
+
+const crowdingSchema = z.object({
+  dataAvailable: z.boolean(),
+  percentageOfBaseline: z.number().nonnegative(),
+  timeUtc: optionalTimeField,
+});
+
+/** A "Part Closure" is a line closure repeated at each station on it: the station is open. */
+export function classifyNotice(text: string, type = ''): NoticeEffect {
+  if (type === 'Closure') return 'closed';
+  return NO_STEP_FREE_PATTERN.test(text) ? 'noStepFreeAccess' : 'information';
+}
+
+export function parseStationNotices(body: unknown, stations: StationLookup): StationNotice[] {
+  const notices = parseRows(body, noticeRowSchema, 'station notices').flatMap((row) => {
+    // A few hubs, such as West Hampstead, hold several of the network's stations.
+    const affectedStations = [row.stationAtcoCode, row.atcoCode].flatMap((id) => {
+      const hubStations = stations.listStationsInHub(id);
+      return hubStations.length > 0 ? hubStations : (stations.findStationByNaptanId(id) ?? []);
+    });
+    return affectedStations.map((station) => ({
+      stationId: station.id,
+      stationName: station.name,
+      text: row.description,
+      effect: classifyNotice(row.description, row.type),
+      startsAt: row.fromDate,
+      endsAt: row.toDate,
+    }));
+  });
+  // A notice repeats for each stop and mode of a station.
+  return removeDuplicates(notices);
+}
+
+export function parseLiftOutages(body: unknown, stations: StationLookup): LiftOutage[] {
+  const outages = parseRows(body, liftRowSchema, 'lift outages').flatMap((row) => {
+    const liftIds = row.disruptedLiftUniqueIds;
+    // Two stations can share a hub id, so a lift identifies its station more precisely.
+    const knownLift = liftIds.map((liftId) => stations.findLift(liftId)).find(Boolean);
+    const station = stations.findStationByNaptanId(knownLift?.stationId ?? row.stationUniqueId);
+    return station
+      ? { stationId: station.id, stationName: station.name, liftIds, text: row.message }
+      : [];
+  });
+  return removeDuplicates(outages);
+}
+
+/** Without data the feed sends a value of 0, which means unknown and not quiet. */
+export function parseBusyness(body: unknown): BusynessReading | null {
+  const { dataAvailable, percentageOfBaseline: fraction, timeUtc } = crowdingSchema.parse(body);
+  return dataAvailable && timeUtc
+    ? { percentOfBaseline: Math.round(fraction * 100), measuredAt: timeUtc }
+    : null;
+}
