@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  formatLondonIso,
+  type CycleFeedbackRequest,
+  type CycleFeedbackResponse,
+} from '@alight/core';
+
+import type { AccountDependencies } from '../AccountDependencies';
+
+/** Stores feedback with nothing that identifies its sender. */
+export async function postCycleFeedback(
+  { database, getNow }: AccountDependencies,
+  request: CycleFeedbackRequest,
+): Promise<CycleFeedbackResponse> {
+  const feedback = { ...request, id: randomUUID(), createdAt: formatLondonIso(getNow()) };
+  await database.cycleFeedback.doc(feedback.id).create(feedback);
+  return { feedback };
+}

@@ -1,0 +1,4 @@
+export * from './bodySize';
+export * from './errors';
+export * from './parseInput';
+export * from './sendError';
