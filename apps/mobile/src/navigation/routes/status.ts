@@ -1,0 +1,5 @@
+export type StatusRoutes = {
+  LineStatus: { lineId: string };
+};
+
+export const statusLinks = { LineStatus: 'line/:lineId' };

@@ -1,0 +1,16 @@
+import { fetchStatus, LIVE_REFETCH_INTERVAL_MS } from '@alight/core';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+
+import { useServices } from '../services/Services';
+
+export function useStatus() {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: ['status'],
+    queryFn: () => fetchStatus(api),
+    enabled: useIsFocused(),
+    staleTime: LIVE_REFETCH_INTERVAL_MS,
+    refetchInterval: LIVE_REFETCH_INTERVAL_MS,
+  });
+}

@@ -1,0 +1,142 @@
+import {
+  formatLineName,
+  formatLondonTime,
+  isRailLine,
+  type Line,
+  type NetworkStatus,
+} from '@alight/core';
+import { useMemo } from 'react';
+
+import { findStation } from '../../data/stations';
+import type { ScreenProps } from '../../navigation/types';
+import { radius } from '../../theme';
+import {
+  Banner,
+  EmptyState,
+  RowGroup,
+  RowGroupHeader,
+  Screen,
+  Section,
+  Skeleton,
+  SkeletonRows,
+  StaleBanner,
+} from '../../ui';
+import { listLineBranches } from './lineBranches';
+import { LineStatusCard } from './LineStatusCard';
+import { LineStrip } from './LineStrip';
+import { findStationPill } from './stationPills';
+import { StatusFallback } from './StatusFallback';
+import { STATUS_TABS } from './statusTabs';
+import { formatNextPeriod } from './statusText';
+import { useStatusView } from './useStatusView';
+
+export function LineStatusScreen({ route, navigation }: ScreenProps<'LineStatus'>) {
+  const { lineId } = route.params;
+  const view = useStatusView();
+  const { status, nowMs, isOffline, isStale, refreshStatus } = view;
+  const line = status?.lines.find(({ id }) => id === lineId);
+
+  if (!isRailLine(lineId)) {
+    const action = {
+      label: 'See all lines',
+      onPress: () => navigation.popTo('Tabs', { screen: 'Status' }),
+    };
+    return (
+      <Screen title="Line status">
+        <EmptyState
+          icon="help-circle"
+          title="Line not found"
+          message="This link doesn't match any line that we cover."
+          action={action}
+        />
+      </Screen>
+    );
+  }
+  if (!status || !line) {
+    return (
+      <Screen title={formatLineName(lineId)}>
+        <StatusFallback view={view} skeleton={<LineSkeleton />} />
+      </Screen>
+    );
+  }
+
+  const isCurrent = !isStale && line.severity !== null;
+  return (
+    <Screen
+      title={formatLineName(lineId)}
+      subtitle={isCurrent ? `Updated ${formatLondonTime(status.updatedAt)}` : undefined}
+      onRefresh={refreshStatus}
+    >
+      {isStale && <StaleBanner updatedAt={status.updatedAt} isOffline={isOffline} />}
+      <LineDetail line={line} status={status} nowMs={nowMs} />
+    </Screen>
+  );
+}
+
+function LineDetail({ line, status, nowMs }: { line: Line; status: NetworkStatus; nowMs: number }) {
+  const branches = useMemo(() => listLineBranches(line.id), [line.id]);
+  const findPill = (stationId: string) => findStationPill(status, stationId, nowMs);
+
+  return (
+    <>
+      {line.severity === null && (
+        <Banner
+          tone="warning"
+          title={`${line.statusText}.`}
+          message={STATUS_TABS.lines.unavailable.message}
+        />
+      )}
+      {line.severity !== null && line.statuses.length === 0 && (
+        <Banner
+          tone="success"
+          title="Good service."
+          message="No delays or line closures reported."
+        />
+      )}
+      {line.statuses.map((lineStatus, index) => (
+        <LineStatusCard key={index} line={line} status={lineStatus} findPill={findPill} />
+      ))}
+      {line.plannedStatuses.length > 0 && (
+        <Section title="Coming up">
+          {line.plannedStatuses.map((lineStatus, index) => (
+            <LineStatusCard
+              key={index}
+              line={line}
+              status={lineStatus}
+              periodText={formatNextPeriod(lineStatus.validityPeriods, nowMs)}
+            />
+          ))}
+        </Section>
+      )}
+      {branches.length > 0 && (
+        <Section title="All stations">
+          {branches.map((stationIds) => (
+            <RowGroup key={stationIds.join()}>
+              <RowGroupHeader title={formatBranchName(stationIds)} />
+              <LineStrip
+                line={line}
+                stationIds={stationIds}
+                statuses={line.statuses}
+                findPill={findPill}
+              />
+            </RowGroup>
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+function LineSkeleton() {
+  return (
+    <>
+      <Skeleton height={88} radius={radius.card} />
+      <SkeletonRows rowCount={8} accessibilityLabel="Loading status" />
+    </>
+  );
+}
+
+function formatBranchName(stationIds: string[]): string {
+  const names = stationIds.map((stationId) => findStation(stationId)?.name);
+  return `${names[0]} to ${names.at(-1)}`;
+}

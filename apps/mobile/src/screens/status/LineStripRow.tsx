@@ -1,0 +1,127 @@
+import type { StationSummary } from '@alight/core';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { createThemedStyles, MIN_TOUCH_TARGET, radius, spacing, useTheme } from '../../theme';
+import { Icon, Pill, Pressable, Text, WrapRow } from '../../ui';
+import type { PillContent } from './stationPills';
+
+export type TrackState = 'open' | 'closed' | 'none';
+
+const TRACK_WIDTH = 6;
+const MARKER_SIZE = 16;
+const STEP_FREE_LABELS = {
+  full: 'Step-free',
+  partial: 'Some platforms step-free',
+  none: undefined,
+};
+
+interface LineStripRowProps {
+  station: StationSummary;
+  lineColor: string;
+  trackAbove: TrackState;
+  trackBelow: TrackState;
+  pill: PillContent | undefined;
+}
+
+export function LineStripRow({
+  station,
+  lineColor,
+  trackAbove,
+  trackBelow,
+  pill,
+}: LineStripRowProps) {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const tracks = [trackAbove, trackBelow];
+  const hasService = tracks.includes('open') || !tracks.includes('closed');
+  // A station with a current problem is not advertised as step-free.
+  const stepFreeLabel = pill || !hasService ? undefined : STEP_FREE_LABELS[station.stepFreeLevel];
+  const isFullyStepFree = station.stepFreeLevel === 'full';
+
+  return (
+    <Pressable
+      feedback="highlight"
+      accessibilityLabel={[station.name, !hasService && 'No service', pill?.label, stepFreeLabel]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => navigation.navigate('Station', { stationId: station.id })}
+      style={styles.row}
+    >
+      <View style={styles.trackColumn}>
+        <Track state={trackAbove} color={lineColor} />
+        <View
+          style={[styles.marker, { borderColor: hasService ? lineColor : colors.outlineStrong }]}
+        />
+        <Track state={trackBelow} color={lineColor} />
+      </View>
+      <WrapRow gap={spacing.xs} style={styles.content}>
+        <Text
+          variant="bodyStrong"
+          color={hasService ? 'textPrimary' : 'textSecondary'}
+          style={styles.name}
+        >
+          {station.name}
+        </Text>
+        {pill ? <Pill {...pill} /> : !hasService && <Text variant="caption">No service</Text>}
+      </WrapRow>
+      {stepFreeLabel && (
+        <View style={[styles.stepFreeMark, isFullyStepFree && styles.filledMark]}>
+          <Icon
+            name="wheelchair-accessibility"
+            size={13}
+            color={isFullyStepFree ? 'onPrimary' : 'primary'}
+          />
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+/** Half of the track between two stations. Closed track is dotted. */
+function Track({ state, color }: { state: TrackState; color: string }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.track, state === 'open' && { backgroundColor: color }]}>
+      {state === 'closed' && (
+        <>
+          <View style={styles.dot} />
+          <View style={styles.dot} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  trackColumn: { alignSelf: 'stretch', alignItems: 'center' },
+  track: { flex: 1, width: TRACK_WIDTH, alignItems: 'center', justifyContent: 'space-around' },
+  dot: { width: 4, height: 4, borderRadius: radius.full, backgroundColor: colors.outlineStrong },
+  // The negative margin hides the track's square ends under the ring.
+  marker: {
+    zIndex: 1,
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    marginVertical: -1,
+    borderWidth: 3.5,
+    borderRadius: radius.full,
+    backgroundColor: colors.surface,
+  },
+  content: { flex: 1, justifyContent: 'space-between', paddingVertical: spacing.sm },
+  name: { flexShrink: 1 },
+  stepFreeMark: {
+    padding: 3,
+    borderWidth: 1.5,
+    borderRadius: radius.full,
+    borderColor: colors.primary,
+  },
+  filledMark: { backgroundColor: colors.primary },
+}));

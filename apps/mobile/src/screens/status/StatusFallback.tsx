@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { RequestErrorState } from '../../components/RequestErrorState';
+import { OfflineState } from '../../ui';
+import type { StatusView } from './useStatusView';
+
+const OFFLINE_MESSAGE = "Status will appear as soon as you're back online.";
+
+interface StatusFallbackProps {
+  view: StatusView;
+  skeleton: ReactNode;
+}
+
+/** What a status screen shows until it has any data. */
+export function StatusFallback({
+  view: { error, isOffline, refreshStatus },
+  skeleton,
+}: StatusFallbackProps) {
+  const retryRequest = () => void refreshStatus();
+  if (isOffline) return <OfflineState message={OFFLINE_MESSAGE} onRetry={retryRequest} />;
+  if (!error) return skeleton;
+  return (
+    <RequestErrorState
+      error={error}
+      title="Couldn't load status"
+      offlineMessage={OFFLINE_MESSAGE}
+      onRetry={retryRequest}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme';
+import { RowGroupItem, SectionHeading, useListContentStyle, useRefreshControl } from '../../ui';
+import { StatusRow } from './StatusRow';
+import type { StatusEntry, StatusSection } from './statusSections';
+
+type ListItem = { key: string } & (
+  | { type: 'heading'; title: string }
+  | { type: 'entry'; entry: StatusEntry; isFirst: boolean; isLast: boolean }
+);
+
+/** By default FlashList keeps its rows in place, which would insert a new disruption out of view. */
+const SCROLL_ANCHORING = { disabled: true };
+
+interface StatusListProps {
+  sections: StatusSection[];
+  header: ReactElement;
+  emptyState: ReactElement | undefined;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function StatusList({ sections, header, emptyState, onRefresh }: StatusListProps) {
+  return (
+    <FlashList
+      data={sections.flatMap(listItems)}
+      renderItem={renderItem}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      contentContainerStyle={useListContentStyle()}
+      refreshControl={useRefreshControl(onRefresh)}
+    />
+  );
+}
+
+function listItems({ title, entries }: StatusSection): ListItem[] {
+  const entryItems = entries.map((entry, index): ListItem => {
+    return {
+      key: `${title} ${index}`,
+      type: 'entry',
+      entry,
+      isFirst: index === 0,
+      isLast: index === entries.length - 1,
+    };
+  });
+  return [{ key: title, type: 'heading', title }, ...entryItems];
+}
+
+function renderItem({ item }: { item: ListItem }) {
+  if (item.type === 'heading') return <SectionHeading title={item.title} style={styles.heading} />;
+  return (
+    <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
+      <StatusRow {...item.entry} />
+    </RowGroupItem>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+});

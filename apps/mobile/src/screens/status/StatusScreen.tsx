@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_TARGET, radius, spacing } from '../../theme';
+import {
+  Banner,
+  EmptyState,
+  Screen,
+  SegmentedControl,
+  Skeleton,
+  SkeletonRows,
+  StaleBanner,
+} from '../../ui';
+import { StatusFallback } from './StatusFallback';
+import { StatusList } from './StatusList';
+import { listTabOptions, STATUS_TABS, type StatusTabName } from './statusTabs';
+import { formatStatusSummary, isLineStatusAvailable } from './statusText';
+import { useStatusView } from './useStatusView';
+
+export function StatusScreen() {
+  const view = useStatusView();
+  const [tabName, setTabName] = useState<StatusTabName>('lines');
+  const { status, nowMs, isOffline, isStale, refreshStatus } = view;
+
+  if (!status) {
+    return (
+      <Screen variant="tab" title="Status" subtitle={isStale ? undefined : 'Checking the lines…'}>
+        <StatusFallback view={view} skeleton={<StatusSkeleton />} />
+      </Screen>
+    );
+  }
+
+  const tab = STATUS_TABS[tabName];
+  const sections = tab.listSections(status, nowMs);
+  const isAvailable = tab.isAvailable(status);
+  const hasSummary = !isStale && isLineStatusAvailable(status);
+
+  const header = (
+    <View style={styles.header}>
+      {isStale && <StaleBanner updatedAt={status.updatedAt} isOffline={isOffline} />}
+      <SegmentedControl
+        accessibilityLabel="Status of"
+        options={listTabOptions(status, nowMs)}
+        value={tabName}
+        onChange={setTabName}
+      />
+      {!isAvailable && sections.length > 0 && (
+        <Banner
+          tone="warning"
+          title={`${tab.unavailable.title}.`}
+          message={tab.unavailable.message}
+        />
+      )}
+    </View>
+  );
+  const emptyState = (
+    <EmptyState
+      icon={tab.icon}
+      tone={isAvailable ? 'success' : 'warning'}
+      {...(isAvailable ? tab.empty : tab.unavailable)}
+      secondaryAction={{ label: 'See line status', onPress: () => setTabName('lines') }}
+    />
+  );
+
+  return (
+    <Screen
+      variant="tab"
+      title="Status"
+      subtitle={hasSummary ? formatStatusSummary(status) : undefined}
+      isScrollable={false}
+    >
+      <StatusList
+        sections={sections}
+        header={header}
+        emptyState={emptyState}
+        onRefresh={refreshStatus}
+      />
+    </Screen>
+  );
+}
+
+function StatusSkeleton() {
+  return (
+    <>
+      <Skeleton height={MIN_TOUCH_TARGET} radius={radius.full} />
+      <Skeleton width={80} height={14} />
+      <SkeletonRows rowCount={9} accessibilityLabel="Loading status" />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+});

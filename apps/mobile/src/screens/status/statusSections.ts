@@ -1,0 +1,123 @@
+import {
+  formatLineName,
+  getSeverityRule,
+  isDisrupted,
+  isPeriodInForce,
+  type Instant,
+  type LiftOutage,
+  type Line,
+  type NetworkStatus,
+  type StationNotice,
+} from '@alight/core';
+
+import { SEVERITY_ICONS } from '../../components/severityIcons';
+import {
+  CLOSED_PILL,
+  LIFT_OUT_PILL,
+  listAccessNotices,
+  NO_STEP_FREE_PILL,
+  type PillContent,
+} from './stationPills';
+import { formatNextPeriod, removeSubjectPrefix } from './statusText';
+
+export interface StatusEntry {
+  subject: { lineId: string } | { stationId: string };
+  title: string;
+  spokenTitle?: string;
+  pill: PillContent;
+  details: string[];
+}
+
+export interface StatusSection {
+  title: string;
+  entries: StatusEntry[];
+}
+
+/** `lines` are sorted worst first, so the sections are too. */
+export function listLineSections({ lines }: NetworkStatus): StatusSection[] {
+  return [...new Set(lines.map(getSectionTitle))].map((title) => ({
+    title,
+    entries: lines.filter((line) => getSectionTitle(line) === title).map(buildLineEntry),
+  }));
+}
+
+export function listStationSections(status: NetworkStatus, now: Instant): StatusSection[] {
+  const plannedNotices = status.stationNotices.filter(
+    (notice) =>
+      ['closed', 'noStepFreeAccess'].includes(notice.effect) &&
+      !isPeriodInForce({ ...notice, endsAt: null }, now),
+  );
+  const plannedEntries = plannedNotices.map((notice): StatusEntry => {
+    const pill = notice.effect === 'closed' ? CLOSED_PILL : NO_STEP_FREE_PILL;
+    const details = [`${pill.label}: ${formatNextPeriod([notice], now)}`, notice.text];
+    return buildStationEntry(
+      notice,
+      { label: 'Planned', tone: 'neutral', icon: 'calendar' },
+      details,
+    );
+  });
+  return [
+    { title: 'Closed now', entries: listStationEntries(status.stationClosures, CLOSED_PILL) },
+    {
+      title: 'No step-free access',
+      entries: listStationEntries(listAccessNotices(status, now), NO_STEP_FREE_PILL),
+    },
+    { title: 'Coming up', entries: plannedEntries },
+  ].filter(({ entries }) => entries.length > 0);
+}
+
+export function listLiftSections({ liftOutages }: NetworkStatus): StatusSection[] {
+  const entries = listStationEntries(liftOutages, LIFT_OUT_PILL);
+  return entries.length > 0 ? [{ title: 'Out of service', entries }] : [];
+}
+
+export function countAffectedStations(status: NetworkStatus, now: Instant): number {
+  const notices = [...status.stationClosures, ...listAccessNotices(status, now)];
+  return new Set(notices.map(({ stationId }) => stationId)).size;
+}
+
+export function countBrokenLifts({ liftOutages }: NetworkStatus): number {
+  return new Set(liftOutages.flatMap(({ liftIds }) => liftIds)).size;
+}
+
+function getSectionTitle({ severity, mode }: Line): string {
+  if (isDisrupted(severity, mode)) return 'Disrupted';
+  if (severity === null) return 'No live information';
+  if (getSeverityRule(severity, mode).level === 'serviceClosed') return 'Not running now';
+  return mode === 'national-rail' ? 'National Rail running well' : 'Running well';
+}
+
+function buildLineEntry({ id, name, mode, severity, statusText, reason }: Line): StatusEntry {
+  const { level, tone } = getSeverityRule(severity, mode);
+  return {
+    subject: { lineId: id },
+    title: name,
+    spokenTitle: formatLineName(id),
+    pill: { label: statusText, tone, icon: SEVERITY_ICONS[level] },
+    details: reason ? [removeSubjectPrefix(reason, name)] : [],
+  };
+}
+
+type StationReport = StationNotice | LiftOutage;
+
+/** One entry for each station, however many reports it has. */
+function listStationEntries(reports: StationReport[], pill: PillContent): StatusEntry[] {
+  const reportsByStationId = new Map(reports.map((report) => [report.stationId, report]));
+  return [...reportsByStationId.values()].map((report) => {
+    const texts = reports
+      .filter(({ stationId }) => stationId === report.stationId)
+      .map(({ text }) => text);
+    return buildStationEntry(report, pill, texts);
+  });
+}
+
+function buildStationEntry(
+  { stationId, stationName }: StationReport,
+  pill: PillContent,
+  texts: string[],
+): StatusEntry {
+  const details = new Set(
+    texts.filter(Boolean).map((text) => removeSubjectPrefix(text, stationName)),
+  );
+  return { subject: { stationId }, title: stationName, pill, details: [...details] };
+}
