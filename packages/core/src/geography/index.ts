@@ -1,1 +1,2 @@
-export {};
+export * from './geography';
+export * from './projection';

@@ -1,0 +1,3 @@
+export * from './directionStep';
+export * from './formatDistance';
+export * from './formatInstruction';

@@ -1,0 +1,45 @@
+import { readFile } from 'node:fs/promises';
+import { gunzipSync } from 'node:zlib';
+
+import type { LatLon } from '@alight/routing';
+import { z } from 'zod';
+
+import { DataError } from '../tables';
+
+/** Closed rings: the outline first, then the holes. */
+export type Polygon = LatLon[][];
+
+const positionSchema = z
+  .tuple([z.number(), z.number()], z.number())
+  .transform(([lon, lat]): LatLon => [lat, lon]);
+const polygonSchema = z.array(z.array(positionSchema).min(4)).min(1);
+const geometrySchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('Polygon'), coordinates: polygonSchema }),
+  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(polygonSchema) }),
+]);
+const featureCollectionSchema = z.object({
+  features: z.array(z.object({ geometry: geometrySchema })),
+});
+
+/** Reads a feature collection, which is gzipped if `filePath` ends in `.gz`. */
+export async function readGeoJsonPolygons(filePath: string): Promise<Polygon[]> {
+  const result = featureCollectionSchema.safeParse(await readJson(filePath));
+  if (!result.success) {
+    const { path, message } = result.error.issues[0]!;
+    throw new DataError(`${filePath}, ${path.join('.')}: ${message}`);
+  }
+  return result.data.features.flatMap(({ geometry }) =>
+    geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates,
+  );
+}
+
+async function readJson(filePath: string): Promise<unknown> {
+  const bytes = await readFile(filePath);
+  try {
+    return JSON.parse(
+      new TextDecoder().decode(filePath.endsWith('.gz') ? gunzipSync(bytes) : bytes),
+    );
+  } catch (error) {
+    throw new DataError(`${filePath}: cannot be read as JSON (${String(error)})`);
+  }
+}

@@ -1,0 +1,147 @@
+import { formatInstruction, type DirectionStep, type Maneuver, type WayKind } from '@alight/core';
+
+import { getInitialBearingDegrees, getTurnDegrees, unprojectToLatLon } from './geometry';
+import { sumSectionMeters, type PathSection } from './pathSections';
+import { isMainRoad, isTrafficFree } from './Ways';
+
+export type StreetMode = 'walking' | 'cycle';
+
+/** A shorter run, such as a road crossing, gets no step of its own. */
+const MIN_STEP_METERS = 25;
+/** A shorter straight line is the way from a door to the street. */
+const MIN_UNMAPPED_STEP_METERS = 80;
+const MIN_SLIGHT_TURN_DEGREES = 25;
+const MIN_TURN_DEGREES = 55;
+const MIN_SHARP_TURN_DEGREES = 130;
+const MIN_U_TURN_DEGREES = 165;
+
+/** Consecutive sections that one instruction describes. */
+interface Run {
+  /** Equal for sections that read as the same way. */
+  key: string;
+  /** Steps, foot tunnels and dismounting are announced however short they are. */
+  isAlwaysAnnounced: boolean;
+  sections: PathSection[];
+}
+
+export function buildDirections(sections: PathSection[], mode: StreetMode): DirectionStep[] {
+  const runs = groupRuns(sections, mode);
+  const announcedRuns = new Set(runs.filter(isAnnounced));
+  if (announcedRuns.size === 0) announcedRuns.add(getLongestRun(runs));
+
+  const steps: DirectionStep[] = [];
+  let previousRun: Run | undefined;
+  let pendingMeters = 0;
+  for (const run of runs) {
+    if (announcedRuns.has(run)) {
+      if (!previousRun || !isContinuation(previousRun, run)) {
+        steps.push(createStep(run, previousRun, mode));
+      }
+      previousRun = run;
+    }
+    pendingMeters += sumSectionMeters(run.sections);
+    const step = steps.at(-1);
+    if (!step) continue;
+    // The rounding error carries over, so that the steps add up to the route's distance.
+    const roundedMeters = Math.round(pendingMeters);
+    step.distanceMeters += roundedMeters;
+    pendingMeters -= roundedMeters;
+  }
+  return steps;
+}
+
+function groupRuns(sections: PathSection[], mode: StreetMode): Run[] {
+  const runs: Run[] = [];
+  for (const section of sections) {
+    const run = createRun(section, mode);
+    const lastRun = runs.at(-1);
+    if (lastRun && isContinuation(lastRun, run)) lastRun.sections.push(section);
+    else runs.push(run);
+  }
+  return runs;
+}
+
+function createRun(section: PathSection, mode: StreetMode): Run {
+  const wayKind = getWayKind(section, mode);
+  const sections = [section];
+  if (wayKind === 'steps' || wayKind === 'footTunnel') {
+    return { key: wayKind, isAlwaysAnnounced: true, sections };
+  }
+  if (isDismounted(section, mode)) return { key: 'dismounted', isAlwaysAnnounced: true, sections };
+  return { key: section.name || wayKind, isAlwaysAnnounced: false, sections };
+}
+
+function isContinuation(run: Run, nextRun: Run): boolean {
+  if (run.key !== nextRun.key) return false;
+  return run.isAlwaysAnnounced || Math.abs(measureTurnDegrees(run, nextRun)) < MIN_TURN_DEGREES;
+}
+
+function isAnnounced({ key, isAlwaysAnnounced, sections }: Run): boolean {
+  const distanceMeters = sumSectionMeters(sections);
+  if (isAlwaysAnnounced) return distanceMeters > 0;
+  return distanceMeters >= (key === 'unmapped' ? MIN_UNMAPPED_STEP_METERS : MIN_STEP_METERS);
+}
+
+function getLongestRun(runs: Run[]): Run {
+  return runs.reduce((longest, run) =>
+    sumSectionMeters(run.sections) > sumSectionMeters(longest.sections) ? run : longest,
+  );
+}
+
+/** How many sections at the end of a run are read to find its direction there. */
+const BEARING_SECTION_COUNT = 3;
+
+function getStartBearingDegrees({ sections }: Run): number {
+  const points = sections.slice(0, BEARING_SECTION_COUNT).flatMap((section) => section.points);
+  return getInitialBearingDegrees(points);
+}
+
+function measureTurnDegrees({ sections }: Run, nextRun: Run): number {
+  const points = sections.slice(-BEARING_SECTION_COUNT).flatMap((section) => section.points);
+  const endBearingDegrees = (getInitialBearingDegrees(points.reverse()) + 180) % 360;
+  return getTurnDegrees(endBearingDegrees, getStartBearingDegrees(nextRun));
+}
+
+function createStep(run: Run, previousRun: Run | undefined, mode: StreetMode): DirectionStep {
+  const longestSection = run.sections.reduce((longest, section) =>
+    section.distanceMeters > longest.distanceMeters ? section : longest,
+  );
+  const description = {
+    maneuver: previousRun ? getManeuver(measureTurnDegrees(previousRun, run)) : 'depart',
+    streetName: longestSection.name || null,
+    wayKind: getWayKind(longestSection, mode),
+    isDismounted: isDismounted(longestSection, mode),
+  };
+  return {
+    ...description,
+    instruction: formatInstruction({ ...description, bearingDegrees: getStartBearingDegrees(run) }),
+    distanceMeters: 0,
+    start: unprojectToLatLon(run.sections[0]!.points[0]!),
+  };
+}
+
+function getManeuver(turnDegrees: number): Maneuver {
+  const isRight = turnDegrees > 0;
+  const degrees = Math.abs(turnDegrees);
+  if (degrees >= MIN_U_TURN_DEGREES) return 'uTurn';
+  if (degrees >= MIN_SHARP_TURN_DEGREES) return isRight ? 'sharpRight' : 'sharpLeft';
+  if (degrees >= MIN_TURN_DEGREES) return isRight ? 'right' : 'left';
+  if (degrees >= MIN_SLIGHT_TURN_DEGREES) return isRight ? 'slightRight' : 'slightLeft';
+  return 'straight';
+}
+
+function isDismounted({ attributes }: PathSection, mode: StreetMode): boolean {
+  return mode === 'cycle' && attributes?.cycleAccess === 'push';
+}
+
+function getWayKind(section: PathSection, mode: StreetMode): WayKind {
+  const { attributes } = section;
+  if (!attributes) return 'unmapped';
+  // For a cyclist, a foot tunnel's stairs and lifts are part of the tunnel.
+  if (attributes.isTunnel && isDismounted(section, mode)) return 'footTunnel';
+  if (attributes.wayClass === 'steps') return 'steps';
+  if (attributes.isTunnel && mode === 'walking' && isTrafficFree(attributes)) return 'footTunnel';
+  if (attributes.wayClass === 'cycleway' && mode === 'cycle') return 'cycleTrack';
+  if (isTrafficFree(attributes)) return 'path';
+  return isMainRoad(attributes) ? 'mainRoad' : 'street';
+}
