@@ -43,19 +43,16 @@ export function listBoardingMethods(facts: BoardingFacts): BoardingMethod[] {
  * Applies to alighting too. Buses and trams always qualify, so callers do not ask about them.
  * A personal limit narrows `stepFreeVehicle`; it never relaxes it.
  */
-export function canBoard(platform: BoardingAccess, needs: AccessNeeds): boolean {
-  // A ramp spans any gap and step.
-  if (platform.boarding.includes('manualRamp') && !needs.avoidStaffRamp) return true;
-  return canBoardWithoutRamp(platform, needs);
+export function canBoard({ gapMm, stepMm, boarding }: BoardingAccess, needs: AccessNeeds): boolean {
+  const hasUsableRamp = boarding.includes('manualRamp') && !needs.avoidStaffRamp;
+  const isStepFree = boarding.includes('level') || hasUsableRamp;
+  if (needs.access.includes('stepFreeVehicle') && !isStepFree) return false;
+
+  const isWithinLimit = (measuredMm: number | null, limitMm: number | undefined) =>
+    limitMm === undefined || (measuredMm === null ? isStepFree : measuredMm <= limitMm);
+  return isWithinLimit(gapMm, needs.maxGapMm) && isWithinLimit(stepMm, needs.maxStepMm);
 }
 
 export function canBoardWithoutRamp(platform: BoardingAccess, needs: AccessNeeds): boolean {
-  const isLevel = platform.boarding.includes('level');
-  if (needs.access.includes('stepFreeVehicle') && !isLevel) return false;
-
-  const isWithinLimit = (measuredMm: number | null, limitMm: number | undefined) =>
-    limitMm === undefined || (measuredMm === null ? isLevel : measuredMm <= limitMm);
-  return (
-    isWithinLimit(platform.gapMm, needs.maxGapMm) && isWithinLimit(platform.stepMm, needs.maxStepMm)
-  );
+  return canBoard(platform, { ...needs, avoidStaffRamp: true });
 }

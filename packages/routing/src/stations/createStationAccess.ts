@@ -1,15 +1,9 @@
-import type { Lift, PathProfile } from '@alight/core';
+import { SECONDS_PER_DAY, type Lift, type PathProfile } from '@alight/core';
 
 import { describePath } from './describePath';
 import { computeCostMatrix, findPathCost } from './pathCosts';
 import type { PathEnds, PlatformWalks, StationAccess, StationPath } from './StationAccess';
-import {
-  getPlatformNode,
-  listUsableEdges,
-  searchStationPaths,
-  STREET_NODE,
-  type EdgePath,
-} from './stationGraph';
+import { getPlatformNode, listUsableEdges, searchStationPaths, STREET_NODE } from './stationGraph';
 import type { CostMatrix, StationRecord } from './stationRecord';
 
 export function createStationAccess(
@@ -37,18 +31,6 @@ export function createStationAccess(
   function findStation({ fromStopId, toStopId }: PathEnds): StationRecord | undefined {
     const stopId = fromStopId ?? toStopId;
     return stopId === undefined ? undefined : stationsByStopId.get(stopId);
-  }
-
-  function findEdgePath(
-    station: StationRecord,
-    nodes: PathNodes,
-    excludedLiftIds?: ReadonlySet<string>,
-  ): EdgePath | undefined {
-    const edges = listUsableEdges(station.layout.edges, {
-      profile,
-      brokenLiftIds: excludedLiftIds,
-    });
-    return searchStationPaths(edges, nodes.fromNode).get(nodes.toNode);
   }
 
   function findWalks(stopId: string): PlatformWalks | undefined {
@@ -81,7 +63,8 @@ export function createStationAccess(
       );
       return link && { ...link, lifts: [], stairCount: null, escalatorCount: null, notes: [] };
     }
-    const path = findEdgePath(station, nodes, brokenLiftIds);
+    const edges = listUsableEdges(station.layout.edges, { profile, brokenLiftIds });
+    const path = searchStationPaths(edges, nodes.fromNode).get(nodes.toNode);
     const cost = findPathCost(getCosts(station), nodes.fromNode, nodes.toNode);
     return path && cost && describePath(station, path, cost, profile);
   }
@@ -92,8 +75,16 @@ export function createStationAccess(
     if (!station || !nodes) return [];
     if (findPathCost(getCosts(station), nodes.fromNode, nodes.toNode)) return [];
 
-    const usualLiftIds = findEdgePath(station, nodes)?.edges.map(({ liftId }) => liftId) ?? [];
-    return station.lifts.filter(({ id }) => brokenLiftIds.has(id) && usualLiftIds.includes(id));
+    // The penalty selects the path with the fewest broken lifts, so a working twin is preferred.
+    const edges = listUsableEdges(station.layout.edges, { profile }).map((edge) =>
+      edge.liftId && brokenLiftIds.has(edge.liftId)
+        ? { ...edge, durationSec: SECONDS_PER_DAY }
+        : edge,
+    );
+    const pathEdges = searchStationPaths(edges, nodes.fromNode).get(nodes.toNode)?.edges ?? [];
+    return station.lifts.filter(
+      ({ id }) => brokenLiftIds.has(id) && pathEdges.some(({ liftId }) => liftId === id),
+    );
   }
 
   return { findWalks, findPath, listBlockingLifts };

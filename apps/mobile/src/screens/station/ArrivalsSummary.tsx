@@ -40,7 +40,7 @@ export function ArrivalsSummary({ state }: { state: ArrivalsState }) {
         <Banner
           icon="moon"
           title="No service right now."
-          message={`Next departure: ${getArrivalTimeText(nextArrival).spokenText}.`}
+          message={`The next departure is ${getArrivalTimeText(nextArrival).spokenText}.`}
         />
       )}
       {nextArrival && <SourceLine state={state} updatedAt={updatedAt} />}

@@ -1,0 +1,140 @@
+import { buildStationRecord, StationNetwork } from '../../src/stations';
+
+const NODE_NAMES = ['street', 'P1', 'P2', 'hall'];
+const STOP_IDS = ['P1', 'P2'];
+
+/** Each row is a two-way edge: `<node> <type or lift:id> <seconds> <node>`. */
+function buildStations(rows, { changeSeconds = [] } = {}) {
+  const edges = rows.flatMap((row) => {
+    const [firstName, label, seconds, secondName] = row.split(' ');
+    const [type, liftId = null] = label.split(':');
+    const [fromNode, toNode] = [NODE_NAMES.indexOf(firstName), NODE_NAMES.indexOf(secondName)];
+    const edge = { fromNode, toNode, type, liftId, durationSec: Number(seconds) };
+    return [edge, { ...edge, fromNode: toNode, toNode: fromNode }];
+  });
+  const liftIds = new Set(edges.flatMap(({ liftId }) => liftId ?? []));
+  const station = buildStationRecord({
+    id: 'S',
+    naptanIds: [],
+    hasLiftStatus: true,
+    lifts: [...liftIds].map((id) => ({ id, name: `Lift ${id}`, notes: [] })),
+    platforms: STOP_IDS.map((stopId) => ({ stopId, lineIds: ['victoria'], isAccessKnown: true })),
+    layout: { stopIds: STOP_IDS, edges, changeSeconds, streetCrossingSec: 200 },
+    indoorLinks: [],
+  });
+  return new StationNetwork({ stations: [station] });
+}
+
+const listIds = (lifts) => lifts.map(({ id }) => id);
+const ENTRY = { toStopId: 'P1' };
+const CHANGE = { fromStopId: 'P1', toStopId: 'P2' };
+
+test.each([
+  ['level', ['noStairs', 'noEscalators', 'stepFree']],
+  ['declaredStepFree', ['noStairs', 'noEscalators', 'stepFree']],
+  ['unlistedLift', ['noStairs', 'noEscalators']],
+  ['escalator', ['noStairs']],
+  ['stairs', ['noEscalators']],
+  ['assumedStairs', ['noEscalators']],
+  ['unknown', []],
+])('a path of type %s satisfies %j', (type, expectedProfiles) => {
+  const stations = buildStations([`street ${type} 60 P1`]);
+
+  const profiles = ['noStairs', 'noEscalators', 'stepFree'].filter((profile) =>
+    stations.getAccess(profile).findPath(ENTRY),
+  );
+
+  expect(profiles).toEqual(expectedProfiles);
+});
+
+test('lists the lifts of an exit in the order taken', () => {
+  const stations = buildStations(['street lift:A 60 hall', 'hall lift:B 90 P1']);
+
+  const path = stations.getAccess('stepFree').findPath({ fromStopId: 'P1' });
+
+  expect(listIds(path.lifts)).toEqual(['B', 'A']);
+});
+
+describe('with a broken lift', () => {
+  const stations = buildStations([
+    'street lift:A 60 hall',
+    'street lift:twin 60 hall',
+    'hall lift:B 90 P1',
+    'hall stairs 120 P1',
+    'hall level 30 P2',
+  ]);
+
+  test('takes its working twin', () => {
+    expect(listIds(stations.getAccess('stepFree', ['A']).findPath(ENTRY).lifts)).toEqual([
+      'twin',
+      'B',
+    ]);
+  });
+
+  test('names no blocking lift while a twin works', () => {
+    expect(stations.getAccess('stepFree', ['A']).listBlockingLifts(ENTRY)).toEqual([]);
+  });
+
+  test('does not blame a lift with a working twin when another lift blocks the path', () => {
+    expect(listIds(stations.getAccess('stepFree', ['A', 'B']).listBlockingLifts(ENTRY))).toEqual([
+      'B',
+    ]);
+  });
+
+  test('removes the entry, the exit and the change that need it', () => {
+    expect(stations.getAccess('stepFree', ['B']).findWalks('P1')).toEqual({
+      entry: null,
+      exit: null,
+      transfers: [{ toStopId: 'P1', durationSec: 60, liftCount: 0 }],
+    });
+  });
+
+  test('takes the stairs when only escalators are avoided', () => {
+    expect(stations.getAccess('noEscalators', ['B']).findPath(ENTRY)).toMatchObject({
+      durationSec: 180,
+      stairCount: 1,
+    });
+  });
+
+  test('reports only the platforms behind it as cut off', () => {
+    expect(stations.listCutOffPlatforms('S', ['B']).map(({ stopId }) => stopId)).toEqual(['P1']);
+  });
+});
+
+describe('change times', () => {
+  const changeSeconds = [
+    [60, 180],
+    [180, 60],
+  ];
+
+  test("are the timetable's without an access option", () => {
+    const stations = buildStations(['P1 lift:A 300 P2'], { changeSeconds });
+
+    expect(stations.getAccess('unrestricted').findPath(CHANGE).durationSec).toBe(180);
+  });
+
+  test("are never shorter than the timetable's when step-free", () => {
+    const stations = buildStations(['P1 level 20 P2'], { changeSeconds });
+
+    expect(stations.getAccess('stepFree').findPath(CHANGE).durationSec).toBe(180);
+  });
+
+  test('include the walk between two entrances', () => {
+    const stations = buildStations(['street level 30 P1', 'street level 30 P2']);
+
+    expect(stations.getAccess('stepFree').findPath(CHANGE).durationSec).toBe(260);
+  });
+});
+
+test.each([
+  ['level', 'level', 'full'],
+  ['level', 'stairs', 'partial'],
+  ['escalator', 'stairs', 'none'],
+])(
+  'platforms reached by %s and %s give stepFreeLevel %s',
+  (firstType, secondType, expectedLevel) => {
+    const stations = buildStations([`street ${firstType} 60 P1`, `street ${secondType} 60 P2`]);
+
+    expect(stations.findStation('S').stepFreeLevel).toBe(expectedLevel);
+  },
+);
