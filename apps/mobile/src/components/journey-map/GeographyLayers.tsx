@@ -25,17 +25,19 @@ export const GeographyLayers = memo(function GeographyLayers({
   const mapColors = useMapColors();
   return (
     <>
-      {AREA_LAYERS.map((name) => (
+      {AREA_LAYERS.filter((name) => layers[name] !== '').map((name) => (
         <Path key={name} testID={`map-layer-${name}`} d={layers[name]} fill={mapColors[name]} />
       ))}
-      {ROAD_LAYERS.map(({ name, widthMeters, minWidthPoints }) => (
-        <Path
-          key={name}
-          d={layers[name]}
-          stroke={mapColors[name]}
-          strokeWidth={Math.max(widthMeters, minWidthPoints / scale)}
-        />
-      ))}
+      {ROAD_LAYERS.filter(({ name }) => layers[name] !== '').map(
+        ({ name, widthMeters, minWidthPoints }) => (
+          <Path
+            key={name}
+            d={layers[name]}
+            stroke={mapColors[name]}
+            strokeWidth={Math.max(widthMeters, minWidthPoints / scale)}
+          />
+        ),
+      )}
     </>
   );
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getTransform } from './camera';
+import { getFrameTransform } from './camera';
 import type { MapFrame } from './mapFrame';
 
 interface FrameViewProps {
@@ -16,10 +16,7 @@ interface FrameViewProps {
  */
 export function FrameView({ frame, backgroundColor, children }: FrameViewProps) {
   const { region, scale, size } = frame;
-  const transform = getTransform(
-    { translateX: region.x, translateY: region.y, scale: 1 / scale },
-    size,
-  );
+  const transform = getFrameTransform(region, scale, size);
   return (
     <View testID="map-frame" style={[styles.frame, size, { backgroundColor, transform }]}>
       {children}

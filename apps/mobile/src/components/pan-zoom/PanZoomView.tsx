@@ -12,7 +12,14 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { getFocusCamera, getTransform, type CameraFocus, type MapInsets } from './camera';
+import {
+  CAMERA_VIEW_SIZE,
+  getCameraTransform,
+  getFocusCamera,
+  panCamera,
+  type CameraFocus,
+  type MapInsets,
+} from './camera';
 import { FrameView } from './FrameView';
 import type { Point, Rect, Size } from './geometry';
 import { getDetailFrame, getOverviewFrame, type MapFrame } from './mapFrame';
@@ -42,21 +49,9 @@ interface PanZoomViewProps {
   onTap?: (mapPoint: Point) => void;
 }
 
-// The camera's view only carries the transform; the frames overflow it.
-const CAMERA_VIEW_SIZE = { width: 8, height: 8 };
-
-function useViewport() {
-  const [viewport, setViewport] = useState<Size>(() => {
-    const { width, height } = Dimensions.get('window');
-    return { width, height };
-  });
-  const measureViewport = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    const { width, height } = layout;
-    const isHidden = width === 0 || height === 0;
-    if (isHidden || (width === viewport.width && height === viewport.height)) return;
-    setViewport({ width, height });
-  };
-  return { viewport, measureViewport };
+function getWindowSize(): Size {
+  const { width, height } = Dimensions.get('window');
+  return { width, height };
 }
 
 /** A map surface that fills its parent. Gestures transform it on the UI thread, without a render. */
@@ -72,7 +67,7 @@ export function PanZoomView({
   renderDetail,
   onTap,
 }: PanZoomViewProps) {
-  const { viewport, measureViewport } = useViewport();
+  const [viewport, setViewport] = useState(getWindowSize);
   const limits = useMemo(
     () => ({ bounds, viewport, insets: { top, bottom }, maxScale }),
     [bounds, viewport, top, bottom, maxScale],
@@ -92,14 +87,30 @@ export function PanZoomView({
   useEffect(resetCamera, [resetCamera]);
   useImperativeHandle(ref, () => ({ resetCamera }), [resetCamera]);
 
+  function measureViewport({ nativeEvent }: LayoutChangeEvent) {
+    const { width, height } = nativeEvent.layout;
+    const centerOffset = { x: (width - viewport.width) / 2, y: (height - viewport.height) / 2 };
+    const isHidden = width === 0 || height === 0;
+    if (isHidden || (centerOffset.x === 0 && centerOffset.y === 0)) return;
+
+    const nextLimits = { ...limits, viewport: { width, height } };
+    const camera = controller.getCamera();
+    const nextCamera = focus
+      ? getFocusCamera(focus, nextLimits, camera.scale)
+      : panCamera(camera, centerOffset, nextLimits);
+    setViewport(nextLimits.viewport);
+    controller.replaceCamera(nextCamera);
+  }
+
   const gesture = usePanZoomGesture(controller, limits, onTap);
 
   const { translateX, translateY, scale } = controller.sharedValues;
   const cameraStyle = useAnimatedStyle(() => ({
-    transform: getTransform(
-      { translateX: translateX.get(), translateY: translateY.get(), scale: scale.get() },
-      CAMERA_VIEW_SIZE,
-    ),
+    transform: getCameraTransform({
+      translateX: translateX.get(),
+      translateY: translateY.get(),
+      scale: scale.get(),
+    }),
   }));
 
   return (

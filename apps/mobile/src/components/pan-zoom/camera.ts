@@ -29,6 +29,14 @@ export type CameraFocus =
 const FIT_PADDING = { horizontal: 60, vertical: 32 };
 const MIN_FIT_LENGTH = 80;
 
+/**
+ * Points per map unit inside the camera's view. Android discards a transform whose determinant is
+ * below 1e-5, as a street map's own scale would be when zoomed out.
+ */
+export const CAMERA_VIEW_SCALE = 0.05;
+/** The camera's view only carries the transform; the frames overflow it. */
+export const CAMERA_VIEW_SIZE = { width: 8, height: 8 };
+
 // A worklet captures the functions that it calls when it is defined, so callees come first.
 
 export function clampScale(scale: number, { bounds, viewport, maxScale }: CameraLimits): number {
@@ -115,11 +123,27 @@ export function getFocusCamera(focus: CameraFocus, limits: CameraLimits, current
 }
 
 /** React Native scales a view about its centre; the offsets move that origin to its top left. */
-export function getTransform({ translateX, translateY, scale }: Camera, viewSize: Size) {
+function getTransform({ translateX, translateY, scale }: Camera, viewSize: Size) {
   'worklet';
   return [
     { translateX: translateX + ((scale - 1) * viewSize.width) / 2 },
     { translateY: translateY + ((scale - 1) * viewSize.height) / 2 },
     { scale },
   ];
+}
+
+/** From the camera's view to the screen. */
+export function getCameraTransform({ translateX, translateY, scale }: Camera) {
+  'worklet';
+  return getTransform(
+    { translateX, translateY, scale: scale / CAMERA_VIEW_SCALE },
+    CAMERA_VIEW_SIZE,
+  );
+}
+
+/** To the camera's view from a frame of `size` that draws the map from `origin` at `scale`. */
+export function getFrameTransform(origin: Point, scale: number, size: Size) {
+  const translateX = origin.x * CAMERA_VIEW_SCALE;
+  const translateY = origin.y * CAMERA_VIEW_SCALE;
+  return getTransform({ translateX, translateY, scale: CAMERA_VIEW_SCALE / scale }, size);
 }

@@ -75,7 +75,22 @@ export function useCamera(initialCamera: Camera, onRedraw: (camera: Camera) => v
       cancelAnimation(scale);
     };
 
+    // Runs on the JS thread, so that the redraw joins the caller's own state updates.
+    const replaceCamera = (camera: Camera) => {
+      setCamera(camera);
+      drawnCamera.set(camera);
+      onRedraw(camera);
+    };
+
     const sharedValues = { translateX, translateY, scale };
-    return { sharedValues, getCamera, setCamera, animateCamera, stopAnimation, requestRedraw };
+    return {
+      sharedValues,
+      getCamera,
+      setCamera,
+      replaceCamera,
+      animateCamera,
+      stopAnimation,
+      requestRedraw,
+    };
   }, [translateX, translateY, scale, drawnCamera, onRedraw]);
 }

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { Path } from 'react-native-svg';
 
 import { getLineStrokeColor, useTheme } from '../../theme';
+import { formatPolylinePath } from '../pan-zoom/svgPaths';
 import { LAYOUT_STYLE, type LayoutLine } from './layout';
 
 interface LineTrackProps {
@@ -40,7 +41,14 @@ export const LineTrack = memo(function LineTrack({
           strokeLinecap="butt"
         />
       )}
-      {isDetailed && <Path d={openPath} stroke={colors.background} strokeWidth={lineCasingWidth} />}
+      {isDetailed && (
+        <Path
+          testID={`map-casing-${line.id}`}
+          d={openPath}
+          stroke={colors.background}
+          strokeWidth={lineCasingWidth}
+        />
+      )}
       {openPath !== '' && (
         <Path
           testID={`map-line-${line.id}`}
@@ -55,6 +63,13 @@ export const LineTrack = memo(function LineTrack({
           stroke={colors.background}
           strokeWidth={innerStripeWidth}
           strokeDasharray={line.strokeStyle === 'dashedStripe' ? innerStripeDashArray : undefined}
+        />
+      )}
+      {line.directionArrows.length > 0 && (
+        <Path
+          d={line.directionArrows.map(formatPolylinePath).join('')}
+          stroke={color}
+          strokeWidth={LAYOUT_STYLE.directionArrowWidth}
         />
       )}
     </>

@@ -13,7 +13,7 @@ export const River = memo(function River({ hasLabel }: { hasLabel: boolean }) {
         <Text
           {...RIVER.labelPosition}
           textAnchor="middle"
-          fontFamily="sans-serif"
+          fontFamily="System, sans-serif"
           fontSize={LAYOUT_STYLE.fontSize}
           fill={mapColors.riverLabel}
         >

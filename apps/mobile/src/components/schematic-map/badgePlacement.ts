@@ -118,7 +118,7 @@ function placeLineBadges(
   return [...badgesByCell.values()];
 }
 
-/** A line's badge covers no label, prominent marker or other badge. */
+/** A line's badge covers a label or a prominent marker only if it has no other position. */
 export function placeBadges(options: BadgeOptions): MapBadge[] {
   const { frame, labels, lineDisruptions } = options;
   const stations = options.stations.filter(({ position }) => containsPoint(frame.region, position));
@@ -128,8 +128,12 @@ export function placeBadges(options: BadgeOptions): MapBadge[] {
 
   const badges = placeStationBadges({ ...options, stations });
   for (const disruption of lineDisruptions) {
-    const obstacles = [...markerBoxes, ...[...labels, ...badges].map(({ box }) => box)];
-    badges.push(...placeLineBadges(disruption, frame, obstacles));
+    const badgeBoxes = badges.map(({ box }) => box);
+    const obstacles = [...badgeBoxes, ...markerBoxes, ...labels.map(({ box }) => box)];
+    const clearBadges = placeLineBadges(disruption, frame, obstacles);
+    badges.push(
+      ...(clearBadges.length > 0 ? clearBadges : placeLineBadges(disruption, frame, badgeBoxes)),
+    );
   }
   return badges;
 }

@@ -63,7 +63,7 @@ export function LocateButton({ onLocate }: { onLocate: (stationId: string) => vo
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  button: { width: MIN_CONTROL_HEIGHT, height: MIN_CONTROL_HEIGHT },
+  button: { alignSelf: 'flex-end', width: MIN_CONTROL_HEIGHT, height: MIN_CONTROL_HEIGHT },
   progress: {
     justifyContent: 'center',
     borderRadius: radius.full,

@@ -9,6 +9,7 @@ import { useStatus } from '../../queries/useStatus';
 import { useStepFreeModeStore } from '../../stores/stepFreeModeStore';
 import { spacing } from '../../theme';
 import { moveAccessibilityFocus } from '../../ui';
+import { ActiveGuidanceCard } from '../plan/guidance/ActiveGuidanceCard';
 import { LocateButton } from './LocateButton';
 import { MapControls } from './MapControls';
 import { NearbySheet } from './NearbySheet';
@@ -83,6 +84,7 @@ export function MapScreen() {
           >
             <LocateButton onLocate={showNearby} />
             {isStepFreeMode && <StepFreeLegend />}
+            <ActiveGuidanceCard />
           </View>
           <NearbySheet
             isExpanded={isNearbyExpanded}
@@ -108,7 +110,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    alignItems: 'flex-end',
     gap: spacing.md,
     paddingBottom: spacing.md,
     pointerEvents: 'box-none',

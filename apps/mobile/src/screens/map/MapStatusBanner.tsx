@@ -1,19 +1,17 @@
-import { useIsOnline } from '../../queries/useIsOnline';
-import { useStatus } from '../../queries/useStatus';
 import { shadows } from '../../theme';
 import { Banner, StaleBanner } from '../../ui';
+import { useStatusView } from '../status/useStatusView';
 
 /** Says how old the status on the map is, when it cannot be refreshed. */
 export function MapStatusBanner() {
-  const isOnline = useIsOnline();
-  const { data: status, isError } = useStatus();
+  const { status, isStale, isOffline } = useStatusView();
 
-  if (status && (!isOnline || isError)) {
+  if (status && isStale) {
     return (
-      <StaleBanner updatedAt={status.updatedAt} isOffline={!isOnline} style={shadows.floating} />
+      <StaleBanner updatedAt={status.updatedAt} isOffline={isOffline} style={shadows.floating} />
     );
   }
-  if (isOnline) return null;
+  if (!isOffline) return null;
   return (
     <Banner
       icon="wifi-off"

@@ -2,10 +2,9 @@ import { getSeverityRule, isDisrupted, type Line } from '@alight/core';
 import { useNavigation } from '@react-navigation/native';
 
 import { formatCount } from '../../components/formatCount';
-import { useStatus } from '../../queries/useStatus';
 import type { ColorName } from '../../theme';
 import { Chip, type IconName } from '../../ui';
-import { useIsStatusStale } from './useIsStatusStale';
+import { useStatusView } from '../status/useStatusView';
 
 interface StatusSummary {
   label: string;
@@ -36,9 +35,8 @@ function summarizeLines(lines: Line[], isStale: boolean): StatusSummary {
 
 export function StatusChip() {
   const navigation = useNavigation();
-  const { data: status, isLoading } = useStatus();
-  const isStale = useIsStatusStale();
-  if (isLoading) return null;
+  const { status, isStale } = useStatusView();
+  if (!status && !isStale) return null;
 
   return (
     <Chip

@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MapBadgeIcon } from '../../components/schematic-map/MapBadgeIcon';
-import { useStatus } from '../../queries/useStatus';
 import { createThemedStyles, radius, shadows, spacing } from '../../theme';
 import { Text } from '../../ui';
+import { useStatusView } from '../status/useStatusView';
 import { StepFreeSymbol } from './StepFreeSymbol';
-import { useIsStatusStale } from './useIsStatusStale';
 
 const BADGE_SIZE = 22;
 
@@ -24,9 +23,8 @@ function LegendItem({ symbol, label }: { symbol: ReactNode; label: string }) {
 
 export function StepFreeLegend() {
   const styles = useStyles();
-  const { data: status, isLoading } = useStatus();
-  const isStale = useIsStatusStale();
-  const isLiftStatusUnknown = !isLoading && (isStale || !status?.isLiftStatusAvailable);
+  const { status, isStale } = useStatusView();
+  const isLiftStatusUnknown = isStale || status?.isLiftStatusAvailable === false;
   const liftDescription = isLiftStatusUnknown
     ? 'Lift status not available'
     : 'An amber warning marks a lift fault';
@@ -52,7 +50,6 @@ export function StepFreeLegend() {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   legend: {
-    alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
