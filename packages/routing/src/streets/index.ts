@@ -2,6 +2,7 @@ export { indexNodes } from './buildStreetGraph';
 export { convertSecondsToCycleCost } from './cycleCosts';
 export * from './cycling';
 export { NO_FOOTPATH, type Footpaths } from './footpaths';
+export * from './geographyLayers';
 export * from './geometry';
 export type { GraphPath } from './graphPath';
 export * from './Polylines';

@@ -1,0 +1,95 @@
+import {
+  projectCoordinates,
+  type Geography,
+  type GeographyView,
+  type ProjectedPoint,
+  type StationLabel,
+} from '@alight/core';
+import {
+  getBoundingBox,
+  isTrafficFree,
+  type Box,
+  type Polylines,
+  type WayAttributes,
+  type Ways,
+} from '@alight/routing';
+
+import type { Network } from '../loadNetwork';
+import { formatLines, formatRings, measureBoxSide, type Viewport } from './formatLayer';
+
+/** A view is drawn as if it were at most this wide, which bounds the work of one request. */
+const MAX_VIEW_SIDE_PIXELS = 1400;
+/** Path data has 15 distinct characters, so gzip halves it at least: under 150 kB in all. */
+const MAX_PATH_DATA_LENGTH = 280_000;
+const COARSENING_FACTOR = 1.5;
+const MAX_STATION_COUNT = 120;
+
+/** The smallest scale at which each class is drawn. */
+const MAX_METERS_PER_PIXEL = { minorRoads: 50, localRoads: 10, paths: 7, footways: 2.5 };
+
+export function buildGeography(network: Network, view: GeographyView): Geography {
+  const box = getBoundingBox([
+    projectCoordinates({ lat: view.minLat, lon: view.minLon }),
+    projectCoordinates({ lat: view.maxLat, lon: view.maxLon }),
+  ]);
+  let metersPerPixel = Math.max(view.metersPerPixel, measureBoxSide(box) / MAX_VIEW_SIDE_PIXELS);
+  let layers = formatLayers(network, { box, metersPerPixel });
+  while (Object.values(layers).join('').length > MAX_PATH_DATA_LENGTH) {
+    metersPerPixel *= COARSENING_FACTOR;
+    layers = formatLayers(network, { box, metersPerPixel });
+  }
+  return { layers, stations: listStationLabels(network, view) };
+}
+
+function formatLayers({ geography, streets }: Network, viewport: Viewport): Geography['layers'] {
+  const { box, metersPerPixel } = viewport;
+  const isDrawn = (name: keyof typeof MAX_METERS_PER_PIXEL) =>
+    metersPerPixel <= MAX_METERS_PER_PIXEL[name];
+  const isLocalRoad = ({ wayClass, cycleAccess }: WayAttributes) =>
+    wayClass === 'street' || (wayClass === 'service' && cycleAccess !== 'none' && isDrawn('paths'));
+  const isPath = (way: WayAttributes) =>
+    isTrafficFree(way) && (way.cycleAccess !== 'none' || isDrawn('footways'));
+
+  return {
+    parks: formatRings(listShapes(geography.parks, box), viewport),
+    water: formatRings(listShapes(geography.water, box), viewport),
+    paths: formatLines(isDrawn('paths') ? listWayShapes(streets.ways, box, isPath) : [], viewport),
+    localRoads: formatLines(
+      isDrawn('localRoads') ? listWayShapes(streets.ways, box, isLocalRoad) : [],
+      viewport,
+    ),
+    minorRoads: formatLines(
+      isDrawn('minorRoads') ? listShapes(geography.minorRoads, box) : [],
+      viewport,
+    ),
+    majorRoads: formatLines(listShapes(geography.majorRoads, box), viewport),
+  };
+}
+
+function listShapes(polylines: Polylines, box: Box): ProjectedPoint[][] {
+  return polylines.listIndexesInBox(box).map((index) => polylines.listPoints(index));
+}
+
+function listWayShapes(
+  ways: Ways,
+  box: Box,
+  isIncluded: (way: WayAttributes) => boolean,
+): ProjectedPoint[][] {
+  return ways.polylines
+    .listIndexesInBox(box)
+    .filter(
+      (wayIndex) =>
+        isIncluded(ways.getAttributes(wayIndex)) && !ways.getAttributes(wayIndex).isTunnel,
+    )
+    .map((wayIndex) => ways.polylines.listPoints(wayIndex));
+}
+
+function listStationLabels({ stations }: Network, view: GeographyView): StationLabel[] {
+  return stations
+    .listStations()
+    .filter(({ lat }) => lat >= view.minLat && lat <= view.maxLat)
+    .filter(({ lon }) => lon >= view.minLon && lon <= view.maxLon)
+    .sort((first, second) => second.lineIds.length - first.lineIds.length)
+    .slice(0, MAX_STATION_COUNT)
+    .map(({ id, name, lat, lon }) => ({ id, name, lat, lon }));
+}
