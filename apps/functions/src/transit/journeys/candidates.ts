@@ -1,0 +1,94 @@
+import {
+  findJourneyFare,
+  getPlannerEffect,
+  isLineStatusInForce,
+  isStepFreeRequired,
+} from '@alight/core';
+import {
+  excludeLines,
+  findItineraries,
+  getEndSeconds,
+  getGeneralizedCost,
+  getSiteId,
+  listRideCalls,
+  type Itinerary,
+  type SearchSpace,
+  type TimetableLine,
+} from '@alight/routing';
+
+import { getPlanEpochMs, type PlanContext } from './PlanContext';
+
+/** An itinerary with the figures by which the results are chosen. */
+export interface Candidate extends Itinerary {
+  /** The arrival, or the negated departure of an arrive-by request: lower is better. */
+  endSeconds: number;
+  generalizedCost: number;
+  farePence: number | null;
+  /** The stations and bus stops that each ride calls at. */
+  siteIdsByRide: string[][];
+  /** Uses a line with severe delays, or with a part closure of unknown extent. */
+  isUnreliable: boolean;
+}
+
+function isLineUnreliable(
+  context: PlanContext,
+  line: TimetableLine,
+  times: Pick<Itinerary, 'departSeconds' | 'arriveSeconds'>,
+): boolean {
+  const statuses = context.disruptions.statusesByLineId.get(line.id) ?? [];
+  return statuses.some(
+    (status) =>
+      getPlannerEffect(status, line.mode) === 'offerAlternative' &&
+      isLineStatusInForce(
+        status,
+        getPlanEpochMs(context, times.departSeconds),
+        getPlanEpochMs(context, times.arriveSeconds),
+      ),
+  );
+}
+
+function buildCandidate(context: PlanContext, itinerary: Itinerary): Candidate {
+  const { timetable, stations } = context.network;
+  const { rides } = itinerary;
+  const siteIdsByRide = rides.map((ride) =>
+    listRideCalls(ride).map((callIndex) => getSiteId(timetable.getCallStop(callIndex))),
+  );
+  const farePence = findJourneyFare(
+    rides.map((ride, rideIndex) => ({
+      mode: timetable.lines[ride.lineIndex]!.mode,
+      departAt: getPlanEpochMs(context, ride.departSeconds),
+      fromName: timetable.getStop(ride.fromStopIndex).name,
+      toName: timetable.getStop(ride.toStopIndex).name,
+      stopZones: siteIdsByRide[rideIndex]!.map(
+        (siteId) => stations.findStation(siteId)?.zones ?? [],
+      ),
+    })),
+  );
+  return {
+    ...itinerary,
+    endSeconds: getEndSeconds(itinerary, context.direction),
+    generalizedCost: getGeneralizedCost(itinerary, context.direction),
+    farePence,
+    siteIdsByRide,
+    isUnreliable: rides.some((ride) =>
+      isLineUnreliable(context, timetable.lines[ride.lineIndex]!, ride),
+    ),
+  };
+}
+
+function searchCandidates(context: PlanContext, space: SearchSpace): Candidate[] {
+  const { network, direction, request } = context;
+  const shouldMinimizeLifts = isStepFreeRequired(request.access);
+  return findItineraries(network.router.raptor, { space, direction, shouldMinimizeLifts }).map(
+    (itinerary) => buildCandidate(context, itinerary),
+  );
+}
+
+/** If any candidate uses an unreliable line, the best ones without such lines are included. */
+export function listCandidates(context: PlanContext, space: SearchSpace): Candidate[] {
+  const candidates = searchCandidates(context, space);
+  const unreliable = candidates.find(({ isUnreliable }) => isUnreliable);
+  if (!unreliable) return candidates;
+  const reliableSpace = excludeLines(space, (line) => isLineUnreliable(context, line, unreliable));
+  return [...candidates, ...searchCandidates(context, reliableSpace)];
+}

@@ -1,0 +1,110 @@
+import { SECONDS_PER_MINUTE, type LegStationPath, type RouteRide } from '@alight/core';
+import {
+  ARRIVAL,
+  DEPARTURE,
+  findNextRide,
+  FORWARD,
+  getCallSeconds,
+  getSiteId,
+  isAlwaysBoardable,
+  listRideCalls,
+  type PathEnds,
+  type Ride,
+  type SearchSpace,
+  type StationPath,
+  type Stop,
+} from '@alight/routing';
+
+import { describeTimes } from './describeTimes';
+import { formatPlanTime, type PlanContext } from './PlanContext';
+import type { RidePathEnds } from './stationPathEnds';
+
+const HEADWAY_SAMPLE_COUNT = 4;
+const MAX_HEADWAY_SECONDS = 60 * SECONDS_PER_MINUTE;
+
+function formatPlatform({ stationId, platformCode, description }: Stop): string | null {
+  if (stationId === null) return platformCode ? `Stop ${platformCode}` : null;
+  return description || (platformCode ? `Platform ${platformCode}` : null);
+}
+
+/** The mean interval of the next few trips between the ride's stops. */
+function findHeadwayMin({ network }: PlanContext, space: SearchSpace, ride: Ride): number | null {
+  let intervalCount = 0;
+  let { departSeconds } = ride;
+  while (intervalCount < HEADWAY_SAMPLE_COUNT) {
+    const nextRide = findNextRide(network.timetable, space, ride, FORWARD, departSeconds + 1);
+    if (!nextRide || nextRide.departSeconds - departSeconds > MAX_HEADWAY_SECONDS) break;
+    departSeconds = nextRide.departSeconds;
+    intervalCount++;
+  }
+  if (intervalCount === 0) return null;
+  return Math.ceil((departSeconds - ride.departSeconds) / intervalCount / SECONDS_PER_MINUTE);
+}
+
+export function describeStationPath({ transfers }: SearchSpace, path: StationPath): LegStationPath {
+  const { lifts, stairCount, escalatorCount, notes } = path;
+  const durationMin = Math.max(1, Math.round(transfers.getPathSeconds(path) / SECONDS_PER_MINUTE));
+  return { durationMin, lifts, stairCount, escalatorCount, notes };
+}
+
+export function describeRide(
+  context: PlanContext,
+  space: SearchSpace,
+  ride: Ride,
+  pathEnds: RidePathEnds,
+): RouteRide {
+  const { timetable, stations } = context.network;
+  const line = timetable.lines[ride.lineIndex]!;
+  const from = timetable.getStop(ride.fromStopIndex);
+  const to = timetable.getStop(ride.toStopIndex);
+  const calls = listRideCalls(ride).map((callIndex) => ({
+    stop: timetable.getCallStop(callIndex),
+    seconds: getCallSeconds(
+      timetable,
+      ride,
+      callIndex,
+      callIndex === ride.boardCall ? DEPARTURE : ARRIVAL,
+    ),
+  }));
+
+  const getName = (stop: Stop) => stations.findStation(getSiteId(stop))?.name ?? stop.name;
+  const findBoarding = (stop: Stop) =>
+    isAlwaysBoardable(line.mode) ? null : stations.getBoarding(stop.id, line.id);
+  function describePath(ends: PathEnds | undefined): LegStationPath | null {
+    if (!ends) return null;
+    const path = context.stationAccess.findPath(ends);
+    if (!path)
+      throw new Error(
+        `the router used a station path that does not exist: ${JSON.stringify(ends)}`,
+      );
+    return describeStationPath(space, path);
+  }
+
+  return {
+    mode: line.mode,
+    lineId: line.id,
+    lineName: line.name,
+    towards: timetable.getHeadsign(timetable.getCallPatternIndex(ride.boardCall)),
+    fromId: getSiteId(from),
+    toId: getSiteId(to),
+    fromName: getName(from),
+    toName: getName(to),
+    fromPlatform: formatPlatform(from),
+    toPlatform: formatPlatform(to),
+    ...describeTimes(context, ride.departSeconds, ride.arriveSeconds),
+    stops: calls.map(({ stop, seconds }) => ({
+      id: getSiteId(stop),
+      name: getName(stop),
+      at: formatPlanTime(context, seconds),
+    })),
+    path: calls.map(({ stop }) => [stop.lat, stop.lon]),
+    isShuttle: false,
+    headwayMin: timetable.isApproximate ? findHeadwayMin(context, space, ride) : null,
+    boarding: findBoarding(from),
+    alighting: findBoarding(to),
+    entryPath: describePath(pathEnds.entry),
+    changePath: describePath(pathEnds.change),
+    exitPath: describePath(pathEnds.exit),
+    disruptions: [],
+  };
+}

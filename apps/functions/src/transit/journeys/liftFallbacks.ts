@@ -1,0 +1,151 @@
+import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE, type Lift, type LiftFallback } from '@alight/core';
+import {
+  FORWARD,
+  getEgressSeconds,
+  listTransfers,
+  MAX_RIDE_COUNT,
+  type Itinerary,
+  type Path,
+  type Ride,
+  type SearchSpace,
+} from '@alight/routing';
+
+import { applyClosures, isClosureInForce, listClosures } from './closures';
+import { listLegsAfterFirstRide } from './describeLegs';
+import { describeStationPath } from './describeRide';
+import { removeLifts } from './liftFaults';
+import { formatPlanTime, type PlanContext } from './PlanContext';
+import { getRidePathEnds } from './stationPathEnds';
+
+/** The time to reach the lift, find that it is out, and return to the platform. */
+const DISCOVERY_SECONDS = 3 * SECONDS_PER_MINUTE;
+const HORIZON_SECONDS = 3 * SECONDS_PER_HOUR;
+/** Every further ride is another chance to be stranded, so it must save this much. */
+const RIDE_PENALTY_SECONDS = 6 * SECONDS_PER_MINUTE;
+
+/** A fallback's times are uncertain, so it avoids every closure that it could meet. */
+export function buildFallbackSpace(
+  context: PlanContext,
+  space: SearchSpace,
+  itineraries: Itinerary[],
+): SearchSpace {
+  const closures = listClosures(context).filter((closure) =>
+    itineraries.some(({ departSeconds, arriveSeconds }) =>
+      isClosureInForce(context, closure, departSeconds, arriveSeconds + SECONDS_PER_HOUR),
+    ),
+  );
+  const filter = applyClosures(space.filter, closures);
+  return removeLifts(context, { ...space, filter }, context.brokenLiftIds, context.stationAccess);
+}
+
+function assumeBroken(context: PlanContext, lifts: Lift[]): PlanContext {
+  const brokenLiftIds = [...context.brokenLiftIds, ...lifts.map(({ id }) => id)];
+  return {
+    ...context,
+    brokenLiftIds,
+    stationAccess: context.network.stations.getAccess(context.profile, brokenLiftIds),
+  };
+}
+
+/** The path has no rides if the best course is to leave the station and walk. */
+function findOnwardPath(
+  { network }: PlanContext,
+  space: SearchSpace,
+  { toStopIndex, arriveSeconds }: Ride,
+): Path | undefined {
+  const deadlineSeconds = arriveSeconds + HORIZON_SECONDS;
+  const paths = network.router.raptor.findPaths({
+    space,
+    direction: FORWARD,
+    startStopIndex: toStopIndex,
+    startSeconds: arriveSeconds,
+    deadlineSeconds,
+    slackSeconds: 0,
+    maxRideCount: MAX_RIDE_COUNT,
+  });
+  if (space.destinationWalks.has(toStopIndex)) {
+    paths.push({ rides: [], endSeconds: arriveSeconds + getEgressSeconds(space, toStopIndex) });
+  }
+  const getCost = ({ rides, endSeconds }: Path) => endSeconds + rides.length * RIDE_PENALTY_SECONDS;
+  return paths
+    .filter(({ endSeconds }) => endSeconds <= deadlineSeconds)
+    .sort((a, b) => getCost(a) - getCost(b))[0];
+}
+
+function findOnwardRoute(
+  plannedContext: PlanContext,
+  plannedSpace: SearchSpace,
+  itinerary: Itinerary,
+  ride: Ride,
+  lifts: Lift[],
+): LiftFallback['onwardRoute'] {
+  const context = assumeBroken(plannedContext, lifts);
+  const space = removeLifts(
+    context,
+    plannedSpace,
+    lifts.map(({ id }) => id),
+    context.stationAccess,
+  );
+  const delayedRide = { ...ride, arriveSeconds: ride.arriveSeconds + DISCOVERY_SECONDS };
+  const path = findOnwardPath(context, space, delayedRide);
+  if (!path) return null;
+
+  const rides = [delayedRide, ...path.rides];
+  const route = { rides, transfers: listTransfers(space, rides) };
+  const { change, exit } = getRidePathEnds(context.network.timetable, route, 0);
+  const staysOnPlatform = path.rides[0]?.fromStopIndex === ride.toStopIndex;
+  return {
+    startPath: staysOnPlatform
+      ? null
+      : describeStationPath(space, context.stationAccess.findPath((change ?? exit)!)!),
+    legs: listLegsAfterFirstRide(context, space, route),
+    arriveAt: formatPlanTime(context, path.endSeconds),
+    delayMin: Math.max(
+      0,
+      Math.round((path.endSeconds - itinerary.arriveSeconds) / SECONDS_PER_MINUTE),
+    ),
+  };
+}
+
+/** Says what to do if a lift of the change or exit after the ride is out. */
+export function listLiftFallbacks(
+  context: PlanContext,
+  fallbackSpace: SearchSpace,
+  itinerary: Itinerary,
+  rideIndex: number,
+): LiftFallback[] {
+  const { change, exit } = getRidePathEnds(context.network.timetable, itinerary, rideIndex);
+  const ends = change ?? exit;
+  if (!ends) return [];
+
+  const fallbacks: LiftFallback[] = [];
+  const essentialLifts: Lift[] = [];
+  for (const lift of new Set(context.stationAccess.findPath(ends)?.lifts)) {
+    const otherPath = assumeBroken(context, [lift]).stationAccess.findPath(ends);
+    if (otherPath)
+      fallbacks.push({
+        lifts: [lift],
+        otherPath: describeStationPath(fallbackSpace, otherPath),
+        onwardRoute: null,
+      });
+    else essentialLifts.push(lift);
+  }
+  if (essentialLifts.length === 0) return fallbacks;
+
+  const buildOnwardFallback = (lifts: Lift[]): LiftFallback => ({
+    lifts,
+    otherPath: null,
+    onwardRoute: findOnwardRoute(
+      context,
+      fallbackSpace,
+      itinerary,
+      itinerary.rides[rideIndex]!,
+      lifts,
+    ),
+  });
+  // One route that needs none of the lifts serves whichever of them fails.
+  const sharedFallback = buildOnwardFallback(essentialLifts);
+  if (sharedFallback.onwardRoute || essentialLifts.length === 1)
+    return [...fallbacks, sharedFallback];
+  return [...fallbacks, ...essentialLifts.map((lift) => buildOnwardFallback([lift]))];
+}

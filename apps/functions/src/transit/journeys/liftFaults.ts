@@ -1,0 +1,51 @@
+import type { Lift } from '@alight/core';
+import {
+  TransferModel,
+  type Itinerary,
+  type SearchSpace,
+  type StationAccess,
+} from '@alight/routing';
+
+import type { PlanContext } from './PlanContext';
+import { listPathEnds } from './stationPathEnds';
+
+/** Tests whether the itinerary, with every lift working, would take a lift that is broken. */
+export function takesBrokenLift(
+  { network, profile, brokenLiftIds }: PlanContext,
+  itinerary: Itinerary,
+): boolean {
+  if (profile === 'unrestricted' || brokenLiftIds.length === 0) return false;
+  const usualAccess = network.stations.getAccess(profile);
+  return listPathEnds(network.timetable, itinerary).some((ends) =>
+    usualAccess.findPath(ends)?.lifts.some(({ id }) => brokenLiftIds.includes(id)),
+  );
+}
+
+/** Lists the broken lifts for which the itinerary has no twin and no other path. */
+export function listBlockingLifts(
+  { network, stationAccess }: PlanContext,
+  itinerary: Itinerary,
+): Lift[] {
+  return listPathEnds(network.timetable, itinerary).flatMap((ends) =>
+    stationAccess.listBlockingLifts(ends),
+  );
+}
+
+export function listLiftStationIds({ network }: PlanContext, liftIds: string[]): string[] {
+  return [
+    ...new Set(liftIds.flatMap((liftId) => network.stations.findLift(liftId)?.stationId ?? [])),
+  ];
+}
+
+/** `access` must be without `liftIds`. Only their stations are recomputed. */
+export function removeLifts(
+  context: PlanContext,
+  space: SearchSpace,
+  liftIds: string[],
+  access: StationAccess,
+): SearchSpace {
+  if (context.profile === 'unrestricted' || liftIds.length === 0) return space;
+  const { stationWalks, footpaths, rates } = space.transfers;
+  const remainingWalks = stationWalks.replaceStations(listLiftStationIds(context, liftIds), access);
+  return { ...space, transfers: new TransferModel(remainingWalks, footpaths, rates) };
+}

@@ -1,0 +1,63 @@
+import {
+  formatLondonIso,
+  getDistanceMeters,
+  getEpochMs,
+  getServiceDate,
+  isBankHoliday,
+  isRideLeg,
+  MS_PER_MINUTE,
+  type Journey,
+  type JourneysResponse,
+  type ParsedJourneyRequest,
+} from '@alight/core';
+
+import type { TransitDependencies } from '../TransitDependencies';
+import { explainNoJourney } from './explainNoJourney';
+import { findJourneys, type JourneyResults } from './findJourneys';
+import { buildPlanContext, type PlanContext } from './PlanContext';
+
+const SAME_LOCATION_METERS = 5;
+
+/** "Earlier" arrives before the first journey with a ride, and "Later" leaves after it. */
+function getPaging(journeys: Journey[]): Pick<JourneysResponse, 'earlier' | 'later'> {
+  const journey = journeys.find(({ legs }) => legs.some(isRideLeg));
+  if (!journey) return { earlier: null, later: null };
+  return {
+    earlier: {
+      time: formatLondonIso(getEpochMs(journey.arriveAt) - MS_PER_MINUTE),
+      timeIs: 'arrive',
+    },
+    later: {
+      time: formatLondonIso(getEpochMs(journey.departAt) + MS_PER_MINUTE),
+      timeIs: 'depart',
+    },
+  };
+}
+
+function buildResponse(
+  { network, disruptions, referenceMs }: PlanContext,
+  results: JourneyResults,
+): JourneysResponse {
+  const instants = [referenceMs, ...results.journeys.map(({ departAt }) => departAt)];
+  return {
+    ...results,
+    ...getPaging(results.journeys),
+    isApproximate: network.timetable.isApproximate,
+    isBankHoliday: [...new Set(instants.map(getServiceDate))].some(isBankHoliday),
+    liftStatusUpdatedAt: disruptions.isLiftStatusAvailable ? disruptions.liftStatusUpdatedAt : null,
+  };
+}
+
+export async function planJourney(
+  dependencies: TransitDependencies,
+  request: ParsedJourneyRequest,
+): Promise<JourneysResponse> {
+  const context = buildPlanContext(dependencies, request, await dependencies.feed.getDisruptions());
+  if (getDistanceMeters(context.from, context.to) < SAME_LOCATION_METERS) {
+    return { ...buildResponse(context, { journeys: [], adjustments: [] }), reason: 'sameLocation' };
+  }
+  const response = buildResponse(context, await findJourneys(context));
+  return response.journeys.length > 0
+    ? response
+    : { ...response, ...(await explainNoJourney(context)) };
+}

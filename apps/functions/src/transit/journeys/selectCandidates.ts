@@ -1,0 +1,152 @@
+import { SECONDS_PER_MINUTE } from '@alight/core';
+
+import type { Candidate } from './candidates';
+
+const MIN_GAIN_PER_CHANGE_SECONDS = SECONDS_PER_MINUTE;
+const MIN_DOUBLING_BACK_GAIN_SECONDS = 5 * SECONDS_PER_MINUTE;
+const MIN_WALK_SAVING_SECONDS = 5 * SECONDS_PER_MINUTE;
+const MIN_DURATION_SAVING_SECONDS = 2 * SECONDS_PER_MINUTE;
+const MIN_FARE_SAVING_PENCE = 30;
+const BASE_ALLOWANCE_SECONDS = 8 * SECONDS_PER_MINUTE;
+/** A further result must spend less than this share of its riding time on a chosen one's route. */
+const MAX_SHARED_FRACTION = 0.5;
+const OTHER_ROUTE_ALLOWANCE = 0.1;
+
+interface Criterion {
+  getValue(candidate: Candidate): number;
+  /** The least improvement on every chosen result that justifies another. */
+  minSaving: number;
+  /** The extra generalized cost allowed, as a fraction of the fastest journey's duration. */
+  allowance: number;
+}
+
+const RELIABILITY: Criterion = {
+  getValue: ({ isUnreliable }) => Number(isUnreliable),
+  minSaving: 1,
+  allowance: Infinity,
+};
+const LIFTS: Criterion = { getValue: ({ liftCount }) => liftCount, minSaving: 1, allowance: 0.75 };
+const COMMON_CRITERIA: Criterion[] = [
+  { getValue: getDurationSeconds, minSaving: MIN_DURATION_SAVING_SECONDS, allowance: 0.25 },
+  { getValue: ({ rides }) => rides.length, minSaving: 1, allowance: 0.4 },
+  {
+    getValue: ({ farePence }) => farePence ?? Infinity,
+    minSaving: MIN_FARE_SAVING_PENCE,
+    allowance: 1,
+  },
+  {
+    getValue: ({ walkSeconds }) => walkSeconds,
+    minSaving: MIN_WALK_SAVING_SECONDS,
+    allowance: 0.2,
+  },
+];
+
+function getDurationSeconds({
+  departSeconds,
+  arriveSeconds,
+}: Pick<Candidate, 'departSeconds' | 'arriveSeconds'>): number {
+  return arriveSeconds - departSeconds;
+}
+
+function doublesBack({ siteIdsByRide }: Candidate): boolean {
+  const siteIds = siteIdsByRide.flat().filter((siteId, index, all) => siteId !== all[index - 1]);
+  return siteIdsByRide.length > 1 && new Set(siteIds).size < siteIds.length;
+}
+
+/** `simpler` omits some of the candidate's rides, and the candidate gains nothing by them. */
+function hasPointlessChange(
+  candidate: Candidate,
+  simpler: Candidate,
+  shouldMinimizeLifts: boolean,
+): boolean {
+  const extraRideCount = candidate.rides.length - simpler.rides.length;
+  return (
+    extraRideCount > 0 &&
+    simpler.rides.every(({ lineIndex }) =>
+      candidate.rides.some((ride) => ride.lineIndex === lineIndex),
+    ) &&
+    simpler.endSeconds - candidate.endSeconds < extraRideCount * MIN_GAIN_PER_CHANGE_SECONDS &&
+    simpler.walkSeconds - candidate.walkSeconds < MIN_WALK_SAVING_SECONDS &&
+    !(shouldMinimizeLifts && candidate.liftCount < simpler.liftCount)
+  );
+}
+
+function removePointless(candidates: Candidate[], shouldMinimizeLifts: boolean): Candidate[] {
+  const directCandidates = candidates.filter((candidate) => !doublesBack(candidate));
+  const directEndSeconds = Math.min(...directCandidates.map(({ endSeconds }) => endSeconds));
+  return candidates
+    .filter(
+      // Going past a station and back can be the only step-free way to its other platform.
+      (candidate) =>
+        directCandidates.includes(candidate) ||
+        candidate.endSeconds <= directEndSeconds - MIN_DOUBLING_BACK_GAIN_SECONDS,
+    )
+    .filter(
+      (candidate, _index, all) =>
+        !all.some((other) => hasPointlessChange(candidate, other, shouldMinimizeLifts)),
+    );
+}
+
+/** The share of riding time that `candidate` spends between sites that `other` also calls at. */
+function getSharedFraction(candidate: Candidate, other: Candidate): number {
+  const otherSiteIds = other.siteIdsByRide.flat();
+  let sharedSeconds = 0;
+  let totalSeconds = 0;
+  candidate.rides.forEach((ride, rideIndex) => {
+    const siteIds = candidate.siteIdsByRide[rideIndex]!;
+    const sharedSiteCount = siteIds.filter((siteId) => otherSiteIds.includes(siteId)).length;
+    totalSeconds += getDurationSeconds(ride);
+    sharedSeconds +=
+      (getDurationSeconds(ride) * Math.max(0, sharedSiteCount - 1)) / (siteIds.length - 1);
+  });
+  return sharedSeconds / totalSeconds;
+}
+
+/** Of the candidates within one `minSaving` of the best value, returns the first. */
+function findImprovement(
+  { getValue, minSaving }: Criterion,
+  candidates: Candidate[],
+  chosen: Candidate[],
+): Candidate | undefined {
+  const chosenValue = Math.min(...chosen.map(getValue));
+  const bestValue = Math.min(...candidates.map(getValue));
+  return candidates.find(
+    (candidate) =>
+      getValue(candidate) <= chosenValue - minSaving && getValue(candidate) < bestValue + minSaving,
+  );
+}
+
+/** Chooses the fastest, then the best by each criterion, then other routes. Most important first. */
+export function selectCandidates(
+  allCandidates: Candidate[],
+  maxCount: number,
+  shouldMinimizeLifts: boolean,
+): Candidate[] {
+  const candidates = removePointless(allCandidates, shouldMinimizeLifts).sort(
+    (a, b) => a.generalizedCost - b.generalizedCost,
+  );
+  const getRank = ({ endSeconds, rides }: Candidate) =>
+    endSeconds + rides.length * MIN_GAIN_PER_CHANGE_SECONDS;
+  const [fastest] = candidates.toSorted((a, b) => getRank(a) - getRank(b));
+  if (!fastest) return [];
+
+  const listWithin = (allowance: number) => {
+    const maxCost =
+      fastest.generalizedCost + BASE_ALLOWANCE_SECONDS + allowance * getDurationSeconds(fastest);
+    return candidates.filter(({ generalizedCost }) => generalizedCost <= maxCost);
+  };
+  const chosen = [fastest];
+  for (const criterion of [
+    RELIABILITY,
+    ...(shouldMinimizeLifts ? [LIFTS] : []),
+    ...COMMON_CRITERIA,
+  ]) {
+    const improvement = findImprovement(criterion, listWithin(criterion.allowance), chosen);
+    if (improvement) chosen.push(improvement);
+  }
+  for (const candidate of listWithin(OTHER_ROUTE_ALLOWANCE)) {
+    if (chosen.every((other) => getSharedFraction(candidate, other) < MAX_SHARED_FRACTION))
+      chosen.push(candidate);
+  }
+  return chosen.slice(0, maxCount);
+}
