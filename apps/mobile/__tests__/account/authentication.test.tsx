@@ -1,0 +1,220 @@
+import { HttpError } from '@alight/core';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { getAuthUrl, PROJECT_ID } from '../../../../dev/addresses';
+import {
+  accounts,
+  confirmPayment,
+  createUserWithCard,
+  dropFirstResponse,
+  failFirstRequest,
+  readAllStorage,
+  renderCardScreen,
+  renderSignedIn,
+} from '../../../../test/support/accountDriver';
+import { fillFields, pressControl } from '../../../../test/support/controls';
+import { renderAppOnEmulators } from '../../../../test/support/renderApp';
+import { createTestUser } from '../../../../test/support/testUsers';
+
+afterEach(() => jest.spyOn(globalThis, 'fetch').mockRestore());
+
+async function renderAuthScreen(routeName, params = undefined) {
+  const app = await renderAppOnEmulators();
+  await app.openTab('Account');
+  await app.openScreen(routeName, params);
+  return app;
+}
+
+async function submitSignIn(email, password) {
+  await fillFields({ 'E-mail': email, Password: password });
+  await pressControl('Sign in');
+}
+
+describe('signing in', () => {
+  test('accepts an e-mail with capitals and surrounding spaces', async () => {
+    const user = await createTestUser();
+    await renderAuthScreen('SignIn');
+
+    await submitSignIn(` ${user.email.toUpperCase()} `, user.password);
+
+    expect(await screen.findByText('No cards yet')).toBeVisible();
+  });
+
+  test.each([
+    ['a wrong password', (user) => [user.email, 'wrong-password']],
+    ['an unknown account', (user) => [`unknown-${user.email}`, user.password]],
+  ])('shows an inline error for %s', async (_description, getCredentials) => {
+    const user = await createTestUser();
+    await renderAuthScreen('SignIn');
+
+    await submitSignIn(...getCredentials(user));
+
+    expect(await screen.findByText("That e-mail and password don't match.")).toBeVisible();
+  });
+
+  test('reports an unreachable authentication server as offline', async () => {
+    await renderAuthScreen('SignIn');
+    jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+
+    await submitSignIn('name@example.com', 'any-password');
+
+    expect(await screen.findByText(/^You're offline/)).toBeVisible();
+  });
+
+  test('retries a request whose token the server rejects', async () => {
+    const wrapApi = failFirstRequest(
+      '/getAccount',
+      new HttpError(401, 'unauthenticated', 'token expired'),
+    );
+
+    await renderSignedIn(await createTestUser(), { wrapApi });
+
+    expect(await screen.findByText('No cards yet')).toBeVisible();
+  });
+});
+
+describe('creating an account', () => {
+  test('shows an error for each invalid field', async () => {
+    await renderAuthScreen('CreateAccount');
+
+    await fillFields({ 'E-mail': 'name', Password: '1234567' });
+    await pressControl('Create account');
+
+    expect(await screen.findByText('Enter your name.')).toBeVisible();
+    expect(screen.getByText(/^Enter an e-mail address/)).toBeVisible();
+    expect(screen.getByText('Use at least 8 characters.')).toBeVisible();
+  });
+
+  test('refuses an e-mail that has an account', async () => {
+    const user = await createTestUser();
+    await renderAuthScreen('CreateAccount');
+
+    await fillFields({ Name: user.name, 'E-mail': user.email, Password: 'another-password' });
+    await pressControl('Create account');
+
+    expect(await screen.findByText(/already an account with that e-mail/)).toBeVisible();
+  });
+});
+
+describe('passwords', () => {
+  test('a reset request sends a link', async () => {
+    const { email } = await createTestUser();
+    await renderAuthScreen('ResetPassword', { email });
+
+    await pressControl('Send link');
+
+    await screen.findByText('Check your e-mail');
+    const { oobCodes } = await act(async () =>
+      (await fetch(`${getAuthUrl()}/emulator/v1/projects/${PROJECT_ID}/oobCodes`)).json(),
+    );
+    expect(oobCodes).toContainEqual(
+      expect.objectContaining({ email, requestType: 'PASSWORD_RESET' }),
+    );
+  });
+
+  test('a reset request does not reveal that an e-mail has no account', async () => {
+    await renderAuthScreen('ResetPassword', { email: 'unknown@example.com' });
+
+    await pressControl('Send link');
+
+    expect(await screen.findByText('Check your e-mail')).toBeVisible();
+  });
+
+  test('a changed password signs in', async () => {
+    const user = await createTestUser();
+    const app = await renderSignedIn(user);
+    await app.openScreen('ChangePassword');
+
+    await fillFields({ 'Current password': user.password, 'New password': 'new-password' });
+    await pressControl('Save password');
+
+    await screen.findByText('Your password has been changed.');
+    await act(() =>
+      expect(
+        app.services.auth.signIn({ ...user, password: 'new-password' }),
+      ).resolves.toBeUndefined(),
+    );
+  });
+
+  test('a change needs the current password', async () => {
+    const app = await renderSignedIn(await createTestUser());
+    await app.openScreen('ChangePassword');
+
+    await fillFields({ 'Current password': 'wrong-password', 'New password': 'new-password' });
+    await pressControl('Save password');
+
+    expect(await screen.findByText("That isn't your current password.")).toBeVisible();
+  });
+});
+
+test('signing out leaves nothing of the account in storage', async () => {
+  const { user, card } = await createUserWithCard();
+  const accountPattern = new RegExp([user.id, user.email, card.id, card.label].join('|'));
+  const app = await renderCardScreen(
+    'TopUp',
+    { user, card },
+    { wrapApi: failFirstRequest('/createTopUp') },
+  );
+  await confirmPayment('Pay £10.00');
+  await waitFor(async () => expect(await readAllStorage()).toContain(card.label));
+  await app.openScreen('Settings');
+  app.services.fileExport.deleteExportedFiles.mockClear();
+
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
+
+  await screen.findByText("You've signed out.");
+  await waitFor(async () => expect(await readAllStorage()).not.toMatch(accountPattern));
+  expect(app.services.fileExport.deleteExportedFiles).toHaveBeenCalled();
+});
+
+describe('deleting an account', () => {
+  async function renderDeleteAccount(user, options = {}) {
+    const app = await renderSignedIn(user, options);
+    await app.openScreen('DeleteAccount');
+    return app;
+  }
+
+  test('deletes the sign-in', async () => {
+    const user = await createTestUser();
+    await renderDeleteAccount(user);
+
+    await fillFields({ Password: user.password });
+    await pressControl('Delete my account');
+
+    await screen.findByText('Your account has been deleted.');
+    await pressControl('Sign in');
+    await submitSignIn(user.email, user.password);
+    expect(await screen.findByText("That e-mail and password don't match.")).toBeVisible();
+  });
+
+  test('warns about a balance', async () => {
+    const { user } = await createUserWithCard({ balancePence: 2000 });
+
+    await renderDeleteAccount(user);
+
+    expect(await screen.findByText('You still have £20.00 of credit.')).toBeVisible();
+  });
+
+  test('is refused while a payment is pending', async () => {
+    const { user, card } = await createUserWithCard();
+    await accounts.topUpCard(user, card, 1000, 'pending');
+
+    await renderDeleteAccount(user);
+
+    await screen.findByText('A payment is still in progress.');
+    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  });
+
+  test('signs out on the retry of a deletion whose response was lost', async () => {
+    const user = await createTestUser();
+    const app = await renderDeleteAccount(user, { wrapApi: dropFirstResponse('/deleteAccount') });
+    await fillFields({ Password: user.password });
+    await pressControl('Delete my account');
+    await screen.findByText(/^That took too long/);
+
+    await pressControl('Delete my account');
+
+    await waitFor(() => expect(app.services.auth.getSession()).toBeNull());
+  });
+});

@@ -1,0 +1,123 @@
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Dimensions, Modal } from 'react-native';
+
+import { ThemeProvider, useIsLargeText } from '../../src/theme';
+import {
+  Button,
+  ListRow,
+  ModalSheet,
+  StaleBanner,
+  SwitchRow,
+  Text,
+  TextField,
+  ToastProvider,
+  useToast,
+} from '../../src/ui';
+
+function createProviders({ textScale = 1, systemFontScale = 1, width = 390 } = {}) {
+  Dimensions.set({ window: { width, height: 844, scale: 3, fontScale: systemFontScale } });
+  return {
+    wrapper: ({ children }) => (
+      <ThemeProvider appearance="light" textScale={textScale}>
+        <ToastProvider>{children}</ToastProvider>
+      </ThemeProvider>
+    ),
+  };
+}
+
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-06-02T12:00:00Z') }));
+afterEach(() => jest.useRealTimers());
+
+test('textScale multiplies the font size', () => {
+  render(<Text>Brixton</Text>, createProviders({ textScale: 2 }));
+
+  expect(screen.getByText('Brixton')).toHaveStyle({ fontSize: 30 });
+});
+
+test.each([
+  [{ width: 320 }, false],
+  [{ textScale: 1.2 }, false],
+  [{ textScale: 2 }, true],
+  [{ systemFontScale: 2 }, true],
+  [{ textScale: 1.2, systemFontScale: 1.2 }, true],
+])('useIsLargeText with %j returns %s', (options, expected) => {
+  expect(renderHook(useIsLargeText, createProviders(options)).result.current).toBe(expected);
+});
+
+test('a loading button ignores a press', () => {
+  const handlePress = jest.fn();
+  render(<Button label="Pay" isLoading onPress={handlePress} />, createProviders());
+
+  fireEvent.press(screen.getByRole('button', { name: 'Pay', busy: true }));
+
+  expect(handlePress).not.toHaveBeenCalled();
+});
+
+test('a row has one label for its title and subtitle', () => {
+  render(<ListRow title="Tate Modern" subtitle="Bankside" />, createProviders());
+
+  expect(screen.getByLabelText('Tate Modern, Bankside')).toBeVisible();
+});
+
+test('a press on a switch row inverts its value', () => {
+  const handleValueChange = jest.fn();
+  render(
+    <SwitchRow title="Avoid stairs" value onValueChange={handleValueChange} />,
+    createProviders(),
+  );
+
+  fireEvent.press(screen.getByRole('switch', { name: 'Avoid stairs', checked: true }));
+
+  expect(handleValueChange).toHaveBeenCalledWith(false);
+});
+
+test("a field's error is announced", () => {
+  render(<TextField label="Name" error="Enter your name." />, createProviders());
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter your name.');
+});
+
+test('a password field can show its text', () => {
+  render(<TextField label="Password" secureTextEntry />, createProviders());
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show password' }));
+
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+});
+
+test("Android's back button closes a modal sheet", () => {
+  const handleClose = jest.fn();
+  render(<ModalSheet isVisible title="Choose dates" onClose={handleClose} />, createProviders());
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  expect(handleClose).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['2027-06-02T08:12:00Z', 'Last updated 09:12'],
+  ['2027-06-01T08:12:00Z', 'Last updated 09:12 on Tue 1 Jun'],
+])('data from %s reads "%s"', (updatedAt, expectedText) => {
+  render(<StaleBanner updatedAt={updatedAt} />, createProviders());
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+describe('toast', () => {
+  beforeEach(() => {
+    const { result } = renderHook(useToast, createProviders());
+    act(() => result.current.showToast({ message: 'Journey saved' }));
+  });
+
+  test('is announced', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Journey saved');
+  });
+
+  test('is dismissed after its timeout', () => {
+    const toast = screen.getByText('Journey saved');
+
+    act(() => jest.advanceTimersByTime(5_000));
+
+    expect(toast).not.toBeOnTheScreen();
+  });
+});

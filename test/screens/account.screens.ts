@@ -1,0 +1,239 @@
+import { addDays, getLondonDate } from '@alight/core';
+
+import { COMMUTER_LOGIN } from '../../dev/seed/testLogins';
+import { buildTap, createAccountClient, createCardNumber } from '../support/accountClient';
+import { createTestUser } from '../support/testUsers';
+import { expect, test } from './support/fixtures';
+
+const accounts = createAccountClient();
+
+/** Screens below the top one stay in the document, so each step takes the visible match. */
+function createSteps(app, page) {
+  const findText = (text) => page.getByText(text).filter({ visible: true }).first();
+  return {
+    pressControl: (name, role = 'button') =>
+      page.getByRole(role, { name, exact: true }).last().click(),
+    fillField: (label, value) =>
+      page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value),
+    async captureWithText(screenName, text) {
+      await expect(findText(text)).toBeVisible();
+      await app.captureScreen(screenName);
+    },
+    async openAccountAs({ email, password }) {
+      await app.openApp('account');
+      await page.evaluate((credentials) => globalThis.alight.services.auth.signIn(credentials), {
+        email,
+        password,
+      });
+    },
+  };
+}
+
+test('signed out', async ({ app, page }) => {
+  const { captureWithText, pressControl, fillField } = createSteps(app, page);
+  await app.failRequests('**/getRegion', 451, 'regionBlocked');
+  await app.openApp('account');
+  await captureWithText('account-region-blocked', 'only available in the UK and Europe');
+  await app.restoreRequests('**/getRegion');
+  await pressControl('Try again');
+  await captureWithText('account-signed-out', 'Top up anywhere');
+
+  await pressControl('Sign in');
+  await fillField('E-mail', 'name@example.com');
+  await fillField('Password', 'wrong-password');
+  await pressControl('Sign in');
+  await captureWithText('sign-in-error', "don't match");
+  await pressControl('Forgot password?');
+  await captureWithText('reset-password', 'Send link');
+  await pressControl('Send link');
+  await captureWithText('reset-password-sent', 'Check your e-mail');
+  await pressControl('Back to sign in');
+  await pressControl('Create account');
+  await fillField('Name', 'Test User');
+  await pressControl('Create account');
+  await captureWithText('create-account-invalid', 'Use at least 8 characters');
+});
+
+test('cards without data', async ({ app, page }) => {
+  const { captureWithText, pressControl, openAccountAs } = createSteps(app, page);
+  await app.failRequests('**/getAccount');
+  await openAccountAs(await createTestUser());
+  await captureWithText('cards-error', "couldn't load your cards");
+  await app.setOnline(false);
+  await pressControl('Try again');
+  await captureWithText('cards-offline-empty', "You're offline");
+  await app.suspendRequests('**/getAccount');
+  await app.setOnline(true);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await app.captureScreen('cards-loading');
+});
+
+test('adding cards', async ({ app, page }) => {
+  const { captureWithText, pressControl, fillField, openAccountAs } = createSteps(app, page);
+  const card = { type: 'storedValue', cardNumber: createCardNumber() };
+  await accounts.recordTaps(card, [buildTap(new Date().toISOString())]);
+  await openAccountAs(await createTestUser());
+  await captureWithText('cards-empty', 'No cards yet');
+  await pressControl('Add card');
+  await captureWithText('add-card', 'digits printed on');
+  await fillField('Card number', card.cardNumber);
+  await pressControl('Add card');
+  await captureWithText('add-card-verification', 'This card has been used');
+  await fillField('Where did its last journey start?', 'Brixton');
+  await pressControl('Add card');
+  await expect(page.getByText('has been added')).toBeVisible();
+
+  await pressControl('Add card');
+  await pressControl('Contactless', 'tab');
+  await captureWithText('add-card-contactless', 'never sees your bank card number');
+  await pressControl('Link bank card');
+  await captureWithText('cards-linking', 'Linking your contactless card');
+
+  await accounts.setCardStatus(card, 'blocked');
+  await pressControl(/ending \d{4}/);
+  await captureWithText('card-detail-blocked', 'This card is blocked');
+  await pressControl('History');
+  await captureWithText('history-empty', 'Nothing on these dates');
+});
+
+test('cards', async ({ app, page }) => {
+  const { captureWithText, pressControl, openAccountAs } = createSteps(app, page);
+  await openAccountAs(COMMUTER_LOGIN);
+  await captureWithText('cards-filled', 'Personal debit');
+  await pressControl(/^Commute,/);
+  await captureWithText('card-detail', "Today's cap");
+  await pressControl('Rename');
+  await captureWithText('card-rename', 'Rename card');
+  await pressControl('Close');
+  await pressControl('Remove card');
+  await captureWithText('card-remove', 'Remove Commute?');
+  await pressControl('Cancel');
+  await pressControl('Buy Travelcard');
+  await captureWithText('travelcard', 'based on your last');
+  await pressControl('Monthly', 'radio');
+  await captureWithText('travelcard-overlap', 'You have a Travelcard for');
+  await pressControl('Back');
+  await pressControl('Back');
+  await pressControl(/^Spare,/);
+  await captureWithText('card-detail-low-balance', "Today's cap");
+  await app.setOnline(false);
+  await captureWithText('card-detail-offline', 'Last updated');
+  await pressControl('Top up');
+  await captureWithText('top-up-offline', 'Connect to pay');
+  await pressControl('Back');
+  await pressControl('Back');
+  await captureWithText('cards-offline', 'Last updated');
+});
+
+test('dragging a card', async ({ app, page }) => {
+  const { openAccountAs } = createSteps(app, page);
+  const user = await createTestUser();
+  for (const label of ['First', 'Second', 'Third']) await accounts.addCard(user, { label });
+  await openAccountAs(user);
+
+  await page.getByRole('button', { name: /^Third,/ }).hover();
+  await page.mouse.down();
+  await page.waitForTimeout(600);
+  await page.mouse.move(195, 230, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', { name: /ending/ })).toContainText([
+    'Third',
+    'First',
+    'Second',
+  ]);
+  await app.captureScreen('cards-reordered');
+});
+
+test('history', async ({ app, page }) => {
+  const { captureWithText, pressControl, openAccountAs } = createSteps(app, page);
+  await openAccountAs(COMMUTER_LOGIN);
+  await pressControl(/^Commute,/);
+  await pressControl('History');
+  await captureWithText('history-filled', 'Yesterday');
+  await pressControl('Dates');
+  await captureWithText('history-dates', 'Choose dates');
+  await pressControl('Close');
+  await app.setOnline(false);
+  await captureWithText('history-offline', 'Last updated');
+  await app.setOnline(true);
+  await app.failRequests('**/history');
+  await pressControl('4 weeks', 'radio');
+  await captureWithText('history-error', "couldn't load your history");
+  await app.suspendRequests('**/history');
+  await pressControl('Try again');
+  await app.captureScreen('history-loading');
+  await app.restoreRequests('**/history');
+  await pressControl('8 weeks', 'radio');
+  await captureWithText('history-eight-weeks', 'Yesterday');
+});
+
+test('payments', async ({ app, page }) => {
+  const { captureWithText, pressControl, fillField, openAccountAs } = createSteps(app, page);
+  const user = await createTestUser();
+  const card = await accounts.addCard(user, { balancePence: 4500 });
+
+  async function openCheckoutPage() {
+    const popupPromise = page.waitForEvent('popup');
+    await pressControl('Continue to payment');
+    return popupPromise;
+  }
+
+  await openAccountAs(user);
+  await pressControl(/^Commute,/);
+  await pressControl('Top up');
+  await captureWithText('top-up', 'After top-up');
+  await pressControl('£50', 'radio');
+  await captureWithText('top-up-over-limit', "can't go over");
+  await fillField('Another amount', '10.50');
+  await captureWithText('top-up-invalid', 'whole number of pounds');
+  await pressControl('£10', 'radio');
+  await pressControl('Pay £10.00');
+  await captureWithText('top-up-confirmation', 'Pay £10.00?');
+
+  const declinedPage = await openCheckoutPage();
+  await captureWithText('payment-pending', 'Payment pending');
+  await declinedPage.getByRole('button', { name: 'Decline' }).click();
+  await captureWithText('payment-failed', 'Payment failed');
+  await pressControl('Try again');
+  await pressControl('Pay £10.00');
+  const paidPage = await openCheckoutPage();
+  await paidPage.getByRole('button', { name: /^Pay/ }).click();
+  await captureWithText('payment-succeeded', 'New balance');
+
+  await accounts.buyTravelcard(
+    user,
+    card,
+    { startDate: addDays(getLondonDate(Date.now()), 1) },
+    'pending',
+  );
+  await page.clock.setSystemTime(Date.now() + 11 * 60_000);
+  await app.openApp('account');
+  await captureWithText('cards-payment-pending', 'Travelcard pending');
+  await pressControl(/^Commute,/);
+  await captureWithText('card-detail-payment-pending', "Today's cap");
+  await pressControl(/View payment$/);
+  await captureWithText('payment-still-processing', 'longer than usual');
+});
+
+test('settings', async ({ app, page }) => {
+  const { captureWithText, pressControl, openAccountAs } = createSteps(app, page);
+  await openAccountAs(COMMUTER_LOGIN);
+  await pressControl('Settings');
+  await captureWithText('settings', 'Default travel options');
+  for (const [routeName, screenName, text] of [
+    ['Appearance', 'settings-appearance', 'Twice the size'],
+    ['AccessibilityHelp', 'settings-accessibility', 'Larger text'],
+    ['Support', 'settings-support', 'Common questions'],
+    ['Privacy', 'settings-privacy', 'On this phone'],
+    ['About', 'settings-about', 'Data credits'],
+    ['ChangePassword', 'settings-change-password', 'Save password'],
+    ['DeleteAccount', 'settings-delete-account', 'of credit'],
+  ]) {
+    await app.openScreen(routeName);
+    await captureWithText(screenName, text);
+    await pressControl('Back');
+  }
+  await pressControl('Sign out');
+  await captureWithText('settings-sign-out', 'Sign out?');
+});

@@ -1,0 +1,105 @@
+import { TransportError } from '@alight/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { createAccountClient } from './accountClient';
+import { renderAppOnEmulators } from './renderApp';
+import { createTestUser } from './testUsers';
+
+export const accounts = createAccountClient();
+
+/** Starts the app on the Account tab, signed in as `user`. */
+export async function renderSignedIn(user, options = {}) {
+  const app = await renderAppOnEmulators(options);
+  await act(() => app.services.auth.signIn(user));
+  await app.openTab('Account');
+  return app;
+}
+
+export async function createUserWithCard(cardOptions = {}) {
+  const user = await createTestUser();
+  return { user, card: await accounts.addCard(user, cardOptions) };
+}
+
+export async function createUserWithCards(labels) {
+  const user = await createTestUser();
+  const cards = [];
+  for (const label of labels) cards.push(await accounts.addCard(user, { label }));
+  return { user, cards };
+}
+
+/** Starts the app on one of the screens that take a `cardId`. */
+export async function renderCardScreen(routeName, { user, card }, options = {}) {
+  const app = await renderSignedIn(user, options);
+  await screen.findByText(card.label);
+  await app.openScreen(routeName, { cardId: card.id });
+  return app;
+}
+
+export function listCardLabels() {
+  return screen
+    .getAllByLabelText(/, ending \d{4},/)
+    .map((card) => card.props.accessibilityLabel.split(',')[0]);
+}
+
+export function dragCard(card, translationY) {
+  return act(async () =>
+    fireGestureHandler(getByGestureTestId(`drag-${card.id}`), [
+      { state: State.BEGAN, translationY: 0 },
+      { state: State.ACTIVE, translationY: 0 },
+      { translationY },
+      { state: State.END, translationY },
+    ]),
+  );
+}
+
+export async function confirmPayment(payLabel) {
+  await pressControl(payLabel);
+  await pressControl('Continue to payment');
+}
+
+/** Completes the checkout that the app opened last, as its page would. */
+export async function completeOpenCheckout(app, state) {
+  const { openCheckout } = app.services.checkout;
+  await waitFor(() => expect(openCheckout).toHaveBeenCalled());
+  const providerRef = new URL(openCheckout.mock.lastCall[0]).searchParams.get('providerRef');
+  await act(() => accounts.completeCheckout(providerRef, state));
+}
+
+/** Reads the server's copy of the account while the app keeps rendering. */
+export function getServerAccount(user) {
+  return act(() => accounts.getAccount(user));
+}
+
+/** Returns a `wrapApi` that passes the first request to `path` through `handleRequest`. */
+export function interceptFirstRequest(path, handleRequest) {
+  let isIntercepted = false;
+  return (api) => ({
+    ...api,
+    postJson(requestPath, body, ...otherArguments) {
+      const sendRequest = () => api.postJson(requestPath, body, ...otherArguments);
+      if (requestPath !== path || isIntercepted) return sendRequest();
+      isIntercepted = true;
+      return handleRequest(sendRequest, body);
+    },
+  });
+}
+
+/** The first request to `path` fails without reaching the server. */
+export function failFirstRequest(path, error = new TransportError('unreachable', 'request lost')) {
+  return interceptFirstRequest(path, () => Promise.reject(error));
+}
+
+/** The server applies the first request to `path`, but its response never arrives. */
+export function dropFirstResponse(path) {
+  return interceptFirstRequest(path, async (sendRequest) => {
+    await sendRequest();
+    throw new TransportError('timeout', 'response lost');
+  });
+}
+
+export async function readAllStorage() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
