@@ -1,4 +1,5 @@
 import type { Dataset } from './Dataset';
+import { geographyDataset } from './geography';
 import { placesDataset } from './places';
 import { stationsDataset } from './stations';
 import { streetsDataset } from './streets';
@@ -9,5 +10,6 @@ export const DATASETS: Dataset[] = [
   timetableDataset,
   stationsDataset,
   streetsDataset,
+  geographyDataset,
   placesDataset,
 ];

@@ -3,6 +3,9 @@ import express, { type Express } from 'express';
 
 import { handleRouteError, limitBodySize, MAX_BODY_BYTES, rejectUnknownRoute } from '../http';
 import { createArrivalsRouter } from './arrivals/createArrivalsRouter';
+import { createCycleRoutesRouter } from './cycle-routes/createCycleRoutesRouter';
+import { createGeographyRouter } from './geography/createGeographyRouter';
+import { createJourneysRouter } from './journeys/createJourneysRouter';
 import { createLocationsRouter } from './locations/createLocationsRouter';
 import { createStationsRouter } from './stations/createStationsRouter';
 import { createStatusRouter } from './status/createStatusRouter';
@@ -18,6 +21,9 @@ export function createTransitApp(dependencies: TransitDependencies): Express {
     response.set('Cache-Control', 'no-store').json({});
   });
   app.use(createArrivalsRouter(dependencies));
+  app.use(createCycleRoutesRouter(dependencies));
+  app.use(createGeographyRouter(dependencies));
+  app.use(createJourneysRouter(dependencies));
   app.use(createLocationsRouter(dependencies));
   app.use(createStationsRouter(dependencies));
   app.use(createStatusRouter(dependencies));

@@ -4,12 +4,14 @@ import { join } from 'node:path';
 import {
   decodePackedData,
   getPackedFileName,
+  loadGeographyLayers,
   Places,
   StationNetwork,
   StreetNetwork,
   Timetable,
   TransitRouter,
   type DatasetName,
+  type GeographyLayers,
 } from '@alight/routing';
 
 /** Each dataset is read from its packed file on first access. */
@@ -17,6 +19,7 @@ export interface Network {
   readonly timetable: Timetable;
   readonly stations: StationNetwork;
   readonly streets: StreetNetwork;
+  readonly geography: GeographyLayers;
   readonly places: Places;
   readonly router: TransitRouter;
 }
@@ -35,6 +38,9 @@ export function loadNetwork(packedDirectory: string): Network {
     },
     get streets() {
       return (loaded.streets ??= new StreetNetwork(readDataset('streets')));
+    },
+    get geography() {
+      return (loaded.geography ??= loadGeographyLayers(readDataset('geography')));
     },
     get places() {
       return (loaded.places ??= new Places(readDataset('places')));

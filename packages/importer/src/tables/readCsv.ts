@@ -8,6 +8,17 @@ import type { z } from 'zod';
 
 import { ColumnError, DataError } from './DataError';
 
+const PARSER_OPTIONS = {
+  bom: true,
+  trim: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  // `parseRow` checks the cell count, so that its error can name the column.
+  relax_column_count: true,
+};
+
+/** What the decoder substitutes for bytes that are not UTF-8. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
 /**
  * Streams `source`, so a file of any size can be read. Row 1 is the header. Cells are trimmed.
  * A `fileName` that ends in `.gz` is decompressed.
@@ -22,13 +33,18 @@ export async function forEachCsvRow<Row>(
   let header: string[] | undefined;
   let rowNumber = 0;
 
+  function handleCells(cells: string[]) {
+    rowNumber += 1;
+    if (cells.every((cell) => cell === '')) return;
+    if (header) handleRow(parseRow(header, cells, rowSchema));
+    else header = parseHeader(cells);
+  }
+
   const sink = new Writable({
     objectMode: true,
     write(cells: string[], _encoding, callback) {
       try {
-        rowNumber += 1;
-        if (header) handleRow(parseRow(header, cells, rowSchema));
-        else header = parseHeader(cells);
+        handleCells(cells);
         callback();
       } catch (error) {
         callback(error as Error);
@@ -38,12 +54,7 @@ export async function forEachCsvRow<Row>(
 
   try {
     const decoders = fileName.endsWith('.gz') ? [createGunzip()] : [];
-    await pipeline([
-      source,
-      ...decoders,
-      parse({ bom: true, skip_empty_lines: true, relax_column_count: true }),
-      sink,
-    ]);
+    await pipeline([source, ...decoders, parse(PARSER_OPTIONS), sink]);
   } catch (error) {
     if (error instanceof ColumnError) {
       throw new DataError(
@@ -83,10 +94,19 @@ function parseHeader(cells: string[]): string[] {
 function parseRow<Row>(header: string[], cells: string[], rowSchema: z.ZodType<Row>): Row {
   if (cells.length !== header.length) {
     const column = header[cells.length] ?? String(header.length + 1);
-    throw new ColumnError(column, `expected ${header.length} cells, received ${cells.length}`);
+    throw new ColumnError(
+      column,
+      `expected ${header.length} cells, received ${cells.length}; the header is "${header.join()}"`,
+    );
   }
   const record: Record<string, string> = {};
-  header.forEach((column, index) => (record[column] = cells[index]!.trim()));
+  header.forEach((column, index) => {
+    // The parser's `trim` leaves spaces inside quotes.
+    const cell = cells[index]!.trim();
+    if (cell.includes(REPLACEMENT_CHARACTER))
+      throw new ColumnError(column, `expected UTF-8 text, received "${cell}"`);
+    record[column] = cell;
+  });
 
   const result = rowSchema.safeParse(record);
   if (result.success) return result.data;
@@ -96,6 +116,8 @@ function parseRow<Row>(header: string[], cells: string[], rowSchema: z.ZodType<R
   const cell = record[column];
   throw new ColumnError(
     column,
-    cell === undefined ? 'missing from the header' : `${message}, received ${JSON.stringify(cell)}`,
+    cell === undefined
+      ? `missing from the header "${header.join()}", which must be comma-separated`
+      : `${message}, received ${JSON.stringify(cell)}`,
   );
 }

@@ -13,6 +13,7 @@ import { RateLimiter } from 'limiter';
 import { FeedThrottledError } from '../errors';
 import type { FeedSnapshot, LineGroup, LiveDeparture, LiveFeed } from '../LiveFeed';
 import { FeedClient, type FeedClientOptions } from './FeedClient';
+import { removeDuplicates } from './feedRows';
 import { parseDepartureBoard, parsePredictions } from './parseDepartures';
 import { parseLineStatuses } from './parseLineStatuses';
 import { parseBusyness, parseLiftOutages, parseStationNotices } from './parseStationStatus';
@@ -94,7 +95,8 @@ export class HttpLiveFeed implements LiveFeed {
 
     const updateTimesMs = snapshots.map(({ updatedAt }) => getEpochMs(updatedAt));
     return {
-      data: snapshots.flatMap(({ data }) => data),
+      // Two NaPTAN ids of one station can share a board.
+      data: removeDuplicates(snapshots.map(({ data }) => data)).flat(),
       updatedAt: formatLondonIso(Math.min(this.options.getNow().getTime(), ...updateTimesMs)),
     };
   }

@@ -1,4 +1,4 @@
-import type { LiftOutage, NoticeEffect, StationNotice } from '@alight/core';
+import { getEpochMs, type LiftOutage, type NoticeEffect, type StationNotice } from '@alight/core';
 import { z } from 'zod';
 
 import type { BusynessReading } from '../LiveFeed';
@@ -56,8 +56,11 @@ export function parseStationNotices(body: unknown, stations: StationLookup): Sta
       endsAt: row.toDate,
     }));
   });
-  // A notice repeats for each stop and mode of a station.
-  return removeDuplicates(notices);
+  // A notice repeats for each stop and mode of a station, sometimes with a later start.
+  notices.sort(
+    (first, second) => getEpochMs(first.startsAt ?? 0) - getEpochMs(second.startsAt ?? 0),
+  );
+  return removeDuplicates(notices, ({ startsAt, ...otherFields }) => otherFields);
 }
 
 export function parseLiftOutages(body: unknown, stations: StationLookup): LiftOutage[] {

@@ -82,7 +82,7 @@ function groupDepartures(
   return [...groups.values()];
 }
 
-function findHeadwayMin(departures: RunningDeparture[]): number | undefined {
+export function findHeadwayMin(departures: { departAtMs: number }[]): number | undefined {
   const intervalsMs = departures
     .slice(1)
     .map(({ departAtMs }, index) => departAtMs - departures[index]!.departAtMs)

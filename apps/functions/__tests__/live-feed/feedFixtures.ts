@@ -1,0 +1,41 @@
+export const NOW = '2027-01-12T09:00:00Z';
+export const OXFORD_CIRCUS = '940GZZLUOXC';
+
+export const RAIL_STATUS_PATH = '/Status?detail=true';
+export const NOTICES_PATH = '/StopPoint/Mode';
+export const LIFTS_PATH = '/Disruptions/Lifts';
+
+export function buildLineRow(id, ...lineStatuses) {
+  return { id, lineStatuses };
+}
+
+export function buildPrediction(overrides = {}) {
+  return {
+    naptanId: OXFORD_CIRCUS,
+    lineId: 'victoria',
+    vehicleId: '201',
+    platformName: 'Southbound - Platform 5',
+    destinationNaptanId: '940GZZLUBXN',
+    destinationName: 'Brixton Underground Station',
+    expectedArrival: '2027-01-12T09:04:00Z',
+    ...overrides,
+  };
+}
+
+export function buildNoticeRow(overrides = {}) {
+  return {
+    atcoCode: '940GZZLUSTD',
+    type: 'Information',
+    description: 'Use the side entrance.',
+    ...overrides,
+  };
+}
+
+export function buildLiftRow(overrides = {}) {
+  return {
+    stationUniqueId: 'HUBBRX',
+    disruptedLiftUniqueIds: ['HUBBRX-Lift-1'],
+    message: 'The street lift is faulty.',
+    ...overrides,
+  };
+}
