@@ -2,8 +2,10 @@
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 /** Dependencies that ship ES modules only. */
-const SERVER_ESM_PACKAGES = 'flatbush|flatqueue|lineclip|osm-pbf-parser-node|pbf';
+const SERVER_ESM_PACKAGES = 'cbor-x|flatbush|flatqueue|lineclip|osm-pbf-parser-node|pbf';
 const APP_ESM_PACKAGES = 'firebase|@firebase|@shopify/flash-list|react-error-boundary';
+/** Its worklets need the Babel plugin. */
+const WORKLET_PACKAGE = '@gorhom/bottom-sheet';
 const modulePathIgnorePatterns = [
   '<rootDir>/(\\.cache|\\.data|bench)/',
   '<rootDir>/apps/\\w+/dist/',
@@ -35,9 +37,11 @@ function createPhoneProject(platform, testMatch) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/support/mockNativeModules.js',
     ],
+    // Metro uses the source too. The worklets of the CommonJS build would capture whole modules.
+    moduleNameMapper: { [`^${WORKLET_PACKAGE}$`]: `${WORKLET_PACKAGE}/src` },
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${APP_ESM_PACKAGES}|${SERVER_ESM_PACKAGES}|`),
+      pattern.replace('(?!(', `(?!(${APP_ESM_PACKAGES}|${WORKLET_PACKAGE}|${SERVER_ESM_PACKAGES}|`),
     ),
   };
 }

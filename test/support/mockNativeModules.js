@@ -14,3 +14,8 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `alight://${path}`,
 }));
+// The test renderer creates no native views, and the bottom sheet warns when a view has no handle.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('@react-native/jest-preset/jest/mocks/RendererProxy'),
+  findNodeHandle: () => 1,
+}));

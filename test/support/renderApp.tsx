@@ -76,7 +76,10 @@ async function startApp(transit, { isOnline = true, headers, services, wrapApi =
     api: wrapApi(
       createTestApi({ transitUrl: transit.baseUrl, headers, connectivity, requestPaths }),
     ),
-    checkout: { openCheckout: jest.fn(async () => {}) },
+    checkout: {
+      createReturnUrl: (path) => `alight://${path}`,
+      openCheckout: jest.fn(async () => {}),
+    },
     connectivity,
     dateTimePicker: nativeDateTimePicker,
     fileExport: { shareCsvFile: jest.fn(async () => {}), deleteExportedFiles: jest.fn() },

@@ -4,6 +4,8 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AccountCleanup } from './components/AccountCleanup';
+import { ArrivalAlertTracker } from './components/arrivals/ArrivalAlertTracker';
 import { RootNavigator } from './navigation/RootNavigator';
 import { QueryProvider } from './queries/QueryProvider';
 import { CrashScreen } from './screens/CrashScreen';
@@ -32,6 +34,8 @@ export function App({ services }: { services: Services }) {
               <QueryProvider>
                 <ToastProvider>
                   <RootNavigator />
+                  <AccountCleanup />
+                  <ArrivalAlertTracker />
                 </ToastProvider>
               </QueryProvider>
             </ServicesContext>

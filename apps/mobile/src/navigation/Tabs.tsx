@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOpenTappedAlerts } from '../components/arrivals/useOpenTappedAlerts';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
@@ -22,6 +23,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function Tabs() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useOpenTappedAlerts();
 
   return (
     <Tab.Navigator

@@ -1,4 +1,4 @@
-import { networkStatusSchema } from '@alight/core';
+import { accountSchema, networkStatusSchema } from '@alight/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { dehydrate, QueryClient } from '@tanstack/react-query';
@@ -15,6 +15,7 @@ const FORMAT_VERSION = '1';
 /** The queries that are readable offline, by the first element of their key. */
 export const PERSISTED_QUERY_SCHEMAS = new Map<unknown, z.ZodType>([
   ['status', networkStatusSchema],
+  ['account', accountSchema],
 ]);
 
 const storedQuerySchema = z.object({

@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { renderApp } from '../../../../test/support/renderApp';
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  ['alight://station/940GZZLUGPK', 'Green Park'],
+  ['alight://status', 'Status'],
+])('a cold start from %s opens %s', async (url, heading) => {
+  Linking.getInitialURL.mockResolvedValueOnce(url);
+
+  await renderApp();
+
+  expect(await screen.findByRole('heading', { name: heading })).toBeOnTheScreen();
+});
+
+test('starts when the stored query cache is corrupt', async () => {
+  await AsyncStorage.setItem(
+    'alight.queries',
+    JSON.stringify({
+      timestamp: Date.now(),
+      buster: '1',
+      clientState: {
+        queries: [{ queryKey: ['status'], state: { data: { lines: 7 }, dataUpdatedAt: 0 } }],
+      },
+    }),
+  );
+  const app = await renderApp({ isOnline: false });
+
+  await app.openTab('Status');
+
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+});
+
+test('offers a restart after a render error', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const app = await renderApp();
+  await app.openScreen('Station', undefined);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Restart Alight' }));
+
+  await waitFor(() => expect(screen.getByTestId('tab-Map')).toBeSelected());
+});
