@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
 import { useGuidanceStore } from '../../../stores/guidanceStore';
 import type { PlannedJourney } from '../../../stores/plannedJourney';
@@ -8,11 +9,13 @@ import {
   saveJourney,
   useIsJourneySaved,
 } from '../../../stores/savedJourneysStore';
-import { Button, ButtonRow, useToast } from '../../../ui';
+import { spacing, useIsLargeText } from '../../../theme';
+import { Button, IconButton, useToast } from '../../../ui';
 import { useGuidanceActions } from '../guidance/useGuidanceActions';
 
 export function JourneyActions({ planned }: { planned: PlannedJourney }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { showToast } = useToast();
   const { startGuidance } = useGuidanceActions();
   const isSaved = useIsJourneySaved(planned);
@@ -37,20 +40,39 @@ export function JourneyActions({ planned }: { planned: PlannedJourney }) {
     navigation.navigate('Guidance', undefined, { pop: true });
   }
 
+  const saveAction = isSaved
+    ? ({
+        icon: 'check',
+        accessibilityLabel: 'Saved',
+        accessibilityHint: 'Removes it from saved journeys',
+        onPress: removeFromSaved,
+      } as const)
+    : ({ icon: 'bookmark', accessibilityLabel: 'Save', onPress: addToSaved } as const);
+
+  // Two stacked buttons would leave little of a small screen for the steps.
   return (
-    <ButtonRow>
-      {isSaved ? (
-        <Button
-          variant="secondary"
-          icon="check"
-          label="Saved"
-          accessibilityHint="Removes it from saved journeys"
-          onPress={removeFromSaved}
-        />
+    <View style={styles.row}>
+      {isLargeText ? (
+        <IconButton {...saveAction} />
       ) : (
-        <Button variant="secondary" icon="bookmark" label="Save" onPress={addToSaved} />
+        <Button
+          {...saveAction}
+          variant="secondary"
+          label={saveAction.accessibilityLabel}
+          style={styles.button}
+        />
       )}
-      <Button icon="navigation" label={isGuided ? 'Resume' : 'Start'} onPress={openGuidance} />
-    </ButtonRow>
+      <Button
+        icon="navigation"
+        label={isGuided ? 'Resume' : 'Start'}
+        onPress={openGuidance}
+        style={styles.button}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  button: { flex: 1 },
+});

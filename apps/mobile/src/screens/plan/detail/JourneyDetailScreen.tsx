@@ -12,7 +12,9 @@ import { JourneyActions } from './JourneyActions';
 import { JourneySteps } from './JourneySteps';
 import { formatShareText } from './shareText';
 
-const COLLAPSED_SHEET_FRACTION = 0.58;
+/** Of the height between the toolbar and the footer. */
+const COLLAPSED_SHEET_PERCENT = 70;
+const SNAP_POINTS = [`${COLLAPSED_SHEET_PERCENT}%`, '100%'];
 const TOOLBAR_HEIGHT = MIN_TOUCH_TARGET + 2 * spacing.sm;
 
 export function JourneyDetailScreen() {
@@ -30,8 +32,9 @@ function JourneyDetail({ planned }: { planned: PlannedJourney }) {
   const isLargeText = useIsLargeText();
   const { showToast } = useToast();
   const [mapHeight, setMapHeight] = useState(useWindowDimensions().height);
-  const collapsedSheetHeight = Math.round(mapHeight * COLLAPSED_SHEET_FRACTION);
   const toolbarBottom = safeArea.top + TOOLBAR_HEIGHT;
+  const collapsedSheetHeight =
+    (Math.max(0, mapHeight - toolbarBottom) * COLLAPSED_SHEET_PERCENT) / 100;
 
   function shareJourney() {
     Share.share({ message: formatShareText(planned) }).catch(() =>
@@ -63,7 +66,7 @@ function JourneyDetail({ planned }: { planned: PlannedJourney }) {
           enableDynamicSizing={false}
           animateOnMount={false}
           index={isLargeText ? 1 : 0}
-          snapPoints={[collapsedSheetHeight, '100%']}
+          snapPoints={SNAP_POINTS}
           topInset={toolbarBottom}
         >
           <JourneySteps planned={planned} />

@@ -83,8 +83,7 @@ function FallbackRoute({
     );
   }
 
-  const firstLeg = onwardRoute?.legs[0];
-  if (!onwardRoute || !firstLeg) {
+  if (!onwardRoute) {
     return (
       <Banner
         tone="warning"
@@ -95,7 +94,9 @@ function FallbackRoute({
   }
 
   const { startPath, legs, arriveAt, delayMin } = onwardRoute;
-  const leavesStation = !isRideLeg(firstLeg) || firstLeg.mode === 'bus';
+  const [firstLeg] = legs;
+  const isChange =
+    firstLeg && isRideLeg(firstLeg) && firstLeg.mode !== 'bus' && !firstLeg.entryPath;
   return (
     <>
       <Banner
@@ -109,18 +110,20 @@ function FallbackRoute({
           size="large"
           note={
             startPath
-              ? describePath(startPath, leavesStation ? 'exit' : 'change', needs)
+              ? describePath(startPath, isChange ? 'change' : 'exit', needs)
               : { icon: 'map-pin', text: 'Stay on the platform where you got off' }
           }
         />
       </Card>
-      <JourneyTimeline
-        isApproximate
-        legs={legs}
-        departAt={firstLeg.departAt}
-        arriveAt={arriveAt}
-        needs={needs}
-      />
+      {firstLeg && (
+        <JourneyTimeline
+          isApproximate
+          legs={legs}
+          departAt={firstLeg.departAt}
+          arriveAt={arriveAt}
+          needs={needs}
+        />
+      )}
     </>
   );
 }

@@ -36,22 +36,23 @@ export function PlanControls() {
         accessibilityHint="Changes when you travel"
         onPress={() => setIsTimeSheetOpen(true)}
       />
-      <Chip
-        icon="sliders"
-        label={isCustom ? 'Customised' : 'Options'}
-        variant={isCustom ? 'tinted' : 'filled'}
-        accessibilityHint="Opens travel options"
-        onPress={() => navigation.navigate('TravelOptions')}
-      />
-      {isCustom && (
-        <Button
-          variant="text"
-          label="Reset"
-          accessibilityHint="Restores your default travel options"
-          onPress={resetTravelOptions}
-          style={styles.reset}
+      <WrapRow style={styles.options}>
+        <Chip
+          icon="sliders"
+          label={isCustom ? 'Customised' : 'Options'}
+          variant={isCustom ? 'tinted' : 'filled'}
+          accessibilityHint="Opens travel options"
+          onPress={() => navigation.navigate('TravelOptions')}
         />
-      )}
+        {isCustom && (
+          <Button
+            variant="text"
+            label="Reset"
+            accessibilityHint="Restores your default travel options"
+            onPress={resetTravelOptions}
+          />
+        )}
+      </WrapRow>
       {isTimeSheetOpen && (
         <JourneyTimeSheet
           when={when}
@@ -64,5 +65,5 @@ export function PlanControls() {
 }
 
 const styles = StyleSheet.create({
-  reset: { marginLeft: 'auto' },
+  options: { flexGrow: 1, maxWidth: '100%', justifyContent: 'space-between' },
 });

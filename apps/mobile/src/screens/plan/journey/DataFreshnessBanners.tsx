@@ -1,4 +1,5 @@
 import { StaleBanner } from '../../../ui';
+import { needsLiftStatus } from './disruptions';
 import { LiftStatusUnavailableBanner } from './LiftStatusUnavailableBanner';
 import type { LiveJourney } from './useLiveJourney';
 
@@ -8,7 +9,7 @@ export function DataFreshnessBanners({ live }: { live: LiveJourney }) {
   return (
     <>
       {isStale && <StaleBanner updatedAt={updatedAtMs} isOffline={isOffline} />}
-      {journey.access.length > 0 && !isLiftStatusAvailable && <LiftStatusUnavailableBanner />}
+      {needsLiftStatus(journey) && !isLiftStatusAvailable && <LiftStatusUnavailableBanner />}
     </>
   );
 }

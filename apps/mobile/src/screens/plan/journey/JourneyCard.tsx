@@ -1,4 +1,4 @@
-import { formatDistance, isRideLeg, type Journey } from '@alight/core';
+import { formatDistance, formatLondonTime, isRideLeg, type Journey } from '@alight/core';
 import { View } from 'react-native';
 
 import { formatCount } from '../../../components/formatCount';
@@ -23,6 +23,11 @@ function formatStreetDistance({ legs }: Journey): string {
   );
 }
 
+function formatHeadway({ legs }: Journey): string | undefined {
+  const headwayMin = legs.find(isRideLeg)?.headwayMin;
+  return headwayMin ? `Every ${headwayMin} min` : undefined;
+}
+
 export function JourneyCard({
   planned,
   onPress,
@@ -32,6 +37,7 @@ export function JourneyCard({
 }) {
   const styles = useStyles();
   const { journey, when, plannedAtMs } = planned;
+  const headway = formatHeadway(journey);
   const pills = listJourneyPills(journey);
   const details = [formatChanges(journey) ?? formatStreetDistance(journey), formatFare(journey)];
   // A chosen date is already shown on the form.
@@ -42,6 +48,7 @@ export function JourneyCard({
     day,
     `leave ${formatClockTime(journey.departAt, journey.isApproximate)}`,
     `arrive ${formatClockTime(journey.arriveAt, journey.isApproximate)}`,
+    headway,
     ...details,
     ...pills.map((pill) => pill.label),
   ]);
@@ -61,7 +68,11 @@ export function JourneyCard({
       </View>
       <WrapRow gap={spacing.xs} style={styles.times}>
         <Text variant="bodyStrong" isTabular>
-          {joinDetails([day, formatTimeRange(journey)])}
+          {joinDetails([
+            day,
+            headway ? `Arrive ~${formatLondonTime(journey.arriveAt)}` : formatTimeRange(journey),
+          ])}
+          {headway && <Text variant="caption" color="textSecondary">{`  ${headway}`}</Text>}
         </Text>
         <Text variant="caption" isTabular>
           {joinDetails(details)}
@@ -86,6 +97,6 @@ const useStyles = createThemedStyles(({ isLargeText }) => ({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  duration: { flexShrink: 0 },
+  duration: { flexShrink: 0, alignSelf: 'flex-start' },
   times: { justifyContent: 'space-between' },
 }));

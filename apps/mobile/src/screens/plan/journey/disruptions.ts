@@ -1,4 +1,10 @@
-import { getSeverityRule, isRideLeg, type LegDisruption, type RouteLeg } from '@alight/core';
+import {
+  getSeverityRule,
+  isRideLeg,
+  type Journey,
+  type LegDisruption,
+  type RouteLeg,
+} from '@alight/core';
 
 import { SEVERITY_ICONS } from '../../../components/severityIcons';
 import type { Tone } from '../../../theme';
@@ -25,6 +31,11 @@ export function findWorstDisruption(disruptions: LegDisruption[]): LegDisruption
       ? -1
       : TONES_WORST_FIRST.indexOf(getDisruptionAppearance(disruption).tone);
   return [...disruptions].sort((first, second) => getRank(first) - getRank(second))[0];
+}
+
+/** True if the journey was planned for, or is labelled with, access that a lift fault could remove. */
+export function needsLiftStatus({ access, stepFree, liftCount }: Journey): boolean {
+  return access.length > 0 || (stepFree !== 'none' && liftCount > 0);
 }
 
 export function listDisruptions(legs: RouteLeg[]): LegDisruption[] {

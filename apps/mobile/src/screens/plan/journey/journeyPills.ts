@@ -24,39 +24,47 @@ const LABEL_PILLS: Record<JourneyLabel, JourneyPill> = {
   leastWalking: { label: 'Least walking' },
 };
 
-export function findAccessPill({ stepFree, access, legs }: Journey): JourneyPill | undefined {
+export function findAccessPill({
+  stepFree,
+  needsRamp,
+  access,
+  legs,
+}: Journey): JourneyPill | undefined {
   const tone = 'primary';
   if (stepFree !== 'none' && !legs.some(isRideLeg))
     return { label: 'Step-free', icon: STEP_FREE_ICON, tone };
-  if (stepFree === 'vehicle') return { label: 'Step-free to vehicle', icon: STEP_FREE_ICON, tone };
+  if (stepFree === 'vehicle') {
+    return {
+      label: needsRamp ? 'Step-free with ramp' : 'Step-free to vehicle',
+      icon: STEP_FREE_ICON,
+      tone,
+    };
+  }
   if (stepFree === 'platform') return { label: 'Step-free to platform', icon: LIFT_ICON, tone };
   if (access.includes('noStairs')) return { label: 'No stairs', icon: 'check', tone };
   if (access.includes('noEscalators')) return { label: 'No escalators', icon: 'check', tone };
   return undefined;
 }
 
-function formatDisruptionLabel({ kind, title, isBlocking }: LegDisruption): string {
-  if (kind === 'lift') return isBlocking ? 'Lift out on route' : 'Lift notice';
-  if (kind === 'station') return isBlocking ? 'Station disrupted' : 'Station notice';
-  return title;
+function formatDisruptionLabel({ kind, title }: LegDisruption): string {
+  return { lift: 'Lift out on route', station: 'Station disrupted', line: title }[kind];
 }
 
+/** Ignores station notices that block nothing: most are routine, and their legs show them. */
 export function findDisruptionPill(disruptions: LegDisruption[]): JourneyPill | undefined {
-  const worst = findWorstDisruption(disruptions);
+  const worst = findWorstDisruption(
+    disruptions.filter(({ kind, isBlocking }) => kind !== 'station' || isBlocking),
+  );
   return worst && { label: formatDisruptionLabel(worst), ...getDisruptionAppearance(worst) };
 }
 
 /** Access first, then warnings, then what the journey is best at. */
 export function listJourneyPills(journey: Journey): JourneyPill[] {
-  const headwayMin = journey.legs.find(isRideLeg)?.headwayMin;
   return [
     findAccessPill(journey),
-    journey.needsRamp && journey.access.length > 0
-      ? ({ label: 'Ramp', tone: 'primary' } as const)
-      : undefined,
+
     journey.isAdjustedForAccess ? ADJUSTED_PILL : undefined,
     findDisruptionPill(listDisruptions(journey.legs)),
     ...journey.labels.slice(0, MAX_LABEL_COUNT).map((label) => LABEL_PILLS[label]),
-    headwayMin ? { label: `Every ${headwayMin} min` } : undefined,
   ].filter((pill) => pill !== undefined);
 }

@@ -25,9 +25,11 @@ function getEndpointParams(key: EndpointKey, { id, name }: Endpoint): Record<str
 
 /** Returns `alight://plan?from=<id>&to=<id>`, with `fromName` and `toName` where needed. */
 export function createPlanUrl({ from, to }: Record<EndpointKey, Endpoint>): string {
-  return createURL(planLinks.PlanLink, {
-    queryParams: { ...getEndpointParams('from', from), ...getEndpointParams('to', to) },
+  const params = new URLSearchParams({
+    ...getEndpointParams('from', from),
+    ...getEndpointParams('to', to),
   });
+  return `${createURL(planLinks.PlanLink)}?${params}`;
 }
 
 function createEndpoint(id: string | undefined, name = 'Shared location'): Endpoint | null {

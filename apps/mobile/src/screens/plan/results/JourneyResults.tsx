@@ -38,7 +38,7 @@ export function JourneyResults({ query, isCustom }: JourneyResultsProps) {
     return (
       <>
         {(isOffline || error) && <StaleBanner updatedAt={dataUpdatedAt} isOffline={isOffline} />}
-        <ResultNotices response={response} options={query.options} />
+        <ResultNotices response={response} />
         {response.journeys.length > 0 ? (
           <JourneyList query={query} response={response} plannedAtMs={dataUpdatedAt} />
         ) : (

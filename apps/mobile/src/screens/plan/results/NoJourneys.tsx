@@ -2,8 +2,8 @@ import {
   formatDay,
   formatLondonTime,
   getLondonDate,
+  isCustomOptions,
   isStepFreeRequired,
-  MODE_NAMES,
   type JourneysResponse,
   type NoJourneyReason,
   type RequestTime,
@@ -35,7 +35,7 @@ const EXPLANATIONS: Record<NoJourneyReason, { icon: IconName; title: string; mes
   boardingLimits: {
     icon: STEP_FREE_ICON,
     title: 'No journey within your boarding needs',
-    message: 'There is one with a larger gap or step, or with a staff ramp.',
+    message: 'Every route has a gap or step that is too large, or is not measured.',
   },
   access: {
     icon: STEP_FREE_ICON,
@@ -68,19 +68,13 @@ function formatTimeSuggestion({ time, timeIs }: RequestTime): string {
   return `${timeIs === 'arrive' ? 'Arrive by' : 'Leave at'} ${formatLondonTime(time)} on ${formatDay(getLondonDate(time))}`;
 }
 
-function formatOptionsSuggestion(
-  reason: NoJourneyReason,
-  current: TravelOptions,
-  suggested: TravelOptions,
-): string {
-  if (reason === 'boardingLimits') return 'Relax boarding needs';
-  if (reason !== 'modes') return 'Plan without access options';
-  const [addedMode, ...otherAddedModes] = suggested.modes.filter(
-    (mode) => !current.modes.includes(mode),
-  );
-  return addedMode && otherAddedModes.length === 0
-    ? `Include ${MODE_NAMES[addedMode]}`
-    : 'Include more modes';
+/** Names the largest concession in `suggested`. */
+function formatOptionsSuggestion(current: TravelOptions, suggested: TravelOptions): string {
+  if (current.access.length > 0 && suggested.access.length === 0)
+    return 'Plan without access options';
+  if (isCustomOptions({ ...suggested, modes: current.modes }, current))
+    return 'Allow a larger gap or step';
+  return 'Include more modes';
 }
 
 interface NoJourneysProps {
@@ -105,7 +99,7 @@ export function NoJourneys({
       return { label: formatTimeSuggestion(when), onPress: () => updatePlannerForm({ when }) };
     if (suggestedOptions) {
       return {
-        label: formatOptionsSuggestion(reason, options, suggestedOptions),
+        label: formatOptionsSuggestion(options, suggestedOptions),
         onPress: () => {
           if (endsStepFreeMode) setStepFreeMode(false);
           updatePlannerForm({ customOptions: suggestedOptions });

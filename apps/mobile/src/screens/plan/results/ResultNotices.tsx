@@ -1,7 +1,8 @@
-import type { AccessAdjustment, JourneysResponse, TravelOptions } from '@alight/core';
+import type { AccessAdjustment, JourneysResponse } from '@alight/core';
 
 import { Banner } from '../../../ui';
 import { LIFT_ICON } from '../journey/accessIcons';
+import { needsLiftStatus } from '../journey/disruptions';
 import { LiftStatusUnavailableBanner } from '../journey/LiftStatusUnavailableBanner';
 
 function formatAdjustment({ stationName, lifts }: AccessAdjustment): string {
@@ -10,19 +11,14 @@ function formatAdjustment({ stationName, lifts }: AccessAdjustment): string {
   return `${lifts.length === 1 ? 'Lift' : 'Lifts'} out at ${stationName} (${liftNames}).`;
 }
 
-interface ResultNoticesProps {
-  response: JourneysResponse;
-  options: TravelOptions;
-}
-
-export function ResultNotices({ response, options }: ResultNoticesProps) {
+export function ResultNotices({ response }: { response: JourneysResponse }) {
   const { journeys, adjustments, isBankHoliday, liftStatusUpdatedAt } = response;
   const hasJourneys = journeys.length > 0;
   const avoidanceMessage =
     journeys.length === 1 ? 'This route avoids it.' : 'These routes avoid it.';
   return (
     <>
-      {hasJourneys && options.access.length > 0 && liftStatusUpdatedAt === null && (
+      {journeys.some(needsLiftStatus) && liftStatusUpdatedAt === null && (
         <LiftStatusUnavailableBanner />
       )}
       {adjustments.map((adjustment) => (

@@ -9,7 +9,6 @@ import { buildJourneyRequest } from '../../../stores/plannedJourney';
 import { updatePlannerForm } from '../../../stores/plannerFormStore';
 import { useSavedLocationsStore, type ShortcutKind } from '../../../stores/savedLocationsStore';
 import { useTravelOptions } from '../../../stores/useTravelOptions';
-import { spacing } from '../../../theme';
 import { Card, Figure, IconCircle, Skeleton, Text } from '../../../ui';
 import { useEndpoints } from '../form/useEndpoints';
 import { joinSpokenParts } from '../journey/joinParts';
@@ -68,12 +67,11 @@ export function ShortcutTile({ kind }: { kind: ShortcutKind }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
+  tile: { flexGrow: 1, padding: 14 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
   },
   duration: { flexShrink: 1, alignItems: 'flex-end' },
 });

@@ -69,8 +69,8 @@ export function findOnwardPathNote(ride: RouteRide, needs: AccessNeeds): StepNot
 function formatMeasurements({ gapMm, stepMm }: BoardingAccess): string {
   if (gapMm === null && stepMm === null) return 'Gap and step: Not measured';
   return joinDetails([
-    gapMm === null ? 'Gap: Not measured' : `${gapMm} mm gap`,
-    stepMm === null ? 'Step: Not measured' : `${stepMm} mm step`,
+    gapMm === null ? 'Gap: Not measured' : `Gap up to ${gapMm} mm`,
+    stepMm === null ? 'Step: Not measured' : `Step up to ${stepMm} mm`,
   ]);
 }
 

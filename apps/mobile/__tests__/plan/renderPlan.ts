@@ -1,0 +1,36 @@
+import { MS_PER_MINUTE } from '@alight/core';
+
+import {
+  fillPlan,
+  openJourney,
+  STEP_FREE,
+  WEEKDAY_MORNING,
+} from '../../../../test/support/planDriver';
+import { advanceClock, installPollingClock } from '../../../../test/support/pollingClock';
+import { renderApp } from '../../../../test/support/renderApp';
+
+/** Opens the Plan tab on a weekday morning. `services.api.postJson` is a mock that calls the server. */
+export async function renderPlan(options = {}) {
+  installPollingClock();
+  jest.setSystemTime(new Date(WEEKDAY_MORNING));
+  const app = await renderApp({
+    wrapApi: (api) => ({ ...api, postJson: jest.fn(api.postJson) }),
+    ...options,
+  });
+  await app.openTab('Plan');
+  return app;
+}
+
+/** Opens the step-free journey from Brixton to Wembley Park that changes at Green Park. */
+export async function openGreenParkJourney(options = {}) {
+  const app = await renderPlan(options);
+  await fillPlan('Brixton', 'Wembley Park', { ...STEP_FREE, modes: ['tube'] });
+  await openJourney(/Victoria line, then Jubilee line/);
+  return app;
+}
+
+/** Runs only the intervals of the last minute, so that a long wait sends few requests. */
+export function advanceMinutes(minuteCount) {
+  jest.setSystemTime(Math.round(Date.now() + (minuteCount - 1) * MS_PER_MINUTE));
+  return advanceClock(MS_PER_MINUTE);
+}
