@@ -19,12 +19,13 @@ async function listLocations(parameters) {
 
 describe('search', () => {
   test.each([
-    ['kings cross', 'station', "King's Cross St. Pancras"],
-    ['King’s Cross', 'station', "King's Cross St. Pancras"],
-    ['KINGS X', 'station', "King's Cross St. Pancras"],
-    ['kingscross', 'station', "King's Cross St. Pancras"],
-    ['pancras', 'station', "King's Cross St. Pancras"],
+    ['kings cross', 'station', "King's Cross St Pancras"],
+    ['King’s Cross', 'station', "King's Cross St Pancras"],
+    ['KINGS X', 'station', "King's Cross St Pancras"],
+    ['kingscross', 'station', "King's Cross St Pancras"],
+    ['pancras', 'station', "King's Cross St Pancras"],
     ['elephant and castle', 'station', 'Elephant & Castle'],
+    ['elephant an', 'station', 'Elephant & Castle'],
     ['picadilly', 'station', 'Piccadilly Circus'],
     ['brixotn', 'station', 'Brixton'],
     ['  green park station ', 'station', 'Green Park'],

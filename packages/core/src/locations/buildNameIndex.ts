@@ -1,4 +1,4 @@
-import { listSearchWords } from './searchWords';
+import { listSearchWords, splitWords } from './searchWords';
 
 export interface NameEntry {
   name: string;
@@ -30,7 +30,8 @@ export function buildNameIndex(entries: readonly NameEntry[]): NameIndexData {
   entries.forEach(({ name, keywords }, entryIndex) => {
     const nameWords = listSearchWords(name);
     nameWordCounts[entryIndex] = new Set(nameWords).size;
-    for (const word of new Set([...nameWords, ...listSearchWords(keywords)])) {
+    // A stop word is indexed as a keyword, so that it matches while it is partly typed.
+    for (const word of new Set(splitWords(`${name} ${keywords}`))) {
       const wordPostings = postingsByWord.get(word) ?? [];
       wordPostings.push({ entryIndex, role: getWordRole(word, nameWords) });
       postingsByWord.set(word, wordPostings);

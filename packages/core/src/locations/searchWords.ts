@@ -19,15 +19,22 @@ const SYNONYMS = new Map([
   ['x', ['cross']],
 ]);
 
-/** Splits a name or a query into words, without case, accents, punctuation or stop words. */
-export function listSearchWords(text: string): string[] {
-  const words = text
+/** Splits a name or a query into words, without case, accents or punctuation. */
+export function splitWords(text: string): string[] {
+  return text
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f'‘’`ʼ]/g, '')
     .replace(/\bt([2-5])\b/g, 'terminal $1')
+    .replace(/\bv ?& ?a\b/g, 'victoria and albert')
+    .replace(/&/g, ' and ')
     .split(/[^a-z0-9]+/)
     .filter((word) => word !== '');
+}
+
+/** The words that a match must contain. */
+export function listSearchWords(text: string): string[] {
+  const words = splitWords(text);
   const significantWords = words.filter((word) => !STOP_WORDS.has(word));
   // "the" alone is the start of "Theydon Bois".
   return significantWords.length > 0 ? significantWords : words;

@@ -7,6 +7,7 @@ import { listSearchWords } from './searchWords';
 
 const STATION_IMPORTANCE = 38;
 const IMPORTANCE_PER_LINE = 3;
+const TUBE_IMPORTANCE = 2;
 const MAX_COUNTED_LINE_COUNT = 6;
 
 interface SearchableStation {
@@ -17,11 +18,12 @@ interface SearchableStation {
 /** A station outranks every other type of location, and an interchange outranks a small station. */
 export function createStationEntry({ name, lineIds }: SearchableStation): NameEntry {
   const nameWithoutSpaces = listSearchWords(name).join('');
+  const lineImportance = IMPORTANCE_PER_LINE * Math.min(lineIds.length, MAX_COUNTED_LINE_COUNT);
+  const isOnTube = lineIds.some((lineId) => getLineInfo(lineId).mode === 'tube');
   return {
     name,
     keywords: `${nameWithoutSpaces} station tube underground overground dlr railway train`,
-    importance:
-      STATION_IMPORTANCE + IMPORTANCE_PER_LINE * Math.min(lineIds.length, MAX_COUNTED_LINE_COUNT),
+    importance: STATION_IMPORTANCE + lineImportance + (isOnTube ? TUBE_IMPORTANCE : 0),
   };
 }
 

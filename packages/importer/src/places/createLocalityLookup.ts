@@ -4,13 +4,17 @@ import Flatbush from 'flatbush';
 import { getPostcodeDistrict } from './readPostcodes';
 import type { PointRow } from './tables';
 
-function createNearestNameLookup(points: PointRow[]): (coordinates: Coordinates) => string {
+const CANDIDATE_AREA_COUNT = 3;
+
+function createNeighbourLookup(
+  points: PointRow[],
+): (coordinates: Coordinates, count: number) => PointRow[] {
   const spatialIndex = new Flatbush(points.length);
   for (const { x, y } of points.map(projectCoordinates)) spatialIndex.add(x, y);
   spatialIndex.finish();
-  return (coordinates) => {
+  return (coordinates, count) => {
     const { x, y } = projectCoordinates(coordinates);
-    return points[spatialIndex.neighbors(x, y, 1)[0]!]!.name;
+    return spatialIndex.neighbors(x, y, count).map((index) => points[index]!);
   };
 }
 
@@ -19,11 +23,20 @@ export function createLocalityLookup(
   areas: PointRow[],
   postcodeUnits: PointRow[],
 ): (point: PointRow) => string {
-  const getAreaName = createNearestNameLookup(areas.filter(({ name }) => name !== 'London'));
-  const getPostcode = createNearestNameLookup(postcodeUnits);
+  const listNearestAreas = createNeighbourLookup(areas.filter(({ name }) => name !== 'London'));
+  const listNearestUnits = createNeighbourLookup(postcodeUnits);
+  const getDistrict = (point: PointRow) => getPostcodeDistrict(listNearestUnits(point, 1)[0]!.name);
+  // SW1A and SW1P are parts of SW1.
+  const getWholeDistrict = (point: PointRow) => getDistrict(point).replace(/[A-Z]$/, '');
+  const districtsByArea = new Map(areas.map((area) => [area, getWholeDistrict(area)]));
+
   return (point) => {
-    const areaName = getAreaName(point);
-    const district = getPostcodeDistrict(getPostcode(point));
-    return areaName === point.name ? district : `${areaName}, ${district}`;
+    // The nearest area can be across the river; one in the same district is not.
+    const wholeDistrict = getWholeDistrict(point);
+    const candidates = listNearestAreas(point, CANDIDATE_AREA_COUNT);
+    const area =
+      candidates.find((candidate) => districtsByArea.get(candidate) === wholeDistrict) ??
+      candidates[0]!;
+    return area.name === point.name ? getDistrict(point) : `${area.name}, ${getDistrict(point)}`;
   };
 }

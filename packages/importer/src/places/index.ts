@@ -9,12 +9,20 @@ import { packPlaces } from './packPlaces';
 import { readPlaces } from './readPlaces';
 import { isPostcodeUnit, listPostcodeAreas, readPostcodeUnits } from './readPostcodes';
 import { readStreets } from './readStreets';
-import { placesTable, postcodesTable, streetsTable, type PlaceRow, type PointRow } from './tables';
+import {
+  placesTable,
+  postcodesTable,
+  streetsTable,
+  type PlaceRow,
+  type PointRow,
+  type StreetRow,
+} from './tables';
 
 const MIN_MAIN_CATEGORY_IMPORTANCE = 10;
 
 export const placesDataset: Dataset = {
   name: 'places',
+  packDependencies: ['timetable'],
   importSource: importPlaces,
   summarize: summarizePlaces,
   pack: packPlaces,
@@ -31,13 +39,18 @@ async function importPlaces({
   const units = await readPostcodeUnits(placesDirectory);
 
   const getLocality = createLocalityLookup(
-    places.filter(({ category }) => category === 'area'),
+    places.filter(({ category, isNotable }) => category === 'area' && isNotable),
     units,
   );
   const addLocality = <Row extends PointRow>(row: Row) => ({ ...row, locality: getLocality(row) });
   await writeTable(outputDirectory, placesTable, places.map(addLocality));
-  await writeTable(outputDirectory, streetsTable, streets.map(addLocality));
+  await writeTable(outputDirectory, streetsTable, removeRepeatedStreets(streets.map(addLocality)));
   await writeTable(outputDirectory, postcodesTable, [...listPostcodeAreas(units), ...units]);
+}
+
+/** The source lists a street once for each borough that it touches. */
+function removeRepeatedStreets(streets: StreetRow[]): Iterable<StreetRow> {
+  return new Map(streets.map((street) => [`${street.name}, ${street.locality}`, street])).values();
 }
 
 /** Keeps the main places, the main streets, and postcodes down to their sector. */

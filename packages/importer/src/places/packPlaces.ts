@@ -7,7 +7,8 @@ import {
 } from '@alight/routing';
 
 import type { PackContext } from '../Dataset';
-import { readTable } from '../tables';
+import { readTable, type RowOf } from '../tables';
+import { busStopsTable } from '../timetable/tables';
 import { PLACE_CATEGORIES } from './categories';
 import {
   placesTable,
@@ -18,6 +19,8 @@ import {
   type StreetRow,
 } from './tables';
 
+/** Below the street or place that the stop is named after. */
+const BUS_STOP_IMPORTANCE = 4;
 const NOTABLE_PLACE_IMPORTANCE = 8;
 const STREET_IMPORTANCE = 6;
 const MAIN_STREET_IMPORTANCE = 14;
@@ -31,17 +34,29 @@ interface GazetteerEntry extends PointRow {
   importance: number;
 }
 
-export async function packPlaces({ inputDirectory }: PackContext): Promise<PlacesData> {
+export async function packPlaces({
+  inputDirectory,
+  getInputDirectory,
+}: PackContext): Promise<PlacesData> {
+  const busStops = await readTable(getInputDirectory('timetable'), busStopsTable);
   const places = await readTable(inputDirectory, placesTable);
   const streets = await readTable(inputDirectory, streetsTable);
   const postcodes = await readTable(inputDirectory, postcodesTable);
   return {
+    busStops: {
+      ids: busStops.map(({ id }) => id),
+      nameIndex: buildNameIndex(busStops.map(createBusStopEntry)),
+    },
     places: buildGazetteer(places.map(createPlaceEntry)),
     streets: buildGazetteer(streets.map(createStreetEntry)),
     postcodes: buildNamedPoints(
       postcodes.sort((first, second) => (first.name < second.name ? -1 : 1)),
     ),
   };
+}
+
+function createBusStopEntry({ name, letter, smsCode }: RowOf<typeof busStopsTable>) {
+  return { name, keywords: `bus stop ${letter} ${smsCode}`, importance: BUS_STOP_IMPORTANCE };
 }
 
 function createPlaceEntry(place: PlaceRow): GazetteerEntry {

@@ -16,6 +16,8 @@ export interface GazetteerData extends NamedPoints {
 }
 
 export interface PlacesData {
+  /** `ids` is by entry index; the timetable has the rest of each stop. */
+  busStops: { ids: string[]; nameIndex: NameIndexData };
   places: GazetteerData;
   streets: GazetteerData;
   /** Districts ("SW1A"), sectors ("SW1A 1") and units ("SW1A 1AA"), sorted. */

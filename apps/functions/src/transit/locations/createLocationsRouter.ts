@@ -5,8 +5,7 @@ import { z } from 'zod';
 import { parseInput } from '../../http';
 import type { TransitDependencies } from '../TransitDependencies';
 import { listNearbyLocations } from './listNearbyLocations';
-import { searchLocations } from './searchLocations';
-import { SiteSearch } from './SiteSearch';
+import { LocationSearch } from './LocationSearch';
 
 const searchQuerySchema = z.object({ query: z.string().max(MAX_QUERY_LENGTH) });
 
@@ -17,7 +16,7 @@ const nearbyQuerySchema = z
   .pipe(coordinatesSchema);
 
 export function createLocationsRouter({ network }: TransitDependencies): Router {
-  let siteSearch: SiteSearch | undefined;
+  let locationSearch: LocationSearch | undefined;
 
   return Router().get('/locations', (request, response) => {
     if ('lat' in request.query || 'lon' in request.query) {
@@ -28,7 +27,7 @@ export function createLocationsRouter({ network }: TransitDependencies): Router 
       return;
     }
     const { query } = parseInput(searchQuerySchema, request.query);
-    siteSearch ??= new SiteSearch(network);
-    response.json({ locations: searchLocations(siteSearch, network.places, query) });
+    locationSearch ??= new LocationSearch(network);
+    response.json({ locations: locationSearch.listLocations(query) });
   });
 }

@@ -3,14 +3,7 @@ import type { Stop } from '@alight/routing';
 
 import type { Network } from '../loadNetwork';
 
-export function createBusStopLocation({
-  id,
-  name,
-  lat,
-  lon,
-  platformCode,
-  description,
-}: Stop): Location {
+function createBusStopLocation({ id, name, lat, lon, platformCode, description }: Stop): Location {
   const label = platformCode ? `Stop ${platformCode}` : 'Bus stop';
   return {
     id,
