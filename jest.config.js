@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Keeps Node's fetch under the Expo presets, so axios and firebase/auth reach local servers.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -50,6 +52,14 @@ const BOTH_PLATFORM_TESTS = '<rootDir>/test/{acceptance,accessibility}/**/*.test
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // Every branch of the rules that move money is tested.
+  collectCoverageFrom: [
+    'packages/core/src/fares/*.ts',
+    'packages/core/src/accounts/{paymentState,topUpRules,travelcardRules}.ts',
+  ],
+  coverageThreshold: { global: { branches: 100 } },
+  coverageReporters: ['text'],
   projects: [
     createNodeProject('unit', [
       '<rootDir>/{packages/*,apps/functions,scripts}/__tests__/**/*.test.ts',
