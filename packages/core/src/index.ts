@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './collections';
 export * from './cycling';
 export * from './directions';
 export * from './fares';
