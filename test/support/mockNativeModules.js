@@ -19,3 +19,8 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
   ...jest.requireActual('@react-native/jest-preset/jest/mocks/RendererProxy'),
   findNodeHandle: () => 1,
 }));
+// The in-process transit server logs each feed failure that a scenario causes.
+jest.mock('firebase-functions/logger', () => ({
+  ...jest.requireActual('firebase-functions/logger'),
+  warn: jest.fn(),
+}));

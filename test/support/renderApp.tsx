@@ -25,6 +25,11 @@ configure({ asyncUtilTimeout: Number(process.env.FIND_TIMEOUT_MS ?? REQUEST_TIME
 
 const cleanupCallbacks = [];
 
+// Responses from real servers and timers update the app at any moment, outside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(async () => {
   for (const runCleanup of cleanupCallbacks.splice(0)) await runCleanup();
   await clearProcessState();

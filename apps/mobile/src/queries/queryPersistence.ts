@@ -1,6 +1,5 @@
 import { accountSchema, networkStatusSchema } from '@alight/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { dehydrate, QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
@@ -10,6 +9,7 @@ import { z } from 'zod';
 
 import { createStoredListSchema } from '../stores/createPersistedStore';
 
+const STORAGE_KEY = 'alight.queries';
 const FORMAT_VERSION = '1';
 
 /** The queries that are readable offline, by the first element of their key. */
@@ -41,13 +41,16 @@ function parseStoredClient(json: string): PersistedClient {
 }
 
 export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: 'alight.queries',
-    deserialize: parseStoredClient,
-    // A delayed write could leave account data in storage if the app is closed after sign-out.
-    throttleTime: 0,
-  }),
+  // The library's own persister throttles by the wall clock: it would delay the removal of account
+  // data after sign-out, and stop saving when the phone's clock is set back.
+  persister: {
+    persistClient: (client) => AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(client)),
+    removeClient: () => AsyncStorage.removeItem(STORAGE_KEY),
+    async restoreClient() {
+      const json = await AsyncStorage.getItem(STORAGE_KEY);
+      return json === null ? undefined : parseStoredClient(json);
+    },
+  },
   buster: FORMAT_VERSION,
   // Screens show the age of cached data, so it never expires.
   maxAge: Infinity,
