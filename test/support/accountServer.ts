@@ -30,6 +30,7 @@ async function startAccountServer(now) {
     deliverWebhook: (webhook) =>
       client.callFunction('paymentWebhook', webhook, undefined, createSignature(webhook)),
   });
+  const gateway = dependencies.paymentGateway;
   const functions = createAccountFunctions(dependencies, { region: 'europe-west2', secrets: [] });
 
   // As the Functions runtime does, parse the body and keep its bytes in rawBody.
@@ -37,7 +38,7 @@ async function startAccountServer(now) {
     express.json({ limit: '32mb', verify: (request, _, bytes) => (request.rawBody = bytes) }),
   );
   app.post('/completeCheckout', ({ body }, response) =>
-    dependencies.paymentGateway.completeCheckout(body.providerRef, body.state).then(
+    gateway.completeCheckout(body.providerRef, body.state).then(
       () => response.json({}),
       ({ message }) => response.status(503).json({ error: { message } }),
     ),
@@ -48,7 +49,7 @@ async function startAccountServer(now) {
     ...client,
     dependencies,
     functions,
-    gateway: dependencies.paymentGateway,
+    gateway,
     listener,
     createSignature,
     advanceClock: (durationMs) => (nowMs += durationMs),

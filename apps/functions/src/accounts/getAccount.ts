@@ -37,7 +37,7 @@ async function getProfile(
   requestName: string | undefined,
 ): Promise<UserDocument> {
   const { database, caller } = context;
-  const name = requestName || (caller.name ?? '').slice(0, MAX_NAME_LENGTH);
+  const name = requestName || [...(caller.name ?? '')].slice(0, MAX_NAME_LENGTH).join('');
   const profile = (await database.users.doc(caller.uid).get()).data();
   return profile && (profile.name || !name) ? profile : writeProfile(context, name);
 }

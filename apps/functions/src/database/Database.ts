@@ -20,7 +20,7 @@ import type {
 const FORMAT_VERSION = 1;
 
 /** Twenty concurrent writers of one document can exhaust the default of 5. */
-const MAX_TRANSACTION_ATTEMPTS = 15;
+const MAX_TRANSACTION_ATTEMPTS = 10;
 
 export function createDatabase(firestore: Firestore) {
   function getCollection<T extends object>(path: string): CollectionReference<T> {

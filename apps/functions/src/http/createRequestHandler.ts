@@ -1,3 +1,5 @@
+import { toUSVString } from 'node:util';
+
 import type { Response } from 'express';
 import type { Request } from 'firebase-functions/https';
 import type { z } from 'zod';
@@ -21,6 +23,13 @@ export interface Endpoint<C extends Caller | undefined, Body> {
   maxBodyBytes?: number;
 }
 
+/** Truncating text can leave half of an emoji's surrogate pair, which Firestore rejects. */
+function replaceLoneSurrogates<Body>(body: Body): Body {
+  return JSON.parse(JSON.stringify(body), (_key, value: unknown) =>
+    typeof value === 'string' ? toUSVString(value) : value,
+  );
+}
+
 /** Wraps an account function in its region, size, token, schema and rate checks. */
 export function createRequestHandler<C extends Caller | undefined, Body>(
   dependencies: AccountDependencies,
@@ -40,7 +49,7 @@ export function createRequestHandler<C extends Caller | undefined, Body>(
       }
       assertBodySize(request, maxBodyBytes);
       const caller = await endpoint.authenticate(request, dependencies);
-      const body = parseInput(endpoint.schema, request.body ?? {});
+      const body = replaceLoneSurrogates(parseInput(endpoint.schema, request.body ?? {}));
       countRequest(caller?.uid ?? `address:${address}`);
       response.json(await endpoint.handleRequest({ ...dependencies, caller, country }, body));
     } catch (error) {
