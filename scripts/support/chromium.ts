@@ -1,8 +1,15 @@
 import { getCommandPath } from './prerequisites';
 
-export function getChromiumPath(): string {
-  return getCommandPath(
-    process.env.CHROMIUM_PATH ?? 'chromium',
-    'Install Chromium, or set CHROMIUM_PATH to a Chromium or Chrome executable.',
-  );
+/** The browser can resolve no host but this computer. */
+export function getChromiumLaunchOptions() {
+  return {
+    executablePath: getCommandPath(
+      process.env.CHROMIUM_PATH ?? 'chromium',
+      'Install Chromium, or set CHROMIUM_PATH to a Chromium or Chrome executable.',
+    ),
+    args: [
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+      '--disable-gpu',
+    ],
+  };
 }

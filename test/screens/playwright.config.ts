@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { PREVIEW_URL } from '../../dev/addresses';
-import { getChromiumPath } from '../../scripts/support/chromium';
+import { getChromiumLaunchOptions } from '../../scripts/support/chromium';
 
 export default defineConfig({
   testMatch: '*.screens.ts',
@@ -18,12 +18,6 @@ export default defineConfig({
     hasTouch: true,
     isMobile: true,
     locale: 'en-GB',
-    launchOptions: {
-      executablePath: getChromiumPath(),
-      args: [
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
-        '--disable-gpu',
-      ],
-    },
+    launchOptions: getChromiumLaunchOptions(),
   },
 });
