@@ -6,6 +6,7 @@ export interface InstructionInput extends Pick<
 > {
   /** Clockwise from north, from 0 to 360. */
   bearingDegrees: number;
+  previousStreetName: string | null;
 }
 
 const COMPASS_POINTS = [
@@ -41,17 +42,23 @@ const UNNAMED_WAY_PHRASES: Record<Exclude<WayKind, 'unmapped'>, string> = {
 
 export function formatInstruction(input: InstructionInput): string {
   const { maneuver, streetName, wayKind, isDismounted, bearingDegrees } = input;
-  const heading = `Head ${COMPASS_POINTS[Math.round(bearingDegrees / 45) % COMPASS_POINTS.length]}`;
-  if (wayKind === 'unmapped') return `${heading} on local streets`;
+  const compassPoint = COMPASS_POINTS[Math.round(bearingDegrees / 45) % COMPASS_POINTS.length];
+  if (wayKind === 'unmapped') return `Make your way ${compassPoint}`;
 
-  const action = maneuver === 'depart' ? heading : TURN_PHRASES[maneuver];
+  const action = maneuver === 'depart' ? `Head ${compassPoint}` : TURN_PHRASES[maneuver];
   const way = streetName ?? UNNAMED_WAY_PHRASES[wayKind];
+  const prependTurn = (sentence: string) =>
+    maneuver === 'straight' ? sentence : `${action} and ${sentence.toLowerCase()}`;
+
   if (wayKind === 'steps') {
-    return `${action} and ${isDismounted ? 'carry your cycle on' : 'take'} the steps`;
+    return prependTurn(isDismounted ? 'Carry your cycle on the steps' : 'Take the steps');
   }
   if (wayKind === 'footTunnel') {
     return isDismounted ? `Get off and push your cycle through ${way}` : `${action} through ${way}`;
   }
-  if (isDismounted) return `${action} and push your cycle along ${way}`;
+  if (isDismounted) return `${prependTurn('Push your cycle')} along ${way}`;
+  if (streetName !== null && streetName === input.previousStreetName) {
+    return `${action} ${maneuver === 'straight' ? 'along' : 'to stay on'} ${way}`;
+  }
   return `${action} ${maneuver === 'depart' ? 'on' : 'onto'} ${way}`;
 }

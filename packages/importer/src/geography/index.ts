@@ -29,10 +29,11 @@ type AreaRow = RowOf<typeof areasTable>;
 const SOURCES: { layer: AreaRow['layer']; path: string }[] = [
   { layer: 'water', path: 'geography/water.geojson' },
   { layer: 'parks', path: 'geography/parks.geojson' },
+  { layer: 'parks', path: 'geography/green-land-cover.geojson.gz' },
 ];
 
-const BUILT_IN_MIN_SQUARE_METERS = 15_000;
-const BUILT_IN_TOLERANCE_METERS = 10;
+const BUILT_IN_MIN_SQUARE_METERS = 25_000;
+const BUILT_IN_TOLERANCE_METERS = 12;
 
 export const geographyDataset: Dataset = {
   name: 'geography',

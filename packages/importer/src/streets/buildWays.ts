@@ -8,28 +8,51 @@ import type { OsmHighway } from './readOsmHighways';
 /** A longer road tunnel, such as Rotherhithe, can be legal on foot or cycle but is full of fumes. */
 const MAX_ROAD_TUNNEL_METERS = 400;
 const MAX_DRIVEWAY_METERS = 100;
+const MAX_PUSHED_LINK_METERS = 150;
 
 export function buildWays(highways: OsmHighway[]): Way[] {
-  const namedRoads = highways
-    .flatMap(convertHighway)
-    .filter((way) => way.name !== '' && !isTrafficFree(way));
-  const listRoadNames = createRoadNameLookup(namedRoads.filter(({ isTunnel }) => !isTunnel));
+  return pruneServiceRoads(markPushedLinks(namePavements(highways)).flatMap(convertHighway));
+}
 
-  const ways = highways.flatMap((highway) => {
+/** Splits unnamed footways and cycleways, and names each part after the road beside it. */
+function namePavements(highways: OsmHighway[]): OsmHighway[] {
+  const listRoadNames = createRoadNameLookup(
+    highways
+      .flatMap(convertHighway)
+      .filter((way) => way.name !== '' && !isTrafficFree(way) && !way.isTunnel),
+  );
+  return highways.flatMap((highway) => {
     const { tags, path, isSignedRoute } = highway;
-    const canBePavement =
-      ['footway', 'cycleway'].includes(tags.highway!) && !tags.name && !tags.tunnel;
-    if (!canBePavement) return convertHighway(highway);
-    return splitPath(path, listRoadNames(path)).flatMap((part) =>
-      convertHighway({
-        tags: { ...tags, name: part.label },
-        path: part.path,
-        // A signed route along a road does not make it legal to ride on that road's pavement.
-        isSignedRoute: isSignedRoute && (part.label === '' || tags.highway === 'cycleway'),
-      }),
-    );
+    if (!['footway', 'cycleway'].includes(tags.highway!) || tags.name || tags.tunnel)
+      return highway;
+    return splitPath(path, listRoadNames(path)).map((part) => ({
+      tags: { ...tags, name: part.label },
+      path: part.path,
+      // A signed route along a road does not make it legal to ride on that road's pavement.
+      isSignedRoute: isSignedRoute && (part.label === '' || tags.highway === 'cycleway'),
+    }));
   });
-  return pruneServiceRoads(ways);
+}
+
+/** Lets a cycle be pushed along a short footway that joins two ways open to cycles. */
+function markPushedLinks(highways: OsmHighway[]): OsmHighway[] {
+  const cyclingKeys = new Set(
+    highways
+      .flatMap(convertHighway)
+      .filter(({ cycleAccess }) => cycleAccess !== 'none')
+      .flatMap(({ path }) => path.map(getPositionKey)),
+  );
+  return highways.map((highway) => {
+    const { tags, path } = highway;
+    const [way] = convertHighway(highway);
+    const isLink =
+      way?.wayClass === 'footway' &&
+      way.cycleAccess === 'none' &&
+      tags.bicycle === undefined &&
+      [path[0]!, path.at(-1)!].every((position) => cyclingKeys.has(getPositionKey(position))) &&
+      measurePathMeters(path) <= MAX_PUSHED_LINK_METERS;
+    return isLink ? { ...highway, tags: { ...tags, bicycle: 'dismount' } } : highway;
+  });
 }
 
 /** Returns no way if the highway can be neither travelled nor drawn on the map. */

@@ -2,48 +2,50 @@ import {
   buildStreetNetworkData,
   cycleProfileSchema,
   getDistanceMeters,
+  isMainRoad,
   listNearbySites,
   projectCoordinates,
   StreetNetwork,
+  type Coordinates,
   type StreetNetworkInput,
   type StreetSite,
   type Way,
-  isMainRoad,
 } from '@alight/routing';
 
 import { SegmentSelection } from './SegmentSelection';
 
-const NEIGHBOR_STATION_COUNT = 7;
-const STATION_WALK_METERS = 1500;
-const BUS_STOP_WALK_METERS = 400;
-const RIVER_WALK_METERS = 1500;
-/** A walk's streets are added if it is this much longer without them. */
-const MAX_WALK_ERROR_METERS = 80;
-const MAX_WALK_ERROR_SHARE = 0.15;
+const NEIGHBOR_STATION_COUNT = 12;
+const MAX_WALK_METERS = 1500;
+const MAX_BUS_TRANSFER_METERS = 500;
+/** One side street in this many is a sample origin for walks to stations. */
+const STREET_SAMPLE_INTERVAL = 8;
+const WALK_TOLERANCE_METERS = 80;
+const WALK_TOLERANCE_SHARE = 0.15;
 
-/** Keeps classified roads and signed routes, and the streets that real routes between sites use. */
+interface WalkQuery {
+  origin: Coordinates;
+  isStepFree: boolean;
+  isTarget: (site: StreetSite, distanceMeters: number) => boolean;
+}
+
+/** Keeps classified roads and signed routes, and the streets that real routes to sites use. */
 export function selectBuiltInWays(input: StreetNetworkInput): Way[] {
   const full = new StreetNetwork(buildStreetNetworkData(input));
   const selection = new SegmentSelection(input.ways, isAlwaysKept);
   addCyclePaths(selection, full, input.sites);
 
+  // Walks follow pavements that duplicate kept roads, so only the inaccurate ones are added.
   const reduced = new StreetNetwork(
     buildStreetNetworkData({ ...input, ways: selection.listWays() }),
   );
-  for (const isStepFree of [true, false]) {
-    for (const site of input.sites) {
-      const from = full.walkRouter.snapPoint(projectCoordinates(site));
-      for (const target of listInaccurateWalkTargets(
-        full,
-        reduced,
-        input.sites,
-        site,
-        isStepFree,
-      )) {
-        const to = full.walkRouter.snapPoint(projectCoordinates(target));
-        const path = full.walkRouter.findPath(from, to, { maxMeters: Infinity, isStepFree });
-        selection.addPath(full.walkRouter.graph, path);
-      }
+  for (const query of listWalkQueries(input, full)) {
+    for (const target of listInaccurateTargets(full, reduced, input.sites, query)) {
+      const path = full.walkRouter.findPath(
+        full.sites.snapCoordinates(query.origin),
+        full.sites.snapCoordinates(target),
+        { maxMeters: Infinity, isStepFree: query.isStepFree },
+      );
+      selection.addPath(full.walkRouter.graph, path);
     }
   }
   return selection.listWays();
@@ -60,25 +62,17 @@ function addCyclePaths(
   { cycleRouter }: StreetNetwork,
   sites: StreetSite[],
 ): void {
+  const { graph } = cycleRouter;
   const stations = sites.filter(({ isStation }) => isStation);
   for (const site of sites) {
     const sitePoint = cycleRouter.snapPoint(projectCoordinates(site));
     const profiles = site.isStation ? cycleProfileSchema.options : (['fastest'] as const);
-    for (const station of listNearestSites(
-      stations,
-      site,
-      site.isStation ? NEIGHBOR_STATION_COUNT : 1,
-    )) {
+    const stationCount = site.isStation ? NEIGHBOR_STATION_COUNT : 1;
+    for (const station of listNearestSites(stations, site, stationCount)) {
       const stationPoint = cycleRouter.snapPoint(projectCoordinates(station));
       for (const profile of profiles) {
-        selection.addPath(
-          cycleRouter.graph,
-          cycleRouter.findPath(sitePoint, stationPoint, profile),
-        );
-        selection.addPath(
-          cycleRouter.graph,
-          cycleRouter.findPath(stationPoint, sitePoint, profile),
-        );
+        selection.addPath(graph, cycleRouter.findPath(sitePoint, stationPoint, profile));
+        selection.addPath(graph, cycleRouter.findPath(stationPoint, sitePoint, profile));
       }
     }
   }
@@ -97,37 +91,49 @@ function listNearestSites(
     .map(({ site }) => site);
 }
 
-/** Lists the transfers and river crossings from `origin` that are too long on `reduced`. */
-function listInaccurateWalkTargets(
+/** Transfers at stations, river crossings, and walks from side streets to stations. */
+function listWalkQueries(
+  { sites, ways }: StreetNetworkInput,
+  { river }: StreetNetwork,
+): WalkQuery[] {
+  const siteQueries = sites.flatMap((origin) => {
+    const isTarget: WalkQuery['isTarget'] = (target, distanceMeters) =>
+      (origin.isStation && (target.isStation || distanceMeters <= MAX_BUS_TRANSFER_METERS)) ||
+      river.countBankCrossings(projectCoordinates(origin), projectCoordinates(target)) > 1;
+    return [true, false].map((isStepFree) => ({ origin, isStepFree, isTarget }));
+  });
+  const streetQueries = ways
+    .filter(({ wayClass }) => wayClass === 'street')
+    .filter((_, index) => index % STREET_SAMPLE_INTERVAL === 0)
+    .map(({ path }): WalkQuery => {
+      const [lat, lon] = path[0]!;
+      return { origin: { lat, lon }, isStepFree: true, isTarget: ({ isStation }) => isStation };
+    });
+  return [...siteQueries, ...streetQueries];
+}
+
+function listInaccurateTargets(
   full: StreetNetwork,
   reduced: StreetNetwork,
   sites: StreetSite[],
-  origin: StreetSite,
-  isStepFree: boolean,
+  { origin, isStepFree, isTarget }: WalkQuery,
 ): StreetSite[] {
-  const maxMeters = Math.max(STATION_WALK_METERS, RIVER_WALK_METERS);
   const reducedSites = listNearbySites(reduced, origin, {
-    maxMeters: addWalkTolerance(maxMeters),
+    maxMeters: addWalkTolerance(MAX_WALK_METERS),
     isStepFree,
   });
   const reducedMetersById = new Map(
     reducedSites.map(({ siteId, distanceMeters }) => [siteId, distanceMeters]),
   );
-
-  return listNearbySites(full, origin, { maxMeters, isStepFree }).flatMap(
-    ({ siteIndex, distanceMeters }) => {
-      const target = sites[siteIndex]!;
-      if ((reducedMetersById.get(target.id) ?? Infinity) <= addWalkTolerance(distanceMeters))
-        return [];
-      const isTransfer =
-        origin.isStation && (target.isStation || distanceMeters <= BUS_STOP_WALK_METERS);
-      const isRiverCrossing =
-        full.river.countBankCrossings(projectCoordinates(origin), projectCoordinates(target)) > 1;
-      return isTransfer || isRiverCrossing ? [target] : [];
-    },
-  );
+  return listNearbySites(full, origin, { maxMeters: MAX_WALK_METERS, isStepFree })
+    .filter(
+      ({ siteId, distanceMeters }) =>
+        (reducedMetersById.get(siteId) ?? Infinity) > addWalkTolerance(distanceMeters),
+    )
+    .filter(({ siteIndex, distanceMeters }) => isTarget(sites[siteIndex]!, distanceMeters))
+    .map(({ siteIndex }) => sites[siteIndex]!);
 }
 
 function addWalkTolerance(distanceMeters: number): number {
-  return distanceMeters + Math.max(MAX_WALK_ERROR_METERS, distanceMeters * MAX_WALK_ERROR_SHARE);
+  return distanceMeters + Math.max(WALK_TOLERANCE_METERS, distanceMeters * WALK_TOLERANCE_SHARE);
 }

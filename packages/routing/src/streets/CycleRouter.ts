@@ -44,7 +44,7 @@ export function buildCycleRouterData(ways: Ways): CycleRouterData {
     const arcCosts = new Float32Array(graph.arcCount).map((_, arcIndex) => {
       if (!isOpen(arcIndex)) return Infinity;
       const costPerMeter = getCycleCostPerMeter(graph.getAttributes(arcIndex), profile);
-      return Math.round(graph.getLengthMeters(arcIndex) * costPerMeter);
+      return Math.ceil(graph.getLengthMeters(arcIndex) * costPerMeter);
     });
     const weights = { arcCosts, turnCost: PROFILE_WEIGHTS[profile].turnCost };
     return { ...weights, landmarkCosts: buildLandmarkCosts(graph, search, landmarkNodes, weights) };
@@ -79,6 +79,14 @@ export class CycleRouter {
     return this.data.profiles[profile];
   }
 
+  getCostModel(profile: CycleProfile): CostModel {
+    const { arcCosts } = this.getWeights(profile);
+    return {
+      getArcCost: (arcIndex) => arcCosts[arcIndex]!,
+      approachCostPerMeter: APPROACH_COST_PER_METER,
+    };
+  }
+
   /** Finds the cheapest path that costs less than `maxCost`. */
   findPath(
     from: SnappedPoint,
@@ -89,11 +97,8 @@ export class CycleRouter {
     if (to.snaps.length === 0) return undefined;
     const { graph } = this;
     const profileData = this.data.profiles[profile];
-    const { arcCosts, landmarkCosts, turnCost } = profileData;
-    const costModel: CostModel = {
-      getArcCost: (arcIndex) => arcCosts[arcIndex]!,
-      approachCostPerMeter: APPROACH_COST_PER_METER,
-    };
+    const { landmarkCosts, turnCost } = profileData;
+    const costModel = this.getCostModel(profile);
     const singleEdgePath = findSingleEdgePath(graph, from.snaps, to.snaps, costModel, maxCost);
     const destinationLinks = indexDestinationLinks(graph, to.snaps, costModel);
     const searchedPath = this.search.findPath(

@@ -9,7 +9,7 @@ const HALF_CIRCLE_UNITS = 128;
 const MIN_TURN_UNITS = Math.round(40 * BEARING_UNITS_PER_DEGREE);
 
 export interface CycleWeights {
-  /** Whole numbers; `Infinity` against a one-way. */
+  /** Whole numbers, none below the arc's length in metres; `Infinity` against a one-way. */
   arcCosts: Float32Array;
   turnCost: number;
 }

@@ -5,6 +5,10 @@ import { buildPolylinesData, getBoundingBox, Polylines, type PolylinesData } fro
 import type { EdgePosition, SnappedPoint } from './snapping';
 import type { WalkOptions, WalkRouter } from './WalkRouter';
 
+/** A station's coordinates are its centre. Its entrances, which are not known, lie around it. */
+const STATION_RADIUS_METERS = 70;
+const SAME_POINT_METERS = 1;
+
 /** A station or a bus stop, as one point on the street. */
 export interface StreetSite extends Coordinates {
   id: string;
@@ -30,7 +34,9 @@ export interface SitesData {
 }
 
 export function buildSitesData(sites: StreetSite[], walkRouter: WalkRouter): SitesData {
-  const snappedPoints = sites.map((site) => walkRouter.snapPoint(projectCoordinates(site)));
+  const snappedPoints = sites.map((site) =>
+    walkRouter.snapPoint(projectCoordinates(site), site.isStation ? STATION_RADIUS_METERS : 0),
+  );
   const snaps = snappedPoints.flatMap((snappedPoint) => snappedPoint.snaps);
   return {
     ids: sites.map(({ id }) => id),
@@ -56,8 +62,17 @@ export class Sites {
     this.points = new Polylines(data.points);
   }
 
+  /** A site's own coordinates snap as the site did, so that a walk agrees with its footpath. */
+  snapCoordinates(coordinates: Coordinates): SnappedPoint {
+    const point = projectCoordinates(coordinates);
+    const siteRadiiMeters = this.listIndexesAround(point, SAME_POINT_METERS).map(
+      (siteIndex) => this.data.radiiMeters[siteIndex]!,
+    );
+    return this.walkRouter.snapPoint(point, Math.max(0, ...siteRadiiMeters));
+  }
+
   /** Lists the sites in the square that extends `radiusMeters` from `point`. */
-  listIndexesAround(point: ProjectedPoint, radiusMeters: number): number[] {
+  private listIndexesAround(point: ProjectedPoint, radiusMeters: number): number[] {
     return this.points.listIndexesInBox(getBoundingBox([point], radiusMeters));
   }
 

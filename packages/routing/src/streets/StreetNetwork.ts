@@ -28,12 +28,20 @@ export interface StreetNetworkData {
 export function buildStreetNetworkData(input: StreetNetworkInput): StreetNetworkData {
   const waysData = buildWaysData(input.ways);
   const ways = new Ways(waysData);
-  const river = buildRiverData(input.riverRings);
-  const walking = buildWalkRouterData(ways);
-  const walkRouter = new WalkRouter(walking, ways, new River(river));
+  const riverData = buildRiverData(input.riverRings);
+  const river = new River(riverData);
+  const walking = buildWalkRouterData(ways, river);
+  const walkRouter = new WalkRouter(walking, ways, river);
   const sites = buildSitesData(input.sites, walkRouter);
-  const footpaths = buildFootpaths(input.sites, new Sites(sites, walkRouter), walkRouter);
-  return { ways: waysData, river, walking, cycling: buildCycleRouterData(ways), sites, footpaths };
+  const footpaths = buildFootpaths(input.sites, new Sites(sites, walkRouter));
+  return {
+    ways: waysData,
+    river: riverData,
+    walking,
+    cycling: buildCycleRouterData(ways),
+    sites,
+    footpaths,
+  };
 }
 
 export class StreetNetwork {

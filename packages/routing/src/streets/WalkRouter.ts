@@ -26,7 +26,7 @@ export interface WalkOptions {
 
 export interface WalkRouterData {
   graph: StreetGraphData;
-  /** 1 for each edge that is a flight of steps. */
+  /** 1 for each edge that a step-free walk avoids. */
   stepEdges: Uint8Array;
   snappableEdges: Uint8Array;
 }
@@ -34,10 +34,10 @@ export interface WalkRouterData {
 /** A lower bound on the distance from the head of an arc to the destination. */
 type Heuristic = (arcIndex: number) => number;
 
-export function buildWalkRouterData(ways: Ways): WalkRouterData {
+export function buildWalkRouterData(ways: Ways, river: River): WalkRouterData {
   const graph = buildStreetGraph(ways, ({ isWalkable }) => isWalkable);
   const stepEdges = new Uint8Array(graph.edgeCount).map((_, edgeIndex) =>
-    Number(graph.getAttributes(graph.getForwardArc(edgeIndex)).wayClass === 'steps'),
+    Number(hasSteps(graph, river, graph.getForwardArc(edgeIndex))),
   );
   // Every walk snaps to the step-free component, so that no location is stranded behind steps.
   const snappableEdges = markSnappableEdges(
@@ -45,6 +45,14 @@ export function buildWalkRouterData(ways: Ways): WalkRouterData {
     (arcIndex) => !stepEdges[graph.getEdge(arcIndex)],
   );
   return { graph: graph.data, stepEdges, snappableEdges };
+}
+
+/** A tunnel under the Thames counts too: its lifts can fail, and the feed does not report them. */
+function hasSteps(graph: StreetGraph, river: River, arcIndex: number): boolean {
+  const { wayClass, isTunnel } = graph.getAttributes(arcIndex);
+  if (wayClass === 'steps') return true;
+  const tailPoint = graph.getHeadPoint(graph.getReverseArc(arcIndex));
+  return isTunnel && river.countBankCrossings(tailPoint, graph.getHeadPoint(arcIndex)) > 0;
 }
 
 /** Shortest walks. A search state is a node, and its parent is the arc that reached it. */
@@ -66,8 +74,8 @@ export class WalkRouter {
     };
   }
 
-  snapPoint(point: ProjectedPoint): SnappedPoint {
-    return snapPoint(this.graph, this.data.snappableEdges, this.river, point);
+  snapPoint(point: ProjectedPoint, minRadiusMeters?: number): SnappedPoint {
+    return snapPoint(this.graph, this.data.snappableEdges, this.river, point, minRadiusMeters);
   }
 
   /** The walk that stands in for missing streets, or `Infinity` where the graph must be used. */

@@ -8,8 +8,10 @@ export type StreetMode = 'walking' | 'cycle';
 
 /** A shorter run, such as a road crossing, gets no step of its own. */
 const MIN_STEP_METERS = 25;
+/** Slip roads and cycle bypasses at junctions have no name, and are longer than a crossing. */
+const MIN_UNNAMED_STEP_METERS = 45;
 /** A shorter straight line is the way from a door to the street. */
-const MIN_UNMAPPED_STEP_METERS = 80;
+const MIN_UNMAPPED_STEP_METERS = 100;
 const MIN_SLIGHT_TURN_DEGREES = 25;
 const MIN_TURN_DEGREES = 55;
 const MIN_SHARP_TURN_DEGREES = 130;
@@ -19,7 +21,7 @@ const MIN_U_TURN_DEGREES = 165;
 interface Run {
   /** Equal for sections that read as the same way. */
   key: string;
-  /** Steps, foot tunnels and dismounting are announced however short they are. */
+  /** Steps and dismounting are announced however short they are. */
   isAlwaysAnnounced: boolean;
   sections: PathSection[];
 }
@@ -35,7 +37,8 @@ export function buildDirections(sections: PathSection[], mode: StreetMode): Dire
   for (const run of runs) {
     if (announcedRuns.has(run)) {
       if (!previousRun || !isContinuation(previousRun, run)) {
-        steps.push(createStep(run, previousRun, mode));
+        const maneuver = previousRun ? getManeuver(measureTurnDegrees(previousRun, run)) : 'depart';
+        steps.push(createStep(run, maneuver, steps.at(-1)?.streetName ?? null, mode));
       }
       previousRun = run;
     }
@@ -64,11 +67,14 @@ function groupRuns(sections: PathSection[], mode: StreetMode): Run[] {
 function createRun(section: PathSection, mode: StreetMode): Run {
   const wayKind = getWayKind(section, mode);
   const sections = [section];
-  if (wayKind === 'steps' || wayKind === 'footTunnel') {
-    return { key: wayKind, isAlwaysAnnounced: true, sections };
-  }
-  if (isDismounted(section, mode)) return { key: 'dismounted', isAlwaysAnnounced: true, sections };
-  return { key: section.name || wayKind, isAlwaysAnnounced: false, sections };
+  const isPushed = isDismounted(section, mode);
+  if (wayKind === 'steps') return { key: wayKind, isAlwaysAnnounced: true, sections };
+  if (wayKind === 'footTunnel') return { key: wayKind, isAlwaysAnnounced: isPushed, sections };
+  return {
+    key: isPushed ? 'dismounted' : section.name || wayKind,
+    isAlwaysAnnounced: isPushed,
+    sections,
+  };
 }
 
 function isContinuation(run: Run, nextRun: Run): boolean {
@@ -79,7 +85,8 @@ function isContinuation(run: Run, nextRun: Run): boolean {
 function isAnnounced({ key, isAlwaysAnnounced, sections }: Run): boolean {
   const distanceMeters = sumSectionMeters(sections);
   if (isAlwaysAnnounced) return distanceMeters > 0;
-  return distanceMeters >= (key === 'unmapped' ? MIN_UNMAPPED_STEP_METERS : MIN_STEP_METERS);
+  if (key === 'unmapped') return distanceMeters >= MIN_UNMAPPED_STEP_METERS;
+  return distanceMeters >= (sections[0]!.name ? MIN_STEP_METERS : MIN_UNNAMED_STEP_METERS);
 }
 
 function getLongestRun(runs: Run[]): Run {
@@ -102,19 +109,28 @@ function measureTurnDegrees({ sections }: Run, nextRun: Run): number {
   return getTurnDegrees(endBearingDegrees, getStartBearingDegrees(nextRun));
 }
 
-function createStep(run: Run, previousRun: Run | undefined, mode: StreetMode): DirectionStep {
+function createStep(
+  run: Run,
+  maneuver: Maneuver,
+  previousStreetName: string | null,
+  mode: StreetMode,
+): DirectionStep {
   const longestSection = run.sections.reduce((longest, section) =>
     section.distanceMeters > longest.distanceMeters ? section : longest,
   );
   const description = {
-    maneuver: previousRun ? getManeuver(measureTurnDegrees(previousRun, run)) : 'depart',
+    maneuver,
     streetName: longestSection.name || null,
     wayKind: getWayKind(longestSection, mode),
     isDismounted: isDismounted(longestSection, mode),
   };
   return {
     ...description,
-    instruction: formatInstruction({ ...description, bearingDegrees: getStartBearingDegrees(run) }),
+    instruction: formatInstruction({
+      ...description,
+      previousStreetName,
+      bearingDegrees: getStartBearingDegrees(run),
+    }),
     distanceMeters: 0,
     start: unprojectToLatLon(run.sections[0]!.points[0]!),
   };

@@ -38,6 +38,8 @@ const TRAFFIC_STRESS: Record<WayClass, number> = {
   footway: 0,
   steps: 0,
 };
+/** A one-way trunk road is a carriageway of a road such as the North Circular. */
+const DUAL_CARRIAGEWAY_STRESS = 6;
 const FACILITY_STRESS_FACTORS = { lane: 0.7, track: 0.3 };
 
 /** Off a signed route, ways of these classes are often private, gated or unsurfaced. */
@@ -58,11 +60,16 @@ export function convertSecondsToCycleCost(durationSeconds: number): number {
 }
 
 export function getCycleCostPerMeter(attributes: WayAttributes, profile: CycleProfile): number {
-  const { wayClass, cycleFacility, isSignedRoute } = attributes;
+  const { wayClass, isSignedRoute } = attributes;
   const { stressWeight, unsignedFactor } = PROFILE_WEIGHTS[profile];
   const timeCost = convertSecondsToCycleCost(1 / getCyclingMetersPerSecond(attributes));
-  const facilityFactor = cycleFacility ? FACILITY_STRESS_FACTORS[cycleFacility] : 1;
-  const cost = timeCost + stressWeight * TRAFFIC_STRESS[wayClass] * facilityFactor;
+  const cost = timeCost + stressWeight * getTrafficStress(attributes);
   if (isSignedRoute) return cost;
   return cost * unsignedFactor * (UNRELIABLE_CLASSES.includes(wayClass) ? UNRELIABLE_FACTOR : 1);
+}
+
+function getTrafficStress({ wayClass, cycleFacility, cycleAccess }: WayAttributes): number {
+  if (cycleFacility) return TRAFFIC_STRESS[wayClass] * FACILITY_STRESS_FACTORS[cycleFacility];
+  const isDualCarriageway = wayClass === 'trunk' && cycleAccess === 'forward';
+  return isDualCarriageway ? DUAL_CARRIAGEWAY_STRESS : TRAFFIC_STRESS[wayClass];
 }

@@ -1,8 +1,5 @@
-import { projectCoordinates } from '@alight/core';
-
 import { buildRangeOffsets } from '../timetable/buildTimetableData';
 import type { Sites, StreetSite } from './Sites';
-import type { WalkRouter } from './WalkRouter';
 
 /** The step-free distance of a footpath that has no step-free equivalent. */
 export const NO_FOOTPATH = 0xffff;
@@ -27,14 +24,10 @@ interface Footpath {
   stepFreeMeters: number;
 }
 
-export function buildFootpaths(
-  streetSites: StreetSite[],
-  sites: Sites,
-  walkRouter: WalkRouter,
-): Footpaths {
+export function buildFootpaths(streetSites: StreetSite[], sites: Sites): Footpaths {
   const footpathsBySite = streetSites.map((): Footpath[] => []);
   streetSites.forEach((site, siteIndex) => {
-    const origin = walkRouter.snapPoint(projectCoordinates(site));
+    const origin = sites.snapCoordinates(site);
     const maxMeters = getMaxFootpathMeters(site, site);
     const stepFreeSites = sites.listWithinWalk(origin, {
       maxMeters: maxMeters * STEP_FREE_LIMIT_FACTOR,

@@ -8,7 +8,9 @@ import type { StreetGraph } from './StreetGraph';
 /** The distance along streets for each metre of a straight line that stands in for them. */
 export const DETOUR_FACTOR = 1.3;
 export const MAX_STRAIGHT_LINE_METERS = 1500;
-const MAX_SNAP_COUNT = 8;
+/** Wide enough to reach both pavements of a street. */
+const RADIUS_MARGIN_METERS = 15;
+const MAX_SNAP_COUNT = 32;
 const INITIAL_SEARCH_RADIUS_METERS = 50;
 
 /** Where a straight line from a location joins an edge. */
@@ -39,13 +41,17 @@ export function snapPoint(
   snappableEdges: Uint8Array,
   river: River,
   point: ProjectedPoint,
+  minRadiusMeters = 0,
 ): SnappedPoint {
   let searchRadiusMeters = INITIAL_SEARCH_RADIUS_METERS;
   for (;;) {
     const candidates = listSnapsWithin(graph, snappableEdges, point, searchRadiusMeters);
     const snaps = filterByRiver(candidates, river, point);
     const nearestMeters = snaps[0] ? measureDistance(point, snaps[0].point) : Infinity;
-    const radiusMeters = Math.min(2 * nearestMeters + 15, MAX_STRAIGHT_LINE_METERS);
+    const radiusMeters = Math.min(
+      Math.max(2 * nearestMeters + RADIUS_MARGIN_METERS, minRadiusMeters),
+      MAX_STRAIGHT_LINE_METERS,
+    );
     if (radiusMeters <= searchRadiusMeters) {
       const nearSnaps = snaps.filter((snap) => measureDistance(point, snap.point) <= radiusMeters);
       return { point, snaps: nearSnaps.slice(0, MAX_SNAP_COUNT), radiusMeters };

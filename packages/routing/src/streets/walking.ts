@@ -1,9 +1,4 @@
-import {
-  projectCoordinates,
-  type Coordinates,
-  type DirectionStep,
-  type LatLon,
-} from '@alight/core';
+import { type Coordinates, type DirectionStep, type LatLon } from '@alight/core';
 
 import { buildDirections } from './buildDirections';
 import {
@@ -24,22 +19,22 @@ export interface Walk {
 
 /** Lists the stations and bus stops within a walk of `maxMeters`, nearest first. */
 export function listNearbySites(
-  { sites, walkRouter }: StreetNetwork,
+  { sites }: StreetNetwork,
   origin: Coordinates,
   options: WalkOptions,
 ): NearbySite[] {
-  return sites.listWithinWalk(walkRouter.snapPoint(projectCoordinates(origin)), options);
+  return sites.listWithinWalk(sites.snapCoordinates(origin), options);
 }
 
 /** Finds the shortest walk, if it is shorter than `maxMeters`. */
 export function findWalk(
-  { walkRouter }: StreetNetwork,
+  { sites, walkRouter }: StreetNetwork,
   origin: Coordinates,
   destination: Coordinates,
   { maxMeters, isStepFree }: WalkOptions,
 ): Walk | undefined {
-  const from = walkRouter.snapPoint(projectCoordinates(origin));
-  const to = walkRouter.snapPoint(projectCoordinates(destination));
+  const from = sites.snapCoordinates(origin);
+  const to = sites.snapCoordinates(destination);
   const straightMeters = walkRouter.measureStraightWalk(from, to);
   const path = walkRouter.findPath(from, to, {
     maxMeters: Math.min(maxMeters, straightMeters),

@@ -3,9 +3,11 @@ import {
   CYCLE_SHUTTLE_LINE_ID,
   getEpochMs,
   getLineInfo,
+  getSeverityRule,
   listLegDisruptions,
   MS_PER_HOUR,
   MS_PER_MINUTE,
+  type LegDisruption,
   type LineStatus,
   type RideLeg,
 } from '@alight/core';
@@ -43,11 +45,14 @@ export function findShuttleLeg(
     .filter(({ departAt, arriveAt, disruptions }) => {
       const waitMs =
         timeIs === 'depart' ? getEpochMs(departAt) - timeMs : timeMs - getEpochMs(arriveAt);
-      return (
-        waitMs >= 0 && waitMs <= MAX_WAIT_MS && !disruptions.some(({ isBlocking }) => isBlocking)
-      );
+      return waitMs >= 0 && waitMs <= MAX_WAIT_MS && !disruptions.some(isClosure);
     });
   return timeIs === 'depart' ? legs[0] : legs.at(-1);
+}
+
+/** The shuttle has a single section, so a part closure closes all of it. */
+function isClosure({ isBlocking, severity }: LegDisruption): boolean {
+  return isBlocking || getSeverityRule(severity, 'bus').level === 'partClosed';
 }
 
 function addDisruptions(leg: RideLeg, statuses: LineStatus[] | undefined): RideLeg {
