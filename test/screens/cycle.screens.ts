@@ -10,14 +10,14 @@ test('cycle route', async ({ app, page, transit }) => {
   await app.openScreen('CycleRoute', SHUTTLE_ROUTE);
   await expect(page.getByTestId('map-layer-water').last()).toBeAttached();
   await app.captureScreen('cycle-route-shuttle');
-  await page.getByRole('button', { name: 'Show all' }).click();
+  await page.getByRole('button', { name: 'Show all directions' }).click();
   await app.captureScreen('cycle-route-directions');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   await app.openScreen('CycleRoute', CENTRAL_ROUTE);
   await expect(page.getByTestId('map-layer-water').last()).toBeAttached();
   await app.captureScreen('cycle-route');
-  await page.getByRole('button', { name: 'Show all' }).click();
+  await page.getByRole('button', { name: 'Show all directions' }).click();
   await page.getByRole('button', { name: /^Turn/ }).nth(2).click();
   await app.captureScreen('cycle-route-step');
 });

@@ -13,12 +13,12 @@ import { setStepFreeMode } from '../../src/stores/stepFreeModeStore';
 const GREEN_PARK_ID = '940GZZLUGPK';
 const COVENT_GARDEN_ID = '940GZZLUCGN';
 const LOCATE_LABEL = "Show what's near me";
-const GREEN_PARK_ARRIVAL = {
-  stopId: GREEN_PARK_ID,
-  lineId: 'victoria',
-  destination: 'Brixton',
-  secondsAway: 200,
-};
+// A line without a prediction would add its scheduled departures.
+const GREEN_PARK_ARRIVALS = [
+  { stopId: GREEN_PARK_ID, lineId: 'victoria', destination: 'Brixton', secondsAway: 235 },
+  { stopId: GREEN_PARK_ID, lineId: 'jubilee', destination: 'Stanmore', secondsAway: 300 },
+  { stopId: GREEN_PARK_ID, lineId: 'piccadilly', destination: 'Uxbridge', secondsAway: 400 },
+];
 
 function renderAppWithLocation(locationOptions, scenario = {}) {
   return renderApp({ scenario, services: { location: new FakeLocationService(locationOptions) } });
@@ -70,7 +70,7 @@ describe('step-free mode', () => {
 
 describe('the station preview', () => {
   test('shows the next departures', async () => {
-    await renderApp({ scenario: { arrivals: [GREEN_PARK_ARRIVAL] } });
+    await renderApp({ scenario: { arrivals: GREEN_PARK_ARRIVALS } });
 
     await tapStation(GREEN_PARK_ID);
 
@@ -183,7 +183,7 @@ describe('location', () => {
   test('the locate button lists nearby stops with their departures', async () => {
     await renderAppWithLocation(
       { coordinates: { lat: 51.5069, lon: -0.1425 } },
-      { arrivals: [GREEN_PARK_ARRIVAL] },
+      { arrivals: GREEN_PARK_ARRIVALS },
     );
 
     await pressControl(LOCATE_LABEL);
@@ -191,6 +191,15 @@ describe('location', () => {
     expect(
       await screen.findByLabelText(/^Green Park\. \d+ min walk.*to Brixton, 3 minutes/),
     ).toBeOnTheScreen();
+  });
+
+  test('in step-free mode, a nearby station with steps says so', async () => {
+    setStepFreeMode(true);
+    await renderApp();
+
+    await pressControl(LOCATE_LABEL);
+
+    expect(await screen.findByLabelText(/^Leicester Square. Not step-free/)).toBeOnTheScreen();
   });
 
   test('a refusal is explained and hides the locate button', async () => {
@@ -229,10 +238,10 @@ describe('favourites', () => {
 
   test('a row speaks its departures and opens its station', async () => {
     addGreenPark();
-    await renderApp({ scenario: { arrivals: [GREEN_PARK_ARRIVAL] } });
+    await renderApp({ scenario: { arrivals: GREEN_PARK_ARRIVALS } });
     await pressControl(/^Departures/);
 
-    await pressControl('Green Park. Zone 1. Victoria line to Brixton, 3 minutes');
+    await pressControl(/^Green Park. Zone 1. Victoria line to Brixton, 3 minutes/);
 
     await expectRoute({ name: 'Station', params: { stationId: GREEN_PARK_ID } });
   });
@@ -246,7 +255,7 @@ describe('favourites', () => {
       description: 'Zone 1',
     });
 
-    const app = await renderApp({ scenario: { arrivals: [GREEN_PARK_ARRIVAL] } });
+    const app = await renderApp({ scenario: { arrivals: GREEN_PARK_ARRIVALS } });
 
     await screen.findByLabelText(/^Departures.*to Brixton/);
     expect(app.requestPaths.filter((path) => path.endsWith('/arrivals'))).toEqual([

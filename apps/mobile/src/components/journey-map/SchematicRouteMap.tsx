@@ -6,6 +6,7 @@ import { MapLabels } from '../map-labels/MapLabels';
 import { useMinLabelFontSize } from '../map-labels/useMinLabelFontSize';
 import type { MapInsets } from '../pan-zoom/camera';
 import { FrameSvg } from '../pan-zoom/FrameSvg';
+import { expandRect } from '../pan-zoom/geometry';
 import type { MapFrame } from '../pan-zoom/mapFrame';
 import { PanZoomView, type PanZoomHandle } from '../pan-zoom/PanZoomView';
 import { LAYOUT_BOUNDS } from '../schematic-map/layout';
@@ -27,13 +28,7 @@ const MAX_FIT_SCALE = 1;
 const MIN_STOP_LABEL_SCALE = 0.6;
 const DIMMING_OPACITY = 0.82;
 // A route that ends near the diagram's edge needs room to be centred.
-const BOUNDS_MARGIN = 600;
-const BOUNDS = {
-  x: LAYOUT_BOUNDS.x - BOUNDS_MARGIN,
-  y: LAYOUT_BOUNDS.y - BOUNDS_MARGIN,
-  width: LAYOUT_BOUNDS.width + 2 * BOUNDS_MARGIN,
-  height: LAYOUT_BOUNDS.height + 2 * BOUNDS_MARGIN,
-};
+const BOUNDS = expandRect(LAYOUT_BOUNDS, 600);
 
 const RouteOnNetwork = memo(function RouteOnNetwork({
   route,

@@ -17,6 +17,8 @@ export interface CameraLimits {
   bounds: Rect;
   viewport: Size;
   insets: MapInsets;
+  /** Defaults to the scale at which the whole of `bounds` is in view. */
+  minScale?: number;
   maxScale: number;
 }
 
@@ -26,7 +28,7 @@ export type CameraFocus =
   /** Centres `point`, and zooms only if the scale is below `minScale`. */
   | { point: Point; minScale: number };
 
-const FIT_PADDING = { horizontal: 60, vertical: 32 };
+const FIT_PADDING = { horizontal: 60, vertical: 20 };
 const MIN_FIT_LENGTH = 80;
 
 /**
@@ -39,10 +41,10 @@ export const CAMERA_VIEW_SIZE = { width: 8, height: 8 };
 
 // A worklet captures the functions that it calls when it is defined, so callees come first.
 
-export function clampScale(scale: number, { bounds, viewport, maxScale }: CameraLimits): number {
+function clampScale(scale: number, { bounds, viewport, minScale, maxScale }: CameraLimits): number {
   'worklet';
-  const minScale = Math.min(viewport.width / bounds.width, viewport.height / bounds.height);
-  return Math.min(maxScale, Math.max(minScale, scale));
+  const wholeMapScale = Math.min(viewport.width / bounds.width, viewport.height / bounds.height);
+  return Math.min(maxScale, Math.max(minScale ?? wholeMapScale, scale));
 }
 
 /** An empty range means that the map is smaller than the viewport, where it is centred. */
@@ -52,7 +54,7 @@ function clampTranslation(translation: number, min: number, max: number): number
 }
 
 /** Keeps each edge of `limits.bounds` from moving inside the unobscured part of the viewport. */
-export function clampCamera(camera: Camera, { bounds, viewport, insets }: CameraLimits): Camera {
+function clampCamera(camera: Camera, { bounds, viewport, insets }: CameraLimits): Camera {
   'worklet';
   const { scale } = camera;
   return {

@@ -66,6 +66,19 @@ export function getBoundingRect(points: readonly Point[]): Rect {
   return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
 }
 
+export function expandRect(
+  { x, y, width, height }: Rect,
+  marginX: number,
+  marginY = marginX,
+): Rect {
+  return {
+    x: x - marginX,
+    y: y - marginY,
+    width: width + 2 * marginX,
+    height: height + 2 * marginY,
+  };
+}
+
 export function containsPoint(rect: Rect, { x, y }: Point): boolean {
   return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;
 }

@@ -18,6 +18,7 @@ export function useCamera(initialCamera: Camera, onRedraw: (camera: Camera) => v
   const translateY = useSharedValue(initialCamera.translateY);
   const scale = useSharedValue(initialCamera.scale);
   const drawnCamera = useSharedValue(initialCamera);
+  const isMovedByUser = useSharedValue(false);
 
   return useMemo(() => {
     const getCamera = (): Camera => {
@@ -82,7 +83,7 @@ export function useCamera(initialCamera: Camera, onRedraw: (camera: Camera) => v
       onRedraw(camera);
     };
 
-    const sharedValues = { translateX, translateY, scale };
+    const sharedValues = { translateX, translateY, scale, isMovedByUser };
     return {
       sharedValues,
       getCamera,
@@ -92,5 +93,5 @@ export function useCamera(initialCamera: Camera, onRedraw: (camera: Camera) => v
       stopAnimation,
       requestRedraw,
     };
-  }, [translateX, translateY, scale, drawnCamera, onRedraw]);
+  }, [translateX, translateY, scale, drawnCamera, isMovedByUser, onRedraw]);
 }

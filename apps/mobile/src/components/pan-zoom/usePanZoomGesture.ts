@@ -3,11 +3,11 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { motion } from '../../theme';
 import { panCamera, convertToMapPoint, zoomCamera, type CameraLimits } from './camera';
 import type { Point } from './geometry';
 import type { CameraController } from './useCamera';
 
-export const CAMERA_ANIMATION_MS = 250;
 const MOMENTUM_DURATION_MS = 700;
 // A cubic ease-out starts at three times its mean speed, so it continues at the release velocity.
 const MOMENTUM_SECONDS = MOMENTUM_DURATION_MS / 1000 / 3;
@@ -27,10 +27,12 @@ export function usePanZoomGesture(
 
   return useMemo(() => {
     const { getCamera, setCamera, animateCamera, stopAnimation, requestRedraw } = controller;
+    const { isMovedByUser } = controller.sharedValues;
 
     const startGesture = () => {
       'worklet';
       activeGestureCount.set(activeGestureCount.get() + 1);
+      isMovedByUser.set(true);
     };
 
     // Pan and pinch end in either order; only the last to end redraws.
@@ -87,7 +89,8 @@ export function usePanZoomGesture(
       .onStart(({ x, y }) => {
         'worklet';
         const target = zoomCamera(getCamera(), DOUBLE_TAP_ZOOM_FACTOR, { x, y }, limits);
-        animateCamera(target, CAMERA_ANIMATION_MS);
+        isMovedByUser.set(true);
+        animateCamera(target, motion.longMs);
       });
 
     const tap = Gesture.Tap()

@@ -2,7 +2,7 @@ import { SEVERITY_RULES } from '@alight/core';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { getContrastingTextColor, radius, useTheme } from '../../theme';
-import { Icon } from '../../ui';
+import { Icon, type IconName } from '../../ui';
 import { useMapColors } from '../mapColors';
 import { SEVERITY_ICONS } from '../severityIcons';
 import type { MapBadge } from './badgePlacement';
@@ -12,7 +12,15 @@ interface MapBadgeIconProps extends Pick<ViewProps, 'style' | 'testID'> {
   size: number;
 }
 
-const ICON_SIZE_RATIO = 0.56;
+// The badge is itself a circle, so these omit the circle that the list's icons have.
+const BADGE_ICONS: Record<MapBadge['kind'], IconName> = {
+  ...SEVERITY_ICONS,
+  closed: 'close-thick',
+  information: 'information-variant',
+  unavailable: 'help',
+  liftFault: 'exclamation-thick',
+};
+const ICON_SIZE_RATIO = 0.6;
 const COLOR_NAMES_BY_TONE = {
   error: 'errorBadge',
   warning: 'warningBadge',
@@ -35,7 +43,7 @@ export function MapBadgeIcon({ kind, size, style, testID }: MapBadgeIconProps) {
       ]}
     >
       <Icon
-        name={kind === 'liftFault' ? 'exclamation-thick' : SEVERITY_ICONS[kind]}
+        name={BADGE_ICONS[kind]}
         size={size * ICON_SIZE_RATIO}
         isScaledWithText={false}
         color={getContrastingTextColor(backgroundColor)}

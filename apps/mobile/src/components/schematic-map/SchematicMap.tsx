@@ -3,7 +3,7 @@ import { memo, useCallback, useMemo, useRef } from 'react';
 
 import { useTheme } from '../../theme';
 import type { CameraFocus, MapInsets } from '../pan-zoom/camera';
-import type { Point } from '../pan-zoom/geometry';
+import { expandRect, type Point } from '../pan-zoom/geometry';
 import { PanZoomView } from '../pan-zoom/PanZoomView';
 import type { MapTarget } from './badgePlacement';
 import { LAYOUT_BOUNDS } from './layout';
@@ -22,6 +22,11 @@ interface SchematicMapProps {
   /** `target` is `undefined` for a tap on empty space. */
   onTap: (target: MapTarget | undefined) => void;
 }
+
+// The diagram's height fills a phone at this scale; any smaller and its lines merge.
+const MIN_SCALE = 0.2;
+// Zoomed out, the labels of the outermost stations extend beyond the layout's own bounds.
+const BOUNDS = expandRect(LAYOUT_BOUNDS, 300, 0);
 
 /** The whole network, with its live status. */
 export const SchematicMap = memo(function SchematicMap({
@@ -50,7 +55,8 @@ export const SchematicMap = memo(function SchematicMap({
     <PanZoomView
       accessibilityLabel={`Line map of ${stations.length} ${stationKind}. The Stations A to Z button lists them.`}
       backgroundColor={colors.background}
-      bounds={LAYOUT_BOUNDS}
+      bounds={BOUNDS}
+      minScale={MIN_SCALE}
       maxScale={MAX_SCHEMATIC_SCALE}
       insets={insets}
       focus={focus}

@@ -1,10 +1,14 @@
 import type { SeverityLevel } from '@alight/core';
 
+import { groupItems } from '../groupItems';
 import { isClearOf, type MapLabel } from '../map-labels/labelPlacement';
 import {
   containsPoint,
+  containsRect,
   createSquare,
+  expandRect,
   getDistance,
+  getNearestPoint,
   interpolatePoint,
   type Point,
   type Rect,
@@ -43,7 +47,11 @@ const BADGE_SIZES = { line: 24, station: 20, zoomedOut: 16 };
 // A disruption has at most one badge in each grid cell. The grid is fixed to the map, so panning
 // does not move a badge.
 const LINE_BADGE_CELL_POINTS = 320;
-const MIN_LINE_BADGE_SPACING_POINTS = 160;
+const MIN_LINE_BADGE_SPACING_POINTS = 240;
+// Controls cover about this share of the viewport's height, at the top and at the bottom.
+const COVERED_EDGE_RATIO = 0.2;
+// Nearer than this to a marker, a line's badge would read as the station's.
+const MARKER_CLEARANCE_RATIO = 1.2;
 const CORNER_DIRECTIONS = [
   { x: 1, y: -1 },
   { x: -1, y: -1 },
@@ -85,37 +93,51 @@ function listStraightMidpoints({ points }: LayoutSegment): Point[] {
   return points.slice(1).map((end, index) => interpolatePoint(points[index] ?? end, end, 0.5));
 }
 
-/** The points where a disruption's badge may stand, those nearest the centre of their cell first. */
-function listLineBadgeCandidates({ segments }: LineDisruption, frame: MapFrame) {
-  const cellSize = LINE_BADGE_CELL_POINTS / frame.scale;
-  return segments
-    .flatMap(listStraightMidpoints)
-    .filter((point) => containsPoint(frame.region, point))
-    .map((point) => {
-      const column = Math.round(point.x / cellSize);
-      const row = Math.round(point.y / cellSize);
-      const cellDistance = getDistance(point, { x: column * cellSize, y: row * cellSize });
-      return { center: projectToFrame(point, frame), cellKey: `${column},${row}`, cellDistance };
-    })
-    .sort((first, second) => first.cellDistance - second.cellDistance);
+/** The candidate nearest the centre of each grid cell, unless another cell's is too close to it. */
+function selectGridPoints(candidates: Point[], scale: number): Point[] {
+  const cellSize = LINE_BADGE_CELL_POINTS / scale;
+  const getCellCenter = ({ x, y }: Point) => ({
+    x: Math.round(x / cellSize) * cellSize,
+    y: Math.round(y / cellSize) * cellSize,
+  });
+  const candidatesByCell = groupItems(candidates, (point) => JSON.stringify(getCellCenter(point)));
+
+  const points: Point[] = [];
+  for (const cellCandidates of candidatesByCell.values()) {
+    const point = getNearestPoint(cellCandidates, getCellCenter(cellCandidates[0]));
+    const hasNeighbour = points.some(
+      (other) => getDistance(other, point) * scale < MIN_LINE_BADGE_SPACING_POINTS,
+    );
+    if (!hasNeighbour) points.push(point);
+  }
+  return points;
 }
 
 function placeLineBadges(
-  disruption: LineDisruption,
+  { lineId, level, segments }: LineDisruption,
   frame: MapFrame,
   obstacles: Rect[],
 ): MapBadge[] {
-  const badgesByCell = new Map<string, MapBadge>();
-  for (const { center, cellKey } of listLineBadgeCandidates(disruption, frame)) {
-    const box = createSquare(center, getBadgeSize('line', frame));
-    const hasNeighbour = [...badgesByCell.values()].some(
-      (badge) => getDistance(badge.box, box) < MIN_LINE_BADGE_SPACING_POINTS,
-    );
-    if (badgesByCell.has(cellKey) || hasNeighbour || !isClearOf(box, obstacles)) continue;
-    const target = { type: 'line', id: disruption.lineId } as const;
-    badgesByCell.set(cellKey, { key: `${box.x},${box.y}`, kind: disruption.level, target, box });
-  }
-  return [...badgesByCell.values()];
+  const getBox = (point: Point) =>
+    createSquare(projectToFrame(point, frame), getBadgeSize('line', frame));
+  const candidates = segments
+    .flatMap(listStraightMidpoints)
+    .filter((point) => containsPoint(frame.region, point) && isClearOf(getBox(point), obstacles));
+  const points = selectGridPoints(candidates, frame.scale);
+
+  // A disrupted line that crosses the middle of the screen must not look undisrupted there.
+  const { viewportRect } = frame;
+  const middleRect = expandRect(viewportRect, 0, -viewportRect.height * COVERED_EDGE_RATIO);
+  const isInMiddle = (point: Point) => containsRect(middleRect, getBox(point));
+  if (!points.some(isInMiddle)) points.push(...candidates.filter(isInMiddle).slice(0, 1));
+
+  const target = { type: 'line', id: lineId } as const;
+  return points.map((point) => ({
+    key: `${point.x},${point.y}`,
+    kind: level,
+    target,
+    box: getBox(point),
+  }));
 }
 
 /** A line's badge covers a label or a prominent marker only if it has no other position. */
@@ -124,7 +146,8 @@ export function placeBadges(options: BadgeOptions): MapBadge[] {
   const stations = options.stations.filter(({ position }) => containsPoint(frame.region, position));
   const markerBoxes = stations
     .filter((station) => isProminentAtScale(station, frame.scale))
-    .flatMap((station) => listMarkerBoxes(station, frame));
+    .flatMap((station) => listMarkerBoxes(station, frame))
+    .map((box) => expandRect(box, box.width * MARKER_CLEARANCE_RATIO));
 
   const badges = placeStationBadges({ ...options, stations });
   for (const disruption of lineDisruptions) {

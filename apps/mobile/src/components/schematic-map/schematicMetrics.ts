@@ -9,7 +9,7 @@ export const MIN_SYMBOL_SCALE = 0.55;
 const MIN_LINE_WIDTH_POINTS = 1.5;
 const STEP_FREE_SYMBOL_RADIUS = 11;
 const STEP_FREE_DOT_RADIUS = 9;
-const MIN_SCALES_BY_PRIORITY: Record<number, number> = { 1: 0, 2: 0.4, 3: 0.55 };
+const MIN_SCALES_BY_PRIORITY: Record<number, number> = { 1: 0, 2: 0.28, 3: 0.42 };
 
 /** The factor by which strokes and markers are enlarged to stay visible when zoomed far out. */
 export function getMagnification(scale: number): number {

@@ -21,7 +21,7 @@ interface LabelOptions {
   selectedStationId?: string;
 }
 
-const MAX_LABEL_FONT_SIZE = 17;
+const MAX_LABEL_FONT_SIZE = 19;
 const ANCHOR_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 // A label whose middle is within this many map units of its marker's is level with the marker.
 const LEVEL_TOLERANCE = 4;

@@ -32,7 +32,7 @@ const CONFIRMATION_TITLE = 'Thanks for your feedback';
 const ISSUE_NAMES: Record<CycleIssue, string> = {
   unsafe: 'Felt unsafe',
   wrongTurn: 'Wrong turn',
-  closed: 'Road or path closed',
+  closed: 'Closed',
   other: 'Other',
 };
 
@@ -85,7 +85,7 @@ export function CycleFeedbackScreen({
           icon="check"
           tone="success"
           title={CONFIRMATION_TITLE}
-          message="It helps us find better routes for everyone who cycles."
+          message="It helps us find better cycle routes."
         />
       </Screen>
     );

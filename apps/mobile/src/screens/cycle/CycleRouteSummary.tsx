@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '../../components/formatCount';
 import { spacing } from '../../theme';
-import { FigureTile, SegmentedControl, Text, TileRow, useAnnouncement } from '../../ui';
+import { FigureTile, SegmentedControl, TileRow, useAnnouncement } from '../../ui';
 
 interface CycleRouteSummaryProps {
   routes: CycleRoute[];
@@ -24,7 +24,7 @@ export function CycleRouteSummary({ routes, route, onProfileChange }: CycleRoute
 
   return (
     <View style={styles.summary}>
-      {routes.length > 1 ? (
+      {routes.length > 1 && (
         <SegmentedControl
           accessibilityLabel="Route type"
           options={routes.map(({ profile }) => ({
@@ -34,10 +34,6 @@ export function CycleRouteSummary({ routes, route, onProfileChange }: CycleRoute
           value={route.profile}
           onChange={onProfileChange}
         />
-      ) : (
-        <Text role="heading" variant="section">
-          Cycle route
-        </Text>
       )}
       <TileRow>
         <FigureTile
@@ -54,5 +50,5 @@ export function CycleRouteSummary({ routes, route, onProfileChange }: CycleRoute
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.md },
+  summary: { gap: spacing.md, paddingBottom: spacing.md },
 });

@@ -1,22 +1,15 @@
-import type { CycleRoute, LatLon } from '@alight/core';
+import type { CycleProfile, CycleRoute, LatLon } from '@alight/core';
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { HiddenHeading } from '../../components/HiddenHeading';
 import { JourneyMap } from '../../components/journey-map/JourneyMap';
 import type { PanZoomHandle } from '../../components/pan-zoom/PanZoomView';
 import { MIN_TOUCH_TARGET, spacing } from '../../theme';
-import {
-  BackButton,
-  Button,
-  IconButton,
-  RowGroupItem,
-  ScreenFooter,
-  SectionHeading,
-  Sheet,
-} from '../../ui';
+import { BackButton, Button, IconButton, RowGroupItem, ScreenFooter, Sheet } from '../../ui';
 import { listCycleDirections, type CycleDirection } from './cycleDirections';
 import { CycleDirectionRow } from './CycleDirectionRow';
 import { CycleRouteSummary } from './CycleRouteSummary';
@@ -64,29 +57,10 @@ export function CycleRouteView({
     );
   }
 
-  const listHeader = (
-    <>
-      <CycleRouteSummary
-        routes={routes}
-        route={route}
-        onProfileChange={(selectedProfile) => {
-          setProfile(selectedProfile);
-          setSelectedPoint(undefined);
-        }}
-      />
-      <SectionHeading
-        title="Cycle directions"
-        style={styles.heading}
-        trailing={
-          <Button
-            variant="text"
-            label={isExpanded ? 'Show map' : 'Show all'}
-            onPress={() => setIsExpanded(!isExpanded)}
-          />
-        }
-      />
-    </>
-  );
+  function selectProfile(selectedProfile: CycleProfile) {
+    setProfile(selectedProfile);
+    setSelectedPoint(undefined);
+  }
 
   return (
     <View style={styles.fill}>
@@ -98,7 +72,15 @@ export function CycleRouteView({
           selectedPoint={selectedPoint}
         />
         <View style={[styles.controls, { top: controlsTop }]}>
+          <HiddenHeading title="Cycle route" />
           <BackButton variant="floating" />
+          <IconButton
+            icon={isExpanded ? 'map' : 'list'}
+            variant="floating"
+            accessibilityLabel={isExpanded ? 'Show the map' : 'Show all directions'}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={styles.sheetButton}
+          />
           <IconButton
             icon="maximize"
             variant="floating"
@@ -118,7 +100,9 @@ export function CycleRouteView({
           <BottomSheetFlatList
             data={directions}
             renderItem={renderDirection}
-            ListHeaderComponent={listHeader}
+            ListHeaderComponent={
+              <CycleRouteSummary routes={routes} route={route} onProfileChange={selectProfile} />
+            }
             contentContainerStyle={styles.list}
           />
         </Sheet>
@@ -142,9 +126,9 @@ const styles = StyleSheet.create({
     left: spacing.lg,
     right: spacing.lg,
     flexDirection: 'row',
-    justifyContent: 'space-between',
+    gap: spacing.sm,
     pointerEvents: 'box-none',
   },
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  heading: { paddingTop: 0 },
+  sheetButton: { marginLeft: 'auto' },
 });

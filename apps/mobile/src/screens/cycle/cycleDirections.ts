@@ -22,7 +22,7 @@ export interface CycleDirection {
 
 const WAY_KIND_NAMES: Record<WayKind, string | undefined> = {
   mainRoad: 'Main road',
-  street: 'Street',
+  street: undefined,
   cycleTrack: 'Cycle track',
   path: 'Path',
   steps: 'Steps',
@@ -58,12 +58,10 @@ export function listCycleDirections({ legs, isApproximate }: CycleRoute): CycleD
     ...legs.flatMap((leg) =>
       isRideLeg(leg) ? describeShuttle(leg, isApproximate) : leg.steps.map(describeStep),
     ),
-    ...legs
-      .slice(-1)
-      .map(({ toName, path }): CycleDirection => ({
-        icon: 'flag',
-        title: `Arrive at ${toName}`,
-        point: path.at(-1),
-      })),
+    ...legs.slice(-1).map(({ toName, path }): CycleDirection => ({
+      icon: 'flag',
+      title: `Arrive at ${toName}`,
+      point: path.at(-1),
+    })),
   ];
 }

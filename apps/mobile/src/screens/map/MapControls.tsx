@@ -3,6 +3,7 @@ import type { Ref } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { HiddenHeading } from '../../components/HiddenHeading';
 import { setStepFreeMode, useStepFreeModeStore } from '../../stores/stepFreeModeStore';
 import {
   createThemedStyles,
@@ -26,7 +27,7 @@ export function MapControls({ searchBarRef }: { searchBarRef: Ref<View> }) {
 
   return (
     <View style={[styles.controls, { top: top + spacing.sm }]}>
-      <View accessible role="heading" accessibilityLabel="Map" style={styles.heading} />
+      <HiddenHeading title="Map" />
       <View style={styles.searchRow}>
         <Pressable
           ref={searchBarRef}
@@ -72,8 +73,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     right: spacing.lg,
     pointerEvents: 'box-none',
   },
-  // The map has no visible title; screen readers skip an element that has no area.
-  heading: { position: 'absolute', top: -spacing.xs, width: '100%', height: spacing.xs },
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   searchBar: {
     flex: 1,

@@ -10,6 +10,7 @@ import { useFavouritesStore } from '../../stores/favouritesStore';
 import { MIN_TOUCH_TARGET, spacing, useIsLargeText } from '../../theme';
 import { Icon, Pressable, Text } from '../../ui';
 import type { ListedStop } from './StopRow';
+import { useStopWarnings } from './useStopWarnings';
 
 interface NearbySheetHeaderProps {
   isExpanded: boolean;
@@ -58,9 +59,13 @@ export function NearbySheetHeader({ isExpanded, onPress }: NearbySheetHeaderProp
   const isLargeText = useIsLargeText();
   const { location, isAvailable } = useCurrentLocation();
   const { data: nearbyStops } = useNearbyLocations(location);
-  const firstFavourite = useFavouritesStore((state) => state.favourites[0]);
+  const favourites = useFavouritesStore((state) => state.favourites);
+  const findStopWarning = useStopWarnings();
+  const usableStops = (nearbyStops ?? []).filter(({ id }) => !findStopWarning(id));
   const stop =
-    nearbyStops?.find(({ type }) => type === 'station') ?? nearbyStops?.[0] ?? firstFavourite;
+    usableStops.find(({ type }) => type === 'station') ??
+    usableStops[0] ??
+    favourites.find(({ id }) => !findStopWarning(id));
   const subtitle = isAvailable ? 'Nearby and favourite stops' : 'Your favourite stops';
 
   if (stop && !isExpanded && !isLargeText) return <FeaturedStop stop={stop} onPress={onPress} />;
@@ -90,7 +95,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   text: { flex: 1 },
-  departure: { maxWidth: '55%', alignItems: 'flex-end' },
+  departure: { maxWidth: '48%', alignItems: 'flex-end', gap: spacing.xxs },
   departureTime: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   badge: { flexShrink: 1 },
 });

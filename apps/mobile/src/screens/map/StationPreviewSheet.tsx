@@ -75,7 +75,10 @@ export function StationPreviewSheet({ sheetRef, stationId, onClose }: StationPre
         </View>
         <StationPills stationId={stationId} />
         <StationWarning stationId={stationId} onPress={openStation} />
-        <NextDepartures stopId={stationId} rowCount={windowHeight < SHORT_WINDOW_HEIGHT ? 2 : 3} />
+        <NextDepartures
+          stopId={stationId}
+          rowCount={isLargeText || windowHeight < SHORT_WINDOW_HEIGHT ? 2 : 3}
+        />
         <PlanActions location={station} />
       </BottomSheetScrollView>
     </Sheet>

@@ -2,19 +2,21 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MapBadgeIcon } from '../../components/schematic-map/MapBadgeIcon';
-import { createThemedStyles, radius, shadows, spacing } from '../../theme';
+import { createThemedStyles, radius, shadows, spacing, typography } from '../../theme';
 import { Text } from '../../ui';
 import { useStatusView } from '../status/useStatusView';
 import { StepFreeSymbol } from './StepFreeSymbol';
 
 const BADGE_SIZE = 22;
+// Any larger and the legend would cover the map that it explains.
+const MAX_FONT_SCALE = 1.3;
 
 function LegendItem({ symbol, label }: { symbol: ReactNode; label: string }) {
   const styles = useStyles();
   return (
     <View style={styles.item}>
       {symbol}
-      <Text variant="badge" style={styles.label}>
+      <Text variant="badge" allowFontScaling={false} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -48,7 +50,7 @@ export function StepFreeLegend() {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, fontScale }) => ({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -61,5 +63,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     ...shadows.floating,
   },
   item: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
-  label: { flexShrink: 1, fontWeight: '600' },
+  label: {
+    flexShrink: 1,
+    fontWeight: '600',
+    fontSize: typography.badge.fontSize * Math.min(fontScale, MAX_FONT_SCALE),
+    lineHeight: BADGE_SIZE,
+  },
 }));

@@ -8,7 +8,8 @@ import { ArrivalTime } from '../../components/arrivals/ArrivalTime';
 import { LineBadge } from '../../components/LineBadge';
 import { useArrivals, type ArrivalsState } from '../../queries/useArrivals';
 import { createThemedStyles, spacing } from '../../theme';
-import { ListRow, Skeleton, Text, type ListRowProps } from '../../ui';
+import { ListRow, Pill, Skeleton, Text, WrapRow, type ListRowProps } from '../../ui';
+import { useStopWarnings } from './useStopWarnings';
 
 export type ListedStop = Pick<Location, 'id' | 'type' | 'name' | 'description'> & {
   walkMin?: number;
@@ -56,10 +57,23 @@ function DeparturesRow({ stopId, ...rowProps }: ListRowProps & { stopId: string 
   const state = useArrivals(stopId);
   const arrivals = removeRepeatedHeadways(state.arrivals).slice(0, DEPARTURE_COUNT);
   const note = findArrivalsNote(state);
-  const phrases = [rowProps.title, rowProps.subtitle, ...arrivals.map(describeArrival), note];
+  const findStopWarning = useStopWarnings();
+  const warning = findStopWarning(stopId);
+  const phrases = [
+    rowProps.title,
+    warning?.title,
+    rowProps.subtitle,
+    ...arrivals.map(describeArrival),
+    note,
+  ];
 
   return (
     <ListRow {...rowProps} accessibilityLabel={phrases.filter(Boolean).join('. ')}>
+      {warning && (
+        <WrapRow>
+          <Pill tone={warning.tone} icon={warning.icon} label={warning.title} />
+        </WrapRow>
+      )}
       {arrivals.length === 0 && !note && <DeparturesSkeleton />}
       {arrivals.map((arrival, index) => (
         <DepartureLine key={index} arrival={arrival} />
