@@ -50,6 +50,12 @@ describe('GET /stations/:stationId', () => {
     ).toEqual(['Platform 5 · Northbound', 'Platform 6 · Southbound']);
   });
 
+  test('does not call a change step-free while its lift is broken', async () => {
+    const { interchangeNotes } = await fetchDetail(GREEN_PARK, { brokenLiftIds: [JUBILEE_LIFT] });
+
+    expect(interchangeNotes).toContain('Victoria to Jubilee: 7 min. Not step-free.');
+  });
+
   test('has no lift status time when the lift feed fails', async () => {
     const detail = await fetchDetail(GREEN_PARK, { failingResources: ['liftOutages'] });
 

@@ -7,6 +7,8 @@ import {
 } from '@alight/core';
 
 import { createStationAccess } from './createStationAccess';
+import { listInterchangeNotes } from './interchangeNotes';
+import { computeCostMatrix } from './pathCosts';
 import type { StationAccess } from './StationAccess';
 import type { PackedStations, PlatformRecord, StationRecord } from './stationRecord';
 
@@ -83,6 +85,17 @@ export class StationNetwork {
     // Off the line's usual platforms, a ramp still applies; level boarding depends on the train.
     const methods = findPlatform(NATIONAL_RAIL_LINE_ID)?.boarding ?? [];
     return { ...UNKNOWN_BOARDING, boarding: methods.filter((method) => method !== 'level') };
+  }
+
+  /** The station's `interchangeNotes`, without the step-free routes that `brokenLiftIds` close. */
+  listCurrentInterchangeNotes(station: StationRecord, brokenLiftIds: readonly string[]): string[] {
+    if (!station.lifts.some(({ id }) => brokenLiftIds.includes(id)))
+      return station.interchangeNotes;
+    const stepFree = computeCostMatrix(station.layout, {
+      profile: 'stepFree',
+      brokenLiftIds: new Set(brokenLiftIds),
+    });
+    return listInterchangeNotes({ ...station, costs: { ...station.costs, stepFree } });
   }
 
   /** The platforms that are step-free from the street, but not without `brokenLiftIds`. */

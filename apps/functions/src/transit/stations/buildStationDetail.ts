@@ -38,7 +38,7 @@ export async function buildStationDetail(
       stationId: station.id,
       liftWorking: !cutOffPlatforms.includes(platform),
     })),
-    interchangeNotes: station.interchangeNotes,
+    interchangeNotes: network.stations.listCurrentInterchangeNotes(station, brokenLiftIds),
     toiletFeatures: station.toiletFeatures,
     lifts: station.lifts.map((lift) => ({ ...lift, hasFault: brokenLiftIds.includes(lift.id) })),
     liftOutages: liftOutages.filter(isAtStation),

@@ -1,7 +1,9 @@
+import { MS_PER_SECOND } from '@alight/core';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getArrivalsQueryOptions } from '../../queries/useArrivals';
+import { useNow } from '../../queries/useNow';
 import { useServices } from '../../services/Services';
 import { getFireAtMs, type ArrivalAlert } from '../../stores/arrivalAlert';
 import {
@@ -21,6 +23,7 @@ function TrackedAlert({ alert }: { alert: ArrivalAlert }) {
   const { api, push } = useServices();
   const { showToast } = useToast();
   const { data } = useQuery(getArrivalsQueryOptions(api, alert.stopId));
+  const hasFired = useNow(MS_PER_SECOND) >= getFireAtMs(alert);
 
   useEffect(() => {
     if (!data) return;
@@ -30,9 +33,8 @@ function TrackedAlert({ alert }: { alert: ArrivalAlert }) {
   }, [push, alert, data, showToast]);
 
   useEffect(() => {
-    const timer = setTimeout(() => removeArrivalAlert(alert.id), getFireAtMs(alert) - Date.now());
-    return () => clearTimeout(timer);
-  }, [alert]);
+    if (hasFired) removeArrivalAlert(alert.id);
+  }, [hasFired, alert.id]);
 
   return null;
 }

@@ -1,12 +1,13 @@
 import { getLineInfo } from '@alight/core';
 import { StyleSheet, View } from 'react-native';
 
-import { getContrastingTextColor, spacing } from '../../theme';
+import { getContrastingTextColor, spacing, useTheme } from '../../theme';
 import { Text } from '../../ui';
 
 /** A bus route's number, at one width so that a column of destinations aligns. */
-export function RouteBadge({ lineId }: { lineId: string }) {
-  const { colour } = getLineInfo(lineId);
+export function RouteBadge({ lineId, isRunning = true }: { lineId: string; isRunning?: boolean }) {
+  const { colors } = useTheme();
+  const colour = isRunning ? getLineInfo(lineId).colour : colors.surfaceVariant;
   return (
     <View style={[styles.badge, { backgroundColor: colour }]}>
       <Text variant="bodyStrong" style={{ color: getContrastingTextColor(colour) }}>

@@ -1,6 +1,4 @@
-import { getLineInfo, RAIL_LINES, type Arrival } from '@alight/core';
-
-import { groupItems } from '../groupItems';
+import { groupItems, getLineInfo, RAIL_LINES, type Arrival } from '@alight/core';
 
 export interface ArrivalGroup {
   key: string;

@@ -13,8 +13,8 @@ import {
 
 import { formatCount } from '../formatCount';
 
-/** Beyond this, a clock time alone could be read as today's. */
-const MAX_UNDATED_SEC = 12 * SECONDS_PER_HOUR;
+/** Beyond this, a clock time alone could be read as one that has just passed. */
+const MAX_UNDATED_SEC = 20 * SECONDS_PER_HOUR;
 
 export interface ArrivalTimeText {
   prefix?: string;

@@ -4,7 +4,7 @@ import { findStation } from '../../data/stations';
 import { useArrivals } from '../../queries/useArrivals';
 import { Pill, WrapRow } from '../../ui';
 import { ArrivalSourcePill } from '../arrivals/ArrivalSourcePill';
-import { BUSYNESS_LABELS, STEP_FREE_LABELS } from './stationLabels';
+import { BUSYNESS_LABELS, getStepFreeLabel } from './stationLabels';
 import { useStationInfo, type StationInfo } from './useStationInfo';
 
 export function StationPills({ stationId }: { stationId: string }) {
@@ -34,8 +34,12 @@ function PillRow({ station }: { station: StationSummary }) {
   );
 }
 
-function StepFreePill({ info: { station, notices, liftOutages } }: { info: StationInfo }) {
-  const label = STEP_FREE_LABELS[station.stepFreeLevel];
+function StepFreePill({
+  info: { station, platforms, notices, liftOutages },
+}: {
+  info: StationInfo;
+}) {
+  const label = getStepFreeLabel(station.stepFreeLevel, platforms);
   if (station.stepFreeLevel === 'none') return <Pill icon="stairs" label={label} />;
   if (notices.some(isStepFreeAccessSuspended))
     return <Pill tone="warning" icon="alert-triangle" label="Not step-free now" />;

@@ -1,4 +1,4 @@
-import type { Busyness, StepFreeLevel } from '@alight/core';
+import type { Busyness, Platform, StepFreeLevel } from '@alight/core';
 
 export const BUSYNESS_LABELS: Record<Busyness, string> = {
   quiet: 'Quiet',
@@ -12,3 +12,12 @@ export const STEP_FREE_LABELS: Record<StepFreeLevel, string> = {
   partial: 'Partly step-free',
   none: 'Not step-free',
 };
+
+/** At a station on the map, `stepFreeLevel` leaves out the National Rail platforms. */
+export function getStepFreeLabel(stepFreeLevel: StepFreeLevel, platforms: Platform[]): string {
+  const stepFreeCount = platforms.filter(({ isStepFree }) => isStepFree).length;
+  if (stepFreeLevel === 'full' && stepFreeCount < platforms.length)
+    return 'Step-free except National Rail';
+  if (stepFreeLevel === 'none' && stepFreeCount > 0) return 'Step-free to National Rail only';
+  return STEP_FREE_LABELS[stepFreeLevel];
+}

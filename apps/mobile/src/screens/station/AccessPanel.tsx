@@ -3,6 +3,7 @@ import {
   formatLondonTime,
   getLineInfo,
   isStepFreeAccessSuspended,
+  MODE_NAMES,
 } from '@alight/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
@@ -41,6 +42,11 @@ export const AccessPanel = memo(function AccessPanel({
             isLiftStatusKnown={isLiftStatusKnown}
           />
         ))}
+        {info.platforms.some(({ gapMm }) => gapMm !== null) && (
+          <Text variant="caption">
+            Gaps and steps vary along a platform. Where there is a range, we show the largest.
+          </Text>
+        )}
       </Section>
       <Section
         title="Lifts"
@@ -59,13 +65,17 @@ export const AccessPanel = memo(function AccessPanel({
           <LiftList info={info} />
         )}
       </Section>
-      <InterchangeNotes notes={info.interchangeNotes} />
+      <InterchangeNotes
+        notes={info.interchangeNotes}
+        isCurrent={isLiftStatusKnown && !isSuspended}
+      />
       {isUsable && <NearestStepFree info={info} />}
     </>
   );
 });
 
-function LiftList({ info: { lifts, liftStatusUpdatedAt } }: { info: StationInfo }) {
+function LiftList({ info }: { info: StationInfo }) {
+  const { lifts, liftOutages, liftStatusUpdatedAt } = info;
   const shownLifts = liftStatusUpdatedAt ? lifts : lifts.filter(({ hasFault }) => hasFault);
   return (
     <RowGroup>
@@ -80,31 +90,36 @@ function LiftList({ info: { lifts, liftStatusUpdatedAt } }: { info: StationInfo 
         <ListRow title="No lifts on step-free routes here" />
       )}
       {shownLifts.map(({ id, name, notes, hasFault }) => {
+        const outages = liftOutages.filter(({ liftIds }) => liftIds.includes(id));
+        const details = [...outages.map(({ text }) => text), ...notes];
         const statusLabel = hasFault ? 'Out of service' : 'No fault reported';
+        const pill = (
+          <Pill
+            tone={hasFault ? 'error' : 'success'}
+            icon={hasFault ? 'alert-triangle' : 'check'}
+            label={statusLabel}
+          />
+        );
         return (
           <ListRow
             key={id}
             title={name}
-            subtitle={notes.join(' ')}
-            trailing={
-              <Pill
-                tone={hasFault ? 'error' : 'success'}
-                icon={hasFault ? 'alert-triangle' : 'check'}
-                label={statusLabel}
-              />
-            }
-            accessibilityLabel={[name, statusLabel, ...notes].join(', ')}
-          />
+            subtitle={details.join(' ')}
+            trailing={details.length === 0 && pill}
+            accessibilityLabel={[name, statusLabel, ...details].join(', ')}
+          >
+            {details.length > 0 && pill}
+          </ListRow>
         );
       })}
     </RowGroup>
   );
 }
 
-function InterchangeNotes({ notes }: { notes: string[] }) {
+function InterchangeNotes({ notes, isCurrent }: { notes: string[]; isCurrent: boolean }) {
   if (notes.length === 0) return null;
   return (
-    <Section title="Changing here">
+    <Section title={isCurrent ? 'Changing here' : 'Changing here on a normal day'}>
       <RowGroup>
         {notes.map((note) => {
           const [lineNames = note, description] = note.split(': ');
@@ -127,11 +142,17 @@ function NearestStepFree({ info: { nearestStepFreeStations } }: { info: StationI
             icon="wheelchair-accessibility"
             iconColor="primary"
             title={name}
-            subtitle={`${formatDistance(distanceMeters)} · ${lineIds.map((lineId) => getLineInfo(lineId).name).join(', ')}`}
+            subtitle={`${formatDistance(distanceMeters)} · ${formatStepFreeLines(lineIds)}`}
             onPress={() => navigation.dispatch(StackActions.push('Station', { stationId: id }))}
           />
         ))}
       </RowGroup>
     </Section>
   );
+}
+
+/** `stepFreeLevel` covers National Rail only at a station with no other line. */
+function formatStepFreeLines(lineIds: string[]): string {
+  const lines = lineIds.map(getLineInfo).filter(({ mode }) => mode !== 'national-rail');
+  return lines.map(({ name }) => name).join(', ') || MODE_NAMES['national-rail'];
 }

@@ -22,6 +22,7 @@ import {
   Text,
   useToast,
 } from '../../ui';
+import { ExactAlarmBanner } from './ExactAlarmBanner';
 
 export function ArrivalAlertsScreen({ navigation }: ScreenProps<'ArrivalAlerts'>) {
   const { push } = useServices();
@@ -37,6 +38,7 @@ export function ArrivalAlertsScreen({ navigation }: ScreenProps<'ArrivalAlerts'>
 
   return (
     <Screen title="Arrival alerts">
+      <ExactAlarmBanner />
       <Section title="Your alerts">
         {alerts.length === 0 ? (
           <Card>

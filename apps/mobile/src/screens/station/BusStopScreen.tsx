@@ -15,7 +15,7 @@ import { useArrivals } from '../../queries/useArrivals';
 import { useBusStop } from '../../queries/useBusStop';
 import { useFavouritesStore, type Favourite } from '../../stores/favouritesStore';
 import { spacing } from '../../theme';
-import { RowGroupItem } from '../../ui';
+import { RowGroupItem, Text } from '../../ui';
 import { ArrivalsSummary } from './ArrivalsSummary';
 import { LineFilter } from './LineFilter';
 import { RouteArrivals } from './RouteArrivals';
@@ -49,17 +49,20 @@ function BusStopContent({ stopId }: { stopId: string }) {
   return (
     <StopLayout
       title={name}
-      subtitle={stop?.towards ? `Towards ${stop.towards}` : favourite?.description}
-      headerTrailing={
-        <View style={styles.trailing}>
-          {stop?.letter ? <StopLetter letter={stop.letter} /> : null}
-          {favourite && <FavouriteButton favourite={favourite} />}
-        </View>
-      }
+      subtitle={stop ? undefined : savedStop?.description}
+      headerTrailing={favourite && <FavouriteButton favourite={favourite} />}
       actions={<PlanActions location={{ id: stopId, name }} />}
       onRefresh={() => (state.isOnline ? state.query.refetch() : Promise.resolve())}
       beforeList={
         <>
+          {stop && (
+            <View style={styles.sign}>
+              <StopLetter letter={stop.letter} />
+              <Text variant="bodyStrong" style={styles.direction}>
+                {stop.towards ? `Towards ${stop.towards}` : favourite?.description}
+              </Text>
+            </View>
+          )}
           {stop && stop.lineIds.length > 1 && (
             <LineFilter
               lineIds={stop.lineIds}
@@ -99,6 +102,7 @@ function buildFavourite({ id, name, letter, towards }: BusStop): Favourite {
 }
 
 const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', gap: spacing.sm },
+  sign: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  direction: { flex: 1 },
   lastRow: { paddingBottom: spacing.md },
 });

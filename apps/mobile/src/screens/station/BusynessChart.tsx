@@ -1,14 +1,8 @@
-import {
-  formatLondonTime,
-  getLondonClockSeconds,
-  MS_PER_MINUTE,
-  SECONDS_PER_HOUR,
-} from '@alight/core';
+import { formatLondonTime, getLondonClockSeconds, SECONDS_PER_HOUR } from '@alight/core';
 import { View } from 'react-native';
 
 import { BUSYNESS_LABELS } from '../../components/station/stationLabels';
 import type { StationInfo } from '../../components/station/useStationInfo';
-import { useNow } from '../../queries/useNow';
 import { createThemedStyles, spacing, useIsLargeText } from '../../theme';
 import { Card, Text } from '../../ui';
 
@@ -25,7 +19,9 @@ export function BusynessChart({
 }) {
   const styles = useStyles();
   const labelledHours = useIsLargeText() ? [0, 12] : [0, 6, 12, 18];
-  const currentHour = Math.floor(getLondonClockSeconds(useNow(MS_PER_MINUTE)) / SECONDS_PER_HOUR);
+  const { busynessUpdatedAt } = station;
+  const currentHour =
+    busynessUpdatedAt && Math.floor(getLondonClockSeconds(busynessUpdatedAt) / SECONDS_PER_HOUR);
   const peakPercent = Math.max(...percents);
   const summary = `${describeBusyness(station)}Busiest around ${formatHour(percents.indexOf(peakPercent))}.`;
 

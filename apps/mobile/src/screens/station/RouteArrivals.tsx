@@ -1,11 +1,11 @@
-import { getCountdown, type Arrival } from '@alight/core';
+import { formatArrivalName, getCountdown, type Arrival } from '@alight/core';
 
 import type { ArrivalGroup } from '../../components/arrivals/arrivalGroups';
 import { describeArrival } from '../../components/arrivals/arrivalText';
 import { ArrivalTime } from '../../components/arrivals/ArrivalTime';
 import { RouteBadge } from '../../components/arrivals/RouteBadge';
 import { useIsLargeText } from '../../theme';
-import { ListRow, WrapRow } from '../../ui';
+import { ListRow } from '../../ui';
 import { AlertBell } from './AlertBell';
 import type { AlertStop } from './useToggleAlert';
 
@@ -24,26 +24,16 @@ export function RouteArrivals({
     laterArrivals.filter(({ isLive }) => isLive === next.isLive).slice(0, MAX_LATER_COUNT),
   ).join(', ');
   const isScheduledAmongLive = !next.isLive && stop.arrivals.some(({ isLive }) => isLive);
-  const badge = <RouteBadge lineId={next.lineId} />;
-  const time = <ArrivalTime arrival={next} />;
+  const isRunning = getCountdown(next).type !== 'clockTime';
 
   return (
     <ListRow
-      leading={!isLargeText && badge}
-      title={next.destination}
+      leading={!isLargeText && <RouteBadge lineId={next.lineId} isRunning={isRunning} />}
+      title={isLargeText ? formatArrivalName(next) : next.destination}
       subtitle={[isScheduledAmongLive && 'Scheduled', laterText && `Then ${laterText} min`]
         .filter(Boolean)
         .join(' · ')}
-      trailing={
-        isLargeText ? (
-          <WrapRow>
-            {badge}
-            {time}
-          </WrapRow>
-        ) : (
-          time
-        )
-      }
+      trailing={<ArrivalTime arrival={next} />}
       action={next.headwayMin === undefined && <AlertBell stop={stop} arrivals={arrivals} />}
       accessibilityLabel={describeArrival(next) + (laterText && `, then ${laterText} minutes`)}
     />

@@ -6,7 +6,7 @@ import { ArrivalsPlaceholder } from '../../components/arrivals/ArrivalsPlacehold
 import { FavouriteButton } from '../../components/FavouriteButton';
 import { LineBadge } from '../../components/LineBadge';
 import { PlanActions } from '../../components/PlanActions';
-import { STEP_FREE_LABELS } from '../../components/station/stationLabels';
+import { getStepFreeLabel } from '../../components/station/stationLabels';
 import { useStationInfo } from '../../components/station/useStationInfo';
 import { findStation } from '../../data/stations';
 import type { ScreenProps } from '../../navigation/types';
@@ -54,6 +54,7 @@ function StationContent({ station }: { station: StationSummary }) {
   const [maxRowCount, setMaxRowCount] = useState(COLLAPSED_ROW_COUNT);
 
   const zonesLabel = formatStationZones(station.zones);
+  const hasSteps = info.platforms.some(({ isStepFree }) => !isStepFree);
   const groups = groupByPlatform(
     state.arrivals.filter(({ lineId }) => !selectedLineId || lineId === selectedLineId),
   );
@@ -62,10 +63,7 @@ function StationContent({ station }: { station: StationSummary }) {
   return (
     <StopLayout
       title={name}
-      subtitle={[
-        zonesLabel,
-        station.stepFreeLevel !== 'full' && STEP_FREE_LABELS[station.stepFreeLevel],
-      ]
+      subtitle={[zonesLabel, hasSteps && getStepFreeLabel(station.stepFreeLevel, info.platforms)]
         .filter(Boolean)
         .join(' · ')}
       headerTrailing={

@@ -23,6 +23,7 @@ export function StationWarnings({ info, onShowAccess }: StationWarningsProps) {
   const notices = info.notices.filter(
     ({ effect }) => effect !== 'liftOutage' || liftOutages.length === 0,
   );
+  const outageText = liftOutages.map(({ text }) => text).join(' ');
   const action = onShowAccess && {
     label: nearestStepFreeStations.length > 0 ? 'Nearest step-free stations' : 'Details',
     onPress: onShowAccess,
@@ -42,11 +43,10 @@ export function StationWarnings({ info, onShowAccess }: StationWarningsProps) {
         <Banner
           {...NOTICE_BANNERS.liftOutage}
           title={describeBrokenLifts(info)}
-          message={describeCutOffPlatforms(platforms)}
+          message={describeCutOffPlatforms(platforms) ?? (onShowAccess ? undefined : outageText)}
           action={action}
         />
       )}
-      {!onShowAccess && liftOutages.map(({ text }, index) => <Banner key={index} message={text} />)}
     </>
   );
 }

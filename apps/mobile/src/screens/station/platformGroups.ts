@@ -1,6 +1,5 @@
-import { platformSchema } from '@alight/core';
+import { groupItems, platformSchema } from '@alight/core';
 
-import { groupItems } from '../../components/groupItems';
 import type { StationPlatform } from '../../components/station/useStationInfo';
 import { joinNames } from './accessText';
 
@@ -21,6 +20,13 @@ export function mergeEqualPlatforms(platforms: StationPlatform[]): StationPlatfo
     );
     return numbers.size < MIN_MERGED_COUNT
       ? group
-      : [{ ...group[0], platform: `Platforms ${joinNames([...numbers])}` }];
+      : [{ ...group[0], platform: `Platforms ${formatNumbers([...numbers])}` }];
   });
+}
+
+function formatNumbers(numbers: string[]): string {
+  const isConsecutive = numbers.every(
+    (number, index) => Number(number) === Number(numbers[0]) + index,
+  );
+  return isConsecutive ? `${numbers[0]} to ${numbers.at(-1)}` : joinNames(numbers);
 }

@@ -1,0 +1,180 @@
+import { TransportError } from '@alight/core';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { advanceClock, installPollingClock } from '../../../../test/support/pollingClock';
+import { renderApp } from '../../../../test/support/renderApp';
+import { setTextScale } from '../../src/stores/appearanceStore';
+
+const GREEN_PARK = '940GZZLUGPK';
+const ACTON_TOWN_STOP = '490000002A';
+const TUESDAY_MORNING = '2027-01-12T09:41:00Z';
+const BRIXTON_TRAIN = {
+  stopId: GREEN_PARK,
+  lineId: 'victoria',
+  destination: 'Brixton',
+  platform: 'Southbound · Platform 4',
+  secondsAway: 350,
+};
+
+beforeEach(installPollingClock);
+
+async function openGreenPark(options = {}) {
+  const app = await renderApp({
+    now: TUESDAY_MORNING,
+    scenario: { arrivals: [BRIXTON_TRAIN] },
+    ...options,
+  });
+  await app.openScreen('Station', { stationId: GREEN_PARK });
+  return app;
+}
+
+/** Arrivals requests time out while `isFailing` is true. */
+function createFaultyApi(isFailing) {
+  const fault = {
+    isFailing,
+    wrapApi: (api) => ({
+      ...api,
+      getJson: (path, ...otherArguments) =>
+        fault.isFailing && path.endsWith('/arrivals')
+          ? Promise.reject(new TransportError('timeout', 'timeoutMs exceeded'))
+          : api.getJson(path, ...otherArguments),
+    }),
+  };
+  return fault;
+}
+
+describe('Station', () => {
+  test('lists an arrival under its platform', async () => {
+    await openGreenPark();
+
+    expect(await screen.findByRole('heading', { name: BRIXTON_TRAIN.platform })).toBeTruthy();
+    expect(screen.getByLabelText('Victoria line to Brixton, 5 minutes')).toBeTruthy();
+  });
+
+  test('counts down offline and shows the time of the data', async () => {
+    const app = await openGreenPark();
+    await screen.findByLabelText('Victoria line to Brixton, 5 minutes');
+
+    await app.setOnline(false);
+    await advanceClock(180_000);
+
+    expect(screen.getByLabelText('Victoria line to Brixton, 2 minutes')).toBeTruthy();
+    expect(screen.getByLabelText("You're offline. Last updated 09:41")).toBeTruthy();
+    expect(screen.queryByText('Live')).toBeNull();
+  });
+
+  test('keeps the list when a refetch fails', async () => {
+    const fault = createFaultyApi(false);
+    await openGreenPark({ wrapApi: fault.wrapApi });
+    await screen.findByText('Brixton');
+
+    fault.isFailing = true;
+    await advanceClock(30_000);
+
+    expect(await screen.findByText('Last updated 09:41')).toBeTruthy();
+    expect(screen.getByText('Brixton')).toBeTruthy();
+  });
+
+  test('recovers at the next poll after a request times out', async () => {
+    const fault = createFaultyApi(true);
+    await openGreenPark({ wrapApi: fault.wrapApi });
+    await screen.findByText("Couldn't load departures");
+
+    fault.isFailing = false;
+    await advanceClock(30_000);
+
+    expect(await screen.findByText('Brixton')).toBeTruthy();
+  });
+
+  test('does not poll while another screen covers it', async () => {
+    const app = await openGreenPark();
+    await screen.findByText('Brixton');
+    await app.openScreen('ArrivalAlerts');
+    app.requestPaths.length = 0;
+
+    await advanceClock(60_000);
+
+    expect(app.requestPaths.filter((path) => path.includes(GREEN_PARK))).toEqual([]);
+  });
+
+  test('shows the next departure when there is no service', async () => {
+    await openGreenPark({ now: '2027-01-12T03:00:00Z', scenario: {} });
+
+    expect(
+      await screen.findByLabelText(/^No service right now. The next departure is at about 05:\d\d/),
+    ).toBeTruthy();
+  });
+
+  test('shows a headway, and no countdown, for an approximate timetable', async () => {
+    await openGreenPark();
+
+    expect(
+      await screen.findByLabelText(/^Jubilee line to Stratford, every \d+ minutes, scheduled$/),
+    ).toBeTruthy();
+  });
+
+  test('stacks the time below an untruncated name at 200% text', async () => {
+    const destination = 'Heathrow Terminals 2 & 3';
+    setTextScale(2);
+    await openGreenPark({
+      scenario: { arrivals: [{ ...BRIXTON_TRAIN, lineId: 'piccadilly', destination }] },
+    });
+
+    const name = await screen.findByText(destination);
+    let column = name.parent;
+    while (column.type !== 'View') column = column.parent;
+
+    expect(name.props.numberOfLines).toBeUndefined();
+    expect(within(column).getByText('5 min')).toBeTruthy();
+  });
+});
+
+describe('Bus stop', () => {
+  async function openBusStop(stopId = ACTON_TOWN_STOP) {
+    const arrivals = [
+      { lineId: '73', destination: 'Oxford Circus', secondsAway: 230 },
+      { lineId: 'e3', destination: 'Greenford', secondsAway: 290 },
+      { lineId: 'e3', destination: 'Greenford', secondsAway: 710 },
+    ].map((arrival) => ({ ...arrival, stopId: ACTON_TOWN_STOP }));
+    const app = await renderApp({ now: TUESDAY_MORNING, scenario: { arrivals } });
+    await app.openScreen('BusStop', { stopId });
+  }
+
+  test('shows its letter and direction', async () => {
+    await openBusStop();
+
+    expect(await screen.findByText('Towards Northfields')).toBeTruthy();
+    expect(screen.getByLabelText('Stop R')).toBeTruthy();
+  });
+
+  test('speaks the route, the destination and the minutes as one label', async () => {
+    await openBusStop();
+
+    expect(await screen.findByLabelText('Bus 73 to Oxford Circus, 3 minutes')).toHaveProp(
+      'accessible',
+      true,
+    );
+  });
+
+  test("gives a route's later buses in its row", async () => {
+    await openBusStop();
+
+    expect(await screen.findByText('Then 11 min')).toBeTruthy();
+  });
+
+  test('lists each bus of the selected route and no other', async () => {
+    await openBusStop();
+    await screen.findByText('Oxford Circus');
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Bus E3' }));
+
+    expect(screen.getAllByText('Greenford')).toHaveLength(2);
+    expect(screen.queryByText('Oxford Circus')).toBeNull();
+  });
+
+  test('says that an unknown stop cannot be found', async () => {
+    await openBusStop('NOWHERE');
+
+    expect(await screen.findByText("We can't find that bus stop")).toBeTruthy();
+  });
+});

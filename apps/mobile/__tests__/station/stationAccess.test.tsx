@@ -1,0 +1,144 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { renderApp } from '../../../../test/support/renderApp';
+
+const GREEN_PARK = '940GZZLUGPK';
+const JUBILEE_LIFT_FAULT = { brokenLiftIds: ['940GZZLUGPK-Lift-2'] };
+
+async function openPanel(app, stationId, panelName) {
+  await app.openScreen('Station', { stationId });
+  fireEvent.press(await screen.findByRole('tab', { name: panelName }));
+}
+
+async function openAccess(stationId, options = {}) {
+  const app = await renderApp(options);
+  await openPanel(app, stationId, 'Access');
+  return app;
+}
+
+test('names a broken lift and the line that it cuts off', async () => {
+  await openAccess(GREEN_PARK, { scenario: JUBILEE_LIFT_FAULT });
+
+  expect(
+    await screen.findByLabelText(
+      'Lift 2 is out of service. No step-free access to the Jubilee line.',
+    ),
+  ).toBeTruthy();
+  expect(screen.getAllByText('No step-free access now')).toHaveLength(2);
+});
+
+test('keeps every platform step-free while a twin lift works', async () => {
+  await openAccess(GREEN_PARK, { scenario: { brokenLiftIds: ['940GZZLUGPK-Lift-5'] } });
+
+  expect(await screen.findAllByText('Step-free from the street')).toHaveLength(6);
+});
+
+test('withdraws every platform under a notice of no step-free access', async () => {
+  const notices = [{ stationId: GREEN_PARK, text: 'No staff today.', effect: 'noStepFreeAccess' }];
+  await openAccess(GREEN_PARK, { scenario: { notices } });
+
+  expect(await screen.findAllByText('No step-free access now')).toHaveLength(6);
+});
+
+test('says "No fault reported" with a time', async () => {
+  await openAccess(GREEN_PARK, { now: '2027-01-12T09:41:00Z' });
+
+  expect(await screen.findByLabelText('Lift 1, No fault reported')).toBeTruthy();
+  expect(screen.getByText('Updated 09:41')).toBeTruthy();
+});
+
+test('reports no lift as working when the feed is old', async () => {
+  await openAccess(GREEN_PARK, { scenario: { dataAgeSeconds: 600 } });
+
+  expect(await screen.findByText('Lift status not available')).toBeTruthy();
+  expect(screen.queryByText('No fault reported')).toBeNull();
+});
+
+test('reads "Not measured" for a missing gap and step', async () => {
+  await openAccess('910GSURBITN', { isOnline: false });
+
+  expect(screen.getByLabelText('Gap and step, Not measured')).toBeTruthy();
+});
+
+test('opens the nearest step-free station from one that is not step-free', async () => {
+  await openAccess('940GZZLUOXC');
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Bond Street/ }));
+
+  expect(await screen.findByRole('heading', { name: 'Bond Street' })).toBeTruthy();
+});
+
+test('shows a live busyness reading beside the typical day', async () => {
+  const app = await renderApp({
+    scenario: { busyness: [{ stationId: GREEN_PARK, percentOfBaseline: 80 }] },
+  });
+  await openPanel(app, GREEN_PARK, 'Facilities');
+
+  expect(
+    await screen.findByLabelText(
+      /^Typical crowds today. Live at \d\d:\d\d: very busy. Busiest around/,
+    ),
+  ).toBeTruthy();
+});
+
+test('says that an unknown station cannot be found', async () => {
+  const app = await renderApp();
+  await app.openScreen('Station', { stationId: 'NOWHERE' });
+
+  expect(await screen.findByText("We can't find that station")).toBeTruthy();
+});
+
+describe('after a cold start with no network', () => {
+  test('shows facilities and platform access', async () => {
+    await openAccess(GREEN_PARK, { isOnline: false });
+
+    expect(screen.getByLabelText('Wi-Fi, Available')).toBeTruthy();
+    expect(screen.getAllByLabelText('Gap, 85 mm')).toHaveLength(6);
+    expect(screen.getByText('Victoria to Jubilee')).toBeTruthy();
+  });
+
+  test('still warns of the last known lift fault', async () => {
+    const app = await renderApp({ scenario: JUBILEE_LIFT_FAULT });
+    await waitFor(() => expect(app.services.queryClient.getQueryData(['status'])).toBeDefined());
+    await app.setOnline(false);
+    await app.restartApp();
+
+    await openPanel(app, GREEN_PARK, 'Access');
+
+    expect(await screen.findByText('A lift is out of service.')).toBeTruthy();
+  });
+
+  test('loads lift status on reconnection', async () => {
+    const app = await openAccess(GREEN_PARK, { isOnline: false });
+
+    await app.setOnline(true);
+
+    expect(await screen.findByLabelText('Lift 1, No fault reported')).toBeTruthy();
+  });
+});
+
+describe('the star', () => {
+  async function addGreenPark() {
+    const app = await renderApp({ isOnline: false });
+    await app.openScreen('Station', { stationId: GREEN_PARK });
+    fireEvent.press(screen.getByRole('button', { name: 'Add to favourites' }));
+    return app;
+  }
+
+  test('keeps a favourite across a restart', async () => {
+    const app = await addGreenPark();
+
+    await app.restartApp();
+    await app.openScreen('Station', { stationId: GREEN_PARK });
+
+    expect(screen.getByRole('button', { name: 'Remove from favourites' })).toBeTruthy();
+  });
+
+  test('removes a favourite', async () => {
+    await addGreenPark();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Remove from favourites' }));
+
+    expect(screen.getByRole('button', { name: 'Add to favourites' })).toBeTruthy();
+  });
+});

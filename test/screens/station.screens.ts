@@ -1,0 +1,151 @@
+import { expect, test } from './support/fixtures';
+
+const GREEN_PARK = '940GZZLUGPK';
+const PICCADILLY_STOP = '490000179B';
+const ARRIVALS_URL = '**/arrivals';
+const DETAIL_URL = '**/serveTransit/stations/*';
+
+test.beforeEach(({ transit }) => transit.setNow('2027-01-12T09:41:00Z'));
+
+function selectPanel(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
+function scrollToHeading(page, name) {
+  return page
+    .getByRole('heading', { name })
+    .first()
+    .evaluate((element) => element.scrollIntoView());
+}
+
+test('station arrivals', async ({ app, page, transit }) => {
+  await app.openApp();
+  await app.suspendRequests(ARRIVALS_URL);
+  await app.openScreen('Station', { stationId: 'HUBH13' });
+  await app.captureScreen('station-loading');
+  await app.restoreRequests(ARRIVALS_URL);
+
+  await app.openScreen('Station', { stationId: GREEN_PARK });
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+  await app.captureScreen('station-arrivals');
+  await scrollToHeading(page, 'Bus stops outside');
+  await app.captureScreen('station-bus-stops');
+
+  transit.setScenario({
+    lineStatuses: [{ lineId: 'central', severity: 6, reason: 'Signal failure at Leytonstone.' }],
+  });
+  await app.openScreen('Station', { stationId: 'HUBSRA' });
+  await expect(page.getByText('Central line: Severe.')).toBeVisible();
+  await app.captureScreen('station-hub');
+
+  await app.openScreen('Station', { stationId: '910GSURBITN' });
+  await expect(page.getByRole('heading', { name: 'Platform 1' })).toBeVisible();
+  await app.captureScreen('station-national-rail');
+
+  transit.setNow('2027-01-12T03:00:00Z');
+  await app.openScreen('Station', { stationId: 'HUBBRX' });
+  await expect(page.getByText('No service right now.')).toBeVisible();
+  await app.captureScreen('station-no-service');
+
+  transit.setScenario({ closedStationIds: ['940GZZLUCGN'] });
+  await app.openScreen('Station', { stationId: '940GZZLUCGN' });
+  await expect(page.getByText('No departures')).toBeVisible();
+  await app.captureScreen('station-closed');
+
+  await app.failRequests(ARRIVALS_URL);
+  await app.openScreen('Station', { stationId: '940GZZLUOXC' });
+  await expect(page.getByText("Couldn't load departures")).toBeVisible();
+  await app.captureScreen('station-error');
+
+  await app.setOnline(false);
+  await app.openScreen('Station', { stationId: '940GZZLUAGL' });
+  await app.captureScreen('station-offline');
+});
+
+test('station with long names', async ({ app, page, transit }) => {
+  const destination = 'Heathrow Terminals 2 & 3';
+  transit.setScenario({
+    arrivals: [{ stopId: 'HUBHX5', lineId: 'piccadilly', destination, secondsAway: 750 }],
+  });
+  await app.openApp('station/HUBHX5');
+  await expect(page.getByLabel(`Piccadilly line to ${destination}, 12 minutes`)).toBeVisible();
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 520);
+  await app.captureScreen('station-long-names');
+});
+
+test('station access', async ({ app, page, transit }) => {
+  transit.setScenario({ brokenLiftIds: ['940GZZLUGPK-Lift-2'] });
+  await app.openApp(`station/${GREEN_PARK}`);
+  await expect(page.getByText('Lift 2 is out of service.')).toBeVisible();
+  await selectPanel(page, 'Facilities');
+  await app.captureScreen('station-facilities');
+  await selectPanel(page, 'Access');
+  await app.captureScreen('station-lift-fault');
+  await scrollToHeading(page, 'Platform 4');
+  await app.captureScreen('station-platforms');
+  await scrollToHeading(page, 'Lifts');
+  await app.captureScreen('station-lifts');
+
+  await app.failRequests(DETAIL_URL);
+  await app.openScreen('Station', { stationId: 'HUBWAT' });
+  await selectPanel(page, 'Access');
+  await expect(page.getByText("Couldn't check lifts and busyness.")).toBeVisible();
+  await app.captureScreen('station-access-error');
+
+  await app.setOnline(false);
+  await app.openScreen('Station', { stationId: 'HUBZWL' });
+  await selectPanel(page, 'Access');
+  await app.captureScreen('station-access-offline');
+});
+
+test('bus stop', async ({ app, page }) => {
+  await app.openApp(`stop/${PICCADILLY_STOP}`);
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+  await app.captureScreen('bus-stop');
+
+  await app.failRequests(ARRIVALS_URL);
+  await page.evaluate(() => globalThis.alight.services.queryClient.refetchQueries());
+  await expect(page.getByText(/Last updated/).last()).toBeVisible();
+  await app.captureScreen('bus-stop-stale');
+
+  await app.openScreen('BusStop', { stopId: '490000002A' });
+  await expect(page.getByText("Couldn't load departures")).toBeVisible();
+  await app.captureScreen('bus-stop-error');
+
+  await app.suspendRequests('**/serveTransit/stops/**');
+  await app.openScreen('BusStop', { stopId: '490000002B' });
+  await app.captureScreen('bus-stop-loading');
+
+  await app.setOnline(false);
+  await app.openScreen('BusStop', { stopId: PICCADILLY_STOP });
+  await app.captureScreen('bus-stop-offline');
+});
+
+test('arrival alerts', async ({ app, page }) => {
+  const setPermission = (permission) =>
+    page.evaluate((value) => (globalThis.alight.services.push.permission = value), permission);
+  await app.openApp();
+  await app.openScreen('ArrivalAlerts');
+  await app.captureScreen('alerts-empty');
+
+  await app.openScreen('BusStop', { stopId: PICCADILLY_STOP });
+  await setPermission('denied');
+  await page
+    .getByRole('button', { name: /^Set alert/ })
+    .first()
+    .click();
+  await app.captureScreen('alerts-refused');
+
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await setPermission('granted');
+  await page.getByRole('button', { name: 'Add to favourites' }).click();
+  await page
+    .getByRole('button', { name: /^Set alert/ })
+    .first()
+    .click();
+  await app.captureScreen('bus-stop-alert-set');
+
+  await app.openScreen('ArrivalAlerts');
+  await app.captureScreen('alerts-filled');
+});
