@@ -1,6 +1,5 @@
-import type { SeverityLevel } from '@alight/core';
+import { groupItems, type SeverityLevel } from '@alight/core';
 
-import { groupItems } from '../groupItems';
 import { isClearOf, type MapLabel } from '../map-labels/labelPlacement';
 import {
   containsPoint,
