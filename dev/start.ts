@@ -6,7 +6,7 @@ import { runScript } from '../scripts/support/processes';
 import { EXPO_PORT, getFunctionsUrl, PREVIEW_URL } from './addresses';
 
 runScript(async () => {
-  const { address: lanAddress } = await lanNetwork();
+  const { address: lanAddress } = await lanNetwork({ noDhcp: true });
   // The dev checkout page must have an address that a phone can open.
   process.env.DEV_HOSTNAME = lanAddress;
   const { networkName, functionsBuild, logins } = await startDevServers('terminal');
