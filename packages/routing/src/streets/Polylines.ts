@@ -1,7 +1,7 @@
 import type { ProjectedPoint } from '@alight/core';
 import Flatbush from 'flatbush';
 
-import { buildRangeOffsets } from '../timetable/buildTimetableData';
+import { buildRangeOffsets } from '../timetable/rangeOffsets';
 
 export interface Box {
   minX: number;

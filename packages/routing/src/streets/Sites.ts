@@ -1,6 +1,6 @@
 import { projectCoordinates, type Coordinates, type ProjectedPoint } from '@alight/core';
 
-import { buildRangeOffsets } from '../timetable/buildTimetableData';
+import { buildRangeOffsets } from '../timetable/rangeOffsets';
 import { buildPolylinesData, getBoundingBox, Polylines, type PolylinesData } from './Polylines';
 import type { EdgePosition, SnappedPoint } from './snapping';
 import type { WalkOptions, WalkRouter } from './WalkRouter';

@@ -1,4 +1,4 @@
-import { buildRangeOffsets } from '../timetable/buildTimetableData';
+import { buildRangeOffsets } from '../timetable/rangeOffsets';
 import type { Sites, StreetSite } from './Sites';
 
 /** The step-free distance of a footpath that has no step-free equivalent. */
