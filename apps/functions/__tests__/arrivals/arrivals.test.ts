@@ -3,6 +3,7 @@ import { requestTransit } from '../live-feed/requestTransit';
 
 const PIMLICO = '940GZZLUPCO';
 const PORTMAN_SQUARE_STOP = '490002121Z';
+const SURBITON = '910GSURBITN';
 const BRIXTON_TRAIN = { stopId: PIMLICO, lineId: 'victoria', destination: 'Brixton' };
 
 async function fetchBoard(stopId, options) {
@@ -68,6 +69,18 @@ test("with no service, the morning's first departure is listed", async () => {
   });
 });
 
+test("with no service, each line's first departure is listed", async () => {
+  const { arrivals } = await fetchBoard('HUBBRX', { now: '2027-01-12T03:00:00Z' });
+
+  expect(listValues(arrivals, 'lineId')).toEqual(['southeastern', 'victoria']);
+});
+
+test('a train that continues outside London departs from its last station inside it', async () => {
+  const { arrivals } = await fetchBoard(SURBITON);
+
+  expect(listValues(arrivals, 'destination')).toContain('Woking');
+});
+
 test('a closed line has no departure until the closure ends', async () => {
   const { arrivals } = await fetchBoard(PIMLICO, {
     scenario: { lineStatuses: [{ lineId: 'victoria', severity: 2 }] },
@@ -81,7 +94,7 @@ test('a train ends where it meets a closed section', async () => {
 
   const { arrivals } = await fetchBoard(PIMLICO, { scenario: { lineStatuses } });
 
-  const southbound = arrivals.filter(({ platform }) => platform.startsWith('Southbound'));
+  const southbound = arrivals.filter(({ platform }) => platform.endsWith('Southbound'));
   expect(listValues(southbound, 'destination')).toEqual(['Stockwell']);
 });
 

@@ -92,7 +92,7 @@ describe('predictions', () => {
   });
 
   test.each([
-    ['Northbound - Platform 4', 'Northbound · Platform 4'],
+    ['Northbound - Platform 4', 'Platform 4 · Northbound'],
     ['Platform 17', 'Platform 17'],
     ['4b', 'Platform 4B'],
     ['B', 'Platform B'],

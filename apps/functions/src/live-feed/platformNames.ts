@@ -8,7 +8,7 @@ export function findDirection(platformName: string): string | undefined {
 /** Normalises "Northbound - Platform 4" and "4b". Returns '' for text such as "Platform Unknown". */
 export function formatPlatformName(freeText: string): string {
   const code = CODE_PATTERN.exec(freeText)?.[1];
-  return [findDirection(freeText), code && `Platform ${code.toUpperCase()}`]
+  return [code && `Platform ${code.toUpperCase()}`, findDirection(freeText)]
     .filter(Boolean)
     .join(' · ');
 }

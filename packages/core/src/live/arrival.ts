@@ -24,7 +24,7 @@ export const arrivalSchema = z.object({
   /** The station or bus stop that was requested. */
   stopId: z.string(),
   lineId: z.string(),
-  /** "Northbound · Platform 4", "Platform 17", a bus stop's letter, or empty if unknown. */
+  /** "Platform 4 · Northbound", "Platform 17", a bus stop's letter, or empty if unknown. */
   platform: z.string(),
   destination: z.string(),
   expectedAt: instantSchema,

@@ -68,7 +68,7 @@ function listStops({ stations, platforms, busStops }: Stops): Stop[] {
 }
 
 function buildPatternInput(pattern: Pattern): PatternInput {
-  const { lineId, headsign, profiles } = pattern;
+  const { lineId, headsign, profiles, continuesOnward } = pattern;
   const calls = pattern.stopIds.map((stopId, position) => ({
     stopId,
     canBoard: !pattern.noBoardingPositions.includes(position),
@@ -87,5 +87,5 @@ function buildPatternInput(pattern: Pattern): PatternInput {
       })),
     );
   });
-  return { lineId, headsign, calls, profiles, trips };
+  return { lineId, headsign, calls, profiles, trips, continuesOnward };
 }

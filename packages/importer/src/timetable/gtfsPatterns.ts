@@ -1,3 +1,4 @@
+import { getLineInfo } from '@alight/routing';
 import { z } from 'zod';
 
 import { ColumnError, DataError, idColumn, integerColumn } from '../tables';
@@ -30,7 +31,7 @@ export async function readGtfsPatterns(
   const entries = new Map<string, { pattern: Pattern; profileIndexes: Map<string, number> }>();
 
   await forEachTrip(gtfs, stopIds, ({ weekdays, ...trip }, calls) => {
-    const patternFields = { ...trip, ...describeCalls(calls) };
+    const patternFields = { ...trip, ...describeCalls(trip.lineId, calls) };
     const patternKey = Object.values(patternFields).join('\n');
     if (!entries.has(patternKey)) {
       entries.set(patternKey, {
@@ -59,8 +60,8 @@ export async function readGtfsPatterns(
   return Array.from(entries.values(), ({ pattern }) => pattern);
 }
 
-function describeCalls(calls: CallRow[]) {
-  // Nobody boards at the last call or alights at the first, so those need no entry.
+function describeCalls(lineId: string, calls: CallRow[]) {
+  // The lists omit boarding at the last call and alighting at the first.
   const positions = [...calls.keys()];
   return {
     stopIds: calls.map((call) => call.stop_id),
@@ -70,6 +71,8 @@ function describeCalls(calls: CallRow[]) {
     noAlightingPositions: positions
       .slice(1)
       .filter((position) => calls[position]!.drop_off_type === NOT_AVAILABLE),
+    continuesOnward:
+      getLineInfo(lineId).mode === 'national-rail' && calls.at(-1)!.pickup_type !== NOT_AVAILABLE,
   };
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  booleanColumn,
   createListColumn,
   defineTable,
   idColumn,
@@ -53,6 +54,8 @@ export const patternsTable = defineTable('patterns.csv', {
   stopIds: createListColumn(idColumn),
   noBoardingPositions: createListColumn(integerColumn),
   noAlightingPositions: createListColumn(integerColumn),
+  /** The train leaves the network's area, so its last call is a departure too. */
+  continuesOnward: booleanColumn,
 });
 export type PatternRow = RowOf<typeof patternsTable>;
 

@@ -1,6 +1,7 @@
 import {
   DAYS_PER_WEEK,
   formatLondonIso,
+  groupItems,
   isRailLine,
   isStationClosed,
   MS_PER_DAY,
@@ -13,10 +14,12 @@ import type { Timetable } from '@alight/routing';
 import type { Disruptions } from '../../live-feed';
 import { listRunningDepartures, type RunningDeparture } from './listRunningDepartures';
 
-/** Measured from the stop's next departure, so that a closed station shows its first trains. */
+/** Measured from the stop's next departure, so that the first trains are listed overnight. */
 const WINDOW_MS = MS_PER_HOUR;
 const MAX_ARRIVALS_PER_SERVICE = 5;
 const MAX_HEADWAY_MS = 75 * MS_PER_MINUTE;
+/** Long enough to fill the window and to measure a headway. */
+const STATION_LOOKAHEAD_MS = WINDOW_MS + MAX_HEADWAY_MS;
 
 /** Timetable times for a station or bus stop, in no order. */
 export function listScheduledArrivals(
@@ -25,20 +28,24 @@ export function listScheduledArrivals(
   siteId: string,
   now: Date,
 ): Omit<Arrival, 'secondsAway'>[] {
-  const departures = listNextDayOfService(timetable, disruptions, siteId, now);
+  const departures = listNextDepartures(timetable, disruptions, siteId, now.getTime());
   const windowEndMs = (departures[0]?.departAtMs ?? 0) + WINDOW_MS;
-  // A bus stop lists all of its routes, including a night route by day.
-  const firstBuses = groupDepartures(departures, ({ lineId }) => lineId).flatMap(([first]) =>
-    isRailLine(first!.lineId) ? [] : first!,
+  // A line that starts after the window, such as a night bus by day, still shows its first time.
+  const firstDepartures = Array.from(
+    groupItems(departures, ({ lineId }) => lineId).values(),
+    ([first]) => first,
+  );
+  const services = groupItems(departures, ({ lineId, platform, destination }) =>
+    [lineId, platform, destination].join(),
   );
 
-  return groupDepartures(departures, ({ lineId, platform, destination }) =>
-    [lineId, platform, destination].join(),
-  ).flatMap((service) => {
+  return [...services.values()].flatMap((service) => {
     const nextDepartures = service.slice(0, MAX_ARRIVALS_PER_SERVICE);
     const headwayMin = timetable.isApproximate ? findHeadwayMin(nextDepartures) : undefined;
     return nextDepartures
-      .filter((departure) => departure.departAtMs <= windowEndMs || firstBuses.includes(departure))
+      .filter(
+        (departure) => departure.departAtMs <= windowEndMs || firstDepartures.includes(departure),
+      )
       .map(({ departAtMs, ...departure }) => ({
         ...departure,
         stopId: siteId,
@@ -50,36 +57,30 @@ export function listScheduledArrivals(
 }
 
 /** The first 24 hours that have any departure, looking up to a week ahead. */
-function listNextDayOfService(
+function listNextDepartures(
   timetable: Timetable,
   { statusesByLineId, stationNotices }: Disruptions,
   siteId: string,
-  now: Date,
+  nowMs: number,
 ): RunningDeparture[] {
   const siteNotices = stationNotices.filter(({ stationId }) => stationId === siteId);
-  for (let dayOffset = 0; dayOffset < DAYS_PER_WEEK; dayOffset++) {
-    const fromMs = now.getTime() + dayOffset * MS_PER_DAY;
-    const departures = listRunningDepartures(timetable, statusesByLineId, {
+  const listInterval = (fromMs: number, durationMs: number) =>
+    listRunningDepartures(timetable, statusesByLineId, {
       siteId,
       fromMs,
-      toMs: fromMs + MS_PER_DAY,
+      toMs: fromMs + durationMs,
     }).filter(({ departAtMs }) => !isStationClosed(siteNotices, siteId, departAtMs));
+
+  // An interchange has thousands of departures a day, so a station in service reads fewer hours.
+  if (timetable.listSiteLines(siteId).some(({ id }) => isRailLine(id))) {
+    const departures = listInterval(nowMs, STATION_LOOKAHEAD_MS);
+    if (departures.some(({ departAtMs }) => departAtMs <= nowMs + WINDOW_MS)) return departures;
+  }
+  for (let dayOffset = 0; dayOffset < DAYS_PER_WEEK; dayOffset++) {
+    const departures = listInterval(nowMs + dayOffset * MS_PER_DAY, MS_PER_DAY);
     if (departures.length > 0) return departures;
   }
   return [];
-}
-
-function groupDepartures(
-  departures: RunningDeparture[],
-  getKey: (departure: RunningDeparture) => string,
-): RunningDeparture[][] {
-  const groups = new Map<string, RunningDeparture[]>();
-  for (const departure of departures) {
-    const key = getKey(departure);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)!.push(departure);
-  }
-  return [...groups.values()];
 }
 
 export function findHeadwayMin(departures: { departAtMs: number }[]): number | undefined {
