@@ -5,25 +5,12 @@ import {
   type Line,
   type NetworkStatus,
 } from '@alight/core';
-import { useMemo } from 'react';
 
-import { findStation } from '../../data/stations';
 import type { ScreenProps } from '../../navigation/types';
 import { radius } from '../../theme';
-import {
-  Banner,
-  EmptyState,
-  RowGroup,
-  RowGroupHeader,
-  Screen,
-  Section,
-  Skeleton,
-  SkeletonRows,
-  StaleBanner,
-} from '../../ui';
-import { listLineBranches } from './lineBranches';
+import { Banner, EmptyState, Screen, Section, Skeleton, SkeletonRows, StaleBanner } from '../../ui';
 import { LineStatusCard } from './LineStatusCard';
-import { LineStrip } from './LineStrip';
+import { LineStations } from './LineStations';
 import { findStationPill } from './stationPills';
 import { StatusFallback } from './StatusFallback';
 import { STATUS_TABS } from './statusTabs';
@@ -68,13 +55,19 @@ export function LineStatusScreen({ route, navigation }: ScreenProps<'LineStatus'
       onRefresh={refreshStatus}
     >
       {isStale && <StaleBanner updatedAt={status.updatedAt} isOffline={isOffline} />}
-      <LineDetail line={line} status={status} nowMs={nowMs} />
+      <LineDetail line={line} status={status} nowMs={nowMs} isStale={isStale} />
     </Screen>
   );
 }
 
-function LineDetail({ line, status, nowMs }: { line: Line; status: NetworkStatus; nowMs: number }) {
-  const branches = useMemo(() => listLineBranches(line.id), [line.id]);
+interface LineDetailProps {
+  line: Line;
+  status: NetworkStatus;
+  nowMs: number;
+  isStale: boolean;
+}
+
+function LineDetail({ line, status, nowMs, isStale }: LineDetailProps) {
   const findPill = (stationId: string) => findStationPill(status, stationId, nowMs);
 
   return (
@@ -88,9 +81,9 @@ function LineDetail({ line, status, nowMs }: { line: Line; status: NetworkStatus
       )}
       {line.severity !== null && line.statuses.length === 0 && (
         <Banner
-          tone="success"
-          title="Good service."
-          message="No delays or line closures reported."
+          tone={isStale ? 'neutral' : 'success'}
+          title={isStale ? 'Good service at the last update.' : 'Good service.'}
+          message={isStale ? undefined : 'No delays reported.'}
         />
       )}
       {line.statuses.map((lineStatus, index) => (
@@ -108,21 +101,7 @@ function LineDetail({ line, status, nowMs }: { line: Line; status: NetworkStatus
           ))}
         </Section>
       )}
-      {branches.length > 0 && (
-        <Section title="All stations">
-          {branches.map((stationIds) => (
-            <RowGroup key={stationIds.join()}>
-              <RowGroupHeader title={formatBranchName(stationIds)} />
-              <LineStrip
-                line={line}
-                stationIds={stationIds}
-                statuses={line.statuses}
-                findPill={findPill}
-              />
-            </RowGroup>
-          ))}
-        </Section>
-      )}
+      <LineStations line={line} findPill={findPill} />
     </>
   );
 }
@@ -134,9 +113,4 @@ function LineSkeleton() {
       <SkeletonRows rowCount={8} accessibilityLabel="Loading status" />
     </>
   );
-}
-
-function formatBranchName(stationIds: string[]): string {
-  const names = stationIds.map((stationId) => findStation(stationId)?.name);
-  return `${names[0]} to ${names.at(-1)}`;
 }

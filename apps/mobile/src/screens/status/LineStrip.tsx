@@ -3,11 +3,14 @@ import {
   isWithinAffectedSection,
   type LineInfo,
   type LineStatus,
+  type StationSummary,
+  type StepFreeLevel,
 } from '@alight/core';
 import { View } from 'react-native';
 
-import { findStation } from '../../data/stations';
+import { findStation, getStationFacilities } from '../../data/stations';
 import { getLineStrokeColor, spacing, useTheme } from '../../theme';
+import { buildNeighbours } from './lineBranches';
 import { LineStripRow, type TrackState } from './LineStripRow';
 import type { PillContent } from './stationPills';
 
@@ -22,6 +25,7 @@ export interface LineStripProps {
 
 export function LineStrip({ line, stationIds, statuses, findPill }: LineStripProps) {
   const lineColor = getLineStrokeColor(line.id, line.colour, useTheme().isDark);
+  const neighbours = buildNeighbours(line.id);
   const stations = stationIds.flatMap((stationId) => findStation(stationId) ?? []);
 
   function getTrackState(fromId: string | undefined, toId: string | undefined): TrackState {
@@ -36,12 +40,20 @@ export function LineStrip({ line, stationIds, statuses, findPill }: LineStripPro
     return isClosed ? 'closed' : 'open';
   }
 
+  // A station at the end of a strip can still be served by track that the strip does not show.
+  function hasService(stationId: string, index: number): boolean {
+    const adjacentIds = neighbours.get(stationId) ?? [stationIds[index - 1], stationIds[index + 1]];
+    return [...adjacentIds].some((adjacentId) => getTrackState(stationId, adjacentId) !== 'closed');
+  }
+
   return (
     <View style={{ paddingVertical: spacing.xs }}>
       {stations.map((station, index) => (
         <LineStripRow
           key={index}
           station={station}
+          stepFreeLevel={getLineStepFreeLevel(station, line.id)}
+          hasService={hasService(station.id, index)}
           lineColor={lineColor}
           trackAbove={getTrackState(stations[index - 1]?.id, station.id)}
           trackBelow={getTrackState(station.id, stations[index + 1]?.id)}
@@ -50,4 +62,14 @@ export function LineStrip({ line, stationIds, statuses, findPill }: LineStripPro
       ))}
     </View>
   );
+}
+
+/** An interchange can be step-free for one of its lines and not for another. */
+function getLineStepFreeLevel(station: StationSummary, lineId: string): StepFreeLevel {
+  const platforms = getStationFacilities(station).platforms.filter(({ lineIds }) =>
+    lineIds.includes(lineId),
+  );
+  const stepFreeCount = platforms.filter(({ isStepFree }) => isStepFree).length;
+  if (stepFreeCount === 0) return 'none';
+  return stepFreeCount === platforms.length ? 'full' : 'partial';
 }

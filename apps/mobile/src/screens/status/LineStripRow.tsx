@@ -1,7 +1,8 @@
-import type { StationSummary } from '@alight/core';
+import type { StationSummary, StepFreeLevel } from '@alight/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { STEP_FREE_LABELS } from '../../components/station/stationLabels';
 import { createThemedStyles, MIN_TOUCH_TARGET, radius, spacing, useTheme } from '../../theme';
 import { Icon, Pill, Pressable, Text, WrapRow } from '../../ui';
 import type { PillContent } from './stationPills';
@@ -10,14 +11,12 @@ export type TrackState = 'open' | 'closed' | 'none';
 
 const TRACK_WIDTH = 6;
 const MARKER_SIZE = 16;
-const STEP_FREE_LABELS = {
-  full: 'Step-free',
-  partial: 'Some platforms step-free',
-  none: undefined,
-};
 
 interface LineStripRowProps {
   station: StationSummary;
+  /** Of this line's platforms. */
+  stepFreeLevel: StepFreeLevel;
+  hasService: boolean;
   lineColor: string;
   trackAbove: TrackState;
   trackBelow: TrackState;
@@ -26,6 +25,8 @@ interface LineStripRowProps {
 
 export function LineStripRow({
   station,
+  stepFreeLevel,
+  hasService,
   lineColor,
   trackAbove,
   trackBelow,
@@ -34,11 +35,10 @@ export function LineStripRow({
   const navigation = useNavigation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const tracks = [trackAbove, trackBelow];
-  const hasService = tracks.includes('open') || !tracks.includes('closed');
   // A station with a current problem is not advertised as step-free.
-  const stepFreeLabel = pill || !hasService ? undefined : STEP_FREE_LABELS[station.stepFreeLevel];
-  const isFullyStepFree = station.stepFreeLevel === 'full';
+  const stepFreeLabel =
+    !pill && hasService && stepFreeLevel !== 'none' && STEP_FREE_LABELS[stepFreeLevel];
+  const isFullyStepFree = stepFreeLevel === 'full';
 
   return (
     <Pressable

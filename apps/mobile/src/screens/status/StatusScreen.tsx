@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_TARGET, radius, spacing } from '../../theme';
+import { MIN_TOUCH_TARGET, radius, spacing, useIsLargeText } from '../../theme';
 import {
   Banner,
   EmptyState,
@@ -10,15 +10,16 @@ import {
   Skeleton,
   SkeletonRows,
   StaleBanner,
+  Text,
 } from '../../ui';
 import { StatusFallback } from './StatusFallback';
 import { StatusList } from './StatusList';
-import { listTabOptions, STATUS_TABS, type StatusTabName } from './statusTabs';
-import { formatStatusSummary, isLineStatusAvailable } from './statusText';
+import { formatTabSummary, listTabOptions, STATUS_TABS, type StatusTabName } from './statusTabs';
 import { useStatusView } from './useStatusView';
 
 export function StatusScreen() {
   const view = useStatusView();
+  const isLargeText = useIsLargeText();
   const [tabName, setTabName] = useState<StatusTabName>('lines');
   const { status, nowMs, isOffline, isStale, refreshStatus } = view;
 
@@ -33,10 +34,12 @@ export function StatusScreen() {
   const tab = STATUS_TABS[tabName];
   const sections = tab.listSections(status, nowMs);
   const isAvailable = tab.isAvailable(status);
-  const hasSummary = !isStale && isLineStatusAvailable(status);
+  const summary = isStale ? undefined : formatTabSummary(tabName, status, nowMs);
 
+  // At large text sizes the summary scrolls, so that the pinned header stays small.
   const header = (
     <View style={styles.header}>
+      {isLargeText && summary ? <Text variant="caption">{summary}</Text> : null}
       {isStale && <StaleBanner updatedAt={status.updatedAt} isOffline={isOffline} />}
       <SegmentedControl
         accessibilityLabel="Status of"
@@ -66,7 +69,7 @@ export function StatusScreen() {
     <Screen
       variant="tab"
       title="Status"
-      subtitle={hasSummary ? formatStatusSummary(status) : undefined}
+      subtitle={isLargeText ? undefined : summary}
       isScrollable={false}
     >
       <StatusList

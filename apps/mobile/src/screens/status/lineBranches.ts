@@ -4,8 +4,8 @@ import { findLayoutLine } from '../../components/schematic-map/layout';
 
 type Neighbours = Map<string, Set<string>>;
 
-/** Splits a line into runs of station ids: its longest route first, then each remaining branch. */
-export function listLineBranches(lineId: string): string[][] {
+/** Empty for a National Rail operator, which the map does not draw. */
+export function buildNeighbours(lineId: string): Neighbours {
   const neighbours: Neighbours = new Map();
   const addNeighbour = (fromId: string, toId: string) =>
     neighbours.set(fromId, new Set(neighbours.get(fromId)).add(toId));
@@ -16,6 +16,12 @@ export function listLineBranches(lineId: string): string[][] {
     addNeighbour(toStationId, fromStationId);
   }
 
+  return neighbours;
+}
+
+/** Splits a line into runs of station ids: its longest route first, then each remaining branch. */
+export function listLineBranches(lineId: string): string[][] {
+  const neighbours = buildNeighbours(lineId);
   const branches: string[][] = [];
   for (
     let branch = getLongestRoute(neighbours);

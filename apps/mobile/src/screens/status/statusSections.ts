@@ -71,6 +71,10 @@ export function listLiftSections({ liftOutages }: NetworkStatus): StatusSection[
   return entries.length > 0 ? [{ title: 'Out of service', entries }] : [];
 }
 
+export function countDisruptedLines({ lines }: NetworkStatus): number {
+  return lines.filter(({ severity, mode }) => isDisrupted(severity, mode)).length;
+}
+
 export function countAffectedStations(status: NetworkStatus, now: Instant): number {
   const notices = [...status.stationClosures, ...listAccessNotices(status, now)];
   return new Set(notices.map(({ stationId }) => stationId)).size;

@@ -1,21 +1,26 @@
-import type { Instant, NetworkStatus } from '@alight/core';
+import { formatLondonTime, type Instant, type NetworkStatus } from '@alight/core';
 
+import { formatCount } from '../../components/formatCount';
 import type { IconName } from '../../ui';
 import {
   countAffectedStations,
   countBrokenLifts,
+  countDisruptedLines,
   listLiftSections,
   listLineSections,
   listStationSections,
   type StatusSection,
 } from './statusSections';
-import { isLineStatusAvailable } from './statusText';
 
 export type StatusTabName = 'lines' | 'stations' | 'lifts';
 
 interface StatusTab {
   listSections: (status: NetworkStatus, now: Instant) => StatusSection[];
   isAvailable: (status: NetworkStatus) => boolean;
+  countProblems: (status: NetworkStatus, now: Instant) => number;
+  /** Completes "3 lines disrupted". */
+  noun: string;
+  problem: string;
   icon: IconName;
   unavailable: { title: string; message: string };
   empty: { title: string; message: string };
@@ -24,7 +29,10 @@ interface StatusTab {
 export const STATUS_TABS: Record<StatusTabName, StatusTab> = {
   lines: {
     listSections: listLineSections,
-    isAvailable: isLineStatusAvailable,
+    isAvailable: ({ lines }) => lines.some(({ severity }) => severity !== null),
+    countProblems: countDisruptedLines,
+    noun: 'line',
+    problem: 'disrupted',
     icon: 'activity',
     unavailable: {
       title: 'No live status right now',
@@ -35,6 +43,9 @@ export const STATUS_TABS: Record<StatusTabName, StatusTab> = {
   stations: {
     listSections: listStationSections,
     isAvailable: (status) => status.isStationStatusAvailable,
+    countProblems: countAffectedStations,
+    noun: 'station',
+    problem: 'affected',
     icon: 'map-pin',
     unavailable: {
       title: 'Station status unavailable',
@@ -48,6 +59,9 @@ export const STATUS_TABS: Record<StatusTabName, StatusTab> = {
   lifts: {
     listSections: listLiftSections,
     isAvailable: (status) => status.isLiftStatusAvailable,
+    countProblems: countBrokenLifts,
+    noun: 'lift',
+    problem: 'out of service',
     icon: 'elevator-passenger-outline',
     unavailable: {
       title: 'Lift status unavailable',
@@ -61,18 +75,30 @@ export const STATUS_TABS: Record<StatusTabName, StatusTab> = {
 };
 
 export function listTabOptions(status: NetworkStatus, now: Instant) {
-  const buildOption = (value: StatusTabName, name: string, count: number, countSuffix: string) =>
-    count === 0
-      ? { value, label: name }
-      : {
-          value,
-          label: `${name} ${count}`,
-          accessibilityLabel: `${name}, ${count} ${countSuffix}`,
-        };
+  function buildCountedOption(value: StatusTabName, name: string) {
+    const { countProblems, problem } = STATUS_TABS[value];
+    const count = countProblems(status, now);
+    if (count === 0) return { value, label: name };
+    return { value, label: `${name} ${count}`, accessibilityLabel: `${name}, ${count} ${problem}` };
+  }
 
   return [
     { value: 'lines' as const, label: 'Lines' },
-    buildOption('stations', 'Stations', countAffectedStations(status, now), 'affected'),
-    buildOption('lifts', 'Lifts', countBrokenLifts(status), 'out of service'),
+    buildCountedOption('stations', 'Stations'),
+    buildCountedOption('lifts', 'Lifts'),
   ];
+}
+
+export function formatTabSummary(
+  tabName: StatusTabName,
+  status: NetworkStatus,
+  now: Instant,
+): string {
+  const { isAvailable, countProblems, noun, problem } = STATUS_TABS[tabName];
+  if (!isAvailable(status)) return 'Waiting for live information';
+
+  const count = countProblems(status, now);
+  const updatedAt = (tabName === 'lifts' && status.liftStatusUpdatedAt) || status.updatedAt;
+  const updateText = `Updated ${formatLondonTime(updatedAt)}`;
+  return count === 0 ? updateText : `${formatCount(count, noun)} ${problem} · ${updateText}`;
 }

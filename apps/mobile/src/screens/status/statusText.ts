@@ -3,34 +3,15 @@ import {
   formatLondonTime,
   getLondonDate,
   hasPeriodEnded,
-  isDisrupted,
   type Instant,
-  type NetworkStatus,
   type ValidityPeriod,
 } from '@alight/core';
-
-import { formatCount } from '../../components/formatCount';
 
 /** The feed starts its text with the subject, which the row or the screen already names. */
 export function removeSubjectPrefix(text: string, subjectName: string): string {
   const [, prefix = '', remainder = ''] = /^([^:.,]{1,45}?) ?: (.+)$/.exec(text) ?? [];
   const getFirstWord = (words: string) => words.toLowerCase().split(' ')[0];
   return getFirstWord(prefix) === getFirstWord(subjectName) ? remainder : text;
-}
-
-export function isLineStatusAvailable({ lines }: NetworkStatus): boolean {
-  return lines.some(({ severity }) => severity !== null);
-}
-
-export function formatStatusSummary(status: NetworkStatus): string {
-  const disruptedCount = status.lines.filter(({ severity, mode }) =>
-    isDisrupted(severity, mode),
-  ).length;
-  const summary =
-    disruptedCount === 0
-      ? 'No line disruption reported'
-      : `${formatCount(disruptedCount, 'line')} disrupted`;
-  return `${summary} · Updated ${formatLondonTime(status.updatedAt)}`;
 }
 
 /** "Sat 16 Jan 04:30 to Mon 18 Jan 01:29", for the first of `periods` that has not ended. */

@@ -1,0 +1,181 @@
+import { HttpError } from '@alight/core';
+import { act, screen } from '@testing-library/react-native';
+
+import { pressControl } from '../../../../test/support/controls';
+import { renderApp } from '../../../../test/support/renderApp';
+
+const PART_CLOSURE = {
+  lineId: 'victoria',
+  severity: 5,
+  reason: 'Victoria Line: Track work.',
+  section: ['HUBVXH', 'HUBBRX'],
+};
+
+async function openStatusTab(options = {}) {
+  const app = await renderApp(options);
+  await app.openTab('Status');
+  return app;
+}
+
+async function openLine(lineId, scenario = {}) {
+  const app = await renderApp({ scenario });
+  await app.openScreen('LineStatus', { lineId });
+}
+
+function createServerFault(isActive) {
+  const fault = {
+    isActive,
+    wrapApi: (api) => ({
+      ...api,
+      getJson: (...parameters) =>
+        fault.isActive
+          ? Promise.reject(new HttpError(503, 'unavailable', 'unavailable'))
+          : api.getJson(...parameters),
+    }),
+  };
+  return fault;
+}
+
+describe('Status tab', () => {
+  test('a line speaks its name, status and reason as one label', async () => {
+    await openStatusTab({ scenario: { lineStatuses: [PART_CLOSURE] } });
+
+    expect(
+      await screen.findByLabelText('Victoria line, Part closed. Track work.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a line that the feed omits is unavailable, not Good', async () => {
+    await openStatusTab({ scenario: { omittedLineIds: ['mildmay'] } });
+
+    expect(await screen.findByLabelText('Mildmay line, Status unavailable')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Stations, 1 affected', /^Oval, Closed/, /^Kilburn/],
+    ['Lifts, 1 out of service', /^Kilburn, Lift out/, /^Oval/],
+  ])('"%s" lists only its own stations', async (tabName, expectedLabel, otherLabel) => {
+    await openStatusTab({
+      scenario: { closedStationIds: ['940GZZLUOVL'], brokenLiftIds: ['940GZZLUKBN-Lift-1'] },
+    });
+
+    await pressControl(tabName, 'tab');
+
+    expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(otherLabel)).toBeNull();
+  });
+
+  test.each([
+    [[], 'No fault reported'],
+    [['liftOutages'], 'Lift status unavailable'],
+  ])(
+    'with the failing resources %j, an empty lift list reads "%s"',
+    async (failingResources, title) => {
+      await openStatusTab({ scenario: { failingResources } });
+
+      await pressControl('Lifts', 'tab');
+
+      expect(await screen.findByText(title)).toBeOnTheScreen();
+    },
+  );
+
+  test('a cold start offline shows the last status with its time', async () => {
+    const app = await openStatusTab({ scenario: { lineStatuses: [PART_CLOSURE] } });
+    await screen.findByText('Track work.');
+
+    await app.setOnline(false);
+    await app.restartApp();
+    await app.openTab('Status');
+
+    expect(await screen.findByText('Track work.')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^You're offline\. Last updated \d\d:\d\d/)).toBeOnTheScreen();
+  });
+
+  test('a first start offline recovers on reconnection', async () => {
+    const app = await openStatusTab({ isOnline: false });
+    await screen.findByText("You're offline");
+
+    await app.setOnline(true);
+
+    expect(await screen.findByLabelText('Bakerloo line, Good')).toBeOnTheScreen();
+  });
+
+  test('Try again recovers from a server error', async () => {
+    const fault = createServerFault(true);
+    await openStatusTab({ wrapApi: fault.wrapApi });
+    await screen.findByText("Couldn't load status");
+    fault.isActive = false;
+
+    await pressControl('Try again');
+
+    expect(await screen.findByLabelText('Bakerloo line, Good')).toBeOnTheScreen();
+  });
+
+  test('a failed refetch keeps the list and shows its time', async () => {
+    const fault = createServerFault(false);
+    const app = await openStatusTab({ wrapApi: fault.wrapApi });
+    await screen.findByLabelText('Bakerloo line, Good');
+    fault.isActive = true;
+
+    await act(() => app.services.queryClient.refetchQueries({ queryKey: ['status'] }));
+
+    expect(await screen.findByLabelText(/^Last updated \d\d:\d\d/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Bakerloo line, Good')).toBeOnTheScreen();
+  });
+});
+
+describe('line detail', () => {
+  test('opens from the list and shows every current status', async () => {
+    const delay = { lineId: 'victoria', severity: 9, reason: 'A faulty train.' };
+    await openStatusTab({ scenario: { lineStatuses: [delay, PART_CLOSURE] } });
+
+    await pressControl(/^Victoria line/);
+
+    expect(await screen.findByLabelText('Minor delays. A faulty train.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Part closed. Track work.')).toBeOnTheScreen();
+  });
+
+  test('marks the stations of a closed section, and no others', async () => {
+    await openLine('victoria', { lineStatuses: [PART_CLOSURE] });
+
+    const rows = await screen.findAllByLabelText(/, No service/);
+
+    expect(new Set(rows.map((row) => row.props.accessibilityLabel))).toEqual(
+      new Set(['Stockwell, No service', 'Brixton, No service']),
+    );
+  });
+
+  test('does not call a station with a broken lift step-free', async () => {
+    await openLine('jubilee', { brokenLiftIds: ['940GZZLUKBN-Lift-1'] });
+
+    expect(await screen.findByLabelText('Kilburn, Lift out')).toBeOnTheScreen();
+  });
+
+  test("marks step-free access by the line's own platforms", async () => {
+    await openLine('northern');
+
+    expect(await screen.findByLabelText('Waterloo')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Morden, Step-free')).toBeOnTheScreen();
+  });
+
+  test("lists a National Rail operator's stations", async () => {
+    await openLine('c2c');
+
+    expect(await screen.findByRole('button', { name: 'Barking' })).toBeOnTheScreen();
+  });
+
+  test('gives the dates of planned work', async () => {
+    const period = { startsAt: '2099-01-10T04:30:00Z', endsAt: '2099-01-12T01:29:00Z' };
+    await openLine('victoria', { lineStatuses: [{ ...PART_CLOSURE, ...period }] });
+
+    expect(await screen.findByText('Sat 10 Jan 04:30 to Mon 12 Jan 01:29')).toBeOnTheScreen();
+  });
+
+  test('a link to an unknown line leads to the list', async () => {
+    await openLine('monorail');
+
+    await pressControl('See all lines');
+
+    expect(await screen.findByLabelText('Bakerloo line, Good')).toBeOnTheScreen();
+  });
+});
