@@ -6,7 +6,6 @@ const RATES = {
   secondsPerMeter: 1,
   stationTimeFactor: 1,
   secondsPerLift: 0,
-  streetMarginSeconds: 0,
 };
 
 /**

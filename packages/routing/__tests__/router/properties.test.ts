@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { BACKWARD, findFastestPaths, findItineraries, FORWARD, Raptor } from '../../src/router';
+import { BACKWARD, searchFastestPath, findItineraries, FORWARD, Raptor } from '../../src/router';
+import { STREET_MARGIN_SECONDS } from '../../src/timetable';
 import { buildTimetableFromPatterns } from '../timetable/buildTimetable';
 import { buildSpace, findPathCost } from './buildSpace';
 
@@ -104,11 +105,13 @@ function findArrivalByBruteForce({ lines, paths, footpaths, ends: [from, to] }, 
   const getPathSeconds = (first, second) =>
     findPathCost(paths, first, second)?.durationSec ?? Infinity;
   function getTransferSeconds(fromId, toId) {
-    if (fromId[0] === toId[0]) return fromId.length === 1 ? 0 : getPathSeconds(fromId, toId);
+    if (fromId[0] === toId[0])
+      return fromId.length === 1 ? STREET_MARGIN_SECONDS : getPathSeconds(fromId, toId);
     const footpath = footpaths.find((row) => row.includes(fromId[0]) && row.includes(toId[0]));
     return (
       getPathSeconds(fromId, 'street') +
       (footpath?.[2] ?? Infinity) +
+      STREET_MARGIN_SECONDS +
       getPathSeconds('street', toId)
     );
   }
@@ -141,7 +144,7 @@ function assertForRandomTimetables(assertCase) {
 
 test('the earliest arrival equals that of a brute-force search', () => {
   assertForRandomTimetables((testCase, { raptor, space }) => {
-    const [path] = findFastestPaths(raptor, { space, direction: FORWARD });
+    const path = searchFastestPath(raptor, { space, direction: FORWARD })?.path;
 
     expect(path?.endSeconds ?? Infinity).toBe(findArrivalByBruteForce(testCase, 0));
   });
@@ -152,11 +155,11 @@ test('arrive-by returns the last departure from which depart-at makes the arriva
     const arriveSeconds = findArrivalByBruteForce(testCase, 0);
     fc.pre(arriveSeconds < Infinity);
 
-    const [path] = findFastestPaths(raptor, {
+    const path = searchFastestPath(raptor, {
       space,
       direction: BACKWARD,
       startSeconds: -arriveSeconds,
-    });
+    })?.path;
 
     expect(findArrivalByBruteForce(testCase, -path.endSeconds)).toBe(arriveSeconds);
     expect(findArrivalByBruteForce(testCase, -path.endSeconds + 1)).toBeGreaterThan(arriveSeconds);

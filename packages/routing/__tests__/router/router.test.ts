@@ -1,6 +1,6 @@
 import { formatLondonTime } from '@alight/core';
 
-import { BACKWARD, findFastestPaths, findItineraries, FORWARD, Raptor } from '../../src/router';
+import { BACKWARD, searchFastestPath, findItineraries, FORWARD, Raptor } from '../../src/router';
 import { buildTimetable } from '../timetable/buildTimetable';
 import { buildSpace } from './buildSpace';
 
@@ -16,7 +16,7 @@ function formatRides(timetable, { referenceMs }, rides) {
 }
 
 function findFastest(timetable, space, direction = FORWARD) {
-  const [path] = findFastestPaths(new Raptor(timetable), { space, direction });
+  const path = searchFastestPath(new Raptor(timetable), { space, direction })?.path;
   return path && formatRides(timetable, space, path.rides);
 }
 

@@ -1,4 +1,4 @@
-import type { Timetable } from '../timetable';
+import { STREET_MARGIN_SECONDS, type Timetable } from '../timetable';
 import { getEndSeconds, orderByDirection, reverseDirection, type Direction } from './direction';
 import { findNextRide } from './findNextRide';
 import type { Ride } from './Ride';
@@ -51,8 +51,7 @@ export function buildItinerary(space: SearchSpace, rides: Ride[]): Itinerary {
     space.transfers.countLifts(fromStopIndex, 'entry') +
     space.transfers.countLifts(toStopIndex, 'exit');
   for (const transfer of transfers) {
-    const marginSeconds =
-      transfer.streetMeters === null ? 0 : space.transfers.rates.streetMarginSeconds;
+    const marginSeconds = transfer.streetMeters === null ? 0 : STREET_MARGIN_SECONDS;
     walkSeconds += transfer.seconds - marginSeconds;
     liftCount += transfer.liftCount;
   }

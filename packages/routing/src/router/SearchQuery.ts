@@ -31,11 +31,12 @@ export interface SearchQuery {
   deadlineSeconds: number;
   /** Paths that end up to this long after the best one are kept. */
   slackSeconds: number;
-  maxRideCount: number;
   /** The search starts as if a ride had just ended at this stop, and not from the street. */
   startStopIndex?: number;
   /** From a search in the opposite direction over the same space, or over a superset of it. */
   limits?: StopLimits;
+  /** From `computeLowerBounds`, for an interval that contains this query's. */
+  lowerBounds?: Int32Array;
 }
 
 export interface Path {
@@ -43,4 +44,18 @@ export interface Path {
   rides: Ride[];
   /** The search time at which the path reaches the far end of the journey. */
   endSeconds: number;
+}
+
+/** Lists the walks at the end of the journey from which a search in `direction` starts. */
+export function listStartWalks(
+  space: SearchSpace,
+  direction: Direction,
+): { stopIndex: number; walkSeconds: number }[] {
+  const { transfers } = space;
+  const walks = direction.sign > 0 ? space.originWalks : space.destinationWalks;
+  const stationSeconds = direction.sign > 0 ? transfers.entrySeconds : transfers.exitSeconds;
+  return Array.from(walks, ([stopIndex, distanceMeters]) => ({
+    stopIndex,
+    walkSeconds: transfers.getStreetSeconds(distanceMeters) + stationSeconds[stopIndex]!,
+  }));
 }

@@ -8,7 +8,7 @@ const CAN_STOP = CAN_BOARD | CAN_ALIGHT;
 export class ServiceFilter {
   constructor(
     private readonly timetable: Timetable,
-    readonly callFlags: Uint8Array = timetable.copyCallFlags(),
+    readonly callFlags: Uint8Array = timetable.copyRoutingFlags(),
     private readonly isLineUsable: readonly boolean[] = timetable.lines.map(() => true),
     private readonly excludedTrips: readonly number[] = [],
   ) {}

@@ -36,14 +36,11 @@ export class StationWalks {
     return emptyWalks.replacePlatforms(platformIndexById.values(), access);
   }
 
-  /** Returns a copy in which the stations, and any joined to them indoors, follow `access`. */
+  /** Returns a copy in which the stations follow `access`. */
   replaceStations(stationIds: readonly string[], access: WalkSource): StationWalks {
     if (stationIds.length === 0) return this;
     const platforms = stationIds.flatMap((stationId) => this.timetable.listStopIndexes(stationId));
-    const joinedPlatforms = platforms
-      .flatMap((stopIndex) => this.getIncomingChanges().get(stopIndex) ?? [])
-      .map(({ stopIndex }) => stopIndex);
-    return this.replacePlatforms(new Set([...platforms, ...joinedPlatforms]), access);
+    return this.replacePlatforms(platforms, access);
   }
 
   listChanges(stopIndex: number, direction: Direction): readonly Change[] {

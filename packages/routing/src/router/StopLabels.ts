@@ -1,5 +1,3 @@
-import { IndexSet } from './IndexSet';
-
 /** Later than any search time, yet a sum of three is still a small integer to V8. */
 export const UNREACHABLE = 2 ** 28;
 export const NO_INDEX = -1;
@@ -12,7 +10,8 @@ export class StopLabels {
   /** The last ride: an index into the search's boardings, and the call at which it ended. */
   readonly boardingIndexes: Int32Array;
   readonly alightCalls: Int32Array;
-  readonly updatedStops: IndexSet;
+  /** 1 from when a label is set until it is expanded. */
+  readonly isQueued: Uint8Array;
   private limits?: Int32Array;
 
   constructor(stopCount: number) {
@@ -20,7 +19,7 @@ export class StopLabels {
     this.costs = new Int32Array(stopCount);
     this.boardingIndexes = new Int32Array(stopCount);
     this.alightCalls = new Int32Array(stopCount);
-    this.updatedStops = new IndexSet(stopCount);
+    this.isQueued = new Uint8Array(stopCount);
   }
 
   /** A label is only ever replaced by an earlier one, so `limits` prunes at no further cost. */
@@ -28,7 +27,14 @@ export class StopLabels {
     this.limits = limits;
     if (limits) this.seconds.set(limits);
     else this.seconds.fill(UNREACHABLE);
-    this.updatedStops.clear();
+    this.isQueued.fill(0);
+  }
+
+  /** An equal time wins by its cost, unless the search has already continued from the label. */
+  isImprovement(stopIndex: number, seconds: number, cost: number): boolean {
+    const currentSeconds = this.seconds[stopIndex]!;
+    if (seconds !== currentSeconds) return seconds < currentSeconds;
+    return this.isQueued[stopIndex] === 1 && cost < this.costs[stopIndex]!;
   }
 
   setLabel(
@@ -42,7 +48,7 @@ export class StopLabels {
     this.costs[stopIndex] = cost;
     this.boardingIndexes[stopIndex] = boardingIndex;
     this.alightCalls[stopIndex] = alightCall;
-    this.updatedStops.add(stopIndex);
+    this.isQueued[stopIndex] = 1;
   }
 
   /** The exclusive limits that these labels put on a search in the opposite direction. */

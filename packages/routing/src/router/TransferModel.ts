@@ -1,8 +1,10 @@
-import type { PathCost } from '../stations';
-import { FORWARD } from './direction';
+import type { PathCost, StationAccess } from '../stations';
+import { STREET_MARGIN_SECONDS } from '../timetable';
+import { FORWARD, type Direction } from './direction';
 import type { Change, StationWalks } from './StationWalks';
 import type { StopFootpaths } from './stopFootpaths';
 import { UNREACHABLE } from './StopLabels';
+import { buildWalkGraph, type TransferVisitor, type WalkGraph } from './walkGraph';
 
 export interface WalkingRates {
   secondsPerMeter: number;
@@ -10,8 +12,6 @@ export interface WalkingRates {
   stationTimeFactor: number;
   /** A penalty, in addition to the time that a lift takes. */
   secondsPerLift: number;
-  /** Added to every transfer by the street. */
-  streetMarginSeconds: number;
 }
 
 /** The walk between two rides. */
@@ -27,12 +27,15 @@ export class TransferModel {
   /** By stop index: 0 for a bus stop, `UNREACHABLE` for a platform without a usable path. */
   readonly entrySeconds: Int32Array;
   readonly exitSeconds: Int32Array;
-  readonly isPlatform: Uint8Array;
+  private readonly isPlatform: Uint8Array;
+  private readonly walkGraphs = new Map<Direction, WalkGraph>();
 
   constructor(
     readonly stationWalks: StationWalks,
     readonly footpaths: StopFootpaths,
     readonly rates: WalkingRates,
+    /** A model in which no walk is slower than in this one. */
+    private readonly baseModel?: TransferModel,
   ) {
     const stopCount = footpaths.firstFootpathByStop.length - 1;
     this.entrySeconds = new Int32Array(stopCount);
@@ -45,8 +48,27 @@ export class TransferModel {
     });
   }
 
-  replaceRates(rates: Partial<WalkingRates>): TransferModel {
-    return new TransferModel(this.stationWalks, this.footpaths, { ...this.rates, ...rates });
+  /** No rate may be lower than this model's. */
+  raiseRates(rates: Partial<WalkingRates>): TransferModel {
+    return new TransferModel(this.stationWalks, this.footpaths, { ...this.rates, ...rates }, this);
+  }
+
+  /** `access` must allow no path that this model lacks. */
+  restrictStations(stationIds: readonly string[], access: StationAccess): TransferModel {
+    const stationWalks = this.stationWalks.replaceStations(stationIds, access);
+    return new TransferModel(stationWalks, this.footpaths, this.rates, this);
+  }
+
+  /** Lower bounds on the transfers. The street margin is left out: bus hop times spend it. */
+  getMinimumWalks(direction: Direction): WalkGraph {
+    if (this.baseModel) return this.baseModel.getMinimumWalks(direction);
+    const graph =
+      this.walkGraphs.get(direction) ??
+      buildWalkGraph(this.isPlatform.length, (stopIndex, visitor) =>
+        this.visitTransfers(stopIndex, direction, 0, visitor),
+      );
+    this.walkGraphs.set(direction, graph);
+    return graph;
   }
 
   getPathSeconds({ durationSec, liftCount }: PathCost): number {
@@ -62,6 +84,35 @@ export class TransferModel {
     return this.stationWalks.walksByPlatform.get(stopIndex)?.[walk]?.liftCount ?? 0;
   }
 
+  /** Visits every transfer from the stop, in search order. `marginSeconds` applies by the street. */
+  visitTransfers(
+    stopIndex: number,
+    direction: Direction,
+    marginSeconds: number,
+    visitor: TransferVisitor,
+  ): void {
+    if (this.isPlatform[stopIndex]) {
+      for (const change of this.stationWalks.listChanges(stopIndex, direction)) {
+        visitor.visitTransfer(stopIndex, change.stopIndex, this.getPathSeconds(change));
+      }
+    }
+
+    const { firstFootpathByStop, stopIndexes, distancesMeters } = this.footpaths;
+    const toStreetSeconds = direction.sign > 0 ? this.exitSeconds : this.entrySeconds;
+    const fromStreetSeconds = direction.sign > 0 ? this.entrySeconds : this.exitSeconds;
+    const leaveSeconds = toStreetSeconds[stopIndex]! + marginSeconds;
+    const endFootpath = firstFootpathByStop[stopIndex + 1]!;
+    for (let footpath = firstFootpathByStop[stopIndex]!; footpath < endFootpath; footpath++) {
+      const toStopIndex = stopIndexes[footpath]!;
+      const streetSeconds = this.getStreetSeconds(distancesMeters[footpath]!);
+      visitor.visitTransfer(
+        stopIndex,
+        toStopIndex,
+        leaveSeconds + streetSeconds + fromStreetSeconds[toStopIndex]!,
+      );
+    }
+  }
+
   /** Returns the quicker of the change inside the station and the walk by the street. */
   getTransfer(fromStopIndex: number, toStopIndex: number): Transfer {
     const streetMeters = this.findFootpathMeters(fromStopIndex, toStopIndex);
@@ -70,7 +121,7 @@ export class TransferModel {
     if (streetMeters !== undefined) {
       const seconds =
         this.exitSeconds[fromStopIndex]! +
-        this.rates.streetMarginSeconds +
+        STREET_MARGIN_SECONDS +
         this.getStreetSeconds(streetMeters) +
         this.entrySeconds[toStopIndex]!;
       const liftCount =

@@ -29,16 +29,14 @@ export type JourneyEnd = Coordinates & { id: string };
 const MAX_END_WALKS_METERS = [1500, 4000];
 /** How much further than the nearest site a bus stop may be. */
 const MAX_BUS_STOP_DETOUR_METERS = 700;
-const STREET_MARGIN_SECONDS = 60;
 /** Lifts and escalators do not follow the pace, so it matters less inside a station. */
 const STATION_TIME_FACTORS: Record<WalkingPace, number> = { slow: 1.3, average: 1, fast: 0.85 };
 
-export function getWalkingRates(walkingPace: WalkingPace): WalkingRates {
+function getWalkingRates(walkingPace: WalkingPace): WalkingRates {
   return {
     secondsPerMeter: 1 / WALKING_METERS_PER_SECOND[walkingPace],
     stationTimeFactor: STATION_TIME_FACTORS[walkingPace],
     secondsPerLift: 0,
-    streetMarginSeconds: STREET_MARGIN_SECONDS,
   };
 }
 
@@ -61,6 +59,10 @@ export class TransitRouter {
   private readonly footpaths = new LRUCache<boolean, StopFootpaths>({
     max: 2,
     memoMethod: (isStepFree) => this.buildFootpaths(isStepFree),
+  });
+  private readonly transferModels = new LRUCache<string, TransferModel, TravelOptions>({
+    max: 12,
+    memoMethod: (_key, _staleModel, { context }) => this.buildTransferModel(context),
   });
   private readonly boardingFilters = new LRUCache<string, ServiceFilter, AccessNeeds>({
     max: 16,
@@ -98,11 +100,7 @@ export class TransitRouter {
       filter: this.boardingFilters
         .memo(boardingKey, { context: options })
         .excludeLines(({ id, mode }) => id === CYCLE_SHUTTLE_LINE_ID || !modes.includes(mode)),
-      transfers: new TransferModel(
-        this.stationWalks.memo(profile),
-        this.footpaths.memo(isStepFree),
-        getWalkingRates(walkingPace),
-      ),
+      transfers: this.transferModels.memo(`${profile} ${walkingPace}`, { context: options }),
     };
   }
 
@@ -122,6 +120,16 @@ export class TransitRouter {
       if (walks.size > 0) break;
     }
     return walks;
+  }
+
+  private buildTransferModel({ access, walkingPace }: TravelOptions): TransferModel {
+    const profile = getPathProfile(access);
+    const footpaths = this.footpaths.memo(isStairFree(profile));
+    return new TransferModel(
+      this.stationWalks.memo(profile),
+      footpaths,
+      getWalkingRates(walkingPace),
+    );
   }
 
   private buildFootpaths(isStepFree: boolean): StopFootpaths {

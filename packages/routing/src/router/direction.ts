@@ -54,3 +54,12 @@ export function getEndSeconds(
 ): number {
   return sign > 0 ? times.arriveSeconds : -times.departSeconds;
 }
+
+/** Converts two search times to an interval in seconds from the reference instant. */
+export function getInterval(
+  { sign }: Direction,
+  startSeconds: number,
+  endSeconds: number,
+): [fromSeconds: number, toSeconds: number] {
+  return sign > 0 ? [startSeconds, endSeconds] : [-endSeconds, -startSeconds];
+}

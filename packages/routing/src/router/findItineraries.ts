@@ -2,21 +2,21 @@ import { SECONDS_PER_MINUTE } from '@alight/core';
 
 import type { Timetable, TimetableLine } from '../timetable';
 import { getEndSeconds, reverseDirection, type Direction } from './direction';
-import { findFastestPaths, MAX_RIDE_COUNT } from './findFastestPaths';
 import { buildItinerary, scheduleItinerary, type Itinerary } from './Itinerary';
 import type { Raptor } from './Raptor';
-import type { Path, SearchQuery, SearchSpace } from './SearchQuery';
+import { searchFastestPath } from './searchFastestPath';
+import type { SearchQuery, SearchSpace } from './SearchQuery';
 import { UNREACHABLE } from './StopLabels';
 import type { WalkingRates } from './TransferModel';
 
 /** How much later than the fastest an alternative route may end. */
-const SLACK_SECONDS = 15 * SECONDS_PER_MINUTE;
+const SLACK_SECONDS = 12 * SECONDS_PER_MINUTE;
 const CHANGE_PENALTY_SECONDS = 4 * SECONDS_PER_MINUTE;
 const WALK_PENALTY_FACTOR = 0.5;
 const LIFT_PENALTY_SECONDS = 5 * SECONDS_PER_MINUTE;
 const LEAST_WALKING_FACTOR = 3;
-const MAX_BUS_ONLY_RIDE_COUNT = 2;
-const MAX_ITINERARY_COUNT = 24;
+const MAX_BUS_RIDE_COUNT = 2;
+const MAX_ITINERARY_COUNT = 16;
 
 export interface ItineraryQuery {
   space: SearchSpace;
@@ -63,7 +63,7 @@ function penalizeWalks(
   fastest: Itinerary,
   rates: Partial<WalkingRates>,
 ): SearchQuery {
-  const space = { ...query.space, transfers: query.space.transfers.replaceRates(rates) };
+  const space = { ...query.space, transfers: query.space.transfers.raiseRates(rates) };
   const penaltySeconds = buildItinerary(space, fastest.rides).walkSeconds - fastest.walkSeconds;
   return { ...query, space, startSeconds: -penaltySeconds };
 }
@@ -74,9 +74,8 @@ function listVariantQueries(
   fastest: Itinerary,
   shouldMinimizeLifts: boolean,
 ): SearchQuery[] {
-  const { space, direction } = query;
+  const { space } = query;
   const { secondsPerMeter, stationTimeFactor } = space.transfers.rates;
-  const durationSeconds = fastest.arriveSeconds - fastest.departSeconds;
 
   const withoutOneLine = fastest.rides
     .map(({ lineIndex }) => timetable.lines[lineIndex]!)
@@ -90,69 +89,58 @@ function listVariantQueries(
     shouldMinimizeLifts && fastest.liftCount > 0
       ? [penalizeWalks(query, fastest, { secondsPerLift: LIFT_PENALTY_SECONDS })]
       : [];
-  // The flat fare makes this the cheapest, and it needs no lift, so it may take much longer.
-  const busAndTramOnly = {
+  return [...withoutOneLine, leastWalking, ...fewestLifts];
+}
+
+/** Buses and trams have the lowest fare and need no lift, so they may take twice as long. */
+function buildBusQuery(query: SearchQuery, fastest: Itinerary): SearchQuery {
+  return {
     ...query,
-    space: excludeLines(space, ({ mode }) => mode !== 'bus' && mode !== 'tram'),
+    space: excludeLines(query.space, ({ mode }) => mode !== 'bus' && mode !== 'tram'),
     limits: undefined,
-    maxRideCount: MAX_BUS_ONLY_RIDE_COUNT,
-    deadlineSeconds: getEndSeconds(fastest, direction) + durationSeconds + SLACK_SECONDS,
+    deadlineSeconds: query.deadlineSeconds + fastest.arriveSeconds - fastest.departSeconds,
   };
-  return [...withoutOneLine, leastWalking, ...fewestLifts, busAndTramOnly];
 }
 
 /**
- * Finds the fastest itinerary and candidates for the alternatives to it. Only the first search
- * covers the network. The second runs the other way within the labels of the first, which leaves
- * the stops that can be on a journey within `SLACK_SECONDS` of the fastest; the variants search those.
+ * Finds the fastest itinerary and candidates for the alternatives to it. Only the first search can
+ * cover the network. The second runs the other way within the labels of the first, which leaves the
+ * stops that can be on a journey within `SLACK_SECONDS` of the fastest; the rest search only those.
  */
 export function findItineraries(
   raptor: Raptor,
   { space, direction, shouldMinimizeLifts }: ItineraryQuery,
 ): Itinerary[] {
   const { timetable } = raptor;
-  const buildItineraries = (paths: Path[]) =>
-    paths.map(({ rides }) => buildItinerary(space, rides));
-  const outward = buildItineraries(
-    findFastestPaths(raptor, { space, direction, slackSeconds: SLACK_SECONDS }),
-  );
-  const [fastest] = outward;
-  if (!fastest) return [];
+  const result = searchFastestPath(raptor, { space, direction, slackSeconds: SLACK_SECONDS });
+  if (!result) return [];
+  const deadlineSeconds = result.path.endSeconds + SLACK_SECONDS;
+  const searchItineraries = (query: SearchQuery, maxRideCount = result.path.rides.length + 1) =>
+    raptor.findPaths(query, maxRideCount).map(({ rides }) => buildItinerary(space, rides));
 
-  const deadlineSeconds = getEndSeconds(fastest, direction) + SLACK_SECONDS;
-  const maxRideCount = Math.min(fastest.rides.length + 2, MAX_RIDE_COUNT);
-  const inward = buildItineraries(
-    raptor.findPaths({
-      space,
-      direction: reverseDirection(direction),
-      startSeconds: -deadlineSeconds,
-      deadlineSeconds: 0,
-      slackSeconds: UNREACHABLE,
-      maxRideCount,
-      limits: raptor.buildOppositeLimits(),
-    }),
-  );
-
-  const limits = raptor.buildOppositeLimits();
-  const query = {
+  const inward = searchItineraries({
     space,
-    direction,
-    startSeconds: 0,
-    deadlineSeconds,
-    slackSeconds: 0,
-    maxRideCount,
-    limits,
-  };
+    direction: reverseDirection(direction),
+    startSeconds: -deadlineSeconds,
+    deadlineSeconds: 0,
+    slackSeconds: UNREACHABLE,
+    limits: raptor.buildOppositeLimits(),
+  });
+  const limits = raptor.buildOppositeLimits();
+  const query = { space, direction, startSeconds: 0, deadlineSeconds, slackSeconds: 0, limits };
+  const outward = searchItineraries({ ...query, slackSeconds: SLACK_SECONDS });
+  const fastest = outward[0]!;
   const variants = listVariantQueries(timetable, query, fastest, shouldMinimizeLifts).flatMap(
-    (variant) => buildItineraries(raptor.findPaths(variant)),
+    (variant) => searchItineraries(variant),
   );
+  const byBus = searchItineraries(buildBusQuery(query, fastest), MAX_BUS_RIDE_COUNT);
 
   const fastestByRideCount = outward.filter(
     (itinerary) =>
       itinerary === outward.find(({ rides }) => rides.length <= itinerary.rides.length),
   );
   const others = keepBestByLines([...outward, ...inward], direction).slice(0, MAX_ITINERARY_COUNT);
-  return [...new Set([...fastestByRideCount, ...variants, ...others])].flatMap(
+  return [...new Set([...fastestByRideCount, ...variants, ...byBus, ...others])].flatMap(
     (itinerary) => scheduleItinerary(timetable, space, itinerary, direction) ?? [],
   );
 }

@@ -1,11 +1,11 @@
 export { BACKWARD, FORWARD, getEndSeconds, type Direction } from './direction';
-export * from './findFastestPaths';
 export * from './findItineraries';
 export * from './findNextRide';
 export * from './Itinerary';
 export type { LineSection } from './lineSections';
 export * from './Raptor';
 export * from './Ride';
+export * from './searchFastestPath';
 export * from './SearchQuery';
 export * from './ServiceFilter';
 export * from './StationWalks';

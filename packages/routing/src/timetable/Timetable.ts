@@ -1,6 +1,13 @@
 import { DAYS_PER_WEEK } from '@alight/core';
 
-import type { CallEvent, Stop, TimetableData, TimetableLine } from './timetableData';
+import type { HopData } from './hops';
+import {
+  CAN_BOARD,
+  type CallEvent,
+  type Stop,
+  type TimetableData,
+  type TimetableLine,
+} from './timetableData';
 
 /** A station or a bus stop: the unit that has one position on the street. */
 export function getSiteId(stop: Stop): string {
@@ -13,14 +20,19 @@ export class Timetable {
   readonly lines: readonly TimetableLine[];
   readonly stops: readonly Stop[];
   readonly patternCount: number;
+  readonly callCount: number;
+  /** The latest arrival of any trip, in seconds from the start of its service date. */
   readonly lastArrivalSeconds: number;
+  readonly hops: HopData;
   private readonly stopIndexesBySiteId = new Map<string, number[]>();
 
   constructor(private readonly data: TimetableData) {
     this.isApproximate = data.isApproximate;
     this.lines = data.lines;
     this.stops = data.stops;
-    this.lastArrivalSeconds = data.lastArrivalSeconds;
+    this.lastArrivalSeconds = data.lastSecondsByPatternDay.reduce((a, b) => Math.max(a, b), 0);
+    this.hops = data.hops;
+    this.callCount = data.callFlags.length;
     this.patternCount = data.patternLineIndexes.length;
     data.stops.forEach((stop, stopIndex) => {
       const siteId = getSiteId(stop);
@@ -96,8 +108,12 @@ export class Timetable {
     return this.data.callFlags[callIndex]!;
   }
 
-  copyCallFlags(): Uint8Array {
-    return new Uint8Array(this.data.callFlags);
+  /** Copies the call flags for routing, where a departure from a last call leads nowhere. */
+  copyRoutingFlags(): Uint8Array {
+    const callFlags = new Uint8Array(this.data.callFlags);
+    for (const endCall of this.data.firstCallByPattern.subarray(1))
+      callFlags[endCall - 1]! &= ~CAN_BOARD;
+    return callFlags;
   }
 
   getFirstTrip(patternIndex: number, weekdayIndex: number): number {
@@ -106,6 +122,20 @@ export class Timetable {
 
   getEndTrip(patternIndex: number, weekdayIndex: number): number {
     return this.getFirstTrip(patternIndex, weekdayIndex + 1);
+  }
+
+  /** False if no trip of the pattern is under way between the two times of the service date. */
+  isPatternRunning(
+    patternIndex: number,
+    weekdayIndex: number,
+    minSeconds: number,
+    maxSeconds: number,
+  ): boolean {
+    const index = patternIndex * DAYS_PER_WEEK + weekdayIndex;
+    return (
+      this.data.firstSecondsByPatternDay[index]! <= maxSeconds &&
+      this.data.lastSecondsByPatternDay[index]! >= minSeconds
+    );
   }
 
   /** Seconds from the start of the service date. `position` counts calls from the first. */
@@ -126,13 +156,22 @@ export class Timetable {
     event: CallEvent,
     minSeconds: number,
   ): number {
+    if (firstTrip === endTrip) return endTrip;
+    // Profiles are scattered in memory, so the binary search reads only start times, assuming the
+    // middle trip's run time. The two loops after it correct the result.
+    const { tripStartSeconds } = this.data;
+    const sampleTrip = (firstTrip + endTrip) >> 1;
+    const runSeconds =
+      this.getTripSeconds(sampleTrip, position, event) - tripStartSeconds[sampleTrip]!;
     let low = firstTrip;
     let high = endTrip;
     while (low < high) {
       const middle = (low + high) >> 1;
-      if (this.getTripSeconds(middle, position, event) < minSeconds) low = middle + 1;
+      if (tripStartSeconds[middle]! + runSeconds < minSeconds) low = middle + 1;
       else high = middle;
     }
+    while (low > firstTrip && this.getTripSeconds(low - 1, position, event) >= minSeconds) low--;
+    while (low < endTrip && this.getTripSeconds(low, position, event) < minSeconds) low++;
     return low;
   }
 }

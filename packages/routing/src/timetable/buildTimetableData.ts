@@ -1,17 +1,11 @@
+import { buildHopData } from './buildHopData';
 import { partitionTrips } from './partitionTrips';
+import { buildRangeOffsets } from './rangeOffsets';
 import { CAN_ALIGHT, CAN_BOARD, type TimetableData } from './timetableData';
-import type { PatternInput, TimetableInput } from './timetableInput';
+import { getLastArrivalSeconds, type PatternInput, type TimetableInput } from './timetableInput';
 
 const MAX_PROFILE_SECONDS = 0xffff;
-
-/** Returns the start of each range and a final sentinel: `[2, 3]` gives `[0, 2, 5]`. */
-export function buildRangeOffsets(rangeLengths: number[]): Uint32Array {
-  const offsets = new Uint32Array(rangeLengths.length + 1);
-  rangeLengths.forEach((length, index) => {
-    offsets[index + 1] = offsets[index]! + length;
-  });
-  return offsets;
-}
+const NO_TRIP_SECONDS = 2 ** 29;
 
 function createIndexLookup(items: { id: string }[], idName: string): (id: string) => number {
   const indexById = new Map(items.map(({ id }, index) => [id, index]));
@@ -42,33 +36,32 @@ function appendProfiles({ lineId, calls, profiles }: PatternInput, profileSecond
   });
 }
 
-function getLastArrivalSeconds({ trips, profiles }: PatternInput): number {
-  return trips.reduce(
-    (lastSeconds, { startSeconds, profileIndex }) =>
-      Math.max(lastSeconds, startSeconds + profiles[profileIndex]!.arrivalSeconds.at(-1)!),
-    0,
-  );
-}
-
 export function buildTimetableData(input: TimetableInput): TimetableData {
   const { isApproximate, lines, stops } = input;
   const getLineIndex = createIndexLookup(lines, 'lineId');
   const getStopIndex = createIndexLookup(stops, 'stopId');
   const profileSeconds: number[] = [];
-  let lastArrivalSeconds = 0;
 
-  const patterns = Array.from(input.patterns).flatMap((pattern) => {
+  const inputPatterns = [...input.patterns];
+  const patterns = inputPatterns.flatMap((pattern) => {
     const lineIndex = getLineIndex(pattern.lineId);
-    lastArrivalSeconds = Math.max(lastArrivalSeconds, getLastArrivalSeconds(pattern));
     const profileOffsets = appendProfiles(pattern, profileSeconds);
+    const departureCount = pattern.calls.length - (pattern.continuesOnward ? 0 : 1);
     const calls = pattern.calls.map(({ stopId, canBoard, canAlight }, position) => ({
       stopIndex: getStopIndex(stopId),
       flags:
-        (canBoard && position < pattern.calls.length - 1 ? CAN_BOARD : 0) |
+        (canBoard && position < departureCount ? CAN_BOARD : 0) |
         (canAlight && position > 0 ? CAN_ALIGHT : 0),
     }));
     return partitionTrips(pattern).map((weeklyTrips) => {
-      return { lineIndex, headsign: pattern.headsign, calls, weeklyTrips, profileOffsets };
+      return {
+        lineIndex,
+        headsign: pattern.headsign,
+        profiles: pattern.profiles,
+        calls,
+        weeklyTrips,
+        profileOffsets,
+      };
     });
   });
 
@@ -81,11 +74,21 @@ export function buildTimetableData(input: TimetableInput): TimetableData {
     isApproximate,
     lines,
     stops,
-    lastArrivalSeconds,
     patternLineIndexes: Uint16Array.from(patterns, ({ lineIndex }) => lineIndex),
     patternHeadsigns: patterns.map(({ headsign }) => headsign),
     firstCallByPattern: buildRangeOffsets(patterns.map((pattern) => pattern.calls.length)),
     firstTripByPatternDay: buildRangeOffsets(dailyTrips.map(({ length }) => length)),
+    firstSecondsByPatternDay: Int32Array.from(
+      dailyTrips,
+      ([trip]) => trip?.startSeconds ?? NO_TRIP_SECONDS,
+    ),
+    lastSecondsByPatternDay: Int32Array.from(
+      patterns.flatMap(({ weeklyTrips, profiles }) =>
+        weeklyTrips.map((trips) =>
+          trips.length > 0 ? getLastArrivalSeconds(trips.at(-1)!, profiles) : -NO_TRIP_SECONDS,
+        ),
+      ),
+    ),
     callStopIndexes: Uint32Array.from(calls, ({ stopIndex }) => stopIndex),
     callPatternIndexes: Uint32Array.from(
       patterns.flatMap((pattern, patternIndex) => pattern.calls.map(() => patternIndex)),
@@ -100,5 +103,6 @@ export function buildTimetableData(input: TimetableInput): TimetableData {
       ),
     ),
     profileSeconds: Uint16Array.from(profileSeconds),
+    hops: buildHopData(inputPatterns, stops, getStopIndex),
   };
 }

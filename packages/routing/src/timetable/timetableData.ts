@@ -1,5 +1,7 @@
 import type { Coordinates, TransitMode } from '@alight/core';
 
+import type { HopData } from './hops';
+
 export interface TimetableLine {
   id: string;
   /** "Victoria", "N29", "Thameslink". */
@@ -40,8 +42,6 @@ export interface TimetableData {
   isApproximate: boolean;
   lines: TimetableLine[];
   stops: Stop[];
-  /** The latest arrival of any trip, in seconds from the start of its service date. */
-  lastArrivalSeconds: number;
 
   patternLineIndexes: Uint16Array;
   patternHeadsigns: string[];
@@ -51,6 +51,9 @@ export interface TimetableData {
    * it runs. The trips of a range are sorted and never overtake each other.
    */
   firstTripByPatternDay: Uint32Array;
+  /** The first departure and last arrival of each such range; an empty interval if it has no trip. */
+  firstSecondsByPatternDay: Int32Array;
+  lastSecondsByPatternDay: Int32Array;
 
   callStopIndexes: Uint32Array;
   callPatternIndexes: Uint32Array;
@@ -66,4 +69,6 @@ export interface TimetableData {
   tripProfileOffsets: Uint32Array;
   /** An arrival and a departure for each call, in seconds from the trip's start. */
   profileSeconds: Uint16Array;
+
+  hops: HopData;
 }

@@ -25,6 +25,8 @@ export interface PatternInput {
   lineId: string;
   headsign: string;
   calls: CallInput[];
+  /** The trips leave the network after the last call, which is therefore a departure too. */
+  continuesOnward?: boolean;
   profiles: RunTimeProfile[];
   /** In any order. They may overtake each other. */
   trips: TripInput[];
@@ -35,4 +37,8 @@ export interface TimetableInput {
   lines: TimetableLine[];
   stops: Stop[];
   patterns: Iterable<PatternInput>;
+}
+
+export function getLastArrivalSeconds(trip: TripInput, profiles: RunTimeProfile[]): number {
+  return trip.startSeconds + profiles[trip.profileIndex]!.arrivalSeconds.at(-1)!;
 }

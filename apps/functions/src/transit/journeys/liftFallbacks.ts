@@ -3,7 +3,7 @@ import {
   FORWARD,
   getEgressSeconds,
   listTransfers,
-  MAX_RIDE_COUNT,
+  searchFastestPath,
   type Itinerary,
   type Path,
   type Ride,
@@ -53,16 +53,21 @@ function findOnwardPath(
   space: SearchSpace,
   { toStopIndex, arriveSeconds }: Ride,
 ): Path | undefined {
-  const deadlineSeconds = arriveSeconds + HORIZON_SECONDS;
-  const paths = network.router.raptor.findPaths({
+  const { raptor } = network.router;
+  const start = {
     space,
     direction: FORWARD,
     startStopIndex: toStopIndex,
     startSeconds: arriveSeconds,
-    deadlineSeconds,
-    slackSeconds: 0,
-    maxRideCount: MAX_RIDE_COUNT,
-  });
+  };
+  const deadlineSeconds = arriveSeconds + HORIZON_SECONDS;
+  const fastest = searchFastestPath(raptor, start, [HORIZON_SECONDS]);
+  const paths = fastest
+    ? raptor.findPaths(
+        { ...fastest.query, deadlineSeconds: fastest.path.endSeconds + RIDE_PENALTY_SECONDS },
+        fastest.path.rides.length,
+      )
+    : [];
   if (space.destinationWalks.has(toStopIndex)) {
     paths.push({ rides: [], endSeconds: arriveSeconds + getEgressSeconds(space, toStopIndex) });
   }

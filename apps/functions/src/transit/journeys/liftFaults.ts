@@ -1,10 +1,5 @@
 import type { Lift } from '@alight/core';
-import {
-  TransferModel,
-  type Itinerary,
-  type SearchSpace,
-  type StationAccess,
-} from '@alight/routing';
+import type { Itinerary, SearchSpace, StationAccess } from '@alight/routing';
 
 import type { PlanContext } from './PlanContext';
 import { listPathEnds } from './stationPathEnds';
@@ -45,7 +40,6 @@ export function removeLifts(
   access: StationAccess,
 ): SearchSpace {
   if (context.profile === 'unrestricted' || liftIds.length === 0) return space;
-  const { stationWalks, footpaths, rates } = space.transfers;
-  const remainingWalks = stationWalks.replaceStations(listLiftStationIds(context, liftIds), access);
-  return { ...space, transfers: new TransferModel(remainingWalks, footpaths, rates) };
+  const stationIds = listLiftStationIds(context, liftIds);
+  return { ...space, transfers: space.transfers.restrictStations(stationIds, access) };
 }

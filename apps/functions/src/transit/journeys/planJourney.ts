@@ -1,6 +1,5 @@
 import {
   formatLondonIso,
-  getDistanceMeters,
   getEpochMs,
   getServiceDate,
   isBankHoliday,
@@ -11,12 +10,11 @@ import {
   type ParsedJourneyRequest,
 } from '@alight/core';
 
+import { isSameLocation } from '../locations/isSameLocation';
 import type { TransitDependencies } from '../TransitDependencies';
 import { explainNoJourney } from './explainNoJourney';
 import { findJourneys, type JourneyResults } from './findJourneys';
 import { buildPlanContext, type PlanContext } from './PlanContext';
-
-const SAME_LOCATION_METERS = 5;
 
 /** "Earlier" arrives before the first journey with a ride, and "Later" leaves after it. */
 function getPaging(journeys: Journey[]): Pick<JourneysResponse, 'earlier' | 'later'> {
@@ -53,7 +51,7 @@ export async function planJourney(
   request: ParsedJourneyRequest,
 ): Promise<JourneysResponse> {
   const context = buildPlanContext(dependencies, request, await dependencies.feed.getDisruptions());
-  if (getDistanceMeters(context.from, context.to) < SAME_LOCATION_METERS) {
+  if (isSameLocation(context.from, context.to)) {
     return { ...buildResponse(context, { journeys: [], adjustments: [] }), reason: 'sameLocation' };
   }
   const response = buildResponse(context, await findJourneys(context));

@@ -87,6 +87,21 @@ function removePointless(candidates: Candidate[], shouldMinimizeLifts: boolean):
     );
 }
 
+/** Ride for ride, the two have the same line or the same two ends. */
+function isSameRoute(candidate: Candidate, other: Candidate): boolean {
+  return (
+    candidate.rides.length === other.rides.length &&
+    candidate.isUnreliable === other.isUnreliable &&
+    candidate.rides.every(({ lineIndex }, rideIndex) => {
+      const siteIds = candidate.siteIdsByRide[rideIndex]!;
+      const otherSiteIds = other.siteIdsByRide[rideIndex]!;
+      const hasSameEnds = siteIds[0] === otherSiteIds[0] && siteIds.at(-1) === otherSiteIds.at(-1);
+      const hasSameFare = candidate.farePence === other.farePence;
+      return lineIndex === other.rides[rideIndex]!.lineIndex || (hasSameEnds && hasSameFare);
+    })
+  );
+}
+
 /** The share of riding time that `candidate` spends between sites that `other` also calls at. */
 function getSharedFraction(candidate: Candidate, other: Candidate): number {
   const otherSiteIds = other.siteIdsByRide.flat();
@@ -141,11 +156,21 @@ export function selectCandidates(
     ...(shouldMinimizeLifts ? [LIFTS] : []),
     ...COMMON_CRITERIA,
   ]) {
-    const improvement = findImprovement(criterion, listWithin(criterion.allowance), chosen);
+    // The same lines with another interchange are a different result only if that saves a lift.
+    const eligible = listWithin(criterion.allowance).filter(
+      (candidate) => criterion === LIFTS || !chosen.some((other) => isSameRoute(candidate, other)),
+    );
+    const improvement = findImprovement(criterion, eligible, chosen);
     if (improvement) chosen.push(improvement);
   }
   for (const candidate of listWithin(OTHER_ROUTE_ALLOWANCE)) {
-    if (chosen.every((other) => getSharedFraction(candidate, other) < MAX_SHARED_FRACTION))
+    if (
+      chosen.every(
+        (other) =>
+          !isSameRoute(candidate, other) &&
+          getSharedFraction(candidate, other) < MAX_SHARED_FRACTION,
+      )
+    )
       chosen.push(candidate);
   }
   return chosen.slice(0, maxCount);

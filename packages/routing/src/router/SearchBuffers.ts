@@ -1,0 +1,29 @@
+import type { Timetable } from '../timetable';
+import { NO_INDEX, StopLabels } from './StopLabels';
+
+/**
+ * The arrays that every search reuses. Alighting and being ready to board have separate labels
+ * because transfers are not transitive: an arrival by vehicle can walk on, and one on foot cannot.
+ */
+export class SearchBuffers {
+  readonly ready: StopLabels;
+  readonly alighted: StopLabels;
+  /** By stop: the walk to the far end of the journey. */
+  readonly endWalkSeconds: Int32Array;
+  readonly zeroBounds: Int32Array;
+  private readonly boardingsByDay: Int32Array[] = [];
+
+  constructor(private readonly timetable: Timetable) {
+    const stopCount = timetable.stops.length;
+    this.ready = new StopLabels(stopCount);
+    this.alighted = new StopLabels(stopCount);
+    this.endWalkSeconds = new Int32Array(stopCount);
+    this.zeroBounds = new Int32Array(stopCount);
+  }
+
+  /** Returns an array with `NO_INDEX` for each call. Each of a search's days has its own. */
+  resetBoardings(dayIndex: number): Int32Array {
+    this.boardingsByDay[dayIndex] ??= new Int32Array(this.timetable.callCount);
+    return this.boardingsByDay[dayIndex].fill(NO_INDEX);
+  }
+}

@@ -1,0 +1,156 @@
+import type { ServiceDay, Timetable } from '../timetable';
+import type { Direction } from './direction';
+import { findNextTrip } from './findNextTrip';
+import type { DatedTrip } from './Ride';
+import type { ServiceFilter } from './ServiceFilter';
+import { NO_INDEX, type StopLabels } from './StopLabels';
+
+/** The start of a ride, linked to the end of the ride before it. */
+export interface Boarding extends DatedTrip {
+  boardCall: number;
+  /** The cost of a label on this ride is this plus the label's search time. */
+  costOffset: number;
+  previousBoardingIndex: number;
+  previousAlightCall: number;
+}
+
+/** The search that a `TripScanner` works for. */
+export interface ScanTarget {
+  readonly ready: StopLabels;
+  readonly boardings: Boarding[];
+  /** The boardings from this index on belong to the current round. */
+  readonly firstOpenBoarding: number;
+  canMeetDeadline(stopIndex: number, seconds: number): boolean;
+  relaxAlighting(stopIndex: number, seconds: number, cost: number, alightCall: number): void;
+}
+
+/** Boards and rides the trips of one service day. */
+export class TripScanner {
+  /** 1 for each pattern that the filter allows and that runs during the search. */
+  private readonly isPatternUsable: Uint8Array;
+
+  constructor(
+    private readonly timetable: Timetable,
+    private readonly filter: ServiceFilter,
+    private readonly direction: Direction,
+    private readonly day: ServiceDay,
+    [fromSeconds, toSeconds]: [number, number],
+    /** By call: the boarding of the earliest trip that has been ridden from there. */
+    private readonly boardingByCall: Int32Array,
+    private readonly target: ScanTarget,
+  ) {
+    const minSeconds = fromSeconds - day.startSeconds;
+    const maxSeconds = toSeconds - day.startSeconds;
+    this.isPatternUsable = new Uint8Array(timetable.patternCount);
+    for (let patternIndex = 0; patternIndex < timetable.patternCount; patternIndex++) {
+      if (
+        timetable.isPatternRunning(patternIndex, day.weekdayIndex, minSeconds, maxSeconds) &&
+        filter.hasLine(timetable.getLineIndex(patternIndex))
+      ) {
+        this.isPatternUsable[patternIndex] = 1;
+      }
+    }
+  }
+
+  /** Rides every pattern from the stop's `ready` label. */
+  scanStop(stopIndex: number): void {
+    const { timetable, filter, isPatternUsable } = this;
+    const callCount = timetable.countStopCalls(stopIndex);
+    for (let position = 0; position < callCount; position++) {
+      const callIndex = timetable.getStopCall(stopIndex, position);
+      const patternIndex = timetable.getCallPatternIndex(callIndex);
+      if (
+        isPatternUsable[patternIndex] &&
+        filter.callFlags[callIndex]! & this.direction.boardFlag
+      ) {
+        this.boardPattern(stopIndex, patternIndex, callIndex);
+      }
+    }
+  }
+
+  private boardPattern(stopIndex: number, patternIndex: number, callIndex: number): void {
+    const { timetable, day } = this;
+    const { ready, boardings } = this.target;
+    const position = callIndex - timetable.getFirstCall(patternIndex);
+    const readySeconds = ready.seconds[stopIndex]!;
+
+    const tripIndex = this.findUsefulTrip(patternIndex, callIndex, readySeconds);
+    if (tripIndex === NO_INDEX) return;
+
+    const boardSeconds = this.getBoardSeconds(tripIndex, position);
+    const costOffset = ready.costs[stopIndex]! - boardSeconds;
+    if (
+      !this.target.canMeetDeadline(stopIndex, boardSeconds) ||
+      !this.isImprovement(callIndex, tripIndex, costOffset)
+    )
+      return;
+    boardings.push({
+      tripIndex,
+      dayStartSeconds: day.startSeconds,
+      boardCall: callIndex,
+      costOffset,
+      previousBoardingIndex: ready.boardingIndexes[stopIndex]!,
+      previousAlightCall: ready.alightCalls[stopIndex]!,
+    });
+    this.rideTrip(patternIndex, boardings.length - 1);
+  }
+
+  /** The first trip that can be caught, unless an earlier one has been ridden from the call. */
+  private findUsefulTrip(patternIndex: number, callIndex: number, readySeconds: number): number {
+    const { timetable, filter, direction, day } = this;
+    const riddenIndex = this.boardingByCall[callIndex]!;
+    if (riddenIndex === NO_INDEX)
+      return findNextTrip(timetable, filter, direction, day, callIndex, readySeconds);
+
+    const position = callIndex - timetable.getFirstCall(patternIndex);
+    const firstTrip = timetable.getFirstTrip(patternIndex, day.weekdayIndex);
+    const endTrip = timetable.getEndTrip(patternIndex, day.weekdayIndex);
+    let usefulTrip = NO_INDEX;
+    let { tripIndex } = this.target.boardings[riddenIndex]!;
+    for (; tripIndex >= firstTrip && tripIndex < endTrip; tripIndex -= direction.sign) {
+      if (this.getBoardSeconds(tripIndex, position) < readySeconds) break;
+      if (filter.hasTrip(tripIndex)) usefulTrip = tripIndex;
+    }
+    return usefulTrip;
+  }
+
+  private rideTrip(patternIndex: number, boardingIndex: number): void {
+    const { timetable, target } = this;
+    const { sign, alightFlag, closedFlag, alightEvent } = this.direction;
+    const { tripIndex, dayStartSeconds, boardCall, costOffset } = target.boardings[boardingIndex]!;
+    const firstCall = timetable.getFirstCall(patternIndex);
+    const lastCall = sign > 0 ? timetable.getEndCall(patternIndex) - 1 : firstCall;
+
+    let callIndex = boardCall;
+    do {
+      this.boardingByCall[callIndex] = boardingIndex;
+      callIndex += sign;
+      const flags = this.filter.callFlags[callIndex]!;
+      const stopIndex = timetable.getCallStopIndex(callIndex);
+      const seconds =
+        sign *
+        (dayStartSeconds + timetable.getTripSeconds(tripIndex, callIndex - firstCall, alightEvent));
+      if (flags & closedFlag || !target.canMeetDeadline(stopIndex, seconds)) return;
+      if (flags & alightFlag)
+        target.relaxAlighting(stopIndex, seconds, costOffset + seconds, callIndex);
+    } while (callIndex !== lastCall && this.isImprovement(callIndex, tripIndex, costOffset));
+  }
+
+  /** Riding the same trip again at a lower cost removes doubling back and needless walking. */
+  private isImprovement(callIndex: number, tripIndex: number, costOffset: number): boolean {
+    const riddenIndex = this.boardingByCall[callIndex]!;
+    if (riddenIndex === NO_INDEX) return true;
+    const ridden = this.target.boardings[riddenIndex]!;
+    if (tripIndex !== ridden.tripIndex)
+      return this.direction.sign * (tripIndex - ridden.tripIndex) < 0;
+    return riddenIndex >= this.target.firstOpenBoarding && costOffset < ridden.costOffset;
+  }
+
+  private getBoardSeconds(tripIndex: number, position: number): number {
+    const { sign, boardEvent } = this.direction;
+    return (
+      sign *
+      (this.day.startSeconds + this.timetable.getTripSeconds(tripIndex, position, boardEvent))
+    );
+  }
+}

@@ -1,0 +1,61 @@
+import { DAYS_PER_WEEK, SECONDS_PER_HOUR } from '@alight/core';
+
+import type { ServiceDay } from './serviceDays';
+
+/**
+ * Added to every transfer by the street, and so to every transfer to or from a bus. Bus times are
+ * rounded to minutes, so the shortest time of most bus hops is zero; this margin is what allows
+ * their lower bounds to be higher.
+ */
+export const STREET_MARGIN_SECONDS = 60;
+
+export const NO_SERVICE_SECONDS = 0xffff;
+
+/** Band `b` starts at `b` times this and lasts twice as long, so one band covers any such interval. */
+export const BAND_STEP_SECONDS = 3 * SECONDS_PER_HOUR;
+
+/** Stop `s` owns the entries from `firstEntryByStop[s]` up to `firstEntryByStop[s + 1]`. */
+export interface HopAdjacency {
+  firstEntryByStop: Uint32Array;
+  hopIndexes: Uint32Array;
+  /** The other end of the hop. */
+  stopIndexes: Uint32Array;
+}
+
+/** A hop is a pair of stops at which some pattern calls in succession. */
+export interface HopData {
+  incoming: HopAdjacency;
+  outgoing: HopAdjacency;
+  /**
+   * A time for each hop, keyed by `getBandKey`. Over any ride on a trip that runs in the band, they
+   * add up to at most its duration, plus `STREET_MARGIN_SECONDS` for a bus.
+   */
+  secondsByBand: Map<number, Uint16Array>;
+}
+
+export function getBandKey(bandIndex: number, weekdayIndex: number): number {
+  return bandIndex * DAYS_PER_WEEK + weekdayIndex;
+}
+
+/** Returns hop times that bound every ride in the interval, given in seconds from the reference instant. */
+export function getHopSeconds(
+  hops: HopData,
+  serviceDays: readonly ServiceDay[],
+  fromSeconds: number,
+  toSeconds: number,
+): Uint16Array {
+  const bands: Uint16Array[] = [];
+  for (const { weekdayIndex, startSeconds } of serviceDays) {
+    const firstBand = Math.max(0, Math.floor((fromSeconds - startSeconds) / BAND_STEP_SECONDS));
+    const lastBand = Math.floor((toSeconds - startSeconds) / BAND_STEP_SECONDS);
+    for (let bandIndex = firstBand; bandIndex <= lastBand; bandIndex += 2) {
+      const bandSeconds = hops.secondsByBand.get(getBandKey(bandIndex, weekdayIndex));
+      if (bandSeconds) bands.push(bandSeconds);
+    }
+  }
+  if (bands.length === 0)
+    return new Uint16Array(hops.incoming.hopIndexes.length).fill(NO_SERVICE_SECONDS);
+  return bands.reduce((first, second) =>
+    first.map((seconds, hopIndex) => Math.min(seconds, second[hopIndex]!)),
+  );
+}
