@@ -1,3 +1,5 @@
+import type { AccountErrorCode } from '@alight/core';
+
 /** An expected failure, sent as `{ error: { code, message } }`. The app maps `code` to its text. */
 export class ApiError extends Error {
   constructor(
@@ -17,13 +19,13 @@ export class ValidationError extends ApiError {
 }
 
 export class AuthenticationError extends ApiError {
-  constructor(message: string, code = 'unauthenticated') {
-    super(401, code, message);
+  constructor(message: string) {
+    super(401, 'unauthenticated', message);
   }
 }
 
 export class ForbiddenError extends ApiError {
-  constructor(message: string, code = 'forbidden') {
+  constructor(message: string, code: AccountErrorCode = 'forbidden') {
     super(403, code, message);
   }
 }
@@ -35,7 +37,7 @@ export class NotFoundError extends ApiError {
 }
 
 export class ConflictError extends ApiError {
-  constructor(message: string, code: string) {
+  constructor(message: string, code: AccountErrorCode) {
     super(409, code, message);
   }
 }
@@ -47,7 +49,7 @@ export class PayloadTooLargeError extends ApiError {
 }
 
 export class RateLimitError extends ApiError {
-  constructor(message: string, code = 'rateLimited') {
+  constructor(message: string, code: AccountErrorCode = 'rateLimited') {
     super(429, code, message);
   }
 }
@@ -59,7 +61,7 @@ export class RegionError extends ApiError {
 }
 
 export class UnavailableError extends ApiError {
-  constructor(message: string, code = 'unavailable', options?: ErrorOptions) {
+  constructor(message: string, code: AccountErrorCode = 'unavailable', options?: ErrorOptions) {
     super(503, code, message, options);
   }
 }

@@ -10,7 +10,6 @@ import {
   getServiceDate,
   getServiceDateEndMs,
   getServiceEpochMs,
-  getServiceSeconds,
   SECONDS_PER_HOUR,
 } from '../../src/time';
 
@@ -70,8 +69,10 @@ describe('service dates', () => {
     expect(formatLondonTime(getServiceEpochMs(serviceDate, 9 * SECONDS_PER_HOUR))).toBe('09:00');
   });
 
-  test('a time after midnight exceeds 24:00 on the previous service date', () => {
-    expect(getServiceSeconds('2027-01-12', '2027-01-13T00:30:00Z')).toBe(24.5 * SECONDS_PER_HOUR);
+  test('timetable 24:30 is on the next calendar date', () => {
+    expect(formatLondonIso(getServiceEpochMs('2027-01-12', 24.5 * SECONDS_PER_HOUR))).toBe(
+      '2027-01-13T00:30:00+00:00',
+    );
   });
 });
 

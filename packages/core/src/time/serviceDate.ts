@@ -1,11 +1,5 @@
 import { addDays } from './calendar';
-import {
-  getEpochMs,
-  getLondonClockSeconds,
-  getLondonDate,
-  getLondonEpochMs,
-  type Instant,
-} from './londonTime';
+import { getLondonClockSeconds, getLondonDate, getLondonEpochMs, type Instant } from './londonTime';
 import { MS_PER_SECOND, SECONDS_PER_HOUR } from './units';
 
 const NOON_SECONDS = 12 * SECONDS_PER_HOUR;
@@ -29,9 +23,4 @@ export function getServiceDateEndMs(serviceDate: string): number {
 export function getServiceEpochMs(serviceDate: string, serviceSeconds: number): number {
   const noonMs = getLondonEpochMs(serviceDate, NOON_SECONDS);
   return noonMs + (serviceSeconds - NOON_SECONDS) * MS_PER_SECOND;
-}
-
-/** The inverse of getServiceEpochMs, in whole seconds. It can be negative or exceed 24:00. */
-export function getServiceSeconds(serviceDate: string, instant: Instant): number {
-  return Math.floor((getEpochMs(instant) - getServiceEpochMs(serviceDate, 0)) / MS_PER_SECOND);
 }
