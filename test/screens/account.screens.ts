@@ -151,6 +151,9 @@ test('history', async ({ app, page }) => {
   await pressControl(/^Commute,/);
   await pressControl('History');
   await captureWithText('history-filled', 'Yesterday');
+  const downloadPromise = page.waitForEvent('download');
+  await pressControl('Export as CSV');
+  expect((await downloadPromise).suggestedFilename()).toMatch(/^alight-4821-.*\.csv$/);
   await pressControl('Dates');
   await captureWithText('history-dates', 'Choose dates');
   await pressControl('Close');
@@ -212,7 +215,7 @@ test('payments', async ({ app, page }) => {
   await captureWithText('cards-payment-pending', 'Travelcard pending');
   await pressControl(/^Commute,/);
   await captureWithText('card-detail-payment-pending', "Today's cap");
-  await pressControl(/View payment$/);
+  await pressControl(/Details$/);
   await captureWithText('payment-still-processing', 'longer than usual');
 });
 

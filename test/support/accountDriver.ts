@@ -5,6 +5,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createAccountClient } from './accountClient';
+import { pressControl } from './controls';
 import { renderAppOnEmulators } from './renderApp';
 import { createTestUser } from './testUsers';
 

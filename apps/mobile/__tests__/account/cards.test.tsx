@@ -1,7 +1,7 @@
 import { HttpError } from '@alight/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildTap, createCardNumber } from '../../../../test/support/accountClient';
+import { ADDRESSES, buildTap, createCardNumber } from '../../../../test/support/accountClient';
 import {
   accounts,
   completeOpenCheckout,
@@ -210,6 +210,20 @@ test('the cards stay readable after an offline restart', async () => {
 
   await screen.findByText(/^You're offline\. Last updated \d\d:\d\d/);
   expect(listCardLabels()).toEqual(['Commute']);
+});
+
+test('stored cards are hidden outside the region', async () => {
+  const headers = { 'X-Forwarded-For': ADDRESSES.unitedKingdom };
+  const { user } = await createUserWithCard();
+  const app = await renderSignedIn(user, { headers });
+  await screen.findByText('Commute');
+
+  headers['X-Forwarded-For'] = ADDRESSES.unitedStates;
+  await app.restartApp();
+  await app.openTab('Account');
+
+  await screen.findByText(/only available in the UK and Europe/);
+  expect(screen.queryByText('Commute')).toBeNull();
 });
 
 test('Try again loads the cards after an error', async () => {

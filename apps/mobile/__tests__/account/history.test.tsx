@@ -144,6 +144,16 @@ describe('fare advice', () => {
     expect(screen.getByLabelText(/^Weekly cap · Bus and tram, £1\.85 of/)).toBeVisible();
   });
 
+  test('shows no cap while a Travelcard is valid', async () => {
+    const { user, card } = await createUserWithCard();
+    await accounts.buyTravelcard(user, card, { startDate: getPastDate(0) });
+
+    await renderCardScreen('CardDetail', { user, card });
+
+    await screen.findByText('Ready to collect');
+    expect(screen.queryByLabelText(/Loading caps|Today's cap/)).toBeNull();
+  });
+
   test('warns about a low balance', async () => {
     await renderWithTaps('CardDetail', []);
 

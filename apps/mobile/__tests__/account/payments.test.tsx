@@ -149,7 +149,7 @@ describe('after a lost response', () => {
 
   test('the same amount is a new payment once the first was paid from its card', async () => {
     const { app, user } = await renderAfterLostTopUp(0);
-    await pressControl(/View payment$/);
+    await pressControl(/Details$/);
     await pressControl('Open checkout');
     await completeOpenCheckout(app, 'succeeded');
     await pressControl('Done');
@@ -180,7 +180,7 @@ describe('the payment result', () => {
       .spyOn(Date, 'now')
       .mockImplementation(() => new Date().getTime() + STILL_PROCESSING_AFTER_MS);
 
-    await pressControl(/View payment$/);
+    await pressControl(/Details$/);
 
     expect(await screen.findByRole('heading', { name: 'Still processing' })).toBeVisible();
   });
@@ -235,7 +235,7 @@ describe('buying a Travelcard', () => {
     await screen.findByText('Travelcard bought');
     await pressControl('Done');
     expect(await screen.findAllByText('Ready to collect')).toHaveLength(1);
-    expect(screen.queryByText('View payment')).toBeNull();
+    expect(screen.queryByText('Details')).toBeNull();
   });
 
   test('is disabled for dates that overlap a pending Travelcard', async () => {

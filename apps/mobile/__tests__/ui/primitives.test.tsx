@@ -77,10 +77,10 @@ test("a field's error is announced", () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter your name.');
 });
 
-test('a password field can show its text', () => {
+test('a password field can show its text', async () => {
   render(<TextField label="Password" secureTextEntry />, createProviders());
 
-  fireEvent.press(screen.getByRole('button', { name: 'Show password' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Show password' }));
 
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
 });

@@ -34,7 +34,12 @@ const REASONS_BY_CODE: Record<string, AuthErrorReason> = {
   'auth/user-disabled': 'accountDisabled',
   'auth/too-many-requests': 'rateLimited',
   'auth/user-token-expired': 'sessionExpired',
+  'auth/invalid-refresh-token': 'sessionExpired',
 };
+
+function hasFirebaseCode(error: unknown, code: string): boolean {
+  return error instanceof FirebaseError && error.code === code;
+}
 
 function throwConvertedError(error: unknown): never {
   if (!(error instanceof FirebaseError)) {
@@ -70,7 +75,15 @@ export class FirebaseAuthService implements AuthService {
 
   async findIdToken(options?: { isRefreshForced: boolean }): Promise<string | undefined> {
     await this.auth.authStateReady();
-    return this.auth.currentUser?.getIdToken(options?.isRefreshForced).catch(throwConvertedError);
+    try {
+      return await this.auth.currentUser?.getIdToken(options?.isRefreshForced);
+    } catch (error) {
+      // The SDK signs out by itself for an expired refresh token, but not for an invalid one.
+      if (hasFirebaseCode(error, 'auth/invalid-refresh-token')) {
+        await this.signOut();
+      }
+      throwConvertedError(error);
+    }
   }
 
   async createAccount({ name, email, password }: AccountDetails): Promise<void> {
@@ -96,7 +109,7 @@ export class FirebaseAuthService implements AuthService {
 
   async sendPasswordReset(email: string): Promise<void> {
     await sendPasswordResetEmail(this.auth, email).catch((error: unknown) => {
-      if (!(error instanceof FirebaseError && error.code === 'auth/user-not-found')) {
+      if (!hasFirebaseCode(error, 'auth/user-not-found')) {
         throwConvertedError(error);
       }
     });

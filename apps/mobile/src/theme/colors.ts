@@ -52,7 +52,7 @@ export const cardGradients = {
   blue: ['#2850F0', '#15279B'],
   teal: ['#0F766E', '#0B4A45'],
   plum: ['#7E2A9E', '#46165E'],
-  rust: ['#B4400F', '#6F2508'],
+  azure: ['#0369A1', '#0B3F61'],
   graphite: ['#33353F', '#111113'],
   grey: ['#666B78', '#464A54'],
 } as const;

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MIN_TOUCH_TARGET, radius, spacing, useTheme, type Tone } from '../theme';
+import { MIN_TOUCH_TARGET, radius, spacing, typography, useTheme, type Tone } from '../theme';
 import { useAnnouncement } from './announcements';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -36,14 +36,17 @@ export function Banner({
   isAnnounced = false,
   style,
 }: BannerProps) {
-  const { foreground, background } = useTheme().tones[tone];
+  const { tones, fontScale } = useTheme();
+  const { foreground, background } = tones[tone];
   const accessibilityLabel = [title, message, action?.label].filter(Boolean).join(' ');
   useAnnouncement(isAnnounced ? accessibilityLabel : undefined);
 
   const bannerStyle = [styles.banner, { backgroundColor: background }, style];
   const content = (
     <>
-      <Icon name={icon} size={18} color={foreground} />
+      <View style={[styles.icon, { height: typography.callout.lineHeight * fontScale }]}>
+        <Icon name={icon} size={18} color={foreground} />
+      </View>
       <Text variant="callout" style={[styles.text, { color: foreground }]}>
         {title ? <Text variant="label">{title}</Text> : null}
         {title && message ? ' ' : null}
@@ -82,6 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   pressable: { minHeight: MIN_TOUCH_TARGET, paddingVertical: spacing.md },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
   actionLabel: { textDecorationLine: 'underline' },
 });

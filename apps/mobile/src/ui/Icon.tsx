@@ -30,9 +30,12 @@ export function Icon({
 }: IconProps) {
   const { colors, fontScale } = useTheme();
   const scale = isScaledWithText ? Math.min(Math.max(fontScale, 1), MAX_ICON_SCALE) : 1;
+  const scaledSize = Math.round(size * scale);
   const glyphProps = {
-    size: Math.round(size * scale),
+    size: scaledSize,
     color: isColorName(color) ? colors[color] : color,
+    // The two fonts have different line heights.
+    style: { lineHeight: scaledSize },
     'aria-hidden': true,
   };
 

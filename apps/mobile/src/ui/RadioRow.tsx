@@ -1,3 +1,4 @@
+import { useIsLargeText } from '../theme';
 import { playHaptic } from './haptics';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
@@ -8,6 +9,15 @@ interface RadioRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'
 }
 
 export function RadioRow({ isSelected, onPress, ...rowProps }: RadioRowProps) {
+  const isLargeText = useIsLargeText();
+  const indicator = (
+    <Icon
+      name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+      size={22}
+      color={isSelected ? 'primary' : 'outlineStrong'}
+    />
+  );
+
   function handlePress() {
     playHaptic('selection');
     onPress();
@@ -19,13 +29,7 @@ export function RadioRow({ isSelected, onPress, ...rowProps }: RadioRowProps) {
       role="radio"
       isChecked={isSelected}
       onPress={handlePress}
-      trailing={
-        <Icon
-          name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-          size={22}
-          color={isSelected ? 'primary' : 'outlineStrong'}
-        />
-      }
+      {...(isLargeText ? { leading: indicator } : { trailing: indicator })}
     />
   );
 }

@@ -31,6 +31,7 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const hasError = isInvalid || Boolean(error);
   const description = error ?? hint;
   useAnnouncement(error);
 
@@ -42,8 +43,8 @@ export function TextField({
       <View
         style={[
           styles.box,
-          isFocused && styles.focusedBox,
-          (isInvalid || Boolean(error)) && styles.invalidBox,
+          hasError && styles.invalidBox,
+          isFocused && (hasError ? styles.focusedInvalidBox : styles.focusedBox),
         ]}
       >
         <TextInput
@@ -93,6 +94,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   focusedBox: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalidBox: { borderColor: colors.error, boxShadow: `0 0 0 0.5px ${colors.error}` },
+  invalidBox: { borderColor: colors.error },
+  focusedInvalidBox: { boxShadow: `0 0 0 1px ${colors.error}` },
   input: { paddingHorizontal: 14 },
 }));

@@ -4,16 +4,20 @@ import {
   removeCard,
   renameCard,
   reorderCards,
+  reorderCardsRequestSchema,
   type AddStoredValueCardRequest,
   type ApiClient,
   type CardsResponse,
 } from '@alight/core';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../../services/Services';
 import { setPendingCardLinkId } from '../../stores/checkoutStore';
+import { ACCOUNT_QUERY_NAMES } from './queryKeys';
 import { useAccountApi } from './useAccountApi';
 import { useAccountCache } from './useAccountCache';
+
+const REORDER_MUTATION_KEY = ['reorderCards'];
 
 export function useAddStoredValueCard() {
   const api = useAccountApi();
@@ -32,11 +36,15 @@ export function useAddStoredValueCard() {
 export function useLinkContactlessCard() {
   const api = useAccountApi();
   const { checkout } = useServices();
+  const queryClient = useQueryClient();
 
   return useMutation({
     mutationFn: ({ label }: { label: string }) =>
       linkContactlessCard(api, { label, returnUrl: checkout.createReturnUrl('account') }),
-    onSuccess: ({ cardLink }) => setPendingCardLinkId(cardLink.id),
+    onSuccess: (response) => {
+      queryClient.setQueryData([ACCOUNT_QUERY_NAMES.cardLink, response.cardLink.id], response);
+      setPendingCardLinkId(response.cardLink.id);
+    },
   });
 }
 
@@ -49,11 +57,13 @@ interface MutationCallbacks {
 function useCardListMutation<Request>(
   sendRequest: (api: ApiClient, request: Request) => Promise<CardsResponse>,
   { onSuccess, onError }: MutationCallbacks = {},
+  mutationKey?: string[],
 ) {
   const api = useAccountApi();
   const { setCards, invalidateAccount } = useAccountCache();
 
   return useMutation({
+    mutationKey,
     // Each response replaces the whole list, so these writes run one at a time.
     scope: { id: 'cardList' },
     mutationFn: (request: Request) => sendRequest(api, request),
@@ -67,7 +77,15 @@ function useCardListMutation<Request>(
 }
 
 export function useReorderCards(callbacks: MutationCallbacks) {
-  return useCardListMutation(reorderCards, callbacks);
+  return useCardListMutation(reorderCards, callbacks, REORDER_MUTATION_KEY);
+}
+
+/** Returns the card ids of the newest reorder that is still being saved, from any screen. */
+export function usePendingCardOrder(): string[] | undefined {
+  return useMutationState({
+    filters: { mutationKey: REORDER_MUTATION_KEY, status: 'pending' },
+    select: ({ state }) => reorderCardsRequestSchema.shape.cardIds.parse(state.variables),
+  }).at(-1);
 }
 
 export function useRenameCard(cardId: string) {

@@ -19,7 +19,7 @@ const BENEFITS: { icon: IconName; title: string; description: string }[] = [
   {
     icon: 'trending-down',
     title: 'Pay less',
-    description: 'Follow your caps, and see when a Travelcard is cheaper.',
+    description: 'Follow your caps and compare Travelcards.',
   },
 ];
 

@@ -58,7 +58,7 @@ function DeleteAccountForm({ account }: { account: Account }) {
     >
       <Text>
         This deletes the account for <Text variant="bodyStrong">{account.user.email}</Text> and
-        removes its cards and journey history. It cannot be undone.
+        removes its cards. Their journeys are erased after 8 weeks. It cannot be undone.
       </Text>
       {balancePence > 0 && (
         <Banner

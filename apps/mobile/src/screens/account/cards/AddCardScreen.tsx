@@ -106,7 +106,7 @@ export function AddCardScreen({ navigation }: ScreenProps<'AddCard'>) {
             control={linkForm.control}
             name="label"
             label="Card name (optional)"
-            placeholder="Personal debit"
+            placeholder="For example, Personal debit"
             returnKeyType="go"
             onSubmitEditing={linkCard}
           />

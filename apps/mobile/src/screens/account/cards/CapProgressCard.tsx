@@ -5,6 +5,7 @@ import {
   getLondonDate,
   MS_PER_MINUTE,
   type CapProgress,
+  type Travelcard,
 } from '@alight/core';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,15 +18,25 @@ import { Banner, ProgressBar, RowGroup, Skeleton, SkeletonGroup, Text, WrapRow }
 const HISTORY_DAY_COUNT = DAYS_PER_WEEK + 1;
 const SKELETON_HEIGHT = 177;
 
-export function CapProgressCard({ cardId }: { cardId: string }) {
+interface CapProgressCardProps {
+  cardId: string;
+  travelcards: Travelcard[];
+}
+
+/** Renders nothing while a Travelcard is valid, since its journeys do not count towards a cap. */
+export function CapProgressCard({ cardId, travelcards }: CapProgressCardProps) {
   const now = useNow(MS_PER_MINUTE);
+  const todayDate = getLondonDate(now);
   const {
     data: history,
     isLoading,
     isError,
     refetch,
-  } = useCardHistory(cardId, getRecentRange(HISTORY_DAY_COUNT, getLondonDate(now)));
+  } = useCardHistory(cardId, getRecentRange(HISTORY_DAY_COUNT, todayDate));
 
+  if (travelcards.some(({ startDate, state }) => startDate <= todayDate && state !== 'expired')) {
+    return null;
+  }
   if (isLoading) {
     return (
       <SkeletonGroup accessibilityLabel="Loading caps">
@@ -53,6 +64,18 @@ export function CapProgressCard({ cardId }: { cardId: string }) {
   );
 }
 
+function describeProgress(
+  { spentPence, capPence, remainingPence }: CapProgress,
+  period: string,
+): string {
+  if (remainingPence === 0) {
+    return `Capped. The rest of ${period} is free.`;
+  }
+  return remainingPence < capPence - spentPence
+    ? "You'll reach the weekly cap first."
+    : `${formatPence(remainingPence)} more and the rest of ${period} is free.`;
+}
+
 interface CapRowProps {
   name: string;
   period: string;
@@ -64,9 +87,7 @@ function CapRow({ name, period, progress }: CapRowProps) {
   const isReached = remainingPence === 0;
   const title = `${name} · ${outerZone === null ? 'Bus and tram' : `Zones 1–${outerZone}`}`;
   const figures = `${formatPence(spentPence)} of ${formatPence(capPence)}`;
-  const advice = isReached
-    ? `Capped. The rest of ${period} is free.`
-    : `${formatPence(remainingPence)} more and the rest of ${period} is free.`;
+  const advice = describeProgress(progress, period);
 
   return (
     <View accessible accessibilityLabel={`${title}, ${figures}. ${advice}`} style={styles.row}>

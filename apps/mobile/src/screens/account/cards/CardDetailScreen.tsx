@@ -59,7 +59,7 @@ function CardDetail({
           />
         </ButtonRow>
       )}
-      {card.status === 'active' && <CapProgressCard cardId={card.id} />}
+      {card.status === 'active' && <CapProgressCard cardId={card.id} travelcards={travelcards} />}
       {travelcards.length > 0 && <TravelcardSection travelcards={travelcards} />}
       <RowGroup>
         <ListRow

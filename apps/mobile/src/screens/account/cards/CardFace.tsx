@@ -7,7 +7,7 @@ import { formatMaskedNumber } from '../formatCards';
 import { CardSurface, CardText } from './CardSurface';
 import type { CardSummary } from './summarizeCard';
 
-const STORED_VALUE_GRADIENTS: CardGradientName[] = ['plum', 'blue', 'teal', 'rust'];
+const STORED_VALUE_GRADIENTS: CardGradientName[] = ['plum', 'blue', 'teal', 'azure'];
 
 /** The colour depends on the card's number, so it survives reordering and renaming. */
 function getCardGradient({ status, type, last4 }: Card): CardGradientName {

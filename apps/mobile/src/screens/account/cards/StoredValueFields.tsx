@@ -62,7 +62,7 @@ export function StoredValueFields({
         control={form.control}
         name="label"
         label="Card name (optional)"
-        placeholder="Commute"
+        placeholder="For example, Commute"
         returnKeyType="go"
         onSubmitEditing={onSubmit}
       />

@@ -1,7 +1,7 @@
 import type { Card } from '@alight/core';
 import { useMemo } from 'react';
 
-import { useReorderCards } from '../../../queries/account/cardMutations';
+import { usePendingCardOrder, useReorderCards } from '../../../queries/account/cardMutations';
 import { announceMessage } from '../../../ui';
 import { useErrorToast } from '../useErrorToast';
 import { moveId } from './moveId';
@@ -9,16 +9,13 @@ import { moveId } from './moveId';
 /** The requested order shows only while its write is pending, so a failure rolls it back. */
 export function useCardOrder(cards: Card[]) {
   const showErrorToast = useErrorToast("We couldn't save the new order.");
-  const {
-    mutate,
-    isPending,
-    variables: requestedIds,
-  } = useReorderCards({ onError: showErrorToast });
+  const pendingIds = usePendingCardOrder();
+  const { mutate } = useReorderCards({ onError: showErrorToast });
 
   const orderedCards = useMemo(() => {
-    const getIndex = (card: Card) => (isPending ? requestedIds.indexOf(card.id) : card.position);
+    const getIndex = (card: Card) => pendingIds?.indexOf(card.id) ?? card.position;
     return [...cards].sort((first, second) => getIndex(first) - getIndex(second));
-  }, [cards, isPending, requestedIds]);
+  }, [cards, pendingIds]);
 
   function moveCard(cardId: string, toIndex: number): void {
     const cardIds = orderedCards.map(({ id }) => id);

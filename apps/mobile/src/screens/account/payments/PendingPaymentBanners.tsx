@@ -17,7 +17,7 @@ export function PendingPaymentBanners({ payments }: { payments: Payment[] }) {
       title={isStillProcessing(payment, now) ? 'Still processing:' : 'Pending:'}
       message={`${formatPaymentName(payment)}.`}
       action={{
-        label: 'View payment',
+        label: 'Details',
         onPress: () => navigation.navigate('PaymentResult', { paymentId: payment.id }),
       }}
     />
