@@ -1,12 +1,11 @@
-import { cycleRouteRequestSchema, getDistanceMeters, type CycleRoutesResponse } from '@alight/core';
+import { cycleRouteRequestSchema, type CycleRoutesResponse } from '@alight/core';
 import { Router } from 'express';
 
 import { parseInput } from '../../http';
 import { getLocation } from '../locations/getLocation';
+import { isSameLocation } from '../locations/isSameLocation';
 import type { TransitDependencies } from '../TransitDependencies';
 import { planCycleRoutes } from './planCycleRoutes';
-
-const SAME_LOCATION_METERS = 10;
 
 export function createCycleRoutesRouter(dependencies: TransitDependencies): Router {
   return Router().post('/cycle-routes', async (request, response) => {
@@ -22,8 +21,7 @@ async function buildResponse(
   const request = parseInput(cycleRouteRequestSchema, body);
   const from = getLocation(network, request.from, 'from');
   const to = getLocation(network, request.to, 'to');
-  if (getDistanceMeters(from, to) < SAME_LOCATION_METERS)
-    return { routes: [], reason: 'sameLocation' };
+  if (isSameLocation(from, to)) return { routes: [], reason: 'sameLocation' };
 
   const { time = getNow(), timeIs } = request;
   const routes = await planCycleRoutes(dependencies, { from, to, time, timeIs });

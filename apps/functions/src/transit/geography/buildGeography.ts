@@ -25,7 +25,7 @@ const COARSENING_FACTOR = 1.5;
 const MAX_STATION_COUNT = 120;
 
 /** The smallest scale at which each class is drawn. */
-const MAX_METERS_PER_PIXEL = { minorRoads: 50, localRoads: 10, paths: 7, footways: 2.5 };
+const MAX_METERS_PER_PIXEL = { minorRoads: 40, localRoads: 8, paths: 5, footways: 2 };
 
 export function buildGeography(network: Network, view: GeographyView): Geography {
   const box = getBoundingBox([

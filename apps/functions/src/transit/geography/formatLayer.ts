@@ -3,9 +3,9 @@ import { getBoundingBox, type Box } from '@alight/routing';
 import { clipPolygon, clipPolyline, type ClipBox, type Position } from 'lineclip';
 import simplify from 'simplify-js';
 
-const TOLERANCE_PIXELS = 0.6;
+const TOLERANCE_PIXELS = 1;
 /** The side of the smallest square that is worth filling. */
-const MIN_AREA_SIDE_PIXELS = 5;
+const MIN_AREA_SIDE_PIXELS = 10;
 
 export interface Viewport {
   box: Box;
