@@ -12,7 +12,7 @@ const BRIXTON_TRAIN = {
   stopId: GREEN_PARK,
   lineId: 'victoria',
   destination: 'Brixton',
-  platform: 'Southbound · Platform 4',
+  platform: 'Platform 4 · Southbound',
   secondsAway: 350,
 };
 

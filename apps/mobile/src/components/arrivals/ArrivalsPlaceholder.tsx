@@ -14,6 +14,17 @@ export function ArrivalsPlaceholder({
   const refetchArrivals = () => void query.refetch();
   const offlineMessage = "Departures will appear when you're back online.";
 
+  const isFiltered = state.arrivals.length > 0;
+  if (isFiltered) {
+    return (
+      <EmptyState
+        isCompact
+        icon="filter"
+        title="None due on this route"
+        message="Choose All to see the other departures."
+      />
+    );
+  }
   if (!isOnline) return <OfflineState isCompact message={offlineMessage} />;
   if (query.isError) {
     return (

@@ -4,11 +4,12 @@ import {
   getLineInfo,
   isStepFreeAccessSuspended,
   MODE_NAMES,
+  NATIONAL_RAIL_LINE_ID,
 } from '@alight/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-import type { StationInfo } from '../../components/station/useStationInfo';
+import type { StationInfo, StationPlatform } from '../../components/station/useStationInfo';
 import { ListRow, Pill, RowGroup, Section, SkeletonRows, Text } from '../../ui';
 import { PlatformCard } from './PlatformCard';
 import { mergeEqualPlatforms } from './platformGroups';
@@ -39,7 +40,7 @@ export const AccessPanel = memo(function AccessPanel({
             key={index}
             platform={platform}
             isSuspended={isSuspended}
-            isLiftStatusKnown={isLiftStatusKnown}
+            isLiftStatusKnown={isLiftStatusKnown && !canFaultBeHidden(info, platform)}
           />
         ))}
         {info.platforms.some(({ gapMm }) => gapMm !== null) && (
@@ -73,6 +74,11 @@ export const AccessPanel = memo(function AccessPanel({
     </>
   );
 });
+
+/** Many National Rail platforms have no surveyed path, so any broken lift could be on theirs. */
+function canFaultBeHidden({ liftOutages }: StationInfo, { lineIds }: StationPlatform): boolean {
+  return liftOutages.length > 0 && lineIds.every((lineId) => lineId === NATIONAL_RAIL_LINE_ID);
+}
 
 function LiftList({ info }: { info: StationInfo }) {
   const { lifts, liftOutages, liftStatusUpdatedAt } = info;
