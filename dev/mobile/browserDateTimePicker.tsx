@@ -3,6 +3,7 @@ import type {
   DateTimePickerService,
 } from '@alight/mobile/src/services/DateTimePickerService';
 import { MIN_TOUCH_TARGET, radius, spacing, typography, useTheme } from '@alight/mobile/src/theme';
+import { useState, type ChangeEvent } from 'react';
 
 function BrowserDateTimeInput({
   label,
@@ -13,15 +14,24 @@ function BrowserDateTimeInput({
   onChange,
 }: DateTimeInputProps) {
   const { colors, isDark, fontScale } = useTheme();
+  // The input passes through invalid values while a segment is being typed.
+  const [invalidValue, setInvalidValue] = useState<string>();
+
+  function handleChange({ target }: ChangeEvent<HTMLInputElement>) {
+    setInvalidValue(target.validity.valid ? undefined : target.value);
+    if (target.validity.valid) onChange(target.value);
+  }
+
   return (
     <input
       type={mode}
       aria-label={label}
       required
-      value={value}
+      value={invalidValue ?? value}
       min={minimumDate}
       max={maximumDate}
-      onChange={({ target }) => target.validity.valid && onChange(target.value)}
+      onChange={handleChange}
+      onBlur={() => setInvalidValue(undefined)}
       style={{
         minHeight: MIN_TOUCH_TARGET,
         maxWidth: '100%',

@@ -4,10 +4,9 @@ const NOW = '2027-06-08T09:41:00+01:00';
 const JOURNEYS_URL = '**/serveTransit/journeys';
 const LOCATIONS_URL = '**/serveTransit/locations*';
 const GREEN_PARK_JUBILEE_LIFT = '940GZZLUGPK-Lift-2';
-const JUBILEE_DELAYS = {
-  lineId: 'jubilee',
+const MINOR_DELAYS = {
   severity: 9,
-  reason: 'Minor delays due to an earlier faulty train.',
+  reason: 'An earlier faulty train.',
 };
 
 const getControl = (page, name, role = 'button') =>
@@ -32,18 +31,6 @@ async function requireStepFree(page) {
   await pressControl(page, 'Options');
   await pressControl(page, 'Step-free to vehicle', 'switch');
   await pressControl(page, 'Done');
-}
-
-/** Drags Journey detail's sheet to its full height. */
-async function expandSheet(page) {
-  const { x, y } = await page.getByRole('heading', { name: /minutes to/ }).boundingBox();
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Input.synthesizeScrollGesture', {
-    x: x + 180,
-    y: y - 10,
-    yDistance: -200,
-    gestureSourceType: 'touch',
-  });
 }
 
 test.beforeEach(async ({ app, page, transit }) => {
@@ -115,8 +102,6 @@ test('result states', async ({ app, page }) => {
   await pressControl(page, 'Swap from and to');
   await expect(getFirstResult(page)).toBeVisible();
   await app.captureScreen('plan-results');
-  await getControl(page, 'Later').scrollIntoViewIfNeeded();
-  await app.captureScreen('plan-results-end');
 
   await pressControl(page, 'Options');
   for (const mode of ['Tube', 'Bus', 'Elizabeth line', 'National Rail'])
@@ -127,7 +112,10 @@ test('result states', async ({ app, page }) => {
 });
 
 test('step-free journey', async ({ app, page, transit }) => {
-  transit.setScenario({ brokenLiftIds: [GREEN_PARK_JUBILEE_LIFT], lineStatuses: [JUBILEE_DELAYS] });
+  transit.setScenario({
+    brokenLiftIds: [GREEN_PARK_JUBILEE_LIFT],
+    lineStatuses: [{ ...MINOR_DELAYS, lineId: 'jubilee' }],
+  });
   await requireStepFree(page);
   await planJourney(page, 'Brixton', 'Wembley Park');
   await expect(getFirstResult(page)).toBeVisible();
@@ -135,7 +123,7 @@ test('step-free journey', async ({ app, page, transit }) => {
 
   await getFirstResult(page).click();
   await app.captureScreen('journey-detail-step-free');
-  await expandSheet(page);
+  await pressControl(page, 'Show all steps');
   await app.captureScreen('journey-detail-expanded');
 
   await page
@@ -156,7 +144,8 @@ test('lift failure', async ({ app, page, transit }) => {
   await app.captureScreen('journey-detail-lift-out');
 });
 
-test('saved journeys', async ({ app, page }) => {
+test('saved journeys', async ({ app, page, transit }) => {
+  transit.setScenario({ lineStatuses: [{ ...MINOR_DELAYS, lineId: 'victoria' }] });
   await chooseLocation(page, 'Set Home', 'Walthamstow Central');
   await chooseLocation(page, 'Set Work', 'Canary Wharf');
   await planJourney(page, 'Brixton', 'Tate Modern');
@@ -192,6 +181,10 @@ test('guidance', async ({ app, page }) => {
   await app.setOnline(false);
   await pressControl(page, "I'm on board");
   await app.captureScreen('guidance-offline');
+
+  await pressControl(page, 'If a lift is out at Green Park');
+  await app.captureScreen('lift-fallback-offline');
+  await pressControl(page, 'Back');
 
   await pressControl(page, 'Back');
   await pressControl(page, 'Back');

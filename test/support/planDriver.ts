@@ -5,7 +5,6 @@ import { listStations } from '../../apps/mobile/src/data/stations';
 import { updatePlannerForm } from '../../apps/mobile/src/stores/plannerFormStore';
 import { pressControl } from './controls';
 
-export const WEEKDAY_MORNING = '2027-06-08T09:41:00+01:00';
 export const STEP_FREE = { access: ['stepFreePlatform'] };
 /** The only lift to Green Park's Jubilee line platforms. */
 export const GREEN_PARK_JUBILEE_LIFT = '940GZZLUGPK-Lift-2';
@@ -47,6 +46,6 @@ export async function openJourney(labelPattern = /./) {
 }
 
 /** Fixes the departure on a server whose clock the test cannot set. */
-export async function chooseDepartureTime(time = WEEKDAY_MORNING) {
+export async function chooseDepartureTime(time = '2027-06-08T09:41:00+01:00') {
   await act(async () => updatePlannerForm({ when: { time, timeIs: 'depart' } }));
 }

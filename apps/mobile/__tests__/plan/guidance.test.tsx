@@ -128,12 +128,14 @@ test('opens the lift fallback offline from the step that needs the lift', async 
   expect(screen.getByText('Take this step-free route from the platform.')).toBeOnTheScreen();
 });
 
-test('warns when a lift ahead fails', async () => {
+test('leads from the failure of a lift ahead to its fallback', async () => {
   const { app } = await startGuidance();
   await pressControl("I'm on board");
 
   app.setScenario({ brokenLiftIds: [GREEN_PARK_JUBILEE_LIFT] });
   await advanceMinutes(1);
 
-  expect(await screen.findByLabelText(/^Lift out at Green Park\./)).toBeOnTheScreen();
+  await pressControl(/^Lift out at Green Park\..*See what to do$/);
+
+  expect(screen.getByRole('heading', { name: 'Without Lift 2' })).toBeOnTheScreen();
 });

@@ -43,7 +43,18 @@ describe('steps', () => {
 
     expect(screen.getAllByLabelText(/^Getting on: level.*gap.*step/i)).toHaveLength(2);
     expect(
-      screen.getByLabelText(/^Getting off at Green Park: level.*gap.*step.*Where to board/i),
+      screen.getByLabelText(/^Getting off at Green Park: level.*gap.*step/i),
+    ).toBeOnTheScreen();
+  });
+
+  test('says where to board for level access at the alighting platform', async () => {
+    await renderPlan();
+    await fillPlan("King's Cross St Pancras", 'Wembley Park', { access: ['stepFreeVehicle'] });
+
+    await openJourney(/minutes, Metropolitan line, leave/);
+
+    expect(
+      screen.getByLabelText(/^Getting off at Wembley Park: .*Where to board: .*cars/),
     ).toBeOnTheScreen();
   });
 
@@ -180,6 +191,16 @@ describe('stored journeys', () => {
     await pressControl(/^Lift [56]$/, 'radio');
 
     expect(screen.getByText('There is another way through this station.')).toBeOnTheScreen();
+  });
+
+  test('warns when a fallback needs a lift that has since failed', async () => {
+    const app = await openGreenParkJourney();
+    await pressControl('If a lift is out at Green Park');
+
+    app.setScenario({ brokenLiftIds: ['940GZZLUGPK-Lift-5', '940GZZLUGPK-Lift-6'] });
+    await advanceMinutes(1);
+
+    expect(await screen.findByText('This route is now disrupted too.')).toBeOnTheScreen();
   });
 
   test.each([

@@ -51,13 +51,13 @@ describe('the form', () => {
     await fillPlan('Brixton', 'Stratford');
     await pressControl('Leave now');
 
-    await pickInstant('date', '2027-06-09T07:00:00-04:00');
+    await pickInstant('date', '2026-06-10T07:00:00-04:00');
     await pickInstant('time', '2000-01-01T04:00:00-05:00');
     await pressControl('Done');
 
     expect(screen.getByText('Leave 09:00 · Tomorrow')).toBeOnTheScreen();
     expect(await getLastRequest(app)).toMatchObject({
-      time: '2027-06-09T09:00:00+01:00',
+      time: '2026-06-10T09:00:00+01:00',
       timeIs: 'depart',
     });
     expect(await getFirstDepartureTime()).toMatch(/^09:0/);
@@ -190,7 +190,7 @@ describe('results', () => {
 
     await fillPlan('Brixton', 'Wembley Park', {
       ...STEP_FREE,
-      when: { time: '2027-06-15T10:00:00Z', timeIs: 'depart' },
+      when: { time: '2026-06-16T10:00:00Z', timeIs: 'depart' },
     });
 
     expect((await listJourneyLabels())[0]).toContain('Adjusted for access');

@@ -1,13 +1,10 @@
 import { MS_PER_MINUTE } from '@alight/core';
 
-import {
-  fillPlan,
-  openJourney,
-  STEP_FREE,
-  WEEKDAY_MORNING,
-} from '../../../../test/support/planDriver';
+import { fillPlan, openJourney, STEP_FREE } from '../../../../test/support/planDriver';
 import { advanceClock, installPollingClock } from '../../../../test/support/pollingClock';
 import { renderApp } from '../../../../test/support/renderApp';
+
+const WEEKDAY_MORNING = '2026-06-09T09:41:00+01:00';
 
 /** Opens the Plan tab on a weekday morning. `services.api.postJson` is a mock that calls the server. */
 export async function renderPlan(options = {}) {

@@ -7,13 +7,14 @@ import {
 
 import { findStation } from '../../data/stations';
 import { useTravelOptions } from '../../stores/useTravelOptions';
+import type { Tone } from '../../theme';
 import { IconCircle, ListRow, Pill, type IconName } from '../../ui';
 
 export const LEADING_ICON_SIZE = 36;
 
-const LOCATION_TYPES: Record<LocationType, { name: string; icon: IconName }> = {
-  station: { name: 'station', icon: 'subway-variant' },
-  stop: { name: 'bus stop', icon: 'bus' },
+const LOCATION_TYPES: Record<LocationType, { name: string; icon: IconName; tone?: Tone }> = {
+  station: { name: 'station', icon: 'subway-variant', tone: 'primary' },
+  stop: { name: 'bus stop', icon: 'bus', tone: 'error' },
   place: { name: 'place', icon: 'map-pin' },
   street: { name: 'street', icon: 'road-variant' },
   postcode: { name: 'postcode', icon: 'mail' },
@@ -28,6 +29,7 @@ const ACCESS_WARNINGS: Partial<Record<StepFreeLevel, string>> = {
 
 export function LocationRow({ location, onPress }: { location: Location; onPress: () => void }) {
   const { id, name, type, description } = location;
+  const { name: typeName, icon, tone = 'neutral' } = LOCATION_TYPES[type];
   const { requestOptions } = useTravelOptions();
   const station = isStepFreeRequired(requestOptions.access) ? findStation(id) : undefined;
   const warning = station && ACCESS_WARNINGS[station.stepFreeLevel];
@@ -35,14 +37,10 @@ export function LocationRow({ location, onPress }: { location: Location; onPress
   return (
     <ListRow
       testID="location-row"
-      leading={
-        <IconCircle icon={LOCATION_TYPES[type].icon} tone="neutral" size={LEADING_ICON_SIZE} />
-      }
+      leading={<IconCircle icon={icon} tone={tone} size={LEADING_ICON_SIZE} />}
       title={name}
       subtitle={description}
-      accessibilityLabel={[name, LOCATION_TYPES[type].name, description, warning]
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityLabel={[name, typeName, description, warning].filter(Boolean).join(', ')}
       hasChevron={false}
       onPress={onPress}
     >

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 
 import { useGuidanceStore } from '../../../stores/guidanceStore';
 import type { PlannedJourney } from '../../../stores/plannedJourney';
@@ -9,13 +8,12 @@ import {
   saveJourney,
   useIsJourneySaved,
 } from '../../../stores/savedJourneysStore';
-import { spacing, useIsLargeText } from '../../../theme';
-import { Button, IconButton, useToast } from '../../../ui';
+import { useToast } from '../../../ui';
 import { useGuidanceActions } from '../guidance/useGuidanceActions';
+import { FooterActions } from '../journey/FooterActions';
 
 export function JourneyActions({ planned }: { planned: PlannedJourney }) {
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
   const { showToast } = useToast();
   const { startGuidance } = useGuidanceActions();
   const isSaved = useIsJourneySaved(planned);
@@ -40,39 +38,19 @@ export function JourneyActions({ planned }: { planned: PlannedJourney }) {
     navigation.navigate('Guidance', undefined, { pop: true });
   }
 
-  const saveAction = isSaved
-    ? ({
-        icon: 'check',
-        accessibilityLabel: 'Saved',
-        accessibilityHint: 'Removes it from saved journeys',
-        onPress: removeFromSaved,
-      } as const)
-    : ({ icon: 'bookmark', accessibilityLabel: 'Save', onPress: addToSaved } as const);
-
-  // Two stacked buttons would leave little of a small screen for the steps.
   return (
-    <View style={styles.row}>
-      {isLargeText ? (
-        <IconButton {...saveAction} />
-      ) : (
-        <Button
-          {...saveAction}
-          variant="secondary"
-          label={saveAction.accessibilityLabel}
-          style={styles.button}
-        />
-      )}
-      <Button
-        icon="navigation"
-        label={isGuided ? 'Resume' : 'Start'}
-        onPress={openGuidance}
-        style={styles.button}
-      />
-    </View>
+    <FooterActions
+      primary={{ icon: 'navigation', label: isGuided ? 'Resume' : 'Start', onPress: openGuidance }}
+      secondary={
+        isSaved
+          ? {
+              icon: 'check',
+              label: 'Saved',
+              accessibilityHint: 'Removes it from saved journeys',
+              onPress: removeFromSaved,
+            }
+          : { icon: 'bookmark', label: 'Save', onPress: addToSaved }
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  button: { flex: 1 },
-});

@@ -15,6 +15,7 @@ import { formatShareText } from './shareText';
 /** Of the height between the toolbar and the footer. */
 const COLLAPSED_SHEET_PERCENT = 70;
 const SNAP_POINTS = [`${COLLAPSED_SHEET_PERCENT}%`, '100%'];
+const EXPANDED_INDEX = 1;
 const TOOLBAR_HEIGHT = MIN_TOUCH_TARGET + 2 * spacing.sm;
 
 export function JourneyDetailScreen() {
@@ -30,11 +31,18 @@ function JourneyDetail({ planned }: { planned: PlannedJourney }) {
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
+  const [chosenIsExpanded, setIsExpanded] = useState<boolean>();
+  const isExpanded = chosenIsExpanded ?? isLargeText;
   const { showToast } = useToast();
   const [mapHeight, setMapHeight] = useState(useWindowDimensions().height);
   const toolbarBottom = safeArea.top + TOOLBAR_HEIGHT;
   const collapsedSheetHeight =
     (Math.max(0, mapHeight - toolbarBottom) * COLLAPSED_SHEET_PERCENT) / 100;
+
+  function handleSheetChange(snapIndex: number) {
+    const wasDragged = (snapIndex === EXPANDED_INDEX) !== isExpanded;
+    if (wasDragged) setIsExpanded(!isExpanded);
+  }
 
   function shareJourney() {
     Share.share({ message: formatShareText(planned) }).catch(() =>
@@ -57,6 +65,13 @@ function JourneyDetail({ planned }: { planned: PlannedJourney }) {
           <BackButton variant="floating" />
           <IconButton
             variant="floating"
+            icon={isExpanded ? 'map' : 'list'}
+            accessibilityLabel={isExpanded ? 'Show map' : 'Show all steps'}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={styles.sheetToggle}
+          />
+          <IconButton
+            variant="floating"
             icon="share"
             accessibilityLabel="Share journey"
             onPress={shareJourney}
@@ -64,8 +79,8 @@ function JourneyDetail({ planned }: { planned: PlannedJourney }) {
         </View>
         <Sheet
           enableDynamicSizing={false}
-          animateOnMount={false}
-          index={isLargeText ? 1 : 0}
+          index={isExpanded ? EXPANDED_INDEX : 0}
+          onChange={handleSheetChange}
           snapPoints={SNAP_POINTS}
           topInset={toolbarBottom}
         >
@@ -87,7 +102,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     left: spacing.lg,
     right: spacing.lg,
     flexDirection: 'row',
-    justifyContent: 'space-between',
+    gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  sheetToggle: { marginLeft: 'auto' },
 }));

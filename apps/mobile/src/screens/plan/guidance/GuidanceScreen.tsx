@@ -1,4 +1,4 @@
-import { formatLondonTime, isRideLeg, MS_PER_SECOND } from '@alight/core';
+import { formatLondonTime, isRideLeg, MS_PER_SECOND, type RideLeg } from '@alight/core';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +8,6 @@ import { spacing } from '../../../theme';
 import {
   Banner,
   Button,
-  ButtonRow,
   Card,
   ListRow,
   ProgressBar,
@@ -22,12 +21,14 @@ import { LIFT_ICON } from '../journey/accessIcons';
 import { BlockedJourneyBanner } from '../journey/BlockedJourneyBanner';
 import { DataFreshnessBanners } from '../journey/DataFreshnessBanners';
 import { listDisruptions } from '../journey/disruptions';
+import { FooterActions } from '../journey/FooterActions';
 import { NoJourneyScreen } from '../journey/NoJourneyScreen';
 import { useLiveJourney } from '../journey/useLiveJourney';
 import { useOpenJourney } from '../journey/useOpenJourney';
 import { DisruptionBanner } from '../timeline/DisruptionBanner';
 import { GuidanceNotices } from './GuidanceNotices';
 import {
+  findRideWithBrokenLift,
   getArrivalMs,
   getStepIndex,
   listBlockingDisruptionsAhead,
@@ -68,6 +69,21 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
   const blockingDisruptions = listBlockingDisruptionsAhead(steps.slice(stepIndex));
   const advisories = nextStep ? listDisruptions([leg]).filter(({ isBlocking }) => !isBlocking) : [];
 
+  const nextAction = {
+    label: step.kind === 'board' ? "I'm on board" : 'Next',
+    onPress: () => setGuidance(selectNextStep(guidance, stepIndex, Date.now())),
+  };
+
+  function openFallback(ride: RideLeg) {
+    navigation.navigate('LiftFallback', { ride, needs: planned.options });
+  }
+
+  function openRemedy() {
+    const ride = findRideWithBrokenLift(steps, stepIndex);
+    if (ride) openFallback(ride);
+    else openJourney(planned);
+  }
+
   function endGuidance() {
     navigation.goBack();
     setGuidance(null);
@@ -92,29 +108,22 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
         )
       }
       footer={
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            label="Previous"
-            isDisabled={stepIndex === 0}
-            onPress={() => setGuidance(selectPreviousStep(guidance, stepIndex))}
-          />
-          {nextStep ? (
-            <Button
-              label={step.kind === 'board' ? "I'm on board" : 'Next'}
-              onPress={() => setGuidance(selectNextStep(guidance, stepIndex, Date.now()))}
-            />
-          ) : (
-            <Button label="Finish" onPress={endGuidance} />
-          )}
-        </ButtonRow>
+        <FooterActions
+          primary={nextStep ? nextAction : { label: 'Finish', onPress: endGuidance }}
+          secondary={{
+            icon: 'arrow-left',
+            label: 'Previous',
+            isDisabled: stepIndex === 0,
+            onPress: () => setGuidance(selectPreviousStep(guidance, stepIndex)),
+          }}
+        />
       }
     >
       <ProgressBar fraction={(stepIndex + 1) / steps.length} />
       {blockingDisruptions.length > 0 && (
         <BlockedJourneyBanner
           disruptions={blockingDisruptions}
-          action={{ label: 'See what to do', onPress: () => openJourney(planned) }}
+          action={{ label: 'See what to do', onPress: openRemedy }}
         />
       )}
       <DataFreshnessBanners live={live} />
@@ -148,9 +157,7 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
           <ListRow
             icon={LIFT_ICON}
             title={`If a lift is out at ${leg.toName}`}
-            onPress={() =>
-              navigation.navigate('LiftFallback', { ride: leg, needs: planned.options })
-            }
+            onPress={() => openFallback(leg)}
           />
         )}
         <ListRow icon="map" title="Map and all steps" onPress={() => openJourney(planned)} />

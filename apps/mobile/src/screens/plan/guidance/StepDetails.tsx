@@ -3,9 +3,10 @@ import { formatDistance, getEpochMs, MS_PER_MINUTE, type AccessNeeds } from '@al
 import { formatCount } from '../../../components/formatCount';
 import { LineBadge } from '../../../components/LineBadge';
 import { Text, WrapRow } from '../../../ui';
+import { joinDetails } from '../journey/joinParts';
+import { listDepartureDetails } from '../journey/journeyText';
 import { describePath, findOnwardPathNote, listBoardingNotes } from '../timeline/accessNotes';
 import { NoteRow } from '../timeline/NoteRow';
-import { RideHeading } from '../timeline/RideHeading';
 import { WalkingDirections } from '../timeline/WalkingDirections';
 import type { GuidanceStep } from './guidanceSteps';
 import { listRemainingStops, RideProgress } from './RideProgress';
@@ -35,7 +36,12 @@ export function StepDetails({
     case 'board':
       return (
         <>
-          <RideHeading ride={leg} isApproximate={isApproximate} />
+          <WrapRow>
+            <LineBadge lineId={leg.lineId} />
+            <Text variant="bodyStrong">
+              {joinDetails(listDepartureDetails(leg, isApproximate))}
+            </Text>
+          </WrapRow>
           {leg.entryPath && (
             <NoteRow size="large" note={describePath(leg.entryPath, 'entry', needs)} />
           )}

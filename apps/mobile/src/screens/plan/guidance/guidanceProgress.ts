@@ -1,4 +1,4 @@
-import { getEpochMs, MS_PER_HOUR, type LegDisruption } from '@alight/core';
+import { getEpochMs, MS_PER_HOUR, type LegDisruption, type RideLeg } from '@alight/core';
 
 import type { Guidance } from '../../../stores/guidanceStore';
 import { listBlockingDisruptions } from '../journey/disruptions';
@@ -54,4 +54,22 @@ export function listBlockingDisruptionsAhead(remainingSteps: GuidanceStep[]): Le
       ),
     );
   return [...new Set(disruptions)];
+}
+
+/**
+ * The first remaining ride that ends at a broken lift and has a fallback for it. `undefined` until
+ * the traveller has boarded, because a new plan from the origin is better until then.
+ */
+export function findRideWithBrokenLift(
+  steps: GuidanceStep[],
+  stepIndex: number,
+): RideLeg | undefined {
+  const hasBoarded = steps.slice(0, stepIndex + 1).some(({ kind }) => kind === 'ride');
+  if (!hasBoarded) return undefined;
+  return steps
+    .slice(stepIndex)
+    .flatMap(({ kind, leg }) => (kind === 'stationPath' && leg.liftFallbacks.length > 0 ? leg : []))
+    .find(({ disruptions, toId }) =>
+      disruptions.some(({ kind, stationId }) => kind === 'lift' && stationId === toId),
+    );
 }

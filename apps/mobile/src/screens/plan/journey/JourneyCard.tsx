@@ -1,4 +1,4 @@
-import { formatDistance, formatLondonTime, isRideLeg, type Journey } from '@alight/core';
+import { formatDistance, isRideLeg, type Journey, type RideLeg } from '@alight/core';
 import { View } from 'react-native';
 
 import { formatCount } from '../../../components/formatCount';
@@ -12,6 +12,7 @@ import {
   formatChanges,
   formatClockTime,
   formatFare,
+  formatHeadway,
   formatOtherDay,
   formatTimeRange,
 } from './journeyText';
@@ -23,9 +24,12 @@ function formatStreetDistance({ legs }: Journey): string {
   );
 }
 
-function formatHeadway({ legs }: Journey): string | undefined {
-  const headwayMin = legs.find(isRideLeg)?.headwayMin;
-  return headwayMin ? `Every ${headwayMin} min` : undefined;
+/** It sets how often the whole journey can be made. A ride with no headway is infrequent. */
+function findLeastFrequentRide({ legs }: Journey): RideLeg | undefined {
+  const getHeadwayMin = (ride: RideLeg) => ride.headwayMin ?? Number.MAX_SAFE_INTEGER;
+  return legs
+    .filter(isRideLeg)
+    .sort((first, second) => getHeadwayMin(second) - getHeadwayMin(first))[0];
 }
 
 export function JourneyCard({
@@ -37,7 +41,7 @@ export function JourneyCard({
 }) {
   const styles = useStyles();
   const { journey, when, plannedAtMs } = planned;
-  const headway = formatHeadway(journey);
+  const headway = formatHeadway(findLeastFrequentRide(journey));
   const pills = listJourneyPills(journey);
   const details = [formatChanges(journey) ?? formatStreetDistance(journey), formatFare(journey)];
   // A chosen date is already shown on the form.
@@ -68,11 +72,10 @@ export function JourneyCard({
       </View>
       <WrapRow gap={spacing.xs} style={styles.times}>
         <Text variant="bodyStrong" isTabular>
-          {joinDetails([
-            day,
-            headway ? `Arrive ~${formatLondonTime(journey.arriveAt)}` : formatTimeRange(journey),
-          ])}
-          {headway && <Text variant="caption" color="textSecondary">{`  ${headway}`}</Text>}
+          {joinDetails([day, formatTimeRange(journey)])}
+        </Text>
+        <Text variant="caption" style={styles.headway}>
+          {headway}
         </Text>
         <Text variant="caption" isTabular>
           {joinDetails(details)}
@@ -98,5 +101,6 @@ const useStyles = createThemedStyles(({ isLargeText }) => ({
     gap: spacing.sm,
   },
   duration: { flexShrink: 0, alignSelf: 'flex-start' },
-  times: { justifyContent: 'space-between' },
+  times: { columnGap: 6 },
+  headway: { flexGrow: 1 },
 }));

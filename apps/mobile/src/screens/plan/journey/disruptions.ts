@@ -1,8 +1,11 @@
 import {
   getSeverityRule,
   isRideLeg,
+  listLegDisruptions,
+  type AccessOption,
   type Journey,
   type LegDisruption,
+  type NetworkStatus,
   type RouteLeg,
 } from '@alight/core';
 
@@ -36,6 +39,17 @@ export function findWorstDisruption(disruptions: LegDisruption[]): LegDisruption
 /** True if the journey was planned for, or is labelled with, access that a lift fault could remove. */
 export function needsLiftStatus({ access, stepFree, liftCount }: Journey): boolean {
   return access.length > 0 || (stepFree !== 'none' && liftCount > 0);
+}
+
+/** Replaces the disruptions stored on each ride with those that `status` reports. */
+export function applyStatus<StoredLeg extends RouteLeg>(
+  legs: StoredLeg[],
+  access: AccessOption[],
+  status: NetworkStatus,
+): StoredLeg[] {
+  const getChanges = (leg: RouteLeg) =>
+    isRideLeg(leg) ? { disruptions: listLegDisruptions(leg, access, status) } : {};
+  return legs.map((leg) => ({ ...leg, ...getChanges(leg) }));
 }
 
 export function listDisruptions(legs: RouteLeg[]): LegDisruption[] {

@@ -28,7 +28,7 @@ export function formatOtherDay(instant: Instant, now: Instant): string | undefin
 }
 
 export function formatTimeRange({ departAt, arriveAt, isApproximate }: Journey): string {
-  return `${isApproximate ? 'About ' : ''}${formatLondonTime(departAt)} – ${formatLondonTime(arriveAt)}`;
+  return `${isApproximate ? '~' : ''}${formatLondonTime(departAt)} – ${formatLondonTime(arriveAt)}`;
 }
 
 export function formatArrival({ arriveAt, isApproximate }: Journey): string {
@@ -87,4 +87,14 @@ export function formatRideLength({ stops, durationMin }: RouteRide): string {
 export function formatRideInstruction({ lineId, mode, towards }: RouteRide): string {
   const article = mode === 'bus' || mode === 'national-rail' ? '' : 'the ';
   return `Take ${article}${formatLineName(lineId)} towards ${towards}`;
+}
+
+export function formatHeadway(ride: RouteRide | undefined): string | undefined {
+  return ride?.headwayMin ? `Every ${ride.headwayMin} min` : undefined;
+}
+
+/** Where and when a ride leaves: ["Northbound Platform 3", "Departs 09:47"]. */
+export function listDepartureDetails(ride: RouteRide, isApproximate: boolean): string[] {
+  const time = formatHeadway(ride) ?? `Departs ${formatClockTime(ride.departAt, isApproximate)}`;
+  return ride.fromPlatform ? [ride.fromPlatform, time] : [time];
 }

@@ -1,16 +1,10 @@
-import { isRideLeg, listLegDisruptions, type Journey, type NetworkStatus } from '@alight/core';
+import type { Journey } from '@alight/core';
 
 import { isOfflineError } from '../../../components/describeError';
 import { useIsOnline } from '../../../queries/useIsOnline';
 import { useStatus } from '../../../queries/useStatus';
 import type { PlannedJourney } from '../../../stores/plannedJourney';
-
-function applyStatus(journey: Journey, status: NetworkStatus): Journey {
-  const legs = journey.legs.map((leg) =>
-    isRideLeg(leg) ? { ...leg, disruptions: listLegDisruptions(leg, journey.access, status) } : leg,
-  );
-  return { ...journey, legs };
-}
+import { applyStatus } from './disruptions';
 
 export interface LiveJourney {
   /** Its legs carry the newest disruptions known on the phone. */
@@ -31,7 +25,9 @@ export function useLiveJourney({
   const isOffline = !useIsOnline() || isOfflineError(error);
   const newerStatus = dataUpdatedAt > plannedAtMs ? data : undefined;
   return {
-    journey: newerStatus ? applyStatus(journey, newerStatus) : journey,
+    journey: newerStatus
+      ? { ...journey, legs: applyStatus(journey.legs, journey.access, newerStatus) }
+      : journey,
     updatedAtMs: Math.max(dataUpdatedAt, plannedAtMs),
     isOffline,
     isStale: isOffline || error !== null,

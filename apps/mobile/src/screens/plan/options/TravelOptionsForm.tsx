@@ -66,6 +66,9 @@ interface TravelOptionsFormProps {
 }
 
 export function TravelOptionsForm({ options, onChange }: TravelOptionsFormProps) {
+  const hasBoardingNeed =
+    options.access.includes('stepFreeVehicle') ||
+    (options.maxGapMm ?? options.maxStepMm) !== undefined;
   const changeOptions = (changes: Partial<TravelOptions>) => onChange({ ...options, ...changes });
 
   function setAccessOption({ option, replacedOption }: AccessRow, isOn: boolean) {
@@ -96,7 +99,11 @@ export function TravelOptionsForm({ options, onChange }: TravelOptionsFormProps)
           <SwitchRow
             icon="slope-uphill"
             title="No staff ramp"
-            subtitle="With step-free to vehicle or a limit"
+            subtitle={
+              hasBoardingNeed
+                ? 'Only where you can get on and off unaided'
+                : 'Applies once you choose step-free to vehicle, or a largest gap or step'
+            }
             value={options.avoidStaffRamp}
             onValueChange={(avoidStaffRamp) => changeOptions({ avoidStaffRamp })}
           />

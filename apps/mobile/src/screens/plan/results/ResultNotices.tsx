@@ -15,7 +15,7 @@ export function ResultNotices({ response }: { response: JourneysResponse }) {
   const { journeys, adjustments, isBankHoliday, liftStatusUpdatedAt } = response;
   const hasJourneys = journeys.length > 0;
   const avoidanceMessage =
-    journeys.length === 1 ? 'This route avoids it.' : 'These routes avoid it.';
+    journeys.length === 1 ? 'This route avoids that station.' : 'These routes avoid that station.';
   return (
     <>
       {journeys.some(needsLiftStatus) && liftStatusUpdatedAt === null && (

@@ -5,15 +5,12 @@ import { LineBadge } from '../../../components/LineBadge';
 import { spacing } from '../../../theme';
 import { Text, WrapRow } from '../../../ui';
 import { joinDetails, joinSpokenParts } from '../journey/joinParts';
-import { formatClockTime } from '../journey/journeyText';
+import { listDepartureDetails } from '../journey/journeyText';
 
 export function RideHeading({ ride, isApproximate }: { ride: RouteRide; isApproximate: boolean }) {
-  const { lineId, towards, fromPlatform, headwayMin, departAt } = ride;
+  const { lineId, towards } = ride;
   const direction = `towards ${towards}`;
-  const details = [
-    fromPlatform,
-    headwayMin ? `Every ${headwayMin} min` : `Departs ${formatClockTime(departAt, isApproximate)}`,
-  ];
+  const details = listDepartureDetails(ride, isApproximate);
   return (
     <View
       accessible
