@@ -19,9 +19,12 @@ runScript(async () => {
   console.log(`Built the functions with the ${networkName} network`);
 
   // Without --clear, Metro's cache keeps the previous EXPO_PUBLIC_* values.
-  await runCommand('expo', ['export', '--platform', 'ios', '--platform', 'android', '--clear'], {
-    cwd: APP_DIRECTORY,
-  });
+  // --source-maps moves the debug information out of the bytecode, as a store build does.
+  await runCommand(
+    'expo',
+    ['export', '--platform=ios', '--platform=android', '--clear', '--source-maps'],
+    { cwd: APP_DIRECTORY },
+  );
   checkAppExport(path.join(APP_DIRECTORY, 'dist'));
   console.log('Built and checked the iOS and Android bundles');
 });
