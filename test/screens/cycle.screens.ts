@@ -18,6 +18,7 @@ test('cycle route', async ({ app, page, transit }) => {
   await expect(page.getByTestId('map-layer-water').last()).toBeAttached();
   await app.captureScreen('cycle-route');
   await page.getByRole('button', { name: 'Show all directions' }).click();
+  await expect(page.getByRole('button', { name: 'Show the map' })).toBeVisible();
   await page.getByRole('button', { name: /^Turn/ }).nth(2).click();
   await app.captureScreen('cycle-route-step');
 });

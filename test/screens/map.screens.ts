@@ -83,7 +83,9 @@ test('map zoom', async ({ app, page, transit }) => {
   await app.captureScreen('map-closest');
   await pinchMap(page, 170, 40);
   await app.captureScreen('map-middle-zoom');
-  await pinchMap(page, 170, 100);
+  await pinchMap(page, 170, 15);
+  await app.captureScreen('map-widest');
+  await pinchMap(page, 80, 170);
   for (const [name, directionX, directionY] of [
     ['north-west', -1, -1],
     ['north-east', 1, -1],
@@ -93,8 +95,9 @@ test('map zoom', async ({ app, page, transit }) => {
     await panToCorner(page, directionX, directionY);
     await app.captureScreen(`map-${name}`);
   }
-  await pinchMap(page, 170, 15);
-  await app.captureScreen('map-widest');
+  await pinchMap(page, 20, 170);
+  await panToCorner(page, -1, 1);
+  await app.captureScreen('map-empty-corner');
 });
 
 test('map preview', async ({ app, page, transit }) => {

@@ -1,4 +1,4 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
@@ -206,6 +206,16 @@ test('a station that step-free mode hides cannot be tapped', async () => {
   await tapStation('940GZZLUCGN');
 
   expect(onTap).toHaveBeenCalledWith(undefined);
+});
+
+test('an empty corner offers the closest station', async () => {
+  const onTap = jest.fn();
+  await renderMap({ onTap });
+  await panMap({ translationX: -9000, translationY: -9000 });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show New Addington' }));
+
+  expect(onTap).toHaveBeenCalledWith({ type: 'station', id: '940GZZCRNWA' });
 });
 
 describe.each([0.01, 0.4, 0.95, 10])('after a pinch by a factor of %d', (factor) => {

@@ -3,7 +3,7 @@ import { useTheme } from '../theme';
 const LIGHT_MAP_COLORS = {
   river: '#CDE6F7',
   riverLabel: '#2F6690',
-  land: '#F3F3EF',
+  land: '#EFEFEA',
   parks: '#D7EBCD',
   water: '#BFDFF5',
   paths: '#DDDDD5',

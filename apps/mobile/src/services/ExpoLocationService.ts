@@ -25,13 +25,17 @@ function requestPosition(): Promise<ExpoLocation.LocationObject> {
 }
 
 export class ExpoLocationService implements LocationService {
+  private hasUserRefused = false;
+
   async getPermission(): Promise<LocationPermission> {
-    const { status } = await ExpoLocation.getForegroundPermissionsAsync();
-    return status;
+    const { status, canAskAgain } = await ExpoLocation.getForegroundPermissionsAsync();
+    // Android also reports `denied` once an "Only this time" grant has expired.
+    return status === 'denied' && canAskAgain && !this.hasUserRefused ? 'undetermined' : status;
   }
 
   async requestPermission(): Promise<LocationPermission> {
     const { status } = await ExpoLocation.requestForegroundPermissionsAsync();
+    this.hasUserRefused = status === 'denied';
     return status;
   }
 

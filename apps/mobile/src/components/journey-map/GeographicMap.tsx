@@ -42,6 +42,7 @@ const SELECTED_POINT_SCALE = 0.5;
 const SELECTED_POINT_RADIUS = 8;
 const MIN_BOUNDS_METERS = 4000;
 const BOUNDS_TO_ROUTE_RATIO = 4;
+const ATTRIBUTION_HEIGHT = 14;
 const STATION_LABEL_SPACING = 96;
 const STATION_MARKER = { radius: 3.5, ringWidth: 1.5 };
 
@@ -106,6 +107,10 @@ export function GeographicMap({
   ...panZoomProps
 }: GeographicMapProps) {
   const mapColors = useMapColors();
+  const mapInsets = useMemo(
+    () => ({ ...insets, bottom: insets.bottom + ATTRIBUTION_HEIGHT }),
+    [insets],
+  );
   const routeBounds = useMemo(() => getRouteBounds(route), [route]);
   const bounds = useMemo(() => getMapBounds(routeBounds), [routeBounds]);
   const point = useMemo<Point | undefined>(
@@ -127,16 +132,16 @@ export function GeographicMap({
         backgroundColor={mapColors.land}
         bounds={bounds}
         maxScale={MAX_SCALE}
-        insets={insets}
+        insets={mapInsets}
         focus={focus}
         renderOverview={(frame) => (
-          <GeographicFrame route={route} insets={insets} frame={frame} overviewFrame={frame} />
+          <GeographicFrame route={route} insets={mapInsets} frame={frame} overviewFrame={frame} />
         )}
         renderDetail={(frame, overviewFrame) => (
           <>
             <GeographicFrame
               route={route}
-              insets={insets}
+              insets={mapInsets}
               frame={frame}
               overviewFrame={overviewFrame}
             />
@@ -148,6 +153,7 @@ export function GeographicMap({
       />
       <Text
         variant="caption"
+        allowFontScaling={false}
         style={[
           styles.attribution,
           { bottom: insets.bottom + spacing.xs, backgroundColor: mapColors.land },
@@ -166,6 +172,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: spacing.xs,
     fontSize: 11,
-    lineHeight: 14,
+    lineHeight: ATTRIBUTION_HEIGHT,
   },
 });

@@ -43,7 +43,7 @@ const RouteOnNetwork = memo(function RouteOnNetwork({
       <River hasLabel={false} />
       <NetworkLines magnification={getMagnification(frame.scale)} />
       {/* A group's `opacity` would allocate a second bitmap of the frame's size on Android. */}
-      <Rect {...BOUNDS} fill={colors.background} fillOpacity={DIMMING_OPACITY} />
+      <Rect {...frame.region} fill={colors.background} fillOpacity={DIMMING_OPACITY} />
       <RouteDrawing route={route} scale={frame.scale} />
     </FrameSvg>
   );

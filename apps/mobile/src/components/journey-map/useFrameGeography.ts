@@ -1,12 +1,14 @@
 import { unprojectPoint, type Geography, type GeographyView } from '@alight/core';
 
 import { useGeography } from '../../queries/useGeography';
-import type { MapFrame } from '../pan-zoom/mapFrame';
+import { getViewportRegion, type MapFrame } from '../pan-zoom/mapFrame';
 
 const GRID_CELL_POINTS = 256;
+// The overview shows only during a gesture, and coarser data keeps a route's download small.
+const OVERVIEW_COARSENESS = 4;
 
 /** Rounds the frame's scale and region to a grid, so that similar frames share one request. */
-export function getGeographyView({ region, scale }: MapFrame): GeographyView {
+function getGeographyView({ region, scale }: MapFrame, coarseness = 1): GeographyView {
   const metersPerPixel = 2 ** Math.round(Math.log2(1 / scale));
   const cellMeters = GRID_CELL_POINTS * metersPerPixel;
   const northWest = unprojectPoint({
@@ -22,16 +24,15 @@ export function getGeographyView({ region, scale }: MapFrame): GeographyView {
     maxLat: northWest.lat,
     minLon: northWest.lon,
     maxLon: southEast.lon,
-    metersPerPixel,
+    metersPerPixel: metersPerPixel * coarseness,
   };
 }
 
-function coversViewport(view: GeographyView, { region, scale, viewportRect }: MapFrame): boolean {
-  const x = region.x + viewportRect.x / scale;
-  const y = region.y + viewportRect.y / scale;
+function coversViewport(view: GeographyView, frame: MapFrame): boolean {
+  const { x, y, width, height } = getViewportRegion(frame);
   const corners = [
     { x, y },
-    { x: x + viewportRect.width / scale, y: y + viewportRect.height / scale },
+    { x: x + width, y: y + height },
   ];
   return corners
     .map(unprojectPoint)
@@ -41,9 +42,15 @@ function coversViewport(view: GeographyView, { region, scale, viewportRect }: Ma
     );
 }
 
-/** Until its own data arrives, a frame shows the previous frame's if that fills the screen, else the overview's. */
+/**
+ * Until its own data arrives, a frame shows the previous frame's if that fills the screen, and
+ * otherwise the overview's.
+ */
 export function useFrameGeography(frame: MapFrame, overviewFrame: MapFrame): Geography | undefined {
-  const { data: geography } = useGeography(getGeographyView(frame));
-  const { data: overviewGeography } = useGeography(getGeographyView(overviewFrame));
+  const overviewView = getGeographyView(overviewFrame, OVERVIEW_COARSENESS);
+  const { data: overviewGeography } = useGeography(overviewView);
+  const { data: geography } = useGeography(
+    frame === overviewFrame ? overviewView : getGeographyView(frame),
+  );
   return geography && coversViewport(geography.view, frame) ? geography : overviewGeography;
 }

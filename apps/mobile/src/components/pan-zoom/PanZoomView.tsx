@@ -31,6 +31,8 @@ interface PanZoomViewProps {
   renderOverview: (frame: MapFrame) => ReactNode;
   /** Drawn again after each movement of the camera. */
   renderDetail: (frame: MapFrame, overviewFrame: MapFrame) => ReactNode;
+  /** Controls that depend on the detail frame but do not move with the map. */
+  renderOverlay?: (frame: MapFrame) => ReactNode;
   onTap?: (mapPoint: Point) => void;
 }
 
@@ -46,6 +48,7 @@ export function PanZoomView({
   focus,
   renderOverview,
   renderDetail,
+  renderOverlay,
   onTap,
 }: PanZoomViewProps) {
   const { controller, limits, drawnCamera, resetCamera, measureViewport } = useFocusedCamera(
@@ -69,26 +72,29 @@ export function PanZoomView({
   }));
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        accessibilityRole="image"
-        accessibilityLabel={accessibilityLabel}
-        collapsable={false}
-        onLayout={measureViewport}
-        style={[styles.viewport, { backgroundColor }]}
-      >
-        <Animated.View aria-hidden testID="map-camera" style={[styles.camera, cameraStyle]}>
-          <FrameView frame={overviewFrame} backgroundColor={backgroundColor}>
-            {renderOverview(overviewFrame)}
-          </FrameView>
-          <FrameView frame={detailFrame} backgroundColor={backgroundColor}>
-            {renderDetail(detailFrame, overviewFrame)}
-          </FrameView>
-        </Animated.View>
-        <StatusBarScrim color={backgroundColor} width={viewport.width} />
-      </View>
-    </GestureDetector>
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          accessibilityRole="image"
+          accessibilityLabel={accessibilityLabel}
+          collapsable={false}
+          onLayout={measureViewport}
+          style={[styles.viewport, { backgroundColor }]}
+        >
+          <Animated.View aria-hidden testID="map-camera" style={[styles.camera, cameraStyle]}>
+            <FrameView frame={overviewFrame} backgroundColor={backgroundColor}>
+              {renderOverview(overviewFrame)}
+            </FrameView>
+            <FrameView frame={detailFrame} backgroundColor={backgroundColor}>
+              {renderDetail(detailFrame, overviewFrame)}
+            </FrameView>
+          </Animated.View>
+          <StatusBarScrim color={backgroundColor} width={viewport.width} />
+        </View>
+      </GestureDetector>
+      {renderOverlay?.(detailFrame)}
+    </>
   );
 }
 

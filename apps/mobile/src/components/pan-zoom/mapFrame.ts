@@ -48,6 +48,16 @@ export function getOverviewFrame(bounds: Rect, viewport: Size): MapFrame {
   return { ...frame, viewportRect: { x: 0, y: 0, ...frame.size } };
 }
 
+/** The part of the map that is on screen at rest, in map units. */
+export function getViewportRegion({ region, scale, viewportRect }: MapFrame): Rect {
+  return {
+    x: region.x + viewportRect.x / scale,
+    y: region.y + viewportRect.y / scale,
+    width: viewportRect.width / scale,
+    height: viewportRect.height / scale,
+  };
+}
+
 /** Converts map units to points from the frame's top left. */
 export function projectToFrame(mapPoint: Point, { region, scale }: MapFrame): Point {
   return { x: (mapPoint.x - region.x) * scale, y: (mapPoint.y - region.y) * scale };

@@ -6,6 +6,7 @@ import type { CameraFocus, MapInsets } from '../pan-zoom/camera';
 import { expandRect, type Point } from '../pan-zoom/geometry';
 import { PanZoomView } from '../pan-zoom/PanZoomView';
 import type { MapTarget } from './badgePlacement';
+import { EmptyViewChip } from './EmptyViewChip';
 import { LAYOUT_BOUNDS } from './layout';
 import { NetworkAnnotations, type NetworkAnnotationsHandle } from './NetworkAnnotations';
 import { NetworkDrawing } from './NetworkDrawing';
@@ -25,6 +26,8 @@ interface SchematicMapProps {
 
 // The diagram's height fills a phone at this scale; any smaller and its lines merge.
 const MIN_SCALE = 0.2;
+// The overview shows only beside a zoomed-in detail frame, so it is styled to match one.
+const OVERVIEW_STYLE_SCALE = 0.8;
 // Zoomed out, the labels of the outermost stations extend beyond the layout's own bounds.
 const BOUNDS = expandRect(LAYOUT_BOUNDS, 300, 0);
 
@@ -61,10 +64,19 @@ export const SchematicMap = memo(function SchematicMap({
       insets={insets}
       focus={focus}
       onTap={handleTap}
-      renderOverview={(frame) => <NetworkDrawing frame={frame} {...drawingProps} />}
+      renderOverview={(frame) => (
+        <NetworkDrawing styleScale={OVERVIEW_STYLE_SCALE} frame={frame} {...drawingProps} />
+      )}
+      renderOverlay={(frame) => (
+        <EmptyViewChip
+          frame={frame}
+          stations={stations}
+          onPress={(id) => onTap({ type: 'station', id })}
+        />
+      )}
       renderDetail={(frame) => (
         <>
-          <NetworkDrawing frame={frame} {...drawingProps} />
+          <NetworkDrawing styleScale={frame.scale} frame={frame} {...drawingProps} />
           <NetworkAnnotations
             ref={annotationsRef}
             frame={frame}

@@ -6,7 +6,7 @@ export const FULL_DETAIL_SCALE = 0.85;
 /** Below this scale, a symbol inside a marker would be too small to read. */
 export const MIN_SYMBOL_SCALE = 0.55;
 
-const MIN_LINE_WIDTH_POINTS = 1.5;
+const MIN_LINE_WIDTH_POINTS = 1.9;
 const STEP_FREE_SYMBOL_RADIUS = 11;
 const STEP_FREE_DOT_RADIUS = 9;
 const MIN_SCALES_BY_PRIORITY: Record<number, number> = { 1: 0, 2: 0.28, 3: 0.42 };

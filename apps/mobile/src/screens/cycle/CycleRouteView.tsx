@@ -1,4 +1,5 @@
 import type { CycleProfile, CycleRoute, LatLon } from '@alight/core';
+import type BottomSheet from '@gorhom/bottom-sheet';
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
@@ -28,13 +29,14 @@ export function CycleRouteView({
   const sheetHeight = useSheetHeight();
   const snapPoints = useMemo(() => [sheetHeight, '100%'], [sheetHeight]);
   const mapRef = useRef<PanZoomHandle>(null);
+  const sheetRef = useRef<BottomSheet>(null);
   const [profile, setProfile] = useState(initialRoute.profile);
   const [selectedPoint, setSelectedPoint] = useState<LatLon>();
   const [isExpanded, setIsExpanded] = useState(false);
 
   const route = routes.find((candidate) => candidate.profile === profile) ?? initialRoute;
   const directions = useMemo(() => listCycleDirections(route), [route]);
-  const collapseSheet = useCallback(() => setIsExpanded(false), []);
+  const collapseSheet = useCallback(() => sheetRef.current?.collapse(), []);
 
   function showWholeRoute() {
     setSelectedPoint(undefined);
@@ -78,7 +80,7 @@ export function CycleRouteView({
             icon={isExpanded ? 'map' : 'list'}
             variant="floating"
             accessibilityLabel={isExpanded ? 'Show the map' : 'Show all directions'}
-            onPress={() => setIsExpanded(!isExpanded)}
+            onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
             style={styles.sheetButton}
           />
           <IconButton
@@ -89,7 +91,7 @@ export function CycleRouteView({
           />
         </View>
         <Sheet
-          index={Number(isExpanded)}
+          ref={sheetRef}
           snapPoints={snapPoints}
           topInset={controlsBottom + spacing.sm}
           enableDynamicSizing={false}

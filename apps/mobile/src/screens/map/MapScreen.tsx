@@ -1,5 +1,5 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,6 +29,10 @@ export function MapScreen() {
   const [isNearbyExpanded, setIsNearbyExpanded] = useState(false);
   const previewSheetRef = useRef<BottomSheet>(null);
   const searchBarRef = useRef<View>(null);
+
+  // The preview mounts again on each return, because dragging it open leaves it at full height.
+  const [visitCount, setVisitCount] = useState(0);
+  useFocusEffect(useCallback(() => setVisitCount((count) => count + 1), []));
 
   const changeNearbyExpansion = useCallback(
     (isExpanded: boolean) => {
@@ -95,6 +99,7 @@ export function MapScreen() {
         </>
       ) : (
         <StationPreviewSheet
+          key={visitCount}
           sheetRef={previewSheetRef}
           stationId={previewStationId}
           onClose={closePreview}

@@ -37,9 +37,7 @@ export function StationPreviewSheet({ sheetRef, stationId, onClose }: StationPre
   const openStation = () => navigation.navigate('Station', { stationId });
 
   function handleSnap(index: number) {
-    if (index !== EXPANDED_INDEX) return;
-    openStation();
-    sheetRef.current?.collapse();
+    if (index === EXPANDED_INDEX) openStation();
   }
 
   return (
