@@ -1,3 +1,5 @@
+import { GrpcStatus, Transaction } from 'firebase-admin/firestore';
+
 import { buildTap, createCardNumber } from '../support/accountClient';
 import { setUpAccountServer } from '../support/accountServer';
 import { createTestUser } from '../support/testUsers';
@@ -71,4 +73,13 @@ test('of two accounts that add one number concurrently, one gets it', async () =
   );
 
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+});
+
+test('a transaction that contention closed during a read is retried', async () => {
+  const error = new Error('3 INVALID_ARGUMENT: Transaction is invalid or closed.');
+  jest
+    .spyOn(Transaction.prototype, 'get')
+    .mockRejectedValueOnce(Object.assign(error, { code: GrpcStatus.INVALID_ARGUMENT }));
+
+  expect(await server.addCard(await createTestUser())).toMatchObject({ position: 0 });
 });

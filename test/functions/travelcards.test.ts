@@ -1,4 +1,4 @@
-import { MS_PER_DAY, MS_PER_HOUR } from '@alight/core';
+import { addDays, MS_PER_DAY, MS_PER_HOUR } from '@alight/core';
 
 import { buildTap } from '../support/accountClient';
 import { setUpAccountServer } from '../support/accountServer';
@@ -109,6 +109,17 @@ describe('a paid Travelcard for 23 to 29 November', () => {
     server.advanceClock(7 * MS_PER_DAY);
 
     expect(await listTravelcardStates()).toEqual(['expired']);
+  });
+
+  test.each([
+    [7, ['expired', 'pendingCollection']],
+    [80, ['pendingCollection']],
+  ])('after another purchase %i days later, the card lists %j', async (dayCount, expected) => {
+    server.advanceClock(dayCount * MS_PER_DAY);
+
+    await server.buyTravelcard(user, card, { startDate: addDays('2026-11-23', dayCount) });
+
+    expect(await listTravelcardStates()).toEqual(expected);
   });
 
   test('is withdrawn by a refund', async () => {

@@ -1,8 +1,9 @@
-import type {
-  CollectionReference,
-  DocumentSnapshot,
-  Firestore,
-  Transaction,
+import {
+  GrpcStatus,
+  type CollectionReference,
+  type DocumentSnapshot,
+  type Firestore,
+  type Transaction,
 } from 'firebase-admin/firestore';
 
 import type {
@@ -21,6 +22,17 @@ const FORMAT_VERSION = 1;
 
 /** Twenty concurrent writers of one document can exhaust the default of 5. */
 const MAX_TRANSACTION_ATTEMPTS = 10;
+
+/**
+ * When contention aborts a read, the gRPC client can resend it under the closed transaction's id.
+ * The SDK does not retry the INVALID_ARGUMENT that follows, so this restores the ABORTED code.
+ */
+function restoreAbortedCode(error: unknown): never {
+  const isAborted =
+    error instanceof Error &&
+    error.message.startsWith('3 INVALID_ARGUMENT: Transaction is invalid');
+  throw isAborted ? Object.assign(error, { code: GrpcStatus.ABORTED }) : error;
+}
 
 export function createDatabase(firestore: Firestore) {
   function getCollection<T extends object>(path: string): CollectionReference<T> {
@@ -49,7 +61,9 @@ export function createDatabase(firestore: Firestore) {
     getTaps: (ledgerId: string) => getCollection<TapDocument>(`ledgers/${ledgerId}/taps`),
     createBatch: () => firestore.batch(),
     runTransaction: <T>(update: (transaction: Transaction) => Promise<T>) =>
-      firestore.runTransaction(update, { maxAttempts: MAX_TRANSACTION_ATTEMPTS }),
+      firestore.runTransaction((transaction) => update(transaction).catch(restoreAbortedCode), {
+        maxAttempts: MAX_TRANSACTION_ATTEMPTS,
+      }),
   };
 }
 

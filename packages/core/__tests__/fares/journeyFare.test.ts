@@ -83,6 +83,10 @@ test.each([
 
 test.each([
   ['a station outside the zones', buildRide('elizabeth-line', '12:00', [[1], []])],
+  [
+    'Heathrow Express',
+    buildRide('national-rail', '12:00', [[1], [6]], { lineId: 'heathrow-express' }),
+  ],
   ['National Rail beyond zone 6', buildRide('national-rail', '12:00', [[1], [8]])],
   [
     'the Elizabeth line to Heathrow from zone 3',

@@ -5,7 +5,11 @@ import { sumPence } from './money';
 import { hasPublishedFare, type RailJourney } from './railFare';
 import { hasZonalFare, isBusOrTram, type FareMode } from './schemas';
 
+/** These lines charge premium fares, which the tables do not hold. */
+const PREMIUM_LINE_IDS = ['heathrow-express', 'gatwick-express'];
+
 export interface FareRide {
+  lineId: string;
   mode: FareMode;
   departAt: Instant;
   fromName: string;
@@ -38,7 +42,10 @@ function mergeRailRides(rides: FareRide[]): (FareRide | RailJourney)[] {
 /** Returns the adult pay as you go fare of a planned journey in pence, or null if it is unknown. */
 export function findJourneyFare(rides: FareRide[]): number | null {
   const segments = mergeRailRides(rides);
-  if (segments.some((segment) => 'exit' in segment && !hasPublishedFare(segment))) {
+  if (
+    rides.some(({ lineId }) => PREMIUM_LINE_IDS.includes(lineId)) ||
+    segments.some((segment) => 'exit' in segment && !hasPublishedFare(segment))
+  ) {
     return null;
   }
   const createBusCharge = createBusChargeFactory();

@@ -29,6 +29,9 @@ export function listBankHolidays(year: number): string[] {
   ];
 }
 
+const bankHolidaysByYear: Record<number, string[]> = {};
+
 export function isBankHoliday(date: string): boolean {
-  return listBankHolidays(Number(date.slice(0, 4))).includes(date);
+  const year = Number(date.slice(0, 4));
+  return (bankHolidaysByYear[year] ??= listBankHolidays(year)).includes(date);
 }
