@@ -20,8 +20,7 @@ export function useStatusView() {
     nowMs,
     isOffline,
     isStale: isOffline || isOld || error !== null,
-    // An offline refetch stays pending until reconnection, which would leave the indicator spinning.
-    refreshStatus: async () => (isOffline ? undefined : refetch()),
+    refreshStatus: () => refetch(),
   };
 }
 
