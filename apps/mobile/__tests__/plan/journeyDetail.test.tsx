@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Share } from 'react-native';
+import { Share } from 'react-native';
 
+import { listAnnouncements } from '../../../../test/support/announcements';
 import { FakeLocationService } from '../../../../test/fakes/FakeLocationService';
 import { pressControl } from '../../../../test/support/controls';
 import {
@@ -113,7 +114,7 @@ describe('live disruptions', () => {
 
     const expectedWarning = 'Lift out at Green Park. This journey uses it.';
     expect(await screen.findByLabelText(expectedWarning)).toBeOnTheScreen();
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expectedWarning);
+    expect(listAnnouncements()).toContainEqual(expectedWarning);
   });
 
   test('replaces a journey whose lift failed with the adjusted one', async () => {

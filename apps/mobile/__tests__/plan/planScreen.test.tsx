@@ -1,7 +1,7 @@
 import { DEFAULT_TRAVEL_OPTIONS, HttpError } from '@alight/core';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { getLinkingURL } from 'expo-linking';
 
 import { pressControl } from '../../../../test/support/controls';
 import {
@@ -76,7 +76,7 @@ describe('the form', () => {
   });
 
   test('fills the form from a plan link at a cold start', async () => {
-    Linking.getInitialURL.mockResolvedValueOnce(
+    getLinkingURL.mockReturnValue(
       'alight://plan?from=HUBBRX&to=51.50761,-0.09935&toName=Tate+Modern',
     );
 

@@ -81,6 +81,7 @@ function JourneyDetail({ planned }: { planned: PlannedJourney }) {
           enableDynamicSizing={false}
           index={isExpanded ? EXPANDED_INDEX : 0}
           onChange={handleSheetChange}
+          onBackPress={isExpanded && !isLargeText ? () => setIsExpanded(false) : undefined}
           snapPoints={SNAP_POINTS}
           topInset={toolbarBottom}
         >

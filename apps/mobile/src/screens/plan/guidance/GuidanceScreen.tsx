@@ -126,7 +126,6 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
           action={{ label: 'See what to do', onPress: openRemedy }}
         />
       )}
-      <DataFreshnessBanners live={live} />
       {isPaused && <Banner icon="pause" title="Paused on this step" message="until you move on." />}
       <Card style={styles.currentStep}>
         <Text
@@ -143,6 +142,7 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
           planTimeMs={nowMs - delayMs}
         />
       </Card>
+      <DataFreshnessBanners live={live} />
       {advisories.map((disruption, disruptionIndex) => (
         <DisruptionBanner key={disruptionIndex} disruption={disruption} />
       ))}

@@ -77,6 +77,7 @@ export function BoardingLimitsRow({ limits, onChange }: BoardingLimitsRowProps) 
           hint={`Level boarding is up to ${LEVEL_GAP_MM} mm.`}
           keyboardType="number-pad"
           returnKeyType="next"
+          submitBehavior="submit"
           onSubmitEditing={() => setFocus('maxStepMm')}
         />
         <FormTextField

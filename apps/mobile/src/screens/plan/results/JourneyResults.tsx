@@ -6,7 +6,7 @@ import { useIsOnline } from '../../../queries/useIsOnline';
 import { useJourneys } from '../../../queries/useJourneys';
 import { buildJourneyRequest, type JourneyQuery } from '../../../stores/plannedJourney';
 import { clearPlannerForm } from '../../../stores/plannerFormStore';
-import { EmptyState, OfflineState, StaleBanner } from '../../../ui';
+import { EmptyState, OfflineState, StaleBanner, useAnnouncement } from '../../../ui';
 import { SavedJourneys } from '../saved/SavedJourneys';
 import { JourneyList } from './JourneyList';
 import { JourneySkeletons } from './JourneySkeletons';
@@ -33,6 +33,9 @@ export function JourneyResults({ query, isCustom }: JourneyResultsProps) {
   } = useJourneys({ ...buildJourneyRequest(query), isCustom });
   const isOnline = useIsOnline();
   const isOffline = !isOnline || isOfflineError(error);
+  const locationMessage =
+    error instanceof HttpError ? LOCATION_ERROR_MESSAGES.get(error.code) : undefined;
+  useAnnouncement(locationMessage);
 
   if (response) {
     return (
@@ -61,7 +64,6 @@ export function JourneyResults({ query, isCustom }: JourneyResultsProps) {
   }
   if (!error) return <JourneySkeletons cardCount={3} />;
 
-  const locationMessage = error instanceof HttpError && LOCATION_ERROR_MESSAGES.get(error.code);
   return locationMessage ? (
     <EmptyState
       isCompact
