@@ -52,7 +52,7 @@ function BusStopContent({ stopId }: { stopId: string }) {
       subtitle={stop ? undefined : savedStop?.description}
       headerTrailing={favourite && <FavouriteButton favourite={favourite} />}
       actions={<PlanActions location={{ id: stopId, name }} />}
-      onRefresh={() => (state.isOnline ? state.query.refetch() : Promise.resolve())}
+      onRefresh={() => state.query.refetch()}
       beforeList={
         <>
           {stop && (

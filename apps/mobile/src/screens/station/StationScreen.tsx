@@ -72,7 +72,7 @@ function StationContent({ station }: { station: StationSummary }) {
         />
       }
       actions={<PlanActions location={station} />}
-      onRefresh={() => Promise.all(state.isOnline ? [state.query.refetch(), query.refetch()] : [])}
+      onRefresh={() => Promise.all([state.query.refetch(), query.refetch()])}
       beforeList={
         <>
           <WrapRow gap={6}>
