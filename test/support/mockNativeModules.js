@@ -9,10 +9,16 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-// The real function reads the scheme from the native manifest, which Jest lacks.
+// On Android, importing the picker requires its native modules.
+for (const pickerName of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  require('react-native').NativeModules[`RNC${pickerName}Picker`] = { open: jest.fn() };
+}
+// The real functions read the native manifest and the launch intent, which Jest lacks.
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `alight://${path}`,
+  getLinkingURL: jest.fn(() => null),
+  clearInitialURL: () => require('expo-linking').getLinkingURL.mockReturnValue(null),
 }));
 // The test renderer creates no native views, and the bottom sheet warns when a view has no handle.
 jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 
 import { renderApp } from '../../../../test/support/renderApp';
@@ -10,11 +11,29 @@ test.each([
   ['alight://station/940GZZLUGPK', 'Green Park'],
   ['alight://status', 'Status'],
 ])('a cold start from %s opens %s', async (url, heading) => {
-  Linking.getInitialURL.mockResolvedValueOnce(url);
+  getLinkingURL.mockReturnValue(url);
 
   await renderApp();
 
   expect(await screen.findByRole('heading', { name: heading })).toBeOnTheScreen();
+});
+
+test('the launch link does not open again when the app remounts', async () => {
+  getLinkingURL.mockReturnValue('alight://status');
+  const app = await renderApp();
+
+  await app.restartApp();
+
+  expect(screen.getByTestId('tab-Map')).toBeSelected();
+});
+
+test('a link opens its screen while the app is running', async () => {
+  await renderApp();
+  const [, handleUrl] = Linking.addEventListener.mock.lastCall;
+
+  await act(async () => handleUrl({ url: 'alight://settings' }));
+
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
 });
 
 test('starts when the stored query cache is corrupt', async () => {

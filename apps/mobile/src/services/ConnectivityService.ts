@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 /** Allows for a cold start of the function that answers the check. */
 const REACHABILITY_TIMEOUT_MS = 30_000;
@@ -15,6 +16,10 @@ export function createConnectivityService(functionsUrl: string): ConnectivitySer
     // Any HTTP response proves a connection; a failing server is an error, not "offline".
     reachabilityTest: () => Promise.resolve(true),
     reachabilityRequestTimeout: REACHABILITY_TIMEOUT_MS,
+  });
+  // iOS reports no change that happens while the app is in the background.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void NetInfo.refresh();
   });
   return {
     addListener: (listener) =>
