@@ -12,6 +12,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useServices } from '../services/Services';
 import { useIsOnline } from './useIsOnline';
 import { useNow } from './useNow';
+import { useRetainedError } from './useRetainedError';
 
 const COUNTDOWN_INTERVAL_MS = 5 * MS_PER_SECOND;
 /** The feed's cache, the server's cache and the polling interval each add up to 30 s. */
@@ -31,7 +32,9 @@ export type ArrivalsState = ReturnType<typeof useArrivals>;
 /** The departures of a station or bus stop, counted down between fetches. */
 export function useArrivals(stopId: string) {
   const { api } = useServices();
-  const query = useQuery({ ...getArrivalsQueryOptions(api, stopId), enabled: useIsFocused() });
+  const query = useRetainedError(
+    useQuery({ ...getArrivalsQueryOptions(api, stopId), enabled: useIsFocused() }),
+  );
   const isOnline = useIsOnline();
   const { data } = query;
 
