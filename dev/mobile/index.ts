@@ -1,4 +1,4 @@
-import './accessibilityPolyfill';
+import './browserPolyfills';
 
 import { createApiClient } from '@alight/core';
 import { createQueryClient } from '@alight/mobile/src/queries/queryClient';

@@ -1,6 +1,8 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Dimensions, Modal } from 'react-native';
+import { Appearance, Dimensions, Modal } from 'react-native';
 
+import { listAnnouncements } from '../../../../test/support/announcements';
 import { ThemeProvider, useIsLargeText } from '../../src/theme';
 import {
   Button,
@@ -11,6 +13,7 @@ import {
   Text,
   TextField,
   ToastProvider,
+  useRefreshControl,
   useToast,
 } from '../../src/ui';
 
@@ -44,6 +47,47 @@ test.each([
   expect(renderHook(useIsLargeText, createProviders(options)).result.current).toBe(expected);
 });
 
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('the appearance %s sets the native colour scheme to %s', (appearance, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  render(<ThemeProvider appearance={appearance} textScale={1} />);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
+});
+
+describe('a pull to refresh whose request stays pending', () => {
+  afterEach(() => act(() => onlineManager.setOnline(true)));
+
+  test.each([
+    { isOnlineBefore: true, isOnlineAfter: true, isRefreshing: true },
+    { isOnlineBefore: true, isOnlineAfter: false, isRefreshing: false },
+    { isOnlineBefore: false, isOnlineAfter: false, isRefreshing: false },
+  ])(
+    'shows its indicator only while online: %j',
+    ({ isOnlineBefore, isOnlineAfter, isRefreshing }) => {
+      onlineManager.setOnline(isOnlineBefore);
+      const { result } = renderHook(
+        () => useRefreshControl(() => new Promise(() => {})),
+        createProviders(),
+      );
+
+      act(() => result.current.props.onRefresh());
+      act(() => onlineManager.setOnline(isOnlineAfter));
+
+      expect(result.current.props.refreshing).toBe(isRefreshing);
+    },
+  );
+});
+
+test('a multiline field leaves scrolling to its screen', () => {
+  render(<TextField label="Comment" multiline />, createProviders());
+
+  expect(screen.getByLabelText('Comment')).toHaveProp('scrollEnabled', false);
+});
+
 test('a loading button ignores a press', () => {
   const handlePress = jest.fn();
   render(<Button label="Pay" isLoading onPress={handlePress} />, createProviders());
@@ -74,7 +118,7 @@ test('a press on a switch row inverts its value', () => {
 test("a field's error is announced", () => {
   render(<TextField label="Name" error="Enter your name." />, createProviders());
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter your name.');
+  expect(listAnnouncements()).toContainEqual('Enter your name.');
 });
 
 test('a password field can show its text', async () => {
@@ -110,7 +154,7 @@ describe('toast', () => {
   });
 
   test('is announced', () => {
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Journey saved');
+    expect(listAnnouncements()).toContainEqual('Journey saved');
   });
 
   test('is dismissed after its timeout', () => {

@@ -1,5 +1,5 @@
-import { createContext, use, useMemo, type ReactNode } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
+import { Appearance, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { buildTones, darkColors, lightColors, type Colors, type Tones } from './colors';
 
@@ -32,6 +32,11 @@ export function ThemeProvider({ appearance, textScale, children }: ThemeProvider
   const isDark = (appearance === 'system' ? systemColorScheme : appearance) === 'dark';
   const fontScale = systemFontScale * textScale;
   const isLargeText = width / fontScale < MIN_UNSTACKED_WIDTH;
+
+  // Pickers, share sheets and scroll indicators follow the native colour scheme.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
 
   const theme = useMemo(() => {
     const colors = isDark ? darkColors : lightColors;

@@ -40,9 +40,9 @@ export function ConfirmDialog({
           <Text role="heading" variant="section">
             {title}
           </Text>
-          <Text color="textSecondary" style={styles.message}>
-            {message}
-          </Text>
+          <Text color="textSecondary">{message}</Text>
+        </ScrollView>
+        <View style={styles.buttons}>
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
@@ -55,7 +55,7 @@ export function ConfirmDialog({
             isDisabled={isLoading}
             onPress={onCancel}
           />
-        </ScrollView>
+        </View>
       </View>
     </Overlay>
   );
@@ -73,6 +73,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.sm, padding: 20 },
-  message: { marginBottom: spacing.md },
+  content: { gap: spacing.sm, padding: 20, paddingBottom: spacing.md },
+  buttons: { gap: spacing.sm, padding: 20, paddingTop: spacing.sm },
 }));

@@ -36,6 +36,8 @@ export function Overlay({ isVisible, onClose, children, style }: OverlayProps) {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // The escape gesture bubbles through native parents, and view flattening would remove this one.
+        collapsable={false}
         onAccessibilityEscape={onClose}
         style={[styles.scrim, style]}
       >

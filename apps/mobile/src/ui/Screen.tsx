@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +17,7 @@ export interface ScreenProps extends Omit<ScreenHeaderProps, 'trailing'> {
   onRefresh?: () => Promise<unknown>;
   /** False when `children` contain their own scrolling list. */
   isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
 export function Screen({
@@ -25,6 +26,7 @@ export function Screen({
   footer,
   onRefresh,
   isScrollable = true,
+  scrollRef,
   ...headerProps
 }: ScreenProps) {
   const styles = useStyles();
@@ -47,7 +49,11 @@ export function Screen({
     >
       {!isHeaderScrolled && header}
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+        >
           {isHeaderScrolled && header}
           <View style={[contentStyle, styles.scrollContent]}>{children}</View>
         </ScrollView>

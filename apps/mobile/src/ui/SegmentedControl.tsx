@@ -1,9 +1,15 @@
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 import { createThemedStyles, MIN_TOUCH_TARGET, radius, spacing } from '../theme';
 import { playHaptic } from './haptics';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+
+// iOS has no trait for `tab` or `tablist`. VoiceOver reads the native children of a `tabbar` as tabs.
+const TAB_LIST_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar', collapsable: false },
+  default: { role: 'tablist' },
+});
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -36,7 +42,7 @@ export function SegmentedControl<Value extends string | number>({
 
   return (
     <View
-      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      {...(role === 'tab' ? TAB_LIST_PROPS : { role: 'radiogroup' })}
       accessibilityLabel={accessibilityLabel}
       style={styles.track}
     >

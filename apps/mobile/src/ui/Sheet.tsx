@@ -37,11 +37,13 @@ export function Sheet({ onChange, onBackPress, ...sheetProps }: SheetProps) {
     },
   );
 
-  // By default the container hides its children from VoiceOver, and the background and the handle
-  // are "adjustable" elements with no actions.
+  // By default the container hides its children from VoiceOver, and it, the background and the
+  // handle are "adjustable" elements with no actions.
   return (
     <BottomSheet
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       animatedIndex={animatedIndex}
       topInset={insets.top}
       backgroundComponent={SheetBackground}

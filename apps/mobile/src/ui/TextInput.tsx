@@ -20,6 +20,8 @@ export function TextInput({ style, ...inputProps }: TextInputProps) {
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
+      // iOS moves a multiline input clear of the keyboard only if the input itself cannot scroll.
+      scrollEnabled={!inputProps.multiline}
       {...inputProps}
       style={[styles.input, inputProps.multiline && styles.multiline, style]}
     />

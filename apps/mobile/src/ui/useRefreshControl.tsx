@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { useTheme } from '../theme';
@@ -8,6 +9,9 @@ export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefine
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
+  // Offline, a refetch stays pending until reconnection, and the indicator must not wait for it.
+  useEffect(() => onlineManager.subscribe(() => setIsRefreshing(false)), []);
+
   if (!onRefresh) {
     return undefined;
   }
@@ -16,7 +20,7 @@ export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefine
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={() => {
-        setIsRefreshing(true);
+        setIsRefreshing(onlineManager.isOnline());
         void onRefresh().finally(() => setIsRefreshing(false));
       }}
       tintColor={colors.textSecondary}

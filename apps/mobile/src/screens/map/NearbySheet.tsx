@@ -44,15 +44,19 @@ export function NearbySheet({
       >
         <NearbySheetHeader isExpanded={isExpanded} onPress={() => onExpansionChange(!isExpanded)} />
       </View>
-      <BottomSheetScrollView aria-hidden={!isExpanded} contentContainerStyle={styles.content}>
-        <FavouritesSection isVisible={isExpanded} />
-        <NearbySection isVisible={isExpanded} />
-        <FavouritesHint />
-      </BottomSheetScrollView>
+      {/* A native scroll view ignores `aria-hidden`. */}
+      <View aria-hidden={!isExpanded} collapsable={false} style={styles.list}>
+        <BottomSheetScrollView contentContainerStyle={styles.content}>
+          <FavouritesSection isVisible={isExpanded} />
+          <NearbySection isVisible={isExpanded} />
+          <FavouritesHint />
+        </BottomSheetScrollView>
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

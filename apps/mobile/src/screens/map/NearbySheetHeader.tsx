@@ -1,3 +1,4 @@
+import { useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeArrival } from '../../components/arrivals/arrivalText';
@@ -8,7 +9,7 @@ import { useCurrentLocation } from '../../queries/useCurrentLocation';
 import { useNearbyLocations } from '../../queries/useNearbyLocations';
 import { useFavouritesStore } from '../../stores/favouritesStore';
 import { MIN_TOUCH_TARGET, spacing, useIsLargeText } from '../../theme';
-import { Icon, Pressable, Text } from '../../ui';
+import { Icon, Pressable, Text, useAccessibilityFocus } from '../../ui';
 import type { ListedStop } from './StopRow';
 import { useStopWarnings } from './useStopWarnings';
 
@@ -17,16 +18,23 @@ interface NearbySheetHeaderProps {
   onPress: () => void;
 }
 
+interface FeaturedStopProps {
+  ref: Ref<View>;
+  stop: ListedStop;
+  onPress: () => void;
+}
+
 const TITLE = 'Departures';
 
 /** The collapsed sheet's one stop, with its next departure while that is current. */
-function FeaturedStop({ stop, onPress }: { stop: ListedStop; onPress: () => void }) {
+function FeaturedStop({ ref, stop, onPress }: FeaturedStopProps) {
   const { arrivals, isStale } = useArrivals(stop.id);
   const arrival = isStale ? undefined : arrivals[0];
   const overline = stop.walkMin === undefined ? 'Favourite' : `Nearest · ${stop.walkMin} min walk`;
 
   return (
     <Pressable
+      ref={ref}
       accessibilityLabel={[TITLE, overline, stop.name, arrival && describeArrival(arrival)]
         .filter(Boolean)
         .join('. ')}
@@ -68,9 +76,16 @@ export function NearbySheetHeader({ isExpanded, onPress }: NearbySheetHeaderProp
     favourites.find(({ id }) => !findStopWarning(id));
   const subtitle = isAvailable ? 'Nearby and favourite stops' : 'Your favourite stops';
 
-  if (stop && !isExpanded && !isLargeText) return <FeaturedStop stop={stop} onPress={onPress} />;
+  // Expanding and collapsing remove the control that has screen-reader focus, so the header takes it.
+  const [hasExpanded, setHasExpanded] = useState(false);
+  if (isExpanded && !hasExpanded) setHasExpanded(true);
+  const ref = useAccessibilityFocus(hasExpanded ? Number(isExpanded) : undefined);
+
+  if (stop && !isExpanded && !isLargeText)
+    return <FeaturedStop ref={ref} stop={stop} onPress={onPress} />;
   return (
     <Pressable
+      ref={ref}
       accessibilityLabel={`${TITLE}. ${subtitle}`}
       aria-expanded={isExpanded}
       onPress={onPress}

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatCount } from '../../components/formatCount';
 import { getStationBadgeKinds } from '../../components/schematic-map/mapStatus';
 import { listVisibleStations } from '../../components/schematic-map/visibleStations';
 import { listStations } from '../../data/stations';
@@ -15,6 +16,7 @@ import {
   Screen,
   SearchField,
   SectionHeading,
+  useAnnouncement,
   useListContentStyle,
 } from '../../ui';
 import { StationListRow } from './StationListRow';
@@ -49,6 +51,7 @@ export function StationListScreen() {
   );
   const badgeKinds = getStationBadgeKinds(status, isStepFreeMode);
   const stationKind = isStepFreeMode ? 'step-free stations' : 'stations';
+  useAnnouncement(query.trim() === '' ? undefined : formatCount(items.length, 'result'));
 
   function renderItem({ item, index }: { item: ListItem; index: number }) {
     if (typeof item === 'string')

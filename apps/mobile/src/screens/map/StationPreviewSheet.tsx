@@ -1,7 +1,7 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, type RefObject } from 'react';
+import { useCallback, useState, type RefObject } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NextDepartures } from '../../components/arrivals/NextDepartures';
@@ -29,7 +29,9 @@ export function StationPreviewSheet({ sheetRef, stationId, onClose }: StationPre
   const navigation = useNavigation();
   const { height: windowHeight } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const titleRef = useAccessibilityFocus(stationId);
+  // The sheet mounts off screen, where a screen reader cannot focus it.
+  const [isOnScreen, setIsOnScreen] = useState(false);
+  const titleRef = useAccessibilityFocus(isOnScreen ? stationId : undefined);
   const closeSheet = useCallback(() => sheetRef.current?.close(), [sheetRef]);
   const station = findStation(stationId);
   if (!station) return null;
@@ -38,6 +40,7 @@ export function StationPreviewSheet({ sheetRef, stationId, onClose }: StationPre
 
   function handleSnap(index: number) {
     if (index === EXPANDED_INDEX) openStation();
+    else setIsOnScreen(true);
   }
 
   return (
