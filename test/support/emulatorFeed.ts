@@ -3,6 +3,7 @@ import path from 'node:path';
 import { lock } from 'proper-lockfile';
 
 import { getFunctionsUrl } from '../../dev/addresses';
+import { callEmulatorApi } from './jsonRequests';
 
 const LOCK_PATH = path.resolve(__dirname, '../../.cache/emulator-feed');
 const LOCK_OPTIONS = {
@@ -16,12 +17,6 @@ export function lockEmulatorFeed() {
   return lock(LOCK_PATH, LOCK_OPTIONS);
 }
 
-export async function setEmulatorScenario(scenario) {
-  const response = await fetch(`${getFunctionsUrl()}/setFeedScenario`, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify(scenario),
-  });
-  if (!response.ok)
-    throw new Error(`setFeedScenario returned ${response.status}: ${await response.text()}`);
+export function setEmulatorScenario(scenario) {
+  return callEmulatorApi(`${getFunctionsUrl()}/setFeedScenario`, scenario);
 }

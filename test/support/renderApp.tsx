@@ -1,6 +1,7 @@
 import { createApiClient, TransportError } from '@alight/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
 import { deleteApp, getApps } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 
@@ -22,6 +23,9 @@ import { startTransitServer } from './transitServer';
 const REQUEST_TIMEOUT_MS = 45_000;
 
 configure({ asyncUtilTimeout: Number(process.env.FIND_TIMEOUT_MS ?? REQUEST_TIMEOUT_MS) });
+
+// React captures a stack for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
 
 const cleanupCallbacks = [];
 
@@ -51,15 +55,19 @@ function createTestApi({ transitUrl, headers, connectivity, requestPaths }) {
       if (!connectivity.isOnline)
         throw new TransportError('unreachable', 'connectivity.isOnline is false');
       const baseUrl = path.startsWith('/serveTransit') ? transitUrl : getFunctionsUrl();
-      return createApiClient({ baseUrl, headers, timeoutMs: REQUEST_TIMEOUT_MS })[methodName](
-        path,
-        ...otherArguments,
-      );
+      // See `sendJson` for why no connection is reused.
+      const api = createApiClient({
+        baseUrl,
+        headers: { Connection: 'close', ...headers },
+        timeoutMs: REQUEST_TIMEOUT_MS,
+      });
+      return api[methodName](path, ...otherArguments);
     };
   return { getJson: createSender('getJson'), postJson: createSender('postJson') };
 }
 
-async function launchApp(deviceServices) {
+async function launchApp(deviceServices, launchUrl) {
+  if (launchUrl) getLinkingURL.mockReturnValue(launchUrl);
   const services = {
     // A finite gcTime leaves a timer that keeps Jest running.
     queryClient: createQueryClient({
@@ -74,7 +82,10 @@ async function launchApp(deviceServices) {
   return services;
 }
 
-async function startApp(transit, { isOnline = true, headers, services, wrapApi = (api) => api }) {
+async function startApp(
+  transit,
+  { isOnline = true, launchUrl, headers, services, wrapApi = (api) => api },
+) {
   const connectivity = new FakeConnectivityService(isOnline);
   const requestPaths = [];
   const deviceServices = {
@@ -94,7 +105,7 @@ async function startApp(transit, { isOnline = true, headers, services, wrapApi =
   };
 
   const app = {
-    services: await launchApp(deviceServices),
+    services: await launchApp(deviceServices, launchUrl),
     requestPaths,
     setScenario: transit.setScenario,
     setOnline: (nextIsOnline) => act(async () => connectivity.setOnline(nextIsOnline)),
@@ -104,7 +115,7 @@ async function startApp(transit, { isOnline = true, headers, services, wrapApi =
     async restartApp() {
       screen.unmount();
       await clearProcessState();
-      app.services = await launchApp(deviceServices);
+      app.services = await launchApp(deviceServices, launchUrl);
     },
   };
   return app;
