@@ -167,12 +167,12 @@ describe('a broken lift', () => {
   test('with a working twin is replaced by the twin, and marks nothing', async () => {
     const battersea = '940GZZBPSUST';
     const [usualRide] = listRides(
-      (await requestJourneys(battersea, WESTMINSTER, STEP_FREE)).journeys[0],
+      (await requestJourneys(battersea, STRATFORD, STEP_FREE)).journeys[0],
     );
     const liftId = usualRide.entryPath.lifts.at(-1).id;
 
     const [journey] = (
-      await requestJourneys(battersea, WESTMINSTER, STEP_FREE, { brokenLiftIds: [liftId] })
+      await requestJourneys(battersea, STRATFORD, STEP_FREE, { brokenLiftIds: [liftId] })
     ).journeys;
 
     expect(journey.isAdjustedForAccess).toBe(false);

@@ -9,7 +9,7 @@ import {
   type StationNotice,
 } from '../live';
 import type { AccessOption } from '../stations';
-import { isRideLeg, listStationPaths, type LegDisruption, type RouteRide } from './leg';
+import { listStationPaths, type LegDisruption, type RouteRide } from './leg';
 
 /** The part of `NetworkStatus` that can affect a journey. */
 export interface DisruptionSource extends Pick<NetworkStatus, 'stationNotices' | 'liftOutages'> {

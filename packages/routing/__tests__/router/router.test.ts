@@ -1,6 +1,6 @@
 import { formatLondonTime } from '@alight/core';
 
-import { BACKWARD, searchFastestPath, findItineraries, FORWARD, Raptor } from '../../src/router';
+import { BACKWARD, findItineraries, FORWARD, Raptor } from '../../src/router';
 import { buildTimetable } from '../timetable/buildTimetable';
 import { buildSpace } from './buildSpace';
 
@@ -16,12 +16,11 @@ function formatRides(timetable, { referenceMs }, rides) {
 }
 
 function findFastest(timetable, space, direction = FORWARD) {
-  const path = searchFastestPath(new Raptor(timetable), { space, direction })?.path;
-  return path && formatRides(timetable, space, path.rides);
+  return listItineraries(timetable, space, direction)[0];
 }
 
-function listItineraries(timetable, space) {
-  const query = { space, direction: FORWARD, shouldMinimizeLifts: true };
+function listItineraries(timetable, space, direction = FORWARD) {
+  const query = { space, direction, shouldMinimizeLifts: true };
   return findItineraries(new Raptor(timetable), query).map(({ rides }) =>
     formatRides(timetable, space, rides),
   );

@@ -1,7 +1,7 @@
 import { formatLondonTime, MS_PER_HOUR } from '@alight/core';
 
 import { listDepartures, listOnwardCalls } from '../../src/timetable';
-import { buildTimetable, parseEpochMs } from './buildTimetable';
+import { buildTimetable, buildTimetableFromPatterns, parseEpochMs } from './buildTimetable';
 
 function listHourOfDepartures(timetable, siteId, from) {
   return listDepartures(timetable, siteId, parseEpochMs(from), parseEpochMs(from) + MS_PER_HOUR);
@@ -46,6 +46,17 @@ describe('listDepartures', () => {
     const timetable = buildTimetable(['red mon: A 09:05, B 09:10', 'red sun: A 09:30, B 09:40']);
 
     expect(listDepartureTimes(timetable, 'A', '2027-05-03 09:00')).toEqual(['09:30']);
+  });
+
+  test('includes the last call of a trip that continues beyond the network', () => {
+    const calls = ['A', 'B'].map((stopId) => ({ stopId, canBoard: true, canAlight: true }));
+    const profiles = [{ arrivalSeconds: [0, 600], departureSeconds: [0, 660] }];
+    const trips = [{ startSeconds: 8 * 3600, profileIndex: 0, weekdayMask: 1 }];
+    const timetable = buildTimetableFromPatterns([
+      { lineId: 'red', headsign: 'Woking', continuesOnward: true, calls, profiles, trips },
+    ]);
+
+    expect(listDepartureTimes(timetable, 'B', 'mon 08:00')).toEqual(['08:11']);
   });
 
   test('runs nothing on Christmas Day', () => {

@@ -2,6 +2,7 @@ import type { Timetable } from '../timetable';
 import { Search } from './Search';
 import { SearchBuffers } from './SearchBuffers';
 import type { Path, SearchQuery, StopLimits } from './SearchQuery';
+import { negateTimes } from './StopLabels';
 
 function sortPaths(paths: Path[]): Path[] {
   return paths.sort((a, b) => a.endSeconds - b.endSeconds);
@@ -30,7 +31,11 @@ export class Raptor {
 
   /** The limits that the latest search puts on one in the opposite direction. */
   buildOppositeLimits(): StopLimits {
-    const { ready, alighted } = this.buffers;
-    return { ready: alighted.buildOppositeLimits(), alighted: ready.buildOppositeLimits() };
+    const { ready, alighted, passingSeconds } = this.buffers;
+    return {
+      ready: alighted.buildOppositeLimits(),
+      alighted: ready.buildOppositeLimits(),
+      passing: negateTimes(passingSeconds),
+    };
   }
 }

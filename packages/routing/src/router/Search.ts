@@ -1,6 +1,7 @@
 import { STREET_MARGIN_SECONDS, type Timetable } from '../timetable';
 import { BucketQueue, getTimeKey } from './BucketQueue';
 import { getInterval, orderByDirection, reverseDirection, type Direction } from './direction';
+import { TYPICAL_BOUND_RATIO } from './lowerBounds';
 import { buildRide, type Ride } from './Ride';
 import type { SearchBuffers } from './SearchBuffers';
 import { listStartWalks, type Path, type SearchQuery } from './SearchQuery';
@@ -19,11 +20,13 @@ const ALIGHTED = 1;
 /** One run of a query: expanding a `ready` label rides, and expanding an `alighted` label walks. */
 export class Search implements ScanTarget, TransferVisitor {
   readonly ready: StopLabels;
+  readonly passingSeconds: Int32Array;
   readonly boardings: Boarding[] = [];
   firstOpenBoarding = UNREACHABLE;
   private readonly alighted: StopLabels;
   private readonly endWalkSeconds: Int32Array;
   private readonly lowerBounds: Int32Array;
+  private readonly passingLimits?: Int32Array;
   private readonly transfers: TransferModel;
   private readonly direction: Direction;
   private readonly startSeconds: number;
@@ -44,6 +47,8 @@ export class Search implements ScanTarget, TransferVisitor {
     this.startSeconds = startSeconds;
     this.deadlineSeconds = deadlineSeconds;
     this.lowerBounds = query.lowerBounds ?? buffers.zeroBounds;
+    this.passingLimits = limits?.passing;
+    this.passingSeconds = buffers.passingSeconds.fill(UNREACHABLE);
     this.ready = buffers.ready;
     this.alighted = buffers.alighted;
     this.ready.resetLabels(limits?.ready);
@@ -86,15 +91,22 @@ export class Search implements ScanTarget, TransferVisitor {
     return this.paths;
   }
 
-  /** Expands labels in the order of their time plus their lower bound, as A* does. */
+  /**
+   * Expands labels in the order of their estimated end, which sets a tight deadline early. The
+   * result is exact, because it goes on until no label can meet that deadline.
+   */
   searchBestFirst(): Path[] {
     this.setStartLabels();
-    while (this.expandNextLabel(getTimeKey(this.deadlineSeconds - this.startSeconds)));
+    while (this.expandNextLabel(UNREACHABLE));
     return this.paths;
   }
 
-  canMeetDeadline(stopIndex: number, seconds: number): boolean {
-    return seconds + this.lowerBounds[stopIndex]! <= this.deadlineSeconds;
+  canPassStop(stopIndex: number, seconds: number): boolean {
+    const { passingLimits } = this;
+    return (
+      this.canMeetDeadline(stopIndex, seconds) &&
+      (!passingLimits || seconds < passingLimits[stopIndex]!)
+    );
   }
 
   relaxAlighting(stopIndex: number, seconds: number, cost: number, alightCall: number): void {
@@ -122,6 +134,10 @@ export class Search implements ScanTarget, TransferVisitor {
     this.queueLabel(toStopIndex, READY, seconds);
   }
 
+  private canMeetDeadline(stopIndex: number, seconds: number): boolean {
+    return seconds + this.lowerBounds[stopIndex]! <= this.deadlineSeconds;
+  }
+
   private setStartLabels(): void {
     const { space, direction, startSeconds, startStopIndex } = this.query;
     if (startStopIndex !== undefined) {
@@ -141,7 +157,9 @@ export class Search implements ScanTarget, TransferVisitor {
   private queueLabel(stopIndex: number, labelType: number, seconds: number): void {
     const key = this.isInRounds
       ? this.queue.currentKey + 1
-      : getTimeKey(seconds + this.lowerBounds[stopIndex]! - this.startSeconds);
+      : getTimeKey(
+          seconds + this.lowerBounds[stopIndex]! * TYPICAL_BOUND_RATIO - this.startSeconds,
+        );
     this.queue.pushItem(stopIndex * 2 + labelType, key);
   }
 

@@ -8,6 +8,8 @@ import { NO_INDEX, StopLabels } from './StopLabels';
 export class SearchBuffers {
   readonly ready: StopLabels;
   readonly alighted: StopLabels;
+  /** By stop: the earliest time on board any vehicle there. */
+  readonly passingSeconds: Int32Array;
   /** By stop: the walk to the far end of the journey. */
   readonly endWalkSeconds: Int32Array;
   readonly zeroBounds: Int32Array;
@@ -18,6 +20,7 @@ export class SearchBuffers {
     this.ready = new StopLabels(stopCount);
     this.alighted = new StopLabels(stopCount);
     this.endWalkSeconds = new Int32Array(stopCount);
+    this.passingSeconds = new Int32Array(stopCount);
     this.zeroBounds = new Int32Array(stopCount);
   }
 

@@ -20,6 +20,7 @@ export interface SearchSpace {
 export interface StopLimits {
   ready: Int32Array;
   alighted: Int32Array;
+  passing: Int32Array;
 }
 
 /** Every time here is a search time: see `Direction`. */

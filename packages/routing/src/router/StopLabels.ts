@@ -2,6 +2,17 @@
 export const UNREACHABLE = 2 ** 28;
 export const NO_INDEX = -1;
 
+/** Turns search times into exclusive limits. A time still at its initial value forbids the stop. */
+export function negateTimes(times: Int32Array, initialTimes?: Int32Array): Int32Array {
+  const limits = new Int32Array(times.length).fill(-UNREACHABLE);
+  for (let stopIndex = 0; stopIndex < limits.length; stopIndex++) {
+    const seconds = times[stopIndex]!;
+    if (seconds < (initialTimes ? initialTimes[stopIndex]! : UNREACHABLE))
+      limits[stopIndex] = 1 - seconds;
+  }
+  return limits;
+}
+
 /** The best way found so far to each stop. */
 export class StopLabels {
   readonly seconds: Int32Array;
@@ -53,12 +64,6 @@ export class StopLabels {
 
   /** The exclusive limits that these labels put on a search in the opposite direction. */
   buildOppositeLimits(): Int32Array {
-    const limits = new Int32Array(this.seconds.length);
-    for (let stopIndex = 0; stopIndex < limits.length; stopIndex++) {
-      const seconds = this.seconds[stopIndex]!;
-      const hasLabel = seconds < (this.limits ? this.limits[stopIndex]! : UNREACHABLE);
-      limits[stopIndex] = hasLabel ? 1 - seconds : -UNREACHABLE;
-    }
-    return limits;
+    return negateTimes(this.seconds, this.limits);
   }
 }

@@ -20,12 +20,13 @@ import type { EndWalks, SearchSpace } from './SearchQuery';
 import { ServiceFilter } from './ServiceFilter';
 import { StationWalks } from './StationWalks';
 import { buildStopFootpaths, type StopFootpaths } from './stopFootpaths';
+import { UNREACHABLE } from './StopLabels';
 import { TransferModel, type WalkingRates } from './TransferModel';
 
 /** A location's `id` is that of its station or bus stop, if it is one. */
 export type JourneyEnd = Coordinates & { id: string };
 
-/** The second limit applies where the first reaches no stop. */
+/** The second limit applies where the first reaches no usable stop. */
 const MAX_END_WALKS_METERS = [1500, 4000];
 /** How much further than the nearest site a bus stop may be. */
 const MAX_BUS_STOP_DETOUR_METERS = 700;
@@ -85,8 +86,10 @@ export class TransitRouter {
     options: TravelOptions,
   ): SearchSpace {
     const { modes, access, maxGapMm, maxStepMm, avoidStaffRamp, walkingPace } = options;
-    const profile = getPathProfile(access);
-    const isStepFree = isStairFree(profile);
+    const isStepFree = isStairFree(getPathProfile(access));
+    const transfers = this.transferModels.memo(`${getPathProfile(access)} ${walkingPace}`, {
+      context: options,
+    });
     const boardingKey = [
       access.includes('stepFreeVehicle'),
       maxGapMm,
@@ -94,17 +97,21 @@ export class TransitRouter {
       avoidStaffRamp,
     ].join();
     return {
-      originWalks: this.buildEndWalks(from, isStepFree),
-      destinationWalks: this.buildEndWalks(to, isStepFree),
+      originWalks: this.buildEndWalks(from, isStepFree, transfers.entrySeconds),
+      destinationWalks: this.buildEndWalks(to, isStepFree, transfers.exitSeconds),
       serviceDays: listServiceDays(referenceMs),
       filter: this.boardingFilters
         .memo(boardingKey, { context: options })
         .excludeLines(({ id, mode }) => id === CYCLE_SHUTTLE_LINE_ID || !modes.includes(mode)),
-      transfers: this.transferModels.memo(`${profile} ${walkingPace}`, { context: options }),
+      transfers,
     };
   }
 
-  private buildEndWalks(end: JourneyEnd, isStepFree: boolean): EndWalks {
+  private buildEndWalks(
+    end: JourneyEnd,
+    isStepFree: boolean,
+    stationSeconds: Int32Array,
+  ): EndWalks {
     const { timetable } = this;
     const walks = new Map<number, number>();
     for (const maxMeters of MAX_END_WALKS_METERS) {
@@ -117,7 +124,7 @@ export class TransitRouter {
             walks.set(stopIndex, distanceMeters);
         }
       }
-      if (walks.size > 0) break;
+      if ([...walks.keys()].some((stopIndex) => stationSeconds[stopIndex]! < UNREACHABLE)) break;
     }
     return walks;
   }

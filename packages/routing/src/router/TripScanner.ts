@@ -17,10 +17,12 @@ export interface Boarding extends DatedTrip {
 /** The search that a `TripScanner` works for. */
 export interface ScanTarget {
   readonly ready: StopLabels;
+  readonly passingSeconds: Int32Array;
   readonly boardings: Boarding[];
   /** The boardings from this index on belong to the current round. */
   readonly firstOpenBoarding: number;
-  canMeetDeadline(stopIndex: number, seconds: number): boolean;
+  /** A vehicle that is at the stop at that time can still be of use. */
+  canPassStop(stopIndex: number, seconds: number): boolean;
   relaxAlighting(stopIndex: number, seconds: number, cost: number, alightCall: number): void;
 }
 
@@ -74,16 +76,19 @@ export class TripScanner {
     const position = callIndex - timetable.getFirstCall(patternIndex);
     const readySeconds = ready.seconds[stopIndex]!;
 
+    const nextStopIndex = timetable.getCallStopIndex(callIndex + this.direction.sign);
+    if (!this.target.canPassStop(nextStopIndex, readySeconds)) return;
     const tripIndex = this.findUsefulTrip(patternIndex, callIndex, readySeconds);
     if (tripIndex === NO_INDEX) return;
 
     const boardSeconds = this.getBoardSeconds(tripIndex, position);
     const costOffset = ready.costs[stopIndex]! - boardSeconds;
     if (
-      !this.target.canMeetDeadline(stopIndex, boardSeconds) ||
+      !this.target.canPassStop(stopIndex, boardSeconds) ||
       !this.isImprovement(callIndex, tripIndex, costOffset)
     )
       return;
+    this.recordPassing(stopIndex, boardSeconds);
     boardings.push({
       tripIndex,
       dayStartSeconds: day.startSeconds,
@@ -130,7 +135,8 @@ export class TripScanner {
       const seconds =
         sign *
         (dayStartSeconds + timetable.getTripSeconds(tripIndex, callIndex - firstCall, alightEvent));
-      if (flags & closedFlag || !target.canMeetDeadline(stopIndex, seconds)) return;
+      if (flags & closedFlag || !target.canPassStop(stopIndex, seconds)) return;
+      this.recordPassing(stopIndex, seconds);
       if (flags & alightFlag)
         target.relaxAlighting(stopIndex, seconds, costOffset + seconds, callIndex);
     } while (callIndex !== lastCall && this.isImprovement(callIndex, tripIndex, costOffset));
@@ -144,6 +150,11 @@ export class TripScanner {
     if (tripIndex !== ridden.tripIndex)
       return this.direction.sign * (tripIndex - ridden.tripIndex) < 0;
     return riddenIndex >= this.target.firstOpenBoarding && costOffset < ridden.costOffset;
+  }
+
+  private recordPassing(stopIndex: number, seconds: number): void {
+    const { passingSeconds } = this.target;
+    if (seconds < passingSeconds[stopIndex]!) passingSeconds[stopIndex] = seconds;
   }
 
   private getBoardSeconds(tripIndex: number, position: number): number {

@@ -3,9 +3,11 @@ import { SECONDS_PER_MINUTE } from '@alight/core';
 import type { Timetable, TimetableLine } from '../timetable';
 import { getEndSeconds, reverseDirection, type Direction } from './direction';
 import { buildItinerary, scheduleItinerary, type Itinerary } from './Itinerary';
+import { TYPICAL_BOUND_RATIO } from './lowerBounds';
 import type { Raptor } from './Raptor';
+import { listRideCalls } from './Ride';
 import { searchFastestPath } from './searchFastestPath';
-import type { SearchQuery, SearchSpace } from './SearchQuery';
+import type { Path, SearchQuery, SearchSpace } from './SearchQuery';
 import { UNREACHABLE } from './StopLabels';
 import type { WalkingRates } from './TransferModel';
 
@@ -97,27 +99,62 @@ function buildBusQuery(query: SearchQuery, fastest: Itinerary): SearchQuery {
   return {
     ...query,
     space: excludeLines(query.space, ({ mode }) => mode !== 'bus' && mode !== 'tram'),
-    limits: undefined,
+
     deadlineSeconds: query.deadlineSeconds + fastest.arriveSeconds - fastest.departSeconds,
   };
 }
 
 /**
- * Finds the fastest itinerary and candidates for the alternatives to it. Only the first search can
- * cover the network. The second runs the other way within the labels of the first, which leaves the
- * stops that can be on a journey within `SLACK_SECONDS` of the fastest; the rest search only those.
+ * Scales the lower bounds by the least ratio that the fastest path has to them. They are then
+ * estimates, which can lose an alternative; the fastest path's own stops keep their bounds.
+ */
+function estimateRemainingSeconds(
+  timetable: Timetable,
+  path: Path,
+  query: SearchQuery,
+): Int32Array {
+  const { direction } = query;
+  const lowerBounds = query.lowerBounds!;
+  const ratios = path.rides.map((ride) => {
+    const remainingSeconds = path.endSeconds + getEndSeconds(ride, reverseDirection(direction));
+    const stopIndex = direction.sign > 0 ? ride.fromStopIndex : ride.toStopIndex;
+    return remainingSeconds / Math.max(1, lowerBounds[stopIndex]!);
+  });
+  const ratio = Math.min(TYPICAL_BOUND_RATIO, ...ratios);
+
+  const estimates = new Int32Array(lowerBounds.length);
+  for (let stopIndex = 0; stopIndex < estimates.length; stopIndex++) {
+    estimates[stopIndex] = lowerBounds[stopIndex]! * ratio;
+  }
+  for (const callIndex of path.rides.flatMap(listRideCalls)) {
+    const stopIndex = timetable.getCallStopIndex(callIndex);
+    estimates[stopIndex] = lowerBounds[stopIndex]!;
+  }
+  return estimates;
+}
+
+/**
+ * Finds the fastest itinerary and candidates for the alternatives to it. The inward search runs
+ * within the labels of the outward one, which leaves the stops that can be on a journey within
+ * `SLACK_SECONDS` of the fastest; the variants search only those.
  */
 export function findItineraries(
   raptor: Raptor,
   { space, direction, shouldMinimizeLifts }: ItineraryQuery,
 ): Itinerary[] {
   const { timetable } = raptor;
-  const result = searchFastestPath(raptor, { space, direction, slackSeconds: SLACK_SECONDS });
+  const result = searchFastestPath(raptor, { space, direction });
   if (!result) return [];
   const deadlineSeconds = result.path.endSeconds + SLACK_SECONDS;
   const searchItineraries = (query: SearchQuery, maxRideCount = result.path.rides.length + 1) =>
     raptor.findPaths(query, maxRideCount).map(({ rides }) => buildItinerary(space, rides));
 
+  const outward = searchItineraries({
+    ...result.query,
+    deadlineSeconds,
+    slackSeconds: SLACK_SECONDS,
+    lowerBounds: estimateRemainingSeconds(timetable, result.path, result.query),
+  });
   const inward = searchItineraries({
     space,
     direction: reverseDirection(direction),
@@ -128,12 +165,14 @@ export function findItineraries(
   });
   const limits = raptor.buildOppositeLimits();
   const query = { space, direction, startSeconds: 0, deadlineSeconds, slackSeconds: 0, limits };
-  const outward = searchItineraries({ ...query, slackSeconds: SLACK_SECONDS });
   const fastest = outward[0]!;
   const variants = listVariantQueries(timetable, query, fastest, shouldMinimizeLifts).flatMap(
     (variant) => searchItineraries(variant),
   );
-  const byBus = searchItineraries(buildBusQuery(query, fastest), MAX_BUS_RIDE_COUNT);
+  const byBus = searchItineraries(
+    buildBusQuery({ ...result.query, deadlineSeconds }, fastest),
+    MAX_BUS_RIDE_COUNT,
+  );
 
   const fastestByRideCount = outward.filter(
     (itinerary) =>

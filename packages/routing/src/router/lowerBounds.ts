@@ -11,6 +11,9 @@ import { listStartWalks, type SearchQuery } from './SearchQuery';
 import { NO_INDEX, UNREACHABLE } from './StopLabels';
 import type { WalkGraph } from './walkGraph';
 
+/** With its waits, a journey usually takes at least this many times its lower bound. */
+export const TYPICAL_BOUND_RATIO = 1.5;
+
 const RADIUS_STEP_SECONDS = 256;
 /** The search continues this far past the start, so that the stops behind it have bounds too. */
 const OVERSHOOT_SECONDS = 300;

@@ -9,12 +9,12 @@ import type { Path, SearchQuery } from './SearchQuery';
 const HORIZONS_SECONDS = [BAND_STEP_SECONDS, SECONDS_PER_DAY];
 
 export type FastestPathQuery = Pick<SearchQuery, 'space' | 'direction'> &
-  Partial<Pick<SearchQuery, 'startSeconds' | 'slackSeconds' | 'startStopIndex'>>;
+  Partial<Pick<SearchQuery, 'startSeconds' | 'startStopIndex'>>;
 
 /** Finds the earliest arrival or, backward, the latest departure. Also returns the query it ran. */
 export function searchFastestPath(
   raptor: Raptor,
-  { space, direction, startSeconds = 0, slackSeconds = 0, startStopIndex }: FastestPathQuery,
+  { space, direction, startSeconds = 0, startStopIndex }: FastestPathQuery,
   horizonsSeconds = HORIZONS_SECONDS,
 ): { path: Path; query: SearchQuery } | undefined {
   for (const horizonSeconds of horizonsSeconds) {
@@ -24,7 +24,7 @@ export function searchFastestPath(
       direction,
       startSeconds,
       deadlineSeconds,
-      slackSeconds,
+      slackSeconds: 0,
       startStopIndex,
     };
     query.lowerBounds = computeLowerBounds(raptor.timetable, query);

@@ -1,6 +1,7 @@
 import { buildHopData } from './buildHopData';
 import { partitionTrips } from './partitionTrips';
 import { buildRangeOffsets } from './rangeOffsets';
+import { sortStopsSpatially } from './sortStops';
 import { CAN_ALIGHT, CAN_BOARD, type TimetableData } from './timetableData';
 import { getLastArrivalSeconds, type PatternInput, type TimetableInput } from './timetableInput';
 
@@ -37,7 +38,8 @@ function appendProfiles({ lineId, calls, profiles }: PatternInput, profileSecond
 }
 
 export function buildTimetableData(input: TimetableInput): TimetableData {
-  const { isApproximate, lines, stops } = input;
+  const { isApproximate, lines } = input;
+  const stops = sortStopsSpatially(input.stops);
   const getLineIndex = createIndexLookup(lines, 'lineId');
   const getStopIndex = createIndexLookup(stops, 'stopId');
   const profileSeconds: number[] = [];

@@ -55,6 +55,7 @@ function buildCandidate(context: PlanContext, itinerary: Itinerary): Candidate {
   );
   const farePence = findJourneyFare(
     rides.map((ride, rideIndex) => ({
+      lineId: timetable.lines[ride.lineIndex]!.id,
       mode: timetable.lines[ride.lineIndex]!.mode,
       departAt: getPlanEpochMs(context, ride.departSeconds),
       fromName: timetable.getStop(ride.fromStopIndex).name,
