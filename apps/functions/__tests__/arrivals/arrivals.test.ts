@@ -1,6 +1,7 @@
-import { OXFORD_CIRCUS } from '../live-feed/feedFixtures';
+import { EDGWARE_ROAD, OXFORD_CIRCUS } from '../live-feed/feedFixtures';
 import { requestTransit } from '../live-feed/requestTransit';
 
+const KENNINGTON = '940GZZLUKNG';
 const PIMLICO = '940GZZLUPCO';
 const PORTMAN_SQUARE_STOP = '490002121Z';
 const SURBITON = '910GSURBITN';
@@ -42,6 +43,34 @@ test('without a feed, arrivals come from the timetable', async () => {
 
 test('times from the built-in network carry their headway', async () => {
   expect((await fetchBoard(PIMLICO)).arrivals[0].headwayMin).toBeGreaterThan(0);
+});
+
+test('a built-in time is approximate even if its service has no headway', async () => {
+  const { arrivals } = await fetchBoard('HUBCLJ', { now: '2027-01-13T00:10:00Z' });
+
+  const singleDepartures = arrivals.filter(({ headwayMin }) => headwayMin === undefined);
+  expect(listValues(singleDepartures, 'isApproximate')).toEqual([true]);
+});
+
+test('a train that loops back to the station says which way it goes', async () => {
+  const { arrivals } = await fetchBoard(EDGWARE_ROAD);
+
+  const destinations = listValues(arrivals, 'destination');
+  expect(destinations.filter((name) => name.startsWith('Edgware Road'))).toEqual([
+    'Edgware Road via Mansion House',
+  ]);
+});
+
+test('a "via" is shown only until the train has passed it', async () => {
+  const { arrivals } = await fetchBoard(KENNINGTON);
+
+  expect(listValues(arrivals, 'destination')).toEqual(
+    expect.arrayContaining(['Edgware via Bank', 'Morden']),
+  );
+});
+
+test('a station is also found by a NaPTAN id, in any case', async () => {
+  expect(listValues((await fetchBoard('940gzzlubxn')).arrivals, 'stopId')).toEqual(['HUBBRX']);
 });
 
 test('Brixton, a terminus, has northbound departures and no "Brixton" rows', async () => {

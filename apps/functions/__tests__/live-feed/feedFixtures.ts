@@ -1,5 +1,6 @@
 export const NOW = '2027-01-12T09:00:00Z';
 export const OXFORD_CIRCUS = '940GZZLUOXC';
+export const EDGWARE_ROAD = '940GZZLUERC';
 
 export const RAIL_STATUS_PATH = '/Status?detail=true';
 export const NOTICES_PATH = '/StopPoint/Mode';

@@ -1,7 +1,7 @@
 import { startFeedServer } from '../../../../test/support/feedServer';
 import { getTestNetwork } from '../../../../test/support/transitServer';
 import { HttpLiveFeed } from '../../src/live-feed';
-import { buildPrediction, NOW, OXFORD_CIRCUS } from './feedFixtures';
+import { buildPrediction, EDGWARE_ROAD, NOW, OXFORD_CIRCUS } from './feedFixtures';
 
 jest.mock('firebase-functions/logger');
 
@@ -73,6 +73,17 @@ describe('predictions', () => {
 
   test('a terminating train is omitted', async () => {
     expect(await fetchPredictions({ destinationNaptanId: OXFORD_CIRCUS })).toEqual([]);
+  });
+
+  test.each([
+    ['Eastbound - Platform 1', [{ destination: 'Edgware Road via Aldgate' }]],
+    ['Westbound - Platform 2', []],
+  ])('a Circle train to Edgware Road on its "%s" gives %j', async (platformName, expected) => {
+    const ends = { naptanId: EDGWARE_ROAD, destinationNaptanId: EDGWARE_ROAD };
+
+    expect(await fetchPredictions({ ...ends, lineId: 'circle', platformName })).toMatchObject(
+      expected,
+    );
   });
 
   test.each([

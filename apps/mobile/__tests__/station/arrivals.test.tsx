@@ -3,6 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { advanceClock, installPollingClock } from '../../../../test/support/pollingClock';
 import { renderApp } from '../../../../test/support/renderApp';
+import { getArrivalTimeText } from '../../src/components/arrivals/arrivalText';
 import { setTextScale } from '../../src/stores/appearanceStore';
 
 const GREEN_PARK = '940GZZLUGPK';
@@ -111,6 +112,12 @@ describe('Station', () => {
     expect(
       await screen.findByLabelText(/^Jubilee line to Stratford, every \d+ minutes, scheduled$/),
     ).toBeTruthy();
+  });
+
+  test('shows no countdown for an approximate time that has no headway', () => {
+    const arrival = { expectedAt: TUESDAY_MORNING, secondsAway: 120, isApproximate: true };
+
+    expect(getArrivalTimeText(arrival).spokenText).toBe('at about 09:41');
   });
 
   test('stacks the time below an untruncated name at 200% text', async () => {

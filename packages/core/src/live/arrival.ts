@@ -1,10 +1,7 @@
-import dayjs from 'dayjs';
 import { z } from 'zod';
 
 import {
-  formatLondonTime,
   getEpochMs,
-  getLondonDate,
   MS_PER_SECOND,
   SECONDS_PER_HOUR,
   SECONDS_PER_MINUTE,
@@ -17,8 +14,6 @@ export const LIVE_REFETCH_INTERVAL_MS = 30 * MS_PER_SECOND;
 
 /** A vehicle is still boarding for about this long after its expected time. */
 const DWELL_SECONDS = 30;
-/** A clock time further ahead than this needs its weekday. */
-const UNAMBIGUOUS_TIME_SECONDS = 18 * SECONDS_PER_HOUR;
 
 export const arrivalSchema = z.object({
   /** The station or bus stop that was requested. */
@@ -31,7 +26,9 @@ export const arrivalSchema = z.object({
   secondsAway: z.int(),
   /** False for a timetable time, which reads "Scheduled". */
   isLive: z.boolean(),
-  /** Set if `expectedAt` is derived from a headway: show "every 6 min", not a time. */
+  /** `expectedAt` comes from typical headways and run times: show "about 09:05". */
+  isApproximate: z.boolean().optional(),
+  /** Set on an approximate arrival of a frequent service: show "every 6 min", not a time. */
   headwayMin: z.int().optional(),
 });
 export type Arrival = z.infer<typeof arrivalSchema>;
@@ -64,21 +61,11 @@ export function updateCountdowns(
 }
 
 export type Countdown =
-  { type: 'due' } | { type: 'minutes'; minutes: number } | { type: 'clockTime'; time: string };
+  { type: 'due' } | { type: 'minutes'; minutes: number } | { type: 'clockTime' };
 
-/** "Due" under a minute, whole minutes rounded down under an hour, then London's clock time. */
-export function getCountdown({
-  secondsAway,
-  expectedAt,
-}: Pick<Arrival, 'secondsAway' | 'expectedAt'>): Countdown {
+/** "Due" under a minute, whole minutes rounded down under an hour, then the clock time. */
+export function getCountdown({ secondsAway }: Pick<Arrival, 'secondsAway'>): Countdown {
   if (secondsAway < SECONDS_PER_MINUTE) return { type: 'due' };
-  if (secondsAway < SECONDS_PER_HOUR)
-    return { type: 'minutes', minutes: Math.floor(secondsAway / SECONDS_PER_MINUTE) };
-
-  const time = formatLondonTime(expectedAt);
-  const weekday = dayjs(getLondonDate(expectedAt)).format('ddd');
-  return {
-    type: 'clockTime',
-    time: secondsAway < UNAMBIGUOUS_TIME_SECONDS ? time : `${weekday} ${time}`,
-  };
+  if (secondsAway >= SECONDS_PER_HOUR) return { type: 'clockTime' };
+  return { type: 'minutes', minutes: Math.floor(secondsAway / SECONDS_PER_MINUTE) };
 }

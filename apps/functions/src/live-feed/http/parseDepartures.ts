@@ -16,6 +16,9 @@ const UNKNOWN_DESTINATION = 'Check front of train';
 /** One train's predictions for alternative platforms differ by up to about a minute. */
 const SAME_CALL_TOLERANCE_MS = 2 * MS_PER_MINUTE;
 
+/** From Hammersmith, the Circle line passes its terminus on this platform before its loop. */
+const CIRCLE_LOOP_START = { naptanId: '940GZZLUERC', platformPattern: /platform 1$/i };
+
 const commonFields = {
   naptanId: textField,
   platformName: textField,
@@ -45,7 +48,7 @@ type CommonFields = Pick<Prediction, keyof typeof commonFields>;
 /** Parses `/Arrivals`, which serves the Underground, the DLR, trams and buses. */
 export function parsePredictions(body: unknown, stations: StationLookup): LiveDeparture[] {
   const predictions = parseRows(body, predictionSchema, 'arrivals')
-    .filter((row) => !isTerminating(row, stations))
+    .filter((row) => startsCircleLoop(row) || !isTerminating(row, stations))
     .sort(
       (first, second) => getEpochMs(first.expectedArrival) - getEpochMs(second.expectedArrival),
     );
@@ -91,6 +94,16 @@ function isTerminating(row: CommonFields, stations: StationLookup): boolean {
   );
 }
 
+function startsCircleLoop(row: Prediction): boolean {
+  const { naptanId, platformPattern } = CIRCLE_LOOP_START;
+  return (
+    row.lineId === 'circle' &&
+    row.naptanId === naptanId &&
+    row.destinationNaptanId === naptanId &&
+    platformPattern.test(row.platformName)
+  );
+}
+
 /** A train is listed once for each platform that it might use. The DLR gives no `vehicleId`. */
 function isSameCall(first: Prediction, second: Prediction): boolean {
   const isVehicleKnown = /[^0]/.test(first.vehicleId);
@@ -117,7 +130,8 @@ function buildDeparture(rows: Prediction[], stations: StationLookup): LiveDepart
   const platform = isPlatformCertain
     ? formatPlatformName(row.platformName)
     : (findDirection(row.platformName) ?? '');
-  return { ...departure, platform, destination: getTrainDestination(row, stations) };
+  const via = startsCircleLoop(row) ? ' via Aldgate' : '';
+  return { ...departure, platform, destination: getTrainDestination(row, stations) + via };
 }
 
 function getTrainDestination(row: CommonFields, stations: StationLookup): string {

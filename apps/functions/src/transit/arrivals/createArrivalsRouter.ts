@@ -2,16 +2,16 @@ import { Router } from 'express';
 import { z } from 'zod';
 
 import { parseInput } from '../../http';
+import { siteIdSchema } from '../siteIdSchema';
 import type { TransitDependencies } from '../TransitDependencies';
 import { getArrivals } from './getArrivals';
 
-const MAX_STOP_ID_LENGTH = 64;
-
-const paramsSchema = z.object({ stopId: z.string().trim().max(MAX_STOP_ID_LENGTH) });
+const paramsSchema = z.object({ stopId: siteIdSchema });
 
 export function createArrivalsRouter(dependencies: TransitDependencies): Router {
   return Router().get('/stops/:stopId/arrivals', async (request, response) => {
     const { stopId } = parseInput(paramsSchema, request.params);
-    response.json(await getArrivals(dependencies, stopId));
+    const station = dependencies.network.stations.findStationByNaptanId(stopId);
+    response.json(await getArrivals(dependencies, station?.id ?? stopId));
   });
 }

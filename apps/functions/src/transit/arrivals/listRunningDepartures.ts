@@ -9,6 +9,7 @@ import {
 } from '@alight/routing';
 
 import { formatPlatformName, type StatusesByLineId } from '../../live-feed';
+import { getCallHeadsign } from './getCallHeadsign';
 
 export interface RunningDeparture {
   lineId: string;
@@ -48,7 +49,8 @@ function findDestination(
   statusesByLineId: StatusesByLineId,
   departure: ScheduledDeparture,
 ): string | undefined {
-  const { line, headsign, departAtMs } = departure;
+  const { line, callIndex, departAtMs } = departure;
+  const headsign = getCallHeadsign(timetable, callIndex);
   const statuses = (statusesByLineId.get(line.id) ?? []).filter((status) =>
     isLineStatusInForce(status, departAtMs),
   );

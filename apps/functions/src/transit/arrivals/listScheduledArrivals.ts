@@ -51,6 +51,7 @@ export function listScheduledArrivals(
         stopId: siteId,
         expectedAt: formatLondonIso(departAtMs),
         isLive: false,
+        isApproximate: timetable.isApproximate,
         headwayMin,
       }));
   });

@@ -2,15 +2,14 @@ import { Router } from 'express';
 import { z } from 'zod';
 
 import { NotFoundError, parseInput } from '../../http';
+import { siteIdSchema } from '../siteIdSchema';
 import type { TransitDependencies } from '../TransitDependencies';
 import { buildStation, getProfileTime } from './buildStation';
 import { buildStationDetail } from './buildStationDetail';
 import { findBusStop } from './busStops';
 
-const MAX_ID_LENGTH = 40;
-const idSchema = z.string().trim().toUpperCase().max(MAX_ID_LENGTH);
-const stationParamsSchema = z.object({ stationId: idSchema });
-const stopParamsSchema = z.object({ stopId: idSchema });
+const stationParamsSchema = z.object({ stationId: siteIdSchema });
+const stopParamsSchema = z.object({ stopId: siteIdSchema });
 
 export function createStationsRouter(dependencies: TransitDependencies): Router {
   const { network, getNow } = dependencies;

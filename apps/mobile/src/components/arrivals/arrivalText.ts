@@ -14,7 +14,7 @@ import {
 import { formatCount } from '../formatCount';
 
 /** Beyond this, a clock time alone could be read as one that has just passed. */
-const MAX_UNDATED_SEC = 20 * SECONDS_PER_HOUR;
+const MAX_UNDATED_SECONDS = 20 * SECONDS_PER_HOUR;
 
 export interface ArrivalTimeText {
   prefix?: string;
@@ -35,6 +35,7 @@ export function getArrivalTimeText(arrival: Arrival): ArrivalTimeText {
       spokenText: `every ${formatCount(headwayMin, 'minute')}`,
     };
   }
+  if (arrival.isApproximate) return getClockTimeText(arrival, 'about');
 
   const countdown = getCountdown(arrival);
   if (countdown.type === 'due') return { value: 'Due', spokenText: 'due' };
@@ -58,7 +59,7 @@ function getClockTimeText(
 ): ArrivalTimeText {
   const todayDate = getLondonDate(getEpochMs(expectedAt) - secondsAway * MS_PER_SECOND);
   const day =
-    secondsAway > MAX_UNDATED_SEC && formatRelativeDay(getLondonDate(expectedAt), todayDate);
+    secondsAway > MAX_UNDATED_SECONDS && formatRelativeDay(getLondonDate(expectedAt), todayDate);
   const value = formatLondonTime(expectedAt);
   return {
     prefix: [day, qualifier].filter(Boolean).join(' '),
