@@ -75,3 +75,15 @@ test("a contactless card shows today's fares", async () => {
     balancePence: null,
   });
 });
+
+test("today's fares exclude the previous owner's", async () => {
+  const [previousOwner, owner] = [await createTestUser(), await createTestUser()];
+  const fingerprint = randomUUID();
+  const { cardId } = await linkCard(previousOwner, { fingerprint });
+  await server.recordTaps({ type: 'contactless', fingerprint }, [buildTap('2026-11-20T12:00:00Z')]);
+  await server.callFunction('removeCard', { cardId }, previousOwner);
+
+  await linkCard(owner, { fingerprint });
+
+  expect((await server.getAccount(owner)).cards).toMatchObject([{ spentTodayPence: 0 }]);
+});

@@ -1,6 +1,7 @@
 import { MS_PER_MINUTE } from '@alight/core';
 import * as logger from 'firebase-functions/logger';
 
+import { buildTap } from '../support/accountClient';
 import { setUpAccountServer } from '../support/accountServer';
 
 jest.mock('firebase-functions/logger');
@@ -140,6 +141,38 @@ describe('reconciliation', () => {
     await runReconciliation(6);
 
     expect(await getOutcome()).toEqual(ONE_CHARGE_AND_ONE_CREDIT);
+  });
+
+  test.each([
+    ['succeeded', 'succeeded'],
+    ['pending', 'failed'],
+  ])(
+    'settles a card link whose checkout was left %s as %s',
+    async (checkoutState, expectedState) => {
+      const { cardLink } = await server.callFunction('addCard', { type: 'contactless' }, user);
+      await server.gateway.setCheckoutState(cardLink.providerRef, checkoutState);
+
+      await runReconciliation(31);
+
+      expect(
+        await server.callFunction('getCardLink', { cardLinkId: cardLink.id }, user),
+      ).toMatchObject({
+        cardLink: { state: expectedState },
+      });
+    },
+  );
+
+  test('refunds a ride that a Travelcard with a lost webhook covers', async () => {
+    const payment = await server.buyTravelcard(user, card, { startDate: '2024-01-10' }, 'pending');
+    await server.gateway.setCheckoutState(payment.providerRef, 'succeeded');
+    await server.recordTaps(card, [buildTap('2024-01-10T12:02:00Z')]);
+
+    await runReconciliation(6);
+
+    expect(await server.getAccount(user)).toMatchObject({
+      cards: [{ balancePence: 0 }],
+      travelcards: [{ state: 'active' }],
+    });
   });
 
   test('reports a gateway error on one payment and still settles the next', async () => {

@@ -37,6 +37,7 @@ export function describeCard(
   position: number,
 ): Card {
   const { type, lastTap } = ledger;
+  const hasTapToday = lastTap?.cardId === id && lastTap.serviceDate === getServiceDate(getNow());
   return {
     id,
     userId: caller.uid,
@@ -45,8 +46,7 @@ export function describeCard(
     last4,
     position,
     balancePence: type === 'storedValue' ? ledger.balancePence : null,
-    spentTodayPence:
-      lastTap?.serviceDate === getServiceDate(getNow()) ? lastTap.serviceDateFaresPence : 0,
+    spentTodayPence: hasTapToday ? lastTap.serviceDateFaresPence : 0,
     status: ledger.isBlocked ? 'blocked' : 'active',
   };
 }

@@ -32,6 +32,7 @@ export async function startCardLink(
     description: 'Link a contactless card',
     returnUrl: getReturnUrl(context, returnUrl),
   });
+  const createdAtMs = context.getNow().getTime();
   const cardLink: CardLinkDocument = {
     id,
     userId: context.caller.uid,
@@ -41,7 +42,8 @@ export async function startCardLink(
     state: 'pending',
     cardId: null,
     errorCode: null,
-    expiresAt: new Date(context.getNow().getTime() + CARD_LINK_TTL_MS),
+    createdAtMs,
+    expiresAt: new Date(createdAtMs + CARD_LINK_TTL_MS),
   };
   await context.database.cardLinks.doc(id).create(cardLink);
   return describeCardLink(cardLink);

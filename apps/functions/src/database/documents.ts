@@ -51,7 +51,13 @@ export interface LedgerDocument {
   /** The orders of open payments. They count towards the balance limit and Travelcard overlap. */
   reservations: (Order & { paymentId: string })[];
   travelcards: LedgerTravelcard[];
-  lastTap: { location: string; serviceDate: string; serviceDateFaresPence: number } | null;
+  /** serviceDateFaresPence counts only the taps of cardId, so it never spans two owners. */
+  lastTap: {
+    cardId: string | null;
+    location: string;
+    serviceDate: string;
+    serviceDateFaresPence: number;
+  } | null;
   verificationFailureTimesMs: number[];
 }
 
@@ -90,6 +96,7 @@ export interface CardLinkDocument extends CardLink {
   userId: string;
   label: string;
   redirectUrl: string;
+  createdAtMs: number;
   /** The TTL policy's deletion time. */
   expiresAt: Date;
 }

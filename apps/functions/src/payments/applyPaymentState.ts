@@ -3,6 +3,7 @@ import { canAdvancePayment, getPaymentEffect, isPaymentOpen } from '@alight/core
 import type { AccountDependencies } from '../AccountDependencies';
 import { getDocument } from '../database/Database';
 import type { LedgerDocument, PaymentDocument } from '../database/documents';
+import { repriceTaps } from '../taps/repriceTaps';
 import { getPaymentGateway } from './checkouts';
 import { creditPayment, findOrderConflict, removeReservation, reversePayment } from './orders';
 import type { Checkout } from './PaymentGateway';
@@ -39,6 +40,11 @@ function writePaymentState(
           return undefined;
         }
         ledger = creditPayment(ledger, payment);
+        if (payment.travelcard) {
+          // Refunds the rides that were charged between the payment and its delayed webhook.
+          const earliestMs = payment.createdAtMs;
+          ledger = await repriceTaps(database, transaction, ledger, { earliestMs });
+        }
       } else if (effect === 'reverse') {
         ledger = reversePayment(ledger, payment, getNow());
       }

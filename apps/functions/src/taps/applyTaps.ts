@@ -1,24 +1,9 @@
 // Pure changes that taps make to a ledger.
-import {
-  addDays,
-  getEpochMs,
-  getServiceDate,
-  getServiceDateEndMs,
-  getWeekStartDate,
-  isTravelcardValidAt,
-  priceTaps,
-  sumPence,
-} from '@alight/core';
+import { getEpochMs, getServiceDate, isTravelcardValidAt, priceTaps, sumPence } from '@alight/core';
 
 import type { LedgerDocument, TapDocument } from '../database/documents';
 import { PRICING_RETENTION_MS } from '../history/retention';
 import type { ReportedTap } from './recordTapsRequest';
-
-/** A late tap changes the fares after it, so pricing restarts at the earliest tap's capping week. */
-export function getRepricingStartMs(taps: ReportedTap[]): number {
-  const earliestMs = Math.min(...taps.map(({ at }) => getEpochMs(at)));
-  return getServiceDateEndMs(addDays(getWeekStartDate(getServiceDate(earliestMs)), -1));
-}
 
 function createUnpricedTap({ owner }: LedgerDocument, tap: ReportedTap) {
   const atMs = getEpochMs(tap.at);
@@ -36,22 +21,33 @@ function sumFares(taps: TapDocument[]): number {
 }
 
 function summarizeLastTap(pricedTaps: TapDocument[]): LedgerDocument['lastTap'] {
-  const { at, entry, exit } = pricedTaps[pricedTaps.length - 1]!;
+  const lastTap = pricedTaps.at(-1);
+  if (!lastTap) {
+    return null;
+  }
+  const { at, cardId, entry, exit } = lastTap;
   const serviceDate = getServiceDate(at);
-  const dayTaps = pricedTaps.filter((tap) => getServiceDate(tap.at) === serviceDate);
-  return { location: entry ?? exit ?? '', serviceDate, serviceDateFaresPence: sumFares(dayTaps) };
+  const dayTaps = pricedTaps.filter(
+    (tap) => tap.cardId === cardId && getServiceDate(tap.at) === serviceDate,
+  );
+  return {
+    cardId,
+    location: entry ?? exit ?? '',
+    serviceDate,
+    serviceDateFaresPence: sumFares(dayTaps),
+  };
 }
 
 /**
- * Prices newTaps among storedTaps, and returns the ledger and the taps to write. storedTaps must
- * hold every tap from a day before getRepricingStartMs(newTaps); that day supplies Hopper windows.
+ * Prices every tap from startMs, the start of a capping week, and returns the ledger and the taps
+ * to write. storedTaps must begin a day earlier; that day supplies Hopper windows.
  */
 export function applyTaps(
   ledger: LedgerDocument,
   storedTaps: TapDocument[],
   newTaps: ReportedTap[],
+  startMs: number,
 ): { ledger: LedgerDocument; changedTaps: TapDocument[] } {
-  const startMs = getRepricingStartMs(newTaps);
   // Sorting by id first gives simultaneous taps the same order in every repricing.
   const taps = [...storedTaps, ...newTaps.map((tap) => createUnpricedTap(ledger, tap))].sort(
     (first, second) => first.id.localeCompare(second.id),
@@ -71,7 +67,7 @@ export function applyTaps(
     ledger: {
       ...ledger,
       balancePence: ledger.balancePence - debitPence,
-      lastTap: summarizeLastTap(pricedTaps),
+      lastTap: summarizeLastTap(pricedTaps) ?? ledger.lastTap,
       travelcards: ledger.travelcards.map((travelcard) => ({
         ...travelcard,
         isCollected:

@@ -1,11 +1,11 @@
-import { getEpochMs, MAX_HISTORY_DAYS, MS_PER_DAY, MS_PER_MINUTE } from '@alight/core';
+import { getEpochMs, MAX_HISTORY_DAYS, MS_PER_MINUTE } from '@alight/core';
 
 import type { AccountDependencies } from '../AccountDependencies';
 import { readLedger } from '../cards/ledger';
 import { getRetentionStartMs } from '../history/retention';
 import { ValidationError } from '../http';
-import { applyTaps, getRepricingStartMs } from './applyTaps';
 import type { RecordTapsRequest, ReportedTap } from './recordTapsRequest';
+import { repriceTaps } from './repriceTaps';
 
 const MAX_CLOCK_SKEW_MS = 5 * MS_PER_MINUTE;
 
@@ -36,10 +36,11 @@ export function recordTaps(
     const snapshots = await transaction.getAll(...uniqueTaps.map(({ id }) => collection.doc(id)));
     const newTaps = uniqueTaps.filter((_, tapIndex) => !snapshots[tapIndex]!.exists);
     if (newTaps.length > 0) {
-      const query = collection.where('atMs', '>=', getRepricingStartMs(newTaps) - MS_PER_DAY);
-      const storedTaps = (await transaction.get(query)).docs.map((snapshot) => snapshot.data());
-      const { ledger, changedTaps } = applyTaps(storedLedger, storedTaps, newTaps);
-      changedTaps.forEach((tap) => transaction.set(collection.doc(tap.id), tap));
+      const earliestMs = Math.min(...newTaps.map(({ at }) => getEpochMs(at)));
+      const ledger = await repriceTaps(database, transaction, storedLedger, {
+        earliestMs,
+        newTaps,
+      });
       transaction.set(database.ledgers.doc(ledger.id), ledger);
     }
     return { recordedCount: newTaps.length };

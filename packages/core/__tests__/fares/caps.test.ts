@@ -187,6 +187,15 @@ describe('getCapProgress', () => {
     expect(getProgress(taps, 'mon 10:00').daily.spentPence).toBe(0);
   });
 
+  test('does not show rail as free once the weekly bus and tram cap is reached', () => {
+    const taps = buildDailyTaps(5, ['08:00', '12:00', '17:00'], buildBusTap);
+
+    expect(getProgress(taps, 'sat 10:00')).toMatchObject({
+      daily: { outerZone: 2, remainingPence: 890 },
+      weekly: { outerZone: null, remainingPence: 0 },
+    });
+  });
+
   test('leaves nothing to pay today once the weekly cap is reached', () => {
     expect(
       getProgress(buildDailyTaps(6, PEAK_TIMES, buildCentralTap), 'sun 10:00').daily.remainingPence,

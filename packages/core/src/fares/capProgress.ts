@@ -44,6 +44,10 @@ export function getCapProgress(
 
   const weekly = getPeriodProgress(weekTaps, listWeeklyCaps(weekStartDate));
   const daily = getPeriodProgress(dayTaps, listDailyCaps(serviceDate));
-  const remainingPence = Math.min(daily.remainingPence, weekly.remainingPence);
+  const isWithinWeeklyCap =
+    (daily.outerZone ?? BUS_AND_TRAM_COVERAGE) <= (weekly.outerZone ?? BUS_AND_TRAM_COVERAGE);
+  const remainingPence = isWithinWeeklyCap
+    ? Math.min(daily.remainingPence, weekly.remainingPence)
+    : daily.remainingPence;
   return { daily: { ...daily, remainingPence }, weekly };
 }
