@@ -1,33 +1,10 @@
-import { addDays, getLondonDate } from '@alight/core';
-
 import { COMMUTER_LOGIN } from '../../dev/seed/testLogins';
 import { buildTap, createAccountClient, createCardNumber } from '../support/accountClient';
 import { createTestUser } from '../support/testUsers';
+import { createSteps } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
 
 const accounts = createAccountClient();
-
-/** Screens below the top one stay in the document, so each step takes the visible match. */
-function createSteps(app, page) {
-  const findText = (text) => page.getByText(text).filter({ visible: true }).first();
-  return {
-    pressControl: (name, role = 'button') =>
-      page.getByRole(role, { name, exact: true }).last().click(),
-    fillField: (label, value) =>
-      page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value),
-    async captureWithText(screenName, text) {
-      await expect(findText(text)).toBeVisible();
-      await app.captureScreen(screenName);
-    },
-    async openAccountAs({ email, password }) {
-      await app.openApp('account');
-      await page.evaluate((credentials) => globalThis.alight.services.auth.signIn(credentials), {
-        email,
-        password,
-      });
-    },
-  };
-}
 
 test('signed out', async ({ app, page }) => {
   const { captureWithText, pressControl, fillField } = createSteps(app, page);
@@ -145,6 +122,22 @@ test('dragging a card', async ({ app, page }) => {
   await app.captureScreen('cards-reordered');
 });
 
+test('dragging a card to the edge scrolls the list', async ({ app, page }) => {
+  const { openAccountAs } = createSteps(app, page);
+  const user = await createTestUser();
+  for (const label of ['First', ...'BCDEFG']) await accounts.addCard(user, { label });
+  await openAccountAs(user);
+
+  await page.getByRole('button', { name: /^First,/ }).hover();
+  await page.mouse.down();
+  await page.waitForTimeout(600);
+  await page.mouse.move(195, 740, { steps: 10 });
+  await expect(page.getByRole('button', { name: 'Add card' })).toBeInViewport();
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', { name: /ending/ }).last()).toContainText('First');
+});
+
 test('history', async ({ app, page }) => {
   const { captureWithText, pressControl, openAccountAs } = createSteps(app, page);
   await openAccountAs(COMMUTER_LOGIN);
@@ -169,54 +162,6 @@ test('history', async ({ app, page }) => {
   await app.restoreRequests('**/history');
   await pressControl('8 weeks', 'radio');
   await captureWithText('history-eight-weeks', 'Yesterday');
-});
-
-test('payments', async ({ app, page }) => {
-  const { captureWithText, pressControl, fillField, openAccountAs } = createSteps(app, page);
-  const user = await createTestUser();
-  const card = await accounts.addCard(user, { balancePence: 4500 });
-
-  async function openCheckoutPage() {
-    const popupPromise = page.waitForEvent('popup');
-    await pressControl('Continue to payment');
-    return popupPromise;
-  }
-
-  await openAccountAs(user);
-  await pressControl(/^Commute,/);
-  await pressControl('Top up');
-  await captureWithText('top-up', 'After top-up');
-  await pressControl('£50', 'radio');
-  await captureWithText('top-up-over-limit', "can't go over");
-  await fillField('Another amount', '10.50');
-  await captureWithText('top-up-invalid', 'whole number of pounds');
-  await pressControl('£10', 'radio');
-  await pressControl('Pay £10.00');
-  await captureWithText('top-up-confirmation', 'Pay £10.00?');
-
-  const declinedPage = await openCheckoutPage();
-  await captureWithText('payment-pending', 'Payment pending');
-  await declinedPage.getByRole('button', { name: 'Decline' }).click();
-  await captureWithText('payment-failed', 'Payment failed');
-  await pressControl('Try again');
-  await pressControl('Pay £10.00');
-  const paidPage = await openCheckoutPage();
-  await paidPage.getByRole('button', { name: /^Pay/ }).click();
-  await captureWithText('payment-succeeded', 'New balance');
-
-  await accounts.buyTravelcard(
-    user,
-    card,
-    { startDate: addDays(getLondonDate(Date.now()), 1) },
-    'pending',
-  );
-  await page.clock.setSystemTime(Date.now() + 11 * 60_000);
-  await app.openApp('account');
-  await captureWithText('cards-payment-pending', 'Travelcard pending');
-  await pressControl(/^Commute,/);
-  await captureWithText('card-detail-payment-pending', "Today's cap");
-  await pressControl(/Details$/);
-  await captureWithText('payment-still-processing', 'longer than usual');
 });
 
 test('settings', async ({ app, page }) => {

@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { getFunctionsUrl } from '../../dev/addresses';
+import { sendJson } from './jsonRequests';
 import { createTestOperator } from './testUsers';
 
 /** Values for X-Forwarded-For. They are only looked up in the country database. */
@@ -28,14 +29,8 @@ export function createAccountClient(baseUrl = getFunctionsUrl()) {
   let operatorPromise;
 
   async function sendRequest(functionName, body, user = undefined, headers = {}) {
-    const response = await fetch(`${baseUrl}/${functionName}`, {
-      method: 'POST',
-      headers: {
-        'Content-Type': 'application/json',
-        ...(user && { Authorization: `Bearer ${user.idToken}` }),
-        ...headers,
-      },
-      body: JSON.stringify(body),
+    const response = await sendJson(`${baseUrl}/${functionName}`, body, {
+      headers: { ...(user && { Authorization: `Bearer ${user.idToken}` }), ...headers },
     });
     const responseBody = await response.json();
     return { status: response.status, body: responseBody, ...responseBody.error };

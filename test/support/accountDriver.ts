@@ -1,5 +1,6 @@
 import { TransportError } from '@alight/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -11,11 +12,14 @@ import { createTestUser } from './testUsers';
 
 export const accounts = createAccountClient();
 
+export function renderAccountTab(options = {}) {
+  return renderAppOnEmulators({ launchUrl: 'alight://account', ...options });
+}
+
 /** Starts the app on the Account tab, signed in as `user`. */
 export async function renderSignedIn(user, options = {}) {
-  const app = await renderAppOnEmulators(options);
+  const app = await renderAccountTab(options);
   await act(() => app.services.auth.signIn(user));
-  await app.openTab('Account');
   return app;
 }
 
@@ -56,6 +60,10 @@ export function dragCard(card, translationY) {
   );
 }
 
+export function getPayButton() {
+  return screen.getByRole('button', { name: /^Pay/ });
+}
+
 export async function confirmPayment(payLabel) {
   await pressControl(payLabel);
   await pressControl('Continue to payment');
@@ -67,6 +75,12 @@ export async function completeOpenCheckout(app, state) {
   await waitFor(() => expect(openCheckout).toHaveBeenCalled());
   const providerRef = new URL(openCheckout.mock.lastCall[0]).searchParams.get('providerRef');
   await act(() => accounts.completeCheckout(providerRef, state));
+}
+
+/** Completes the checkout and returns to the foreground, so the test does not wait for a poll. */
+export async function returnFromCheckout(app, state) {
+  focusManager.setFocused(false);
+  await completeOpenCheckout(app, state).finally(() => focusManager.setFocused(true));
 }
 
 /** Reads the server's copy of the account while the app keeps rendering. */

@@ -10,19 +10,19 @@ import {
   createUserWithCard,
   dropFirstResponse,
   failFirstRequest,
+  interceptFirstRequest,
   readAllStorage,
+  renderAccountTab,
   renderCardScreen,
   renderSignedIn,
 } from '../../../../test/support/accountDriver';
 import { fillFields, pressControl } from '../../../../test/support/controls';
-import { renderAppOnEmulators } from '../../../../test/support/renderApp';
 import { createTestUser } from '../../../../test/support/testUsers';
 
 afterEach(() => jest.spyOn(globalThis, 'fetch').mockRestore());
 
 async function renderAuthScreen(routeName, params = undefined) {
-  const app = await renderAppOnEmulators();
-  await app.openTab('Account');
+  const app = await renderAccountTab();
   await app.openScreen(routeName, params);
   return app;
 }
@@ -30,6 +30,16 @@ async function renderAuthScreen(routeName, params = undefined) {
 async function submitSignIn(email, password) {
   await fillFields({ 'E-mail': email, Password: password });
   await pressControl('Sign in');
+}
+
+/** Loses each change of name or password: its 'request', or its 'response' after it applies. */
+function failUserUpdates(lostMessage) {
+  const sendRequest = globalThis.fetch;
+  return jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+    if (!url.includes('accounts:update')) return sendRequest(url, options);
+    if (lostMessage === 'response') await sendRequest(url, options);
+    throw new TypeError('Network request failed');
+  });
 }
 
 describe('signing in', () => {
@@ -90,15 +100,8 @@ describe('creating an account', () => {
   });
 
   test('resumes after losing the network between creating the user and naming it', async () => {
-    const sendRequest = globalThis.fetch;
     const app = await renderAuthScreen('CreateAccount');
-    const fetchSpy = jest
-      .spyOn(globalThis, 'fetch')
-      .mockImplementation((url, options) =>
-        url.includes('accounts:update')
-          ? Promise.reject(new TypeError('Network request failed'))
-          : sendRequest(url, options),
-      );
+    const fetchSpy = failUserUpdates('request');
     await fillFields({
       Name: 'Test User',
       'E-mail': `${randomUUID()}@example.com`,
@@ -149,27 +152,49 @@ describe('passwords', () => {
     expect(await screen.findByText('Check your e-mail')).toBeVisible();
   });
 
+  async function renderChangePassword(user, currentPassword) {
+    const app = await renderSignedIn(user);
+    await screen.findByText('No cards yet');
+    await app.openScreen('ChangePassword');
+    await fillFields({ 'Current password': currentPassword, 'New password': 'new-password' });
+    return app;
+  }
+
+  async function expectNewPassword(app, { email }) {
+    await screen.findByText('Your password has been changed.');
+    await expect(
+      app.services.auth.signIn({ email, password: 'new-password' }),
+    ).resolves.toBeUndefined();
+  }
+
   test('a changed password signs in', async () => {
     const user = await createTestUser();
-    const app = await renderSignedIn(user);
-    await app.openScreen('ChangePassword');
+    const app = await renderChangePassword(user, user.password);
 
-    await fillFields({ 'Current password': user.password, 'New password': 'new-password' });
     await pressControl('Save password');
 
-    await screen.findByText('Your password has been changed.');
-    await act(() =>
-      expect(
-        app.services.auth.signIn({ ...user, password: 'new-password' }),
-      ).resolves.toBeUndefined(),
-    );
+    await expectNewPassword(app, user);
   });
 
-  test('a change needs the current password', async () => {
-    const app = await renderSignedIn(await createTestUser());
-    await app.openScreen('ChangePassword');
+  test.each(['request', 'response'])(
+    'a change whose %s was lost succeeds on retry',
+    async (lostMessage) => {
+      const user = await createTestUser();
+      const app = await renderChangePassword(user, user.password);
+      const fetchSpy = failUserUpdates(lostMessage);
+      await pressControl('Save password');
+      await screen.findByText(/You're offline/);
+      fetchSpy.mockRestore();
 
-    await fillFields({ 'Current password': 'wrong-password', 'New password': 'new-password' });
+      await pressControl('Save password');
+
+      await expectNewPassword(app, user);
+    },
+  );
+
+  test('a change needs the current password', async () => {
+    await renderChangePassword(await createTestUser(), 'wrong-password');
+
     await pressControl('Save password');
 
     expect(await screen.findByText("That isn't your current password.")).toBeVisible();
@@ -195,6 +220,25 @@ test('signing out leaves nothing of the account in storage', async () => {
   await screen.findByText("You've signed out.");
   await waitFor(async () => expect(await readAllStorage()).not.toMatch(accountPattern));
   expect(app.services.fileExport.deleteExportedFiles).toHaveBeenCalled();
+});
+
+test('a card link whose response arrives after sign-out is not stored', async () => {
+  let cardLink;
+  const wrapApi = interceptFirstRequest('/addCard', async (sendRequest) => {
+    const response = await sendRequest();
+    await app.services.auth.signOut();
+    await screen.findByText('Top up anywhere');
+    cardLink = response.cardLink;
+    return response;
+  });
+  const app = await renderSignedIn(await createTestUser(), { wrapApi });
+  await pressControl('Add card');
+  await pressControl('Contactless', 'tab');
+
+  await pressControl('Link bank card');
+
+  await waitFor(() => expect(cardLink).toBeDefined());
+  expect(await readAllStorage()).not.toContain(cardLink.id);
 });
 
 describe('deleting an account', () => {

@@ -4,7 +4,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ADDRESSES, buildTap, createCardNumber } from '../../../../test/support/accountClient';
 import {
   accounts,
-  completeOpenCheckout,
   createUserWithCard,
   createUserWithCards,
   dragCard,
@@ -14,6 +13,7 @@ import {
   listCardLabels,
   renderCardScreen,
   renderSignedIn,
+  returnFromCheckout,
 } from '../../../../test/support/accountDriver';
 import { fillFields, pressControl } from '../../../../test/support/controls';
 import { createTestUser } from '../../../../test/support/testUsers';
@@ -79,20 +79,43 @@ describe('adding a card', () => {
     expect(await findCard(cardNumber)).toBeVisible();
   });
 
+  async function startCardLink(options = {}) {
+    const app = await renderAddCard(options);
+    await pressControl('Contactless', 'tab');
+    await pressControl('Link bank card');
+    return app;
+  }
+
   test.each([
     ['succeeded', '£0.00 today'],
     ['failed', "We couldn't link that card. Please try again."],
-  ])('shows a contactless link that %s while the app was closed', async (state, expectedText) => {
-    const app = await renderAddCard();
-    await pressControl('Contactless', 'tab');
-    await pressControl('Link bank card');
+  ])('shows a contactless link that %s after a restart', async (state, expectedText) => {
+    const app = await startCardLink();
     await screen.findByText('Linking your contactless card');
 
     await app.restartApp();
-    await completeOpenCheckout(app, state);
-    await app.openTab('Account');
+    await returnFromCheckout(app, state);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('the retry of a contactless link whose response was lost adds one card', async () => {
+    const app = await startCardLink({ wrapApi: dropFirstResponse('/addCard') });
+    await screen.findByText(/^We couldn't add the card/);
+
+    await pressControl('Link bank card');
+    await returnFromCheckout(app, 'succeeded');
+
+    await waitFor(() => expect(listCardLabels()).toEqual(['Contactless card']));
+  });
+
+  test('discards a contactless link that the server has deleted', async () => {
+    const wrapApi = failFirstRequest('/getCardLink', new HttpError(404, 'notFound', 'expired'));
+
+    await startCardLink({ wrapApi });
+
+    await screen.findByText('No cards yet');
+    await waitFor(() => expect(screen.queryByText('Linking your contactless card')).toBeNull());
   });
 });
 
@@ -206,7 +229,6 @@ test('the cards stay readable after an offline restart', async () => {
 
   await app.setOnline(false);
   await app.restartApp();
-  await app.openTab('Account');
 
   await screen.findByText(/^You're offline\. Last updated \d\d:\d\d/);
   expect(listCardLabels()).toEqual(['Commute']);
@@ -220,7 +242,6 @@ test('stored cards are hidden outside the region', async () => {
 
   headers['X-Forwarded-For'] = ADDRESSES.unitedStates;
   await app.restartApp();
-  await app.openTab('Account');
 
   await screen.findByText(/only available in the UK and Europe/);
   expect(screen.queryByText('Commute')).toBeNull();

@@ -54,7 +54,7 @@ describe('History', () => {
     );
 
     await screen.findByText('Yesterday');
-    expect(screen.getByLabelText('Fares £8.90')).toBeOnTheScreen();
+    expect(screen.getByText('Fares £8.90')).toBeOnTheScreen();
     expect(
       screen.getByLabelText(/^Brixton to Green Park, 12:00, £.*, Daily cap reached$/),
     ).toBeOnTheScreen();
@@ -135,6 +135,12 @@ describe('fare advice', () => {
     ).flat();
   }
 
+  async function renderWithTravelcard() {
+    const { user, card } = await createUserWithCard();
+    await accounts.buyTravelcard(user, card, { startDate: getPastDate(0) });
+    await renderCardScreen('CardDetail', { user, card });
+  }
+
   test("shows progress to today's and this week's cap", async () => {
     await renderWithTaps('CardDetail', [buildTap(new Date().toISOString(), BUS_RIDE)]);
 
@@ -145,10 +151,7 @@ describe('fare advice', () => {
   });
 
   test('shows no cap while a Travelcard is valid', async () => {
-    const { user, card } = await createUserWithCard();
-    await accounts.buyTravelcard(user, card, { startDate: getPastDate(0) });
-
-    await renderCardScreen('CardDetail', { user, card });
+    await renderWithTravelcard();
 
     await screen.findByText('Ready to collect');
     expect(screen.queryByLabelText(/Loading caps|Today's cap/)).toBeNull();
@@ -158,6 +161,12 @@ describe('fare advice', () => {
     await renderWithTaps('CardDetail', []);
 
     expect(await screen.findByText('Your balance is low.')).toBeVisible();
+  });
+
+  test('limits the low balance notice to travel outside a valid Travelcard', async () => {
+    await renderWithTravelcard();
+
+    expect(await screen.findByText(/outside your Travelcard zones/)).toBeVisible();
   });
 
   test.each([

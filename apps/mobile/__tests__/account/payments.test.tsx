@@ -1,98 +1,25 @@
-import { addDays, getLondonDate, HttpError, STILL_PROCESSING_AFTER_MS } from '@alight/core';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { HttpError, STILL_PROCESSING_AFTER_MS } from '@alight/core';
+import { act, screen } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
 
+import { buildTap } from '../../../../test/support/accountClient';
 import {
   accounts,
-  completeOpenCheckout,
   confirmPayment,
   createUserWithCard,
   dropFirstResponse,
-  failFirstRequest,
+  getPayButton,
   getServerAccount,
   interceptFirstRequest,
   renderCardScreen,
+  renderSignedIn,
+  returnFromCheckout,
 } from '../../../../test/support/accountDriver';
 import { fillFields, pressControl } from '../../../../test/support/controls';
+import { revertPaymentToCreated } from '../../../../test/support/emulatorDocuments';
+import { createTestUser } from '../../../../test/support/testUsers';
 
 afterEach(() => jest.spyOn(Date, 'now').mockRestore());
-
-function getPayButton() {
-  return screen.getByRole('button', { name: /^Pay/ });
-}
-
-describe('the top-up amount', () => {
-  test('can have a pound sign or zero pence', async () => {
-    await renderCardScreen('TopUp', await createUserWithCard());
-    await pressControl('£20', 'radio');
-
-    for (const amountText of ['£10', '10.00', ' 10 ']) {
-      await fillFields({ 'Another amount': amountText });
-      expect(screen.getByRole('button', { name: 'Pay £10.00' })).toBeEnabled();
-    }
-  });
-
-  test.each([
-    ['10.50', 'Enter a whole number of pounds.'],
-    ['ten', 'Enter a whole number of pounds.'],
-    ['4', 'Enter an amount from £5 to £90.'],
-  ])('"%s" disables Pay with "%s"', async (amountText, expectedMessage) => {
-    await renderCardScreen('TopUp', await createUserWithCard());
-
-    await fillFields({ 'Another amount': amountText });
-
-    expect(screen.getByText(expectedMessage)).toBeVisible();
-    expect(getPayButton()).toBeDisabled();
-  });
-
-  test('is limited by pending top-ups', async () => {
-    const { user, card } = await createUserWithCard();
-    await accounts.topUpCard(user, card, 5000, 'pending');
-    await renderCardScreen('TopUp', { user, card });
-
-    await pressControl('£50', 'radio');
-
-    expect(screen.getByText('You can add up to £40.')).toBeVisible();
-  });
-});
-
-describe('starting a payment', () => {
-  test('is disabled offline', async () => {
-    const app = await renderCardScreen('TopUp', await createUserWithCard());
-
-    await app.setOnline(false);
-
-    expect(screen.getByText("You're offline.")).toBeVisible();
-    expect(getPayButton()).toBeDisabled();
-  });
-
-  test('reports that payments are unavailable', async () => {
-    const wrapApi = failFirstRequest(
-      '/createTopUp',
-      new HttpError(503, 'paymentsUnavailable', 'no gateway'),
-    );
-    await renderCardScreen('TopUp', await createUserWithCard(), { wrapApi });
-
-    await confirmPayment('Pay £10.00');
-
-    expect(await screen.findByText(/^Payments are unavailable/)).toBeVisible();
-  });
-
-  test('sends no request if the idempotency key cannot be stored', async () => {
-    const app = await renderCardScreen('TopUp', await createUserWithCard());
-    const setItem = AsyncStorage.setItem.getMockImplementation();
-    const failCheckoutWrite = (key, value) =>
-      key === 'alight.checkout' ? Promise.reject(new Error('disk full')) : setItem(key, value);
-
-    await AsyncStorage.setItem.withImplementation(failCheckoutWrite, async () => {
-      await confirmPayment('Pay £10.00');
-      await screen.findByText(/^We couldn't start the payment/);
-    });
-
-    expect(app.requestPaths).not.toContain('/createTopUp');
-  });
-});
 
 describe('after a lost response', () => {
   async function renderAfterLostTopUp(balancePence) {
@@ -105,7 +32,6 @@ describe('after a lost response', () => {
     await confirmPayment('Pay £10.00');
     await screen.findByText(/^We couldn't start the payment/);
     await app.restartApp();
-    await app.openTab('Account');
     await pressControl(/£10\.00 top-up pending$/);
     const [lostPayment] = (await getServerAccount(user)).pendingPayments;
     return { app, user, lostPayment };
@@ -121,11 +47,31 @@ describe('after a lost response', () => {
     const { app, user } = await renderAfterLostTopUp(2000);
 
     await startTopUp();
-    await completeOpenCheckout(app, 'succeeded');
+    await returnFromCheckout(app, 'succeeded');
 
     await screen.findByLabelText('New balance, £30.00');
     expect(await getServerAccount(user)).toMatchObject({
       cards: [{ balancePence: 3000 }],
+      pendingPayments: [],
+    });
+  });
+
+  test('the retry of a Travelcard purchase buys one Travelcard', async () => {
+    const { user, card } = await createUserWithCard();
+    const wrapApi = dropFirstResponse('/createTravelcard');
+    const app = await renderCardScreen('TravelcardPurchase', { user, card }, { wrapApi });
+    await confirmPayment(/^Pay/);
+    await screen.findByText(/^We couldn't start the payment/);
+    await app.restartApp();
+    await pressControl(/Travelcard pending$/);
+    await pressControl('Buy Travelcard');
+
+    await confirmPayment(/^Pay/);
+    await returnFromCheckout(app, 'succeeded');
+
+    await screen.findByText('Travelcard bought');
+    expect(await getServerAccount(user)).toMatchObject({
+      travelcards: [{ duration: 'd7' }],
       pendingPayments: [],
     });
   });
@@ -151,7 +97,7 @@ describe('after a lost response', () => {
     const { app, user } = await renderAfterLostTopUp(0);
     await pressControl(/Details$/);
     await pressControl('Open checkout');
-    await completeOpenCheckout(app, 'succeeded');
+    await returnFromCheckout(app, 'succeeded');
     await pressControl('Done');
 
     await startTopUp();
@@ -165,11 +111,64 @@ describe('the payment result', () => {
     const app = await renderCardScreen('TopUp', await createUserWithCard());
     await confirmPayment('Pay £10.00');
 
-    await completeOpenCheckout(app, 'failed');
+    await returnFromCheckout(app, 'failed');
 
     await screen.findByText('Payment failed');
     await pressControl('Try again');
     expect(getPayButton()).toBeEnabled();
+  });
+
+  test('resumes a payment whose checkout never opened', async () => {
+    const { user, card } = await createUserWithCard();
+    const wrapApi = interceptFirstRequest('/createTopUp', async (sendRequest) => {
+      await revertPaymentToCreated((await sendRequest()).payment);
+      throw new HttpError(503, 'unavailable', 'gateway timeout');
+    });
+    const app = await renderCardScreen('TopUp', { user, card }, { wrapApi });
+    await confirmPayment('Pay £10.00');
+    await screen.findByText(/^We couldn't start the payment/);
+    await app.openScreen('CardDetail', { cardId: card.id });
+    await pressControl(/Details$/);
+    await screen.findByText('Payment not started');
+
+    await pressControl('Continue');
+    await returnFromCheckout(app, 'succeeded');
+
+    await screen.findByLabelText('New balance, £10.00');
+    expect((await getServerAccount(user)).pendingPayments).toEqual([]);
+  });
+
+  test('shows the refund of a top-up whose card was blocked during checkout', async () => {
+    const { user, card } = await createUserWithCard();
+    const app = await renderCardScreen('TopUp', { user, card });
+    await confirmPayment('Pay £10.00');
+    await screen.findByText('Payment pending');
+    await accounts.setCardStatus(card, 'blocked');
+
+    await returnFromCheckout(app, 'succeeded');
+
+    expect(await screen.findByText('£10.00 refunded')).toBeVisible();
+  });
+
+  test('says what is still owed after a top-up that leaves a negative balance', async () => {
+    const { user, card } = await createUserWithCard();
+    await accounts.recordTaps(card, [buildTap(new Date().toISOString(), { exit: null })]);
+    const payment = await accounts.topUpCard(user, card, 500);
+    const app = await renderSignedIn(user);
+
+    await app.openScreen('PaymentResult', { paymentId: payment.id });
+
+    expect(await screen.findByText(/^You still owe £4\.40/)).toBeVisible();
+  });
+
+  test('leads from an unknown payment to the cards', async () => {
+    const app = await renderSignedIn(await createTestUser());
+    await app.openScreen('PaymentResult', { paymentId: 'unknown' });
+    await screen.findByText("We couldn't find that payment");
+
+    await pressControl('See your cards');
+
+    expect(await screen.findByText('No cards yet')).toBeVisible();
   });
 
   test('reads "Still processing" after 10 minutes', async () => {
@@ -189,67 +188,10 @@ describe('the payment result', () => {
     const app = await renderCardScreen('TopUp', await createUserWithCard());
     await confirmPayment('Pay £10.00');
     await screen.findByText('Payment pending');
-    Linking.getInitialURL.mockResolvedValueOnce('alight://checkout-return?state=succeeded');
+    getLinkingURL.mockReturnValueOnce('alight://checkout-return?state=succeeded');
 
     await app.restartApp();
 
     expect(await screen.findByText('Payment pending')).toBeVisible();
-  });
-});
-
-describe('buying a Travelcard', () => {
-  test('orders the chosen zones, duration and start date at the shown price', async () => {
-    const { user, card } = await createUserWithCard();
-    await renderCardScreen('TravelcardPurchase', { user, card });
-
-    await pressControl('Zones 1 to 3', 'radio');
-    await pressControl('Monthly', 'radio');
-    fireEvent.press(within(screen.getByLabelText('Start date')).getAllByRole('radio').at(-1));
-    await confirmPayment('Pay £201.60');
-
-    await screen.findByText('Payment pending');
-    expect((await getServerAccount(user)).pendingPayments).toMatchObject([
-      {
-        amountPence: 20160,
-        travelcard: {
-          zones: '1-3',
-          duration: 'monthly',
-          startDate: addDays(getLondonDate(Date.now()), 30),
-        },
-      },
-    ]);
-  });
-
-  test('gives one Travelcard when the webhook arrives before the app returns', async () => {
-    const { user, card } = await createUserWithCard();
-    const wrapApi = interceptFirstRequest('/createTravelcard', async (sendRequest) => {
-      const response = await sendRequest();
-      await accounts.completeCheckout(response.payment.providerRef, 'succeeded');
-      return response;
-    });
-    await renderCardScreen('CardDetail', { user, card }, { wrapApi });
-    await pressControl('Buy Travelcard');
-
-    await confirmPayment(/^Pay/);
-
-    await screen.findByText('Travelcard bought');
-    await pressControl('Done');
-    expect(await screen.findAllByText('Ready to collect')).toHaveLength(1);
-    expect(screen.queryByText('Details')).toBeNull();
-  });
-
-  test('is disabled for dates that overlap a pending Travelcard', async () => {
-    const { user, card } = await createUserWithCard();
-    await accounts.buyTravelcard(
-      user,
-      card,
-      { startDate: addDays(getLondonDate(Date.now()), 3) },
-      'pending',
-    );
-
-    await renderCardScreen('TravelcardPurchase', { user, card });
-
-    await screen.findByText(/^You have a Travelcard for/);
-    expect(getPayButton()).toBeDisabled();
   });
 });

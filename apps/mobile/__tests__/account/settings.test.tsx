@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { ADDRESSES } from '../../../../test/support/accountClient';
+import { renderAccountTab } from '../../../../test/support/accountDriver';
 import { pressControl } from '../../../../test/support/controls';
-import { renderAppOnEmulators } from '../../../../test/support/renderApp';
 import { darkColors } from '../../src/theme';
 
 async function renderSettings(options = {}) {
-  const app = await renderAppOnEmulators({ isOnline: false, ...options });
+  const app = await renderAccountTab({ isOnline: false, ...options });
   await app.openScreen('Settings');
   return app;
 }
@@ -21,8 +21,7 @@ test.each([
     /only available in the UK/,
   ],
 ])('Settings is reachable %s', async (_description, options, accountTabText) => {
-  const app = await renderAppOnEmulators(options);
-  await app.openTab('Account');
+  const app = await renderAccountTab(options);
   await screen.findByText(accountTabText);
 
   await pressControl('Settings');
@@ -69,6 +68,7 @@ test('About shows every credit that the data licences require', async () => {
     'Contains OS data © Crown copyright and database right 2026',
     'GeoNames',
     'Contains Royal Mail data',
+    'Ordnance Survey and National Statistics data',
     'DB-IP',
   ];
   await renderSettings();

@@ -20,6 +20,8 @@ export function AccountCleanup() {
     for (const queryName of Object.values(ACCOUNT_QUERY_NAMES)) {
       queryClient.removeQueries({ queryKey: [queryName] });
     }
+    // A finished mutation keeps its variables, which include passwords and card numbers.
+    queryClient.getMutationCache().clear();
     resetCheckoutStore();
     fileExport.deleteExportedFiles();
   }, [isSignedOut, isRestoring, queryClient, fileExport]);

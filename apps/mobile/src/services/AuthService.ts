@@ -15,6 +15,7 @@ export interface AccountDetails extends Credentials {
 
 export type AuthErrorReason =
   | 'invalidCredentials'
+  | 'wrongPassword'
   | 'emailInUse'
   | 'weakPassword'
   | 'accountDisabled'
@@ -45,6 +46,7 @@ export interface AuthService {
   /** Also resolves for an unknown `email`, so the result does not reveal who has an account. */
   sendPasswordReset(email: string): Promise<void>;
   verifyPassword(password: string): Promise<void>;
+  /** Also resolves if `newPassword` is already set, as it is after a lost response. */
   changePassword(currentPassword: string, newPassword: string): Promise<void>;
   signOut(): Promise<void>;
 }

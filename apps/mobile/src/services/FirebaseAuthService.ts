@@ -116,18 +116,36 @@ export class FirebaseAuthService implements AuthService {
   }
 
   async verifyPassword(password: string): Promise<void> {
-    const user = this.getUser();
-    const credential = EmailAuthProvider.credential(user.email ?? '', password);
-    await reauthenticateWithCredential(user, credential).catch(throwConvertedError);
+    if (!(await this.isCurrentPassword(password))) {
+      throw new AuthError('wrongPassword', "password does not match the user's password");
+    }
   }
 
   async changePassword(currentPassword: string, newPassword: string): Promise<void> {
-    await this.verifyPassword(currentPassword);
-    await updatePassword(this.getUser(), newPassword).catch(throwConvertedError);
+    if (await this.isCurrentPassword(currentPassword)) {
+      await updatePassword(this.getUser(), newPassword).catch(throwConvertedError);
+    } else {
+      await this.verifyPassword(newPassword);
+    }
   }
 
   signOut(): Promise<void> {
     return this.auth.signOut();
+  }
+
+  /** A match also renews the session, as a password change or an account deletion requires. */
+  private async isCurrentPassword(password: string): Promise<boolean> {
+    const user = this.getUser();
+    const credential = EmailAuthProvider.credential(user.email ?? '', password);
+    try {
+      await reauthenticateWithCredential(user, credential);
+      return true;
+    } catch (error) {
+      if (error instanceof FirebaseError && REASONS_BY_CODE[error.code] === 'invalidCredentials') {
+        return false;
+      }
+      throwConvertedError(error);
+    }
   }
 
   private getUser(): User {

@@ -51,6 +51,11 @@ export function releaseIdempotencyKey(purchase: Purchase): void {
   useCheckoutStore.setState({ idempotencyKeys });
 }
 
+/** Returns true while a request for `purchase` has no definite answer, so a retry resumes it. */
+export function useHasIdempotencyKey(purchase: Purchase): boolean {
+  return useCheckoutStore((state) => getPurchaseId(purchase) in state.idempotencyKeys);
+}
+
 export function setLastPaymentId(lastPaymentId: string): void {
   useCheckoutStore.setState({ lastPaymentId });
 }

@@ -12,7 +12,6 @@ import {
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../../services/Services';
-import { setPendingCardLinkId } from '../../stores/checkoutStore';
 import { ACCOUNT_QUERY_NAMES } from './queryKeys';
 import { useAccountApi } from './useAccountApi';
 import { useAccountCache } from './useAccountCache';
@@ -43,7 +42,6 @@ export function useLinkContactlessCard() {
       linkContactlessCard(api, { label, returnUrl: checkout.createReturnUrl('account') }),
     onSuccess: (response) => {
       queryClient.setQueryData([ACCOUNT_QUERY_NAMES.cardLink, response.cardLink.id], response);
-      setPendingCardLinkId(response.cardLink.id);
     },
   });
 }

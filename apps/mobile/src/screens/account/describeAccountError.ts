@@ -13,16 +13,14 @@ const SESSION_EXPIRED_MESSAGE = 'Your session has ended. Sign out, then sign in 
 
 export const BALANCE_LIMIT_MESSAGE = `Your balance can't go over ${formatPounds(MAX_BALANCE_PENCE)}.`;
 
-const MESSAGES_BY_AUTH_REASON: Record<AuthErrorReason, string> = {
+const MESSAGES_BY_CODE: Record<string, string> = {
   invalidCredentials: "That e-mail and password don't match.",
+  wrongPassword: "That isn't your current password.",
   emailInUse: 'There is already an account with that e-mail. Try signing in.',
   weakPassword: 'Choose a stronger password, with letters, numbers and symbols.',
   accountDisabled: 'This account has been suspended.',
   rateLimited: 'Too many attempts. Wait a few minutes, or reset your password.',
   sessionExpired: SESSION_EXPIRED_MESSAGE,
-};
-
-const MESSAGES_BY_CODE: Record<string, string> = {
   unauthenticated: SESSION_EXPIRED_MESSAGE,
   notFound: 'That card is no longer on your account.',
   paymentsUnavailable: "Payments are unavailable at the moment. You haven't been charged.",
@@ -37,25 +35,26 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   invalidStartDate: 'That start date is no longer available. Choose another.',
   travelcardOverlap: 'This card already has a Travelcard for some of those dates.',
   paymentPending: 'A payment is still in progress. Try again when it has finished.',
-} satisfies Partial<Record<AccountErrorCode, string>>;
+} satisfies Record<AuthErrorReason, string> & Partial<Record<AccountErrorCode, string>>;
 
-export function findErrorCodeMessage(errorCode: string | null): string | undefined {
-  return errorCode === null ? undefined : MESSAGES_BY_CODE[errorCode];
+export function findErrorCodeMessage(errorCode: string | null | undefined): string | undefined {
+  return errorCode ? MESSAGES_BY_CODE[errorCode] : undefined;
 }
 
 export function describeAccountError(error: unknown): string {
+  return findErrorCodeMessage(findErrorCode(error)) ?? describeError(error);
+}
+
+export function findErrorCode(error: unknown): string | undefined {
   if (error instanceof AuthError) {
-    return MESSAGES_BY_AUTH_REASON[error.reason];
+    return error.reason;
   }
-  return (
-    findErrorCodeMessage(error instanceof HttpError ? error.code : null) ?? describeError(error)
-  );
+  return error instanceof HttpError ? error.code : undefined;
 }
 
-export function hasErrorCode(error: unknown, errorCode: AccountErrorCode): boolean {
-  return error instanceof HttpError && error.code === errorCode;
-}
-
-export function isCredentialsError(error: unknown): boolean {
-  return error instanceof AuthError && error.reason === 'invalidCredentials';
+export function hasErrorCode(
+  error: unknown,
+  errorCode: AccountErrorCode | AuthErrorReason,
+): boolean {
+  return findErrorCode(error) === errorCode;
 }

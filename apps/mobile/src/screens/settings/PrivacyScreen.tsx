@@ -6,8 +6,9 @@ const TOPICS: Topic[] = [
     icon: 'smartphone',
     title: 'On this phone',
     paragraphs: [
-      'Your settings, Home and Work, favourites, recent searches, saved journeys, the last journey you opened, alerts and the latest travel information.',
-      'While you are signed in: your sign-in, and a copy of your name, e-mail, cards, Travelcards and unfinished payments. Signing out erases these, along with our copy of any history you exported.',
+      'Your settings and access needs, Home and Work, favourites, recent searches, alerts and the latest line status.',
+      'Your saved journeys, the last one you opened and the one you are following, each with where it starts and ends.',
+      "While you are signed in: your sign-in, and a copy of your name, e-mail, cards, balances, Travelcards and unfinished payments. Signing out erases these, along with the app's copy of any history you exported.",
     ],
   },
   {
@@ -22,14 +23,14 @@ const TOPICS: Topic[] = [
     title: 'In your account',
     paragraphs: [
       "Your name, e-mail and the country you signed up in, with each card's name, last four digits, balance, Travelcards, payments and journeys.",
-      "We keep a one-way code of a travel card's number, never the number itself. Bank card numbers go to the payment provider and never reach Alight.",
+      'We recognise a card by a scrambled code, and never keep its full number. Bank card numbers go to the payment provider and never reach Alight.',
     ],
   },
   {
     icon: 'server',
     title: 'On our server',
     paragraphs: [
-      "Sign-in and our server run on Google's Firebase. We use your internet address to check that you are in the UK or Europe and to limit abuse. Google's request logs can hold that address, and the text or position you searched for.",
+      "Sign-in and our server run on Google's Firebase. We use your internet address to check that you are in the UK or Europe and to limit abuse. Google's records can hold that address, and the text or position you searched for.",
       'Feedback on a cycle route is stored without your name or account.',
     ],
   },
@@ -38,6 +39,7 @@ const TOPICS: Topic[] = [
     title: 'Deleting your data',
     paragraphs: [
       "A removed card's journeys are deleted after 8 weeks. Deleting your account erases your profile and sign-in at once and removes all your cards. Payment records are kept, without your name or e-mail.",
+      "A card's balance, its Travelcards and the day and start of its last journey stay with the card, so that its holder can add it again.",
     ],
   },
 ];

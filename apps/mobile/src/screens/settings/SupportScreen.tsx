@@ -18,6 +18,12 @@ const QUESTIONS: Topic[] = [
     ],
   },
   {
+    title: 'Why is my card blocked?',
+    paragraphs: [
+      'The transport operator has blocked it, and only they can unblock it. Its balance and Travelcards stay on it, and a payment that was in progress is refunded.',
+    ],
+  },
+  {
     title: 'What do Live and Scheduled mean?',
     paragraphs: [
       'Live times are predictions for the actual train or bus. Scheduled times come from the timetable, when there is no live information.',

@@ -7,11 +7,14 @@ export const DATA_CREDITS: Topic[] = [
     paragraphs: [
       'Powered by TfL Open Data. Contains OS data © Crown copyright and database rights 2016 and Geomni UK Map data © and database rights 2019.',
       'Contains public sector information licensed under the Open Government Licence v3.0.',
+      'Some service frequencies come from Aubin GB GTFS.',
     ],
   },
   {
     title: 'National Rail',
-    paragraphs: ['Powered by National Rail Enquiries. Timetable data: Rail Delivery Group.'],
+    paragraphs: [
+      'Powered by National Rail Enquiries. Timetable data: Rail Delivery Group, converted by Planar Network.',
+    ],
   },
   {
     title: 'Streets, cycle routes and maps',

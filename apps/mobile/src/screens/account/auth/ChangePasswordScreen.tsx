@@ -8,13 +8,12 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/Services';
 import { Button, FormTextField, Screen, Text, useToast } from '../../../ui';
 import { createSubmitHandler } from '../createSubmitHandler';
-import { isCredentialsError } from '../describeAccountError';
+import { WriteError } from '../WriteError';
 import {
   CURRENT_PASSWORD_INPUT_PROPS,
   NEW_PASSWORD_INPUT_PROPS,
   NEXT_FIELD_INPUT_PROPS,
 } from './inputProps';
-import { PasswordErrorBanner } from './PasswordErrorBanner';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const { auth } = useServices();
@@ -28,6 +27,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       auth.changePassword(currentPassword, newPassword),
   });
   const submitForm = createSubmitHandler(form, mutation, {
+    fieldsByErrorCode: { wrongPassword: 'currentPassword', weakPassword: 'newPassword' },
     onSuccess: () => {
       showToast({ icon: 'check', message: 'Your password has been changed.' });
       navigation.goBack();
@@ -46,7 +46,6 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         label="Current password"
         {...CURRENT_PASSWORD_INPUT_PROPS}
         {...NEXT_FIELD_INPUT_PROPS}
-        isInvalid={isCredentialsError(mutation.error)}
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
       <FormTextField
@@ -57,7 +56,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      <PasswordErrorBanner error={mutation.error} />
+      <WriteError summary="We couldn't confirm your new password." error={mutation.error} />
     </Screen>
   );
 }

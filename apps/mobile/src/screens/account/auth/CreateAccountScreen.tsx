@@ -21,7 +21,10 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
   const mutation = useMutation({
     mutationFn: (details: AccountDetails) => auth.createAccount(details),
   });
-  const submitForm = createSubmitHandler(form, mutation, { onSuccess: () => navigation.goBack() });
+  const submitForm = createSubmitHandler(form, mutation, {
+    fieldsByErrorCode: { emailInUse: 'email', weakPassword: 'password' },
+    onSuccess: () => navigation.goBack(),
+  });
 
   return (
     <AuthFormLayout

@@ -7,10 +7,10 @@ import { useDeleteAccount } from '../../../queries/account/useDeleteAccount';
 import { Banner, Button, FormTextField, Screen, Text, useToast } from '../../../ui';
 import { AccountQueryFallback, findVisibleData } from '../AccountQueryFallback';
 import { createSubmitHandler } from '../createSubmitHandler';
-import { isCredentialsError } from '../describeAccountError';
+import { ErrorBanner } from '../ErrorBanner';
+import { PendingPaymentBanners } from '../payments/PendingPaymentBanners';
 import { useOpenAccountTab } from '../useOpenAccountTab';
 import { CURRENT_PASSWORD_INPUT_PROPS } from './inputProps';
-import { PasswordErrorBanner } from './PasswordErrorBanner';
 
 const TITLE = 'Delete account';
 
@@ -38,6 +38,9 @@ function DeleteAccountForm({ account }: { account: Account }) {
     showToast({ icon: 'check', message: 'Your account has been deleted.' });
     openAccountTab();
   });
+  const submitForm = createSubmitHandler(form, mutation, {
+    fieldsByErrorCode: { wrongPassword: 'password' },
+  });
 
   const balancePence = sumPence(account.cards.map((card) => Math.max(card.balancePence ?? 0, 0)));
   const hasTravelcard = account.travelcards.some(({ state }) => state !== 'expired');
@@ -52,7 +55,7 @@ function DeleteAccountForm({ account }: { account: Account }) {
           label="Delete my account"
           isDisabled={hasPendingPayment}
           isLoading={mutation.isPending}
-          onPress={createSubmitHandler(form, mutation)}
+          onPress={submitForm}
         />
       }
     >
@@ -87,11 +90,11 @@ function DeleteAccountForm({ account }: { account: Account }) {
           label="Password"
           hint="Enter your password to confirm."
           {...CURRENT_PASSWORD_INPUT_PROPS}
-          isInvalid={isCredentialsError(mutation.error)}
           returnKeyType="done"
         />
       )}
-      <PasswordErrorBanner error={mutation.error} />
+      <PendingPaymentBanners payments={account.pendingPayments} />
+      <ErrorBanner error={mutation.error} />
     </Screen>
   );
 }

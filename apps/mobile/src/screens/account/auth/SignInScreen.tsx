@@ -8,7 +8,7 @@ import type { Credentials } from '../../../services/AuthService';
 import { useServices } from '../../../services/Services';
 import { Button, FormTextField } from '../../../ui';
 import { createSubmitHandler } from '../createSubmitHandler';
-import { isCredentialsError } from '../describeAccountError';
+import { hasErrorCode } from '../describeAccountError';
 import { ErrorBanner } from '../ErrorBanner';
 import { AuthFormLayout } from './AuthFormLayout';
 import {
@@ -53,7 +53,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         name="password"
         label="Password"
         {...CURRENT_PASSWORD_INPUT_PROPS}
-        isInvalid={isCredentialsError(mutation.error)}
+        isInvalid={hasErrorCode(mutation.error, 'invalidCredentials')}
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />

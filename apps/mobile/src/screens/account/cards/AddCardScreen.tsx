@@ -8,6 +8,7 @@ import {
   useAddStoredValueCard,
   useLinkContactlessCard,
 } from '../../../queries/account/cardMutations';
+import { setPendingCardLinkId } from '../../../stores/checkoutStore';
 import { Banner, Button, FormTextField, Screen, SegmentedControl, useToast } from '../../../ui';
 import { createSubmitHandler } from '../createSubmitHandler';
 import { hasErrorCode } from '../describeAccountError';
@@ -42,6 +43,12 @@ export function AddCardScreen({ navigation }: ScreenProps<'AddCard'>) {
   });
   const addMutation = useAddStoredValueCard();
   const addCard = createSubmitHandler(addForm, addMutation, {
+    fieldsByErrorCode: {
+      cardAlreadyAdded: 'cardNumber',
+      cardInUse: 'cardNumber',
+      verificationFailed: 'lastJourneyStart',
+      verificationLocked: 'cardNumber',
+    },
     onSuccess: ({ card }) => {
       showToast({ icon: 'check', message: `${card.label} has been added.` });
       navigation.goBack();
@@ -60,7 +67,9 @@ export function AddCardScreen({ navigation }: ScreenProps<'AddCard'>) {
   });
   const linkMutation = useLinkContactlessCard();
   const linkCard = createSubmitHandler(linkForm, linkMutation, {
-    onSuccess: ({ redirectUrl }) => {
+    // Runs only while the screen is mounted, so a response after sign-out stores nothing.
+    onSuccess: ({ cardLink, redirectUrl }) => {
+      setPendingCardLinkId(cardLink.id);
       openCheckout(redirectUrl);
       navigation.goBack();
     },

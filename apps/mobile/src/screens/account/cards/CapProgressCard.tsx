@@ -3,14 +3,12 @@ import {
   formatPence,
   getCapProgress,
   getLondonDate,
-  MS_PER_MINUTE,
   type CapProgress,
-  type Travelcard,
+  type Instant,
 } from '@alight/core';
 import { StyleSheet, View } from 'react-native';
 
 import { getRecentRange, useCardHistory } from '../../../queries/account/useCardHistory';
-import { useNow } from '../../../queries/useNow';
 import { radius, spacing } from '../../../theme';
 import { Banner, ProgressBar, RowGroup, Skeleton, SkeletonGroup, Text, WrapRow } from '../../../ui';
 
@@ -18,25 +16,14 @@ import { Banner, ProgressBar, RowGroup, Skeleton, SkeletonGroup, Text, WrapRow }
 const HISTORY_DAY_COUNT = DAYS_PER_WEEK + 1;
 const SKELETON_HEIGHT = 177;
 
-interface CapProgressCardProps {
-  cardId: string;
-  travelcards: Travelcard[];
-}
-
-/** Renders nothing while a Travelcard is valid, since its journeys do not count towards a cap. */
-export function CapProgressCard({ cardId, travelcards }: CapProgressCardProps) {
-  const now = useNow(MS_PER_MINUTE);
-  const todayDate = getLondonDate(now);
+export function CapProgressCard({ cardId, now }: { cardId: string; now: Instant }) {
   const {
     data: history,
     isLoading,
     isError,
     refetch,
-  } = useCardHistory(cardId, getRecentRange(HISTORY_DAY_COUNT, todayDate));
+  } = useCardHistory(cardId, getRecentRange(HISTORY_DAY_COUNT, getLondonDate(now)));
 
-  if (travelcards.some(({ startDate, state }) => startDate <= todayDate && state !== 'expired')) {
-    return null;
-  }
   if (isLoading) {
     return (
       <SkeletonGroup accessibilityLabel="Loading caps">
@@ -92,7 +79,9 @@ function CapRow({ name, period, progress }: CapRowProps) {
   return (
     <View accessible accessibilityLabel={`${title}, ${figures}. ${advice}`} style={styles.row}>
       <WrapRow gap={spacing.xs} style={styles.heading}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong" style={styles.title}>
+          {title}
+        </Text>
         <Text variant="caption">{figures}</Text>
       </WrapRow>
       <ProgressBar
@@ -107,4 +96,6 @@ function CapRow({ name, period, progress }: CapRowProps) {
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 13 },
   heading: { justifyContent: 'space-between' },
+  // On a 320 pt screen the figures then wrap in both rows, whatever their length.
+  title: { minWidth: 180 },
 });

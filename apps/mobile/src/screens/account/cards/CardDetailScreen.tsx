@@ -1,3 +1,4 @@
+import { getLondonDate, MS_PER_MINUTE } from '@alight/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -5,6 +6,7 @@ import { View } from 'react-native';
 import { QueryStaleBanner } from '../../../components/QueryStaleBanner';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAccountCache } from '../../../queries/account/useAccountCache';
+import { useNow } from '../../../queries/useNow';
 import { Button, ButtonRow, ListRow, RowGroup, Screen } from '../../../ui';
 import { PendingPaymentBanners } from '../payments/PendingPaymentBanners';
 import { CapProgressCard } from './CapProgressCard';
@@ -29,12 +31,16 @@ function CardDetail({
   accountQuery,
 }: LoadedCardProps) {
   const navigation = useNavigation();
+  const now = useNow(MS_PER_MINUTE);
   const { refetchAccount } = useAccountCache();
   const { orderedCards, moveCard } = useCardOrder(account.cards);
   const [openDialog, setOpenDialog] = useState<'rename' | 'remove'>();
   const closeDialog = () => setOpenDialog(undefined);
   const summary = summarizeCard(card, []);
   const params = { cardId: card.id };
+  const hasValidTravelcard = travelcards.some(
+    ({ startDate, state }) => startDate <= getLondonDate(now) && state !== 'expired',
+  );
 
   return (
     <Screen title={card.label} onRefresh={refetchAccount}>
@@ -47,7 +53,7 @@ function CardDetail({
           icon="contactless-payment"
         />
       </View>
-      <CardNotice card={card} />
+      <CardNotice card={card} hasValidTravelcard={hasValidTravelcard} />
       <PendingPaymentBanners payments={pendingPayments} />
       {card.type === 'storedValue' && card.status === 'active' && (
         <ButtonRow>
@@ -59,7 +65,10 @@ function CardDetail({
           />
         </ButtonRow>
       )}
-      {card.status === 'active' && <CapProgressCard cardId={card.id} travelcards={travelcards} />}
+      {/* Journeys that a Travelcard covers do not count towards a cap. */}
+      {card.status === 'active' && !hasValidTravelcard && (
+        <CapProgressCard cardId={card.id} now={now} />
+      )}
       {travelcards.length > 0 && <TravelcardSection travelcards={travelcards} />}
       <RowGroup>
         <ListRow

@@ -1,14 +1,22 @@
 import type { Account } from '@alight/core';
 import { useEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { View, type ScrollView } from 'react-native';
+import { useSharedValue, type AnimatedRef } from 'react-native-reanimated';
 
 import { CardListItem } from './CardListItem';
 import { CARD_MIN_HEIGHTS } from './CardSurface';
 import { DraggableItem, ITEM_GAP } from './DraggableItem';
+import { useAutoScroll } from './useAutoScroll';
 import { useCardOrder } from './useCardOrder';
 
-export function CardList({ account }: { account: Account }) {
+interface CardListProps {
+  account: Account;
+  /** The scroll view that contains the list. */
+  scrollRef: AnimatedRef<ScrollView>;
+}
+
+export function CardList({ account, scrollRef }: CardListProps) {
+  const autoScroll = useAutoScroll(scrollRef);
   const { orderedCards, moveCard } = useCardOrder(account.cards);
   const cardIds = useMemo(() => orderedCards.map(({ id }) => id), [orderedCards]);
   const orderedIds = useSharedValue(cardIds);
@@ -24,6 +32,7 @@ export function CardList({ account }: { account: Account }) {
           id={card.id}
           orderedIds={orderedIds}
           itemHeight={itemHeight}
+          autoScroll={autoScroll}
           isEnabled={cardIds.length > 1}
           onMeasure={(height) => setItemHeight((maxHeight) => Math.max(maxHeight, height))}
           onDrop={moveCard}

@@ -1,17 +1,19 @@
 import { formatPence, LOW_BALANCE_PENCE, type Card } from '@alight/core';
+import { useNavigation } from '@react-navigation/native';
 
 import { Banner } from '../../../ui';
 
-export function CardNotice({ card: { status, balancePence } }: { card: Card }) {
+interface CardNoticeProps {
+  card: Card;
+  hasValidTravelcard: boolean;
+}
+
+export function CardNotice({
+  card: { status, balancePence },
+  hasValidTravelcard,
+}: CardNoticeProps) {
   if (status === 'blocked') {
-    return (
-      <Banner
-        tone="error"
-        icon="slash"
-        title="This card is blocked."
-        message="You can't top it up or add a Travelcard to it."
-      />
-    );
+    return <BlockedCardNotice />;
   }
   if (balancePence === null || balancePence >= LOW_BALANCE_PENCE) {
     return null;
@@ -24,9 +26,27 @@ export function CardNotice({ card: { status, balancePence } }: { card: Card }) {
     />
   ) : (
     <Banner
-      tone="warning"
+      tone={hasValidTravelcard ? 'neutral' : 'warning'}
       title="Your balance is low."
-      message="It may not cover your next journey."
+      message={
+        hasValidTravelcard
+          ? 'Top up before you travel outside your Travelcard zones.'
+          : 'It may not cover your next journey.'
+      }
+    />
+  );
+}
+
+export function BlockedCardNotice() {
+  const navigation = useNavigation();
+
+  return (
+    <Banner
+      tone="error"
+      icon="slash"
+      title="This card is blocked."
+      message="It can't be used or topped up."
+      action={{ label: 'Help', onPress: () => navigation.navigate('Support') }}
     />
   );
 }

@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
 
+import { isRegionError } from '../../../components/describeError';
 import { QueryStaleBanner } from '../../../components/QueryStaleBanner';
 import { useAccount } from '../../../queries/account/useAccount';
 import { useCheckoutStore } from '../../../stores/checkoutStore';
@@ -11,16 +14,19 @@ import { CardList } from './CardList';
 import { CardSkeletons } from './CardSkeletons';
 import { PendingCardLink } from './PendingCardLink';
 
+const TITLE = 'Cards';
+
 export function CardsScreen() {
   const navigation = useNavigation();
   const { fontScale } = useTheme();
+  const scrollRef = useAnimatedRef<ScrollView>();
   const accountQuery = useAccount();
   const account = findVisibleData(accountQuery);
   const pendingCardLinkId = useCheckoutStore((state) => state.pendingCardLinkId);
 
   if (!account) {
     return (
-      <AccountTabLayout>
+      <AccountTabLayout title={isRegionError(accountQuery.error) ? undefined : TITLE}>
         <AccountQueryFallback
           query={accountQuery}
           errorTitle="We couldn't load your cards"
@@ -34,8 +40,9 @@ export function CardsScreen() {
 
   return (
     <AccountTabLayout
-      title="Cards"
+      title={TITLE}
       subtitle={account.cards.length > 1 ? 'Hold and drag to reorder' : undefined}
+      scrollRef={scrollRef}
       onRefresh={accountQuery.refetch}
     >
       <QueryStaleBanner query={accountQuery} />
@@ -50,7 +57,7 @@ export function CardsScreen() {
       ) : (
         <>
           {/* The key resets the measured card height when the text size changes. */}
-          <CardList key={fontScale} account={account} />
+          <CardList key={fontScale} account={account} scrollRef={scrollRef} />
           <Button variant="secondary" icon="plus" {...addCardAction} />
         </>
       )}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
+  useAnimatedReaction,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -13,6 +14,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { motion, spacing } from '../../../theme';
 import { playHaptic } from '../../../ui';
 import { moveId } from './moveId';
+import type { AutoScroll } from './useAutoScroll';
 
 export const ITEM_GAP = spacing.md;
 export const DRAG_DELAY_MS = 300;
@@ -26,6 +28,7 @@ interface DraggableItemProps {
   orderedIds: SharedValue<string[]>;
   /** The height of the tallest item, which every item takes. */
   itemHeight: number;
+  autoScroll: AutoScroll;
   isEnabled: boolean;
   onMeasure: (height: number) => void;
   onDrop: (id: string, toIndex: number) => void;
@@ -37,6 +40,7 @@ export function DraggableItem({
   id,
   orderedIds,
   itemHeight,
+  autoScroll: { scrollOffset, updateScrollSpeed, setIsDragging },
   isEnabled,
   onMeasure,
   onDrop,
@@ -45,6 +49,30 @@ export function DraggableItem({
   const rowHeight = itemHeight + ITEM_GAP;
   const fromIndex = useSharedValue(0);
   const dragOffset = useSharedValue<number | null>(null);
+  const dragTranslation = useSharedValue(0);
+  const startScrollOffset = useSharedValue(0);
+
+  function updateDragPosition(): void {
+    'worklet';
+    const ids = orderedIds.get();
+    const distance = dragTranslation.get() + scrollOffset.get() - startScrollOffset.get();
+    const offset = clamp(fromIndex.get() * rowHeight + distance, 0, (ids.length - 1) * rowHeight);
+    const toIndex = Math.round(offset / rowHeight);
+    dragOffset.set(offset);
+    if (ids[toIndex] !== id) {
+      orderedIds.set(moveId(ids, id, toIndex));
+      scheduleOnRN(playHaptic, 'selection');
+    }
+  }
+
+  useAnimatedReaction(
+    () => scrollOffset.get(),
+    () => {
+      if (dragOffset.get() !== null) {
+        updateDragPosition();
+      }
+    },
+  );
 
   const dragGesture = Gesture.Pan()
     .withTestId(`drag-${id}`)
@@ -52,24 +80,19 @@ export function DraggableItem({
     .activateAfterLongPress(DRAG_DELAY_MS)
     .onStart(() => {
       fromIndex.set(orderedIds.get().indexOf(id));
-      dragOffset.set(fromIndex.get() * rowHeight);
+      dragTranslation.set(0);
+      startScrollOffset.set(scrollOffset.get());
+      updateDragPosition();
+      scheduleOnRN(setIsDragging, true);
     })
-    .onUpdate(({ translationY }) => {
-      const ids = orderedIds.get();
-      const offset = clamp(
-        fromIndex.get() * rowHeight + translationY,
-        0,
-        (ids.length - 1) * rowHeight,
-      );
-      const toIndex = Math.round(offset / rowHeight);
-      dragOffset.set(offset);
-      if (ids[toIndex] !== id) {
-        orderedIds.set(moveId(ids, id, toIndex));
-        scheduleOnRN(playHaptic, 'selection');
-      }
+    .onUpdate(({ absoluteY, translationY }) => {
+      dragTranslation.set(translationY);
+      updateScrollSpeed(absoluteY, translationY);
+      updateDragPosition();
     })
     .onEnd((_event, isCompleted) => {
       dragOffset.set(null);
+      scheduleOnRN(setIsDragging, false);
       if (isCompleted) {
         scheduleOnRN(onDrop, id, orderedIds.get().indexOf(id));
       } else {

@@ -1,10 +1,12 @@
 import type { CardLink } from '@alight/core';
 import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useCardLink } from '../../../queries/account/useCardLink';
 import { setPendingCardLinkId } from '../../../stores/checkoutStore';
+import { spacing } from '../../../theme';
 import { Button, ButtonRow, Card, Text, useToast, type ToastContent } from '../../../ui';
-import { findErrorCodeMessage } from '../describeAccountError';
+import { findErrorCodeMessage, hasErrorCode } from '../describeAccountError';
 import { ErrorBanner } from '../ErrorBanner';
 import { useOpenCheckout } from '../useOpenCheckout';
 
@@ -32,12 +34,21 @@ export function PendingCardLink({ cardLinkId }: { cardLinkId: string }) {
     }
   }, [cardLink, showToast]);
 
+  // The server deletes a card link some days after it was started.
+  useEffect(() => {
+    if (hasErrorCode(error, 'notFound')) {
+      setPendingCardLinkId(null);
+    }
+  }, [error]);
+
   return (
-    <Card>
-      <Text variant="rowTitle">Linking your contactless card</Text>
-      <Text variant="caption">
-        It appears here once you have entered its details on the secure page.
-      </Text>
+    <Card style={styles.card}>
+      <View style={styles.text}>
+        <Text variant="rowTitle">Linking your contactless card</Text>
+        <Text variant="caption">
+          It appears here once you have entered its details on the secure page.
+        </Text>
+      </View>
       <ErrorBanner error={error} />
       <ButtonRow>
         <Button variant="secondary" label="Cancel" onPress={() => setPendingCardLinkId(null)} />
@@ -46,3 +57,8 @@ export function PendingCardLink({ cardLinkId }: { cardLinkId: string }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  text: { gap: spacing.xs },
+});

@@ -4,6 +4,7 @@ import { formatWithMask, type Mask } from 'react-native-mask-input';
 import type { z } from 'zod';
 
 import { Banner, FormTextField, TextField } from '../../../ui';
+import { NEXT_FIELD_INPUT_PROPS } from '../auth/inputProps';
 
 const DIGIT_GROUP = [/\d/, /\d/, /\d/, /\d/];
 // The fourth group lets validation reject a pasted bank card number, which would otherwise be
@@ -52,7 +53,7 @@ export function StoredValueFields({
         placeholder="0000 0000 0000"
         inputMode="numeric"
         autoComplete="off"
-        returnKeyType="next"
+        {...NEXT_FIELD_INPUT_PROPS}
         value={value}
         onChangeText={changeCardNumber}
         onBlur={onBlur}

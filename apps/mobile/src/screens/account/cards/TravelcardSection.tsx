@@ -4,7 +4,7 @@ import type { Tone } from '../../../theme';
 import { ListRow, Pill, RowGroup, Section, Text } from '../../../ui';
 import { formatDateRange, formatTravelcardName } from '../formatCards';
 
-export const COLLECTION_MESSAGE = 'Touch in on or after the start date to collect your Travelcard.';
+export const COLLECTION_MESSAGE = 'To collect your Travelcard, touch in from its start date.';
 
 const STATE_PILLS: Record<Travelcard['state'], { label: string; tone: Tone }> = {
   pendingCollection: { label: 'Ready to collect', tone: 'warning' },

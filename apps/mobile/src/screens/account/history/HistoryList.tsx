@@ -71,8 +71,8 @@ function HistoryListItem({ item, todayDate }: { item: HistoryItem; todayDate: st
       style={styles.dayHeading}
       trailing={
         faresPence !== undefined && (
-          <Text variant="caption" isTabular accessibilityLabel={`Fares ${formatPence(faresPence)}`}>
-            {formatPence(faresPence)}
+          <Text variant="caption" isTabular>
+            Fares {formatPence(faresPence)}
           </Text>
         )
       }

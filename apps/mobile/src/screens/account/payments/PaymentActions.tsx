@@ -1,12 +1,17 @@
 import type { PaymentResponse } from '@alight/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
+import { useHasIdempotencyKey } from '../../../stores/checkoutStore';
 import { Button, ButtonRow } from '../../../ui';
+import { WriteError } from '../WriteError';
 import { useOpenPaymentCheckout } from './useOpenPaymentCheckout';
+import { START_ERROR_SUMMARY, useStartPayment } from './useStartPayment';
 
 export function PaymentActions({ response }: { response: PaymentResponse }) {
   const navigation = useNavigation();
   const openPaymentCheckout = useOpenPaymentCheckout();
+  const { startPayment, isStarting, error } = useStartPayment(response.payment);
+  const canResume = useHasIdempotencyKey(response.payment);
   const { cardId, kind, state } = response.payment;
 
   function replaceScreen(routeName: 'History' | 'TopUp' | 'TravelcardPurchase') {
@@ -23,17 +28,23 @@ export function PaymentActions({ response }: { response: PaymentResponse }) {
   }
 
   return (
-    <ButtonRow>
-      <Button variant="secondary" label="Close" onPress={navigation.goBack} />
-      {state === 'pending' && (
-        <Button label="Open checkout" onPress={() => openPaymentCheckout(response)} />
-      )}
-      {state === 'failed' && (
-        <Button
-          label="Try again"
-          onPress={() => replaceScreen(kind === 'topUp' ? 'TopUp' : 'TravelcardPurchase')}
-        />
-      )}
-    </ButtonRow>
+    <>
+      <WriteError summary={START_ERROR_SUMMARY} error={error} />
+      <ButtonRow>
+        <Button variant="secondary" label="Close" onPress={navigation.goBack} />
+        {state === 'created' && canResume && (
+          <Button label="Continue" isLoading={isStarting} onPress={startPayment} />
+        )}
+        {state === 'pending' && (
+          <Button label="Open checkout" onPress={() => openPaymentCheckout(response)} />
+        )}
+        {state === 'failed' && (
+          <Button
+            label="Try again"
+            onPress={() => replaceScreen(kind === 'topUp' ? 'TopUp' : 'TravelcardPurchase')}
+          />
+        )}
+      </ButtonRow>
+    </>
   );
 }

@@ -1,6 +1,11 @@
-import { formatLondonTime, formatPence, getLondonDate, type Payment } from '@alight/core';
+import {
+  formatLondonTime,
+  formatPence,
+  getLondonDate,
+  type Card as AccountCard,
+  type Payment,
+} from '@alight/core';
 
-import { useAccount } from '../../../queries/account/useAccount';
 import { Card, ValueRow } from '../../../ui';
 import {
   formatCardName,
@@ -13,17 +18,13 @@ const REFERENCE_LENGTH = 8;
 
 interface PaymentReceiptProps {
   payment: Payment;
-  /** When the app received `payment`, in epoch milliseconds. */
-  receivedAtMs: number;
+  card: AccountCard | undefined;
+  /** Shown in place of the amount. */
+  newBalancePence: number | undefined;
 }
 
-export function PaymentReceipt({ payment, receivedAtMs }: PaymentReceiptProps) {
-  const { data: account, dataUpdatedAt: accountReceivedAtMs } = useAccount();
-  const { id, cardId, kind, state, amountPence, travelcard, createdAt } = payment;
-  const card = account?.cards.find((candidate) => candidate.id === cardId);
-  // An account that was received before the outcome can still hold the old balance.
-  const hasNewBalance =
-    kind === 'topUp' && state === 'succeeded' && accountReceivedAtMs >= receivedAtMs;
+export function PaymentReceipt({ payment, card, newBalancePence }: PaymentReceiptProps) {
+  const { id, state, amountPence, travelcard, createdAt } = payment;
 
   return (
     <Card>
@@ -41,8 +42,8 @@ export function PaymentReceipt({ payment, receivedAtMs }: PaymentReceiptProps) {
         value={`${formatDayAndMonth(getLondonDate(createdAt))}, ${formatLondonTime(createdAt)}`}
       />
       <ValueRow label="Reference" value={id.slice(0, REFERENCE_LENGTH).toUpperCase()} />
-      {hasNewBalance && card ? (
-        <ValueRow isEmphasized label="New balance" value={formatPence(card.balancePence ?? 0)} />
+      {newBalancePence !== undefined ? (
+        <ValueRow isEmphasized label="New balance" value={formatPence(newBalancePence)} />
       ) : (
         <ValueRow isEmphasized label="Amount" value={formatPence(amountPence)} />
       )}

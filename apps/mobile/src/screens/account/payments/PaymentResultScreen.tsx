@@ -1,8 +1,10 @@
-import { MS_PER_SECOND } from '@alight/core';
+import { MS_PER_SECOND, type PaymentResponse } from '@alight/core';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { QueryStaleBanner } from '../../../components/QueryStaleBanner';
 import type { ScreenProps } from '../../../navigation/types';
+import { useAccount } from '../../../queries/account/useAccount';
 import { usePayment } from '../../../queries/account/usePayment';
 import { useNow } from '../../../queries/useNow';
 import { useCheckoutStore } from '../../../stores/checkoutStore';
@@ -21,39 +23,56 @@ export function PaymentResultScreen({ route }: ScreenProps<'PaymentResult'>) {
   const lastPaymentId = useCheckoutStore((state) => state.lastPaymentId);
   const paymentId = route.params?.paymentId ?? lastPaymentId;
 
-  return paymentId ? <PaymentResult paymentId={paymentId} /> : <PaymentNotFound />;
+  return paymentId ? <PaymentLoader paymentId={paymentId} /> : <PaymentNotFound />;
 }
 
-function PaymentResult({ paymentId }: { paymentId: string }) {
-  const now = useNow(CLOCK_INTERVAL_MS);
+function PaymentLoader({ paymentId }: { paymentId: string }) {
   const paymentQuery = usePayment(paymentId);
   const response = findVisibleData(paymentQuery);
-  const description = response && describePayment(response.payment, now);
-  const state = response?.payment.state;
 
-  useAnnouncement(description?.title);
+  if (hasErrorCode(paymentQuery.error, 'notFound')) {
+    return <PaymentNotFound />;
+  }
+  return response ? (
+    <PaymentResult response={response} paymentQuery={paymentQuery} />
+  ) : (
+    <Screen title="Payment">
+      <AccountQueryFallback query={paymentQuery} errorTitle="We couldn't check this payment" />
+    </Screen>
+  );
+}
+
+interface PaymentResultProps {
+  response: PaymentResponse;
+  paymentQuery: UseQueryResult<PaymentResponse>;
+}
+
+function PaymentResult({ response, paymentQuery }: PaymentResultProps) {
+  const now = useNow(CLOCK_INTERVAL_MS);
+  const accountQuery = useAccount();
+  const { payment } = response;
+  const { cardId, kind, state } = payment;
+  const card = accountQuery.data?.cards.find(({ id }) => id === cardId);
+  // An account that was received before the outcome can still hold the old balance.
+  const hasNewBalance =
+    kind === 'topUp' &&
+    state === 'succeeded' &&
+    accountQuery.dataUpdatedAt >= paymentQuery.dataUpdatedAt;
+  const newBalancePence = hasNewBalance ? (card?.balancePence ?? undefined) : undefined;
+  const description = describePayment(payment, newBalancePence, now);
+
+  useAnnouncement(description.title);
   useEffect(() => {
     if (state === 'succeeded' || state === 'failed') {
       playHaptic(state === 'succeeded' ? 'success' : 'error');
     }
   }, [state]);
 
-  if (hasErrorCode(paymentQuery.error, 'notFound')) {
-    return <PaymentNotFound />;
-  }
-  if (!response || !description) {
-    return (
-      <Screen title="Payment">
-        <AccountQueryFallback query={paymentQuery} errorTitle="We couldn't check this payment" />
-      </Screen>
-    );
-  }
-
   return (
     <Screen footer={<PaymentActions response={response} />}>
       <QueryStaleBanner query={paymentQuery} />
       <EmptyState {...description} />
-      <PaymentReceipt payment={response.payment} receivedAtMs={paymentQuery.dataUpdatedAt} />
+      <PaymentReceipt payment={payment} card={card} newBalancePence={newBalancePence} />
     </Screen>
   );
 }

@@ -1,16 +1,15 @@
 import { formatPence, type Card } from '@alight/core';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { useCreatePayment } from '../../../queries/account/useCreatePayment';
 import { useIsOnline } from '../../../queries/useIsOnline';
-import { getPurchaseId, type Purchase } from '../../../stores/checkoutStore';
-import { Button, ConfirmDialog, Screen } from '../../../ui';
-import { CardNotice } from '../cards/CardNotice';
+import type { Purchase } from '../../../stores/checkoutStore';
+import { useIsLargeText } from '../../../theme';
+import { Button, ConfirmDialog, Screen, Text } from '../../../ui';
+import { BlockedCardNotice } from '../cards/CardNotice';
 import { formatCardName } from '../formatCards';
 import { OfflineBanner } from '../OfflineBanner';
 import { WriteError } from '../WriteError';
-import { useOpenPaymentCheckout } from './useOpenPaymentCheckout';
+import { START_ERROR_SUMMARY, useStartPayment } from './useStartPayment';
 
 interface PurchaseLayoutProps {
   title: string;
@@ -19,7 +18,8 @@ interface PurchaseLayoutProps {
   purchase: Purchase;
   /** The sentence that the confirmation dialog shows. */
   description: string;
-  isValid: boolean;
+  /** A few words on why `purchase` cannot be paid for. Undefined if it is valid. */
+  invalidReason: string | undefined;
   children: ReactNode;
 }
 
@@ -29,32 +29,22 @@ export function PurchaseLayout({
   card,
   purchase,
   description,
-  isValid,
+  invalidReason,
   children,
 }: PurchaseLayoutProps) {
-  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
-  const openPaymentCheckout = useOpenPaymentCheckout();
-  const mutation = useCreatePayment();
+  const { startPayment, isStarting, error } = useStartPayment(purchase);
   const [isConfirming, setIsConfirming] = useState(false);
 
   const isBlocked = card.status === 'blocked';
   const payLabel = Number.isFinite(purchase.amountPence)
     ? `Pay ${formatPence(purchase.amountPence)}`
     : 'Pay';
-  const isErrorCurrent =
-    mutation.isError && getPurchaseId(mutation.variables) === getPurchaseId(purchase);
 
-  function startPayment() {
+  function confirmPayment() {
     setIsConfirming(false);
-    mutation.mutate(purchase, {
-      onSuccess: (response) => {
-        openPaymentCheckout(response);
-        navigation.dispatch(
-          StackActions.replace('PaymentResult', { paymentId: response.payment.id }),
-        );
-      },
-    });
+    startPayment();
   }
 
   return (
@@ -63,31 +53,34 @@ export function PurchaseLayout({
       subtitle={formatCardName(card)}
       footer={
         <>
-          <WriteError
-            summary="We couldn't start the payment."
-            error={isErrorCurrent ? mutation.error : null}
-          />
+          <WriteError summary={START_ERROR_SUMMARY} error={error} />
+          {/* At large text sizes the form's own message is outside the viewport. */}
+          {isLargeText && invalidReason ? (
+            <Text variant="captionStrong" color="error" align="center">
+              {invalidReason}
+            </Text>
+          ) : null}
           <Button
             icon="lock"
             label={payLabel}
-            isDisabled={!isValid || !isOnline || isBlocked}
-            isLoading={mutation.isPending}
+            isDisabled={invalidReason !== undefined || !isOnline || isBlocked}
+            isLoading={isStarting}
             onPress={() => setIsConfirming(true)}
           />
         </>
       }
     >
       <OfflineBanner message="Connect to pay." />
-      {isBlocked && <CardNotice card={card} />}
+      {isBlocked && <BlockedCardNotice />}
       {children}
       {/* Unmounted at once: iOS cannot present the checkout over a modal that is fading out. */}
       {isConfirming && (
         <ConfirmDialog
           isVisible
           title={`${payLabel}?`}
-          message={`${description} You'll pay on our payment provider's secure page.`}
+          message={`${description} You'll pay on a secure page.`}
           confirmLabel="Continue to payment"
-          onConfirm={startPayment}
+          onConfirm={confirmPayment}
           onCancel={() => setIsConfirming(false)}
         />
       )}

@@ -6,11 +6,12 @@ import { formatLongDay } from '../formatCards';
 
 interface StartDatePickerProps {
   dates: string[];
+  todayDate: string;
   value: string;
   onChange: (date: string) => void;
 }
 
-export function StartDatePicker({ dates, value, onChange }: StartDatePickerProps) {
+export function StartDatePicker({ dates, todayDate, value, onChange }: StartDatePickerProps) {
   const styles = useStyles();
 
   function selectDate(date: string) {
@@ -21,7 +22,7 @@ export function StartDatePicker({ dates, value, onChange }: StartDatePickerProps
   return (
     <Section title={`Start date · ${dayjs(value).format('MMMM')}`}>
       <ChipScroller role="radiogroup" accessibilityLabel="Start date">
-        {dates.map((date, index) => {
+        {dates.map((date) => {
           const day = dayjs(date);
           const isSelected = date === value;
           const color = isSelected ? 'onInverseSurface' : 'textPrimary';
@@ -35,7 +36,7 @@ export function StartDatePicker({ dates, value, onChange }: StartDatePickerProps
               style={[styles.date, isSelected && styles.selectedDate]}
             >
               <Text variant="caption" color={color}>
-                {index === 0 ? 'Today' : day.format('ddd')}
+                {date === todayDate ? 'Today' : day.format('ddd')}
               </Text>
               <Text variant="section" color={color} isTabular>
                 {day.date()}

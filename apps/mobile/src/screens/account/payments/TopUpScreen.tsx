@@ -3,6 +3,7 @@ import {
   formatPence,
   formatPounds,
   getMaxTopUpPence,
+  MAX_BALANCE_PENCE,
   MAX_TOP_UP_PENCE,
   MIN_TOP_UP_PENCE,
   parsePounds,
@@ -26,6 +27,7 @@ import { useConflictingPayments } from './useConflictingPayments';
 
 const MAX_AMOUNT_TEXT_LENGTH = 8;
 const AMOUNT_RANGE = `${formatPounds(MIN_TOP_UP_PENCE)} to ${formatPounds(MAX_TOP_UP_PENCE)}`;
+const OVER_LIMIT_REASON = `Over the ${formatPounds(MAX_BALANCE_PENCE)} limit`;
 const PRESET_OPTIONS = TOP_UP_PRESETS_PENCE.map((value: number) => ({
   value,
   label: formatPounds(value),
@@ -73,7 +75,7 @@ function TopUpForm({ card, pendingPayments }: LoadedCardProps) {
       card={card}
       purchase={purchase}
       description={`This tops up ${card.label}.`}
-      isValid={!violation}
+      invalidReason={violation && (isOverLimit ? OVER_LIMIT_REASON : 'Check the amount')}
     >
       <View accessible style={styles.amount}>
         <Text variant="overline">Amount</Text>

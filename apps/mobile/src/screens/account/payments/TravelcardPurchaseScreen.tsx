@@ -8,6 +8,8 @@ import {
   MS_PER_MINUTE,
   OFFERED_TRAVELCARD_ZONES,
   travelcardDurationSchema,
+  type Instant,
+  type Travelcard,
   type TravelcardSelection,
   type TravelcardZones,
 } from '@alight/core';
@@ -38,16 +40,27 @@ const DURATION_OPTIONS = travelcardDurationSchema.options.map((duration) => ({
   label: DURATION_NAMES[duration],
 }));
 
+/** Starts at the first date that no Travelcard covers, if there is one, to preselect a renewal. */
+function listStartDates(travelcards: Travelcard[], now: Instant): string[] {
+  const dates = listTravelcardStartDates(now);
+  const firstIndex = dates.findIndex((date) =>
+    travelcards.every(({ startDate, endDate }) => date < startDate || date > endDate),
+  );
+  return dates.slice(Math.max(firstIndex, 0));
+}
+
 export function TravelcardPurchaseScreen({ route }: ScreenProps<'TravelcardPurchase'>) {
   return <CardLoader cardId={route.params.cardId} title={TITLE} component={TravelcardForm} />;
 }
 
 function TravelcardForm({ card, travelcards, pendingPayments }: LoadedCardProps) {
   const now = useNow(MS_PER_MINUTE);
+  const todayDate = getLondonDate(now);
+  const startDates = listStartDates(travelcards, now);
   const [selection, setSelection] = useState<TravelcardSelection>({
     zones: '1-2',
     duration: 'd7',
-    startDate: getLondonDate(now),
+    startDate: startDates[0] ?? todayDate,
   });
   const updateSelection = (changes: Partial<TravelcardSelection>) =>
     setSelection({ ...selection, ...changes });
@@ -73,7 +86,7 @@ function TravelcardForm({ card, travelcards, pendingPayments }: LoadedCardProps)
       card={card}
       purchase={purchase}
       description={`This puts a Travelcard for zones ${formatZones(terms.zones)} on ${card.label}, valid ${formatDateRange(terms)}.`}
-      isValid={!overlappingTravelcard}
+      invalidReason={overlappingTravelcard && 'Choose other dates'}
     >
       <Section title="Zones">
         <ChoiceGrid
@@ -93,7 +106,8 @@ function TravelcardForm({ card, travelcards, pendingPayments }: LoadedCardProps)
         />
       </Section>
       <StartDatePicker
-        dates={listTravelcardStartDates(now)}
+        dates={startDates}
+        todayDate={todayDate}
         value={selection.startDate}
         onChange={(startDate) => updateSelection({ startDate })}
       />

@@ -11,7 +11,17 @@ interface PaymentDescription {
   message: string;
 }
 
-export function describePayment(payment: Payment, now: Instant): PaymentDescription {
+function describeBalance(balancePence = 0): string {
+  return balancePence < 0
+    ? `You still owe ${formatPence(-balancePence)}. Top up again before you travel.`
+    : 'Your card is ready to use.';
+}
+
+export function describePayment(
+  payment: Payment,
+  newBalancePence: number | undefined,
+  now: Instant,
+): PaymentDescription {
   const amount = formatPence(payment.amountPence);
   const isTopUp = payment.kind === 'topUp';
 
@@ -26,6 +36,13 @@ export function describePayment(payment: Payment, now: Instant): PaymentDescript
   }
   switch (payment.state) {
     case 'created':
+      return {
+        icon: 'pause',
+        tone: 'warning',
+        title: 'Payment not started',
+        message:
+          "The checkout didn't open, so you haven't been charged. If you leave this payment, we'll cancel it.",
+      };
     case 'pending':
       return {
         icon: 'clock',
@@ -38,7 +55,7 @@ export function describePayment(payment: Payment, now: Instant): PaymentDescript
         icon: 'check',
         tone: 'success',
         title: isTopUp ? `${amount} added` : 'Travelcard bought',
-        message: isTopUp ? 'Your card is ready to use.' : COLLECTION_MESSAGE,
+        message: isTopUp ? describeBalance(newBalancePence) : COLLECTION_MESSAGE,
       };
     case 'failed':
       return {
@@ -52,7 +69,7 @@ export function describePayment(payment: Payment, now: Instant): PaymentDescript
         icon: 'corner-up-left',
         tone: 'neutral',
         title: `${amount} refunded`,
-        message: `The ${isTopUp ? 'credit' : 'Travelcard'} has been taken off your card.`,
+        message: `The money is going back to your bank, so this ${isTopUp ? 'top-up' : 'Travelcard'} is not on your card.`,
       };
   }
 }

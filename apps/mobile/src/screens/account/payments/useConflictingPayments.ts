@@ -1,6 +1,6 @@
 import type { Payment } from '@alight/core';
 
-import { getPurchaseId, useCheckoutStore, type Purchase } from '../../../stores/checkoutStore';
+import { getPurchaseId, useHasIdempotencyKey, type Purchase } from '../../../stores/checkoutStore';
 
 /**
  * Returns the pending payments that count against `purchase`. A retry after a lost response reuses
@@ -8,7 +8,7 @@ import { getPurchaseId, useCheckoutStore, type Purchase } from '../../../stores/
  */
 export function useConflictingPayments(purchase: Purchase, pendingPayments: Payment[]): Payment[] {
   const purchaseId = getPurchaseId(purchase);
-  const isRetry = useCheckoutStore((state) => purchaseId in state.idempotencyKeys);
+  const isRetry = useHasIdempotencyKey(purchase);
 
   return pendingPayments.filter((payment) => !isRetry || getPurchaseId(payment) !== purchaseId);
 }
