@@ -213,9 +213,9 @@ test('an empty corner offers the closest station', async () => {
   await renderMap({ onTap });
   await panMap({ translationX: -9000, translationY: -9000 });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Show New Addington' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Show Abbey Wood' }));
 
-  expect(onTap).toHaveBeenCalledWith({ type: 'station', id: '940GZZCRNWA' });
+  expect(onTap).toHaveBeenCalledWith({ type: 'station', id: 'HUBABW' });
 });
 
 describe.each([0.01, 0.4, 0.95, 10])('after a pinch by a factor of %d', (factor) => {

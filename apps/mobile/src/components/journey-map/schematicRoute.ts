@@ -5,7 +5,9 @@ import { findLayoutLine, findLayoutStation, type LayoutSegment } from '../schema
 import { findSection, joinSegmentPaths } from '../schematic-map/sections';
 import type { RouteShape, RouteStop, RouteStroke } from './routeShape';
 
-/** Each segment's points in the direction of travel from `stationId`, and the station it reaches. */
+/**
+ * Each segment's points in the direction of travel from `stationId`, and the station it reaches.
+ */
 function orientSegments(segments: LayoutSegment[], stationId: string) {
   let currentStationId = stationId;
   return segments.map(({ fromStationId, toStationId, points }) => {

@@ -32,7 +32,9 @@ function getLabelStyle({ box, lines, fontSize, textAlign }: MapLabel): TextStyle
   }
 }
 
-/** Labels are native text above the `<Svg>`, so a change to one does not rasterise the map again. */
+/**
+ * Labels are native text above the `<Svg>`, so a change to one does not rasterise the map again.
+ */
 export const MapLabels = memo(function MapLabels({ labels, haloColor }: MapLabelsProps) {
   const styles = useStyles();
   const haloStyle = haloColor !== undefined && { backgroundColor: haloColor + HALO_ALPHA };

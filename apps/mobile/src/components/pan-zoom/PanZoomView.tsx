@@ -36,7 +36,9 @@ interface PanZoomViewProps {
   onTap?: (mapPoint: Point) => void;
 }
 
-/** A map surface that fills its parent. Gestures transform it on the UI thread, without a render. */
+/**
+ * A map surface that fills its parent. Gestures transform it on the UI thread, without a render.
+ */
 export function PanZoomView({
   ref,
   accessibilityLabel,

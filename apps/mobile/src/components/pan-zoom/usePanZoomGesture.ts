@@ -3,7 +3,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { motion } from '../../theme';
+import { motion, useReduceMotion } from '../../theme';
 import { panCamera, convertToMapPoint, zoomCamera, type CameraLimits } from './camera';
 import type { Point } from './geometry';
 import type { CameraController } from './useCamera';
@@ -24,6 +24,7 @@ export function usePanZoomGesture(
   onTap?: (mapPoint: Point) => void,
 ) {
   const activeGestureCount = useSharedValue(0);
+  const isMotionReduced = useReduceMotion();
 
   return useMemo(() => {
     const { getCamera, setCamera, animateCamera, stopAnimation, requestRedraw } = controller;
@@ -40,7 +41,8 @@ export function usePanZoomGesture(
       'worklet';
       activeGestureCount.set(activeGestureCount.get() - 1);
       if (activeGestureCount.get() > 0) return;
-      if (Math.hypot(velocityX, velocityY) < MIN_MOMENTUM_POINTS_PER_SECOND) {
+      // Without its animation, momentum would be a jump.
+      if (isMotionReduced || Math.hypot(velocityX, velocityY) < MIN_MOMENTUM_POINTS_PER_SECOND) {
         requestRedraw(getCamera());
         return;
       }
@@ -102,5 +104,5 @@ export function usePanZoomGesture(
       });
 
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, tap));
-  }, [activeGestureCount, controller, limits, onTap]);
+  }, [activeGestureCount, controller, isMotionReduced, limits, onTap]);
 }

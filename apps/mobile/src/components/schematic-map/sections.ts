@@ -37,7 +37,9 @@ function selectConnectedTrack(line: LayoutLine, segment: LayoutSegment, section:
     .reduce((best, track) => (getGap(track) < getGap(best) ? track : best));
 }
 
-/** The segments that join `stationIds` in order, or `undefined` if `line` does not draw them all. */
+/**
+ * The segments that join `stationIds` in order, or `undefined` if `line` does not draw them all.
+ */
 export function findSection(line: LayoutLine, stationIds: string[]): LayoutSegment[] | undefined {
   const section: LayoutSegment[] = [];
   for (const [index, stationId] of stationIds.entries()) {

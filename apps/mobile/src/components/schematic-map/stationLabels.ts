@@ -82,7 +82,9 @@ export function listMarkerBoxes(station: LayoutStation, frame: MapFrame): Rect[]
     .map((point) => createSquare(projectToFrame(point, frame), station.radius * frame.scale));
 }
 
-/** `stations` must be ordered most important first. No label covers another or a prominent marker. */
+/**
+ * `stations` must be ordered most important first. No label covers another or a prominent marker.
+ */
 export function placeStationLabels(stations: LayoutStation[], options: LabelOptions): MapLabel[] {
   const { frame, selectedStationId } = options;
   const stationsInFrame = stations.filter(({ position }) => containsPoint(frame.region, position));

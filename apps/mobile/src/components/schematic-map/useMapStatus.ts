@@ -4,7 +4,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { getClosedSegments, getStationBadgeKinds, listLineDisruptions } from './mapStatus';
 
-/** Each result keeps its identity until its content changes, so a refresh redraws only that part. */
+/**
+ * Each result keeps its identity until its content changes, so a refresh redraws only that part.
+ */
 export function useMapStatus(status: NetworkStatus | undefined, isStepFreeMode: boolean) {
   // React Query shares the unchanged parts of a response, so `lines` is stable across refreshes.
   const lines = status?.lines;

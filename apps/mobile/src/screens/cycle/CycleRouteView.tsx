@@ -1,4 +1,4 @@
-import type { CycleProfile, CycleRoute, LatLon } from '@alight/core';
+import type { CycleProfile, CycleRoute } from '@alight/core';
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
@@ -9,8 +9,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HiddenHeading } from '../../components/HiddenHeading';
 import { JourneyMap } from '../../components/journey-map/JourneyMap';
 import type { PanZoomHandle } from '../../components/pan-zoom/PanZoomView';
-import { MIN_TOUCH_TARGET, spacing } from '../../theme';
-import { BackButton, Button, IconButton, RowGroupItem, ScreenFooter, Sheet } from '../../ui';
+import { MIN_TOUCH_TARGET, shadows, spacing, useIsLargeText } from '../../theme';
+import {
+  BackButton,
+  Banner,
+  Button,
+  IconButton,
+  RowGroupItem,
+  ScreenFooter,
+  Sheet,
+} from '../../ui';
 import { listCycleDirections, type CycleDirection } from './cycleDirections';
 import { CycleDirectionRow } from './CycleDirectionRow';
 import { CycleRouteSummary } from './CycleRouteSummary';
@@ -24,6 +32,7 @@ export function CycleRouteView({
   initialRoute: CycleRoute;
 }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const controlsTop = useSafeAreaInsets().top + spacing.sm;
   const controlsBottom = controlsTop + MIN_TOUCH_TARGET;
   const sheetHeight = useSheetHeight();
@@ -31,7 +40,7 @@ export function CycleRouteView({
   const mapRef = useRef<PanZoomHandle>(null);
   const sheetRef = useRef<BottomSheet>(null);
   const [profile, setProfile] = useState(initialRoute.profile);
-  const [selectedPoint, setSelectedPoint] = useState<LatLon>();
+  const [selectedDirection, setSelectedDirection] = useState<CycleDirection>();
   const [isExpanded, setIsExpanded] = useState(false);
 
   const route = routes.find((candidate) => candidate.profile === profile) ?? initialRoute;
@@ -39,7 +48,7 @@ export function CycleRouteView({
   const collapseSheet = useCallback(() => sheetRef.current?.collapse(), []);
 
   function showWholeRoute() {
-    setSelectedPoint(undefined);
+    setSelectedDirection(undefined);
     collapseSheet();
     mapRef.current?.resetCamera();
   }
@@ -49,9 +58,9 @@ export function CycleRouteView({
       <RowGroupItem isFirst={index === 0} isLast={index === directions.length - 1}>
         <CycleDirectionRow
           direction={item}
-          isSelected={item.point === selectedPoint}
+          isSelected={item === selectedDirection}
           onPress={() => {
-            setSelectedPoint(item.point);
+            setSelectedDirection(item);
             collapseSheet();
           }}
         />
@@ -61,7 +70,7 @@ export function CycleRouteView({
 
   function selectProfile(selectedProfile: CycleProfile) {
     setProfile(selectedProfile);
-    setSelectedPoint(undefined);
+    setSelectedDirection(undefined);
   }
 
   return (
@@ -71,7 +80,7 @@ export function CycleRouteView({
           ref={mapRef}
           legs={route.legs}
           insets={{ top: controlsBottom, bottom: sheetHeight }}
-          selectedPoint={selectedPoint}
+          selectedPoint={selectedDirection?.point}
         />
         <View style={[styles.controls, { top: controlsTop }]}>
           <HiddenHeading title="Cycle route" />
@@ -90,6 +99,15 @@ export function CycleRouteView({
             onPress={showWholeRoute}
           />
         </View>
+        {/* With large text the banner would cover the point that it describes. */}
+        {selectedDirection && !isLargeText && (
+          <Banner
+            tone="primary"
+            icon={selectedDirection.icon}
+            title={selectedDirection.title}
+            style={[styles.banner, { top: controlsBottom + spacing.md }]}
+          />
+        )}
         <Sheet
           ref={sheetRef}
           snapPoints={snapPoints}
@@ -131,6 +149,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  banner: { position: 'absolute', left: spacing.lg, right: spacing.lg, ...shadows.floating },
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   sheetButton: { marginLeft: 'auto' },
 });
