@@ -1,8 +1,9 @@
 import '../support/mockListLayout';
 
 import { HttpError, LIVE_REFETCH_INTERVAL_MS } from '@alight/core';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
+import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 
 import { Sheet } from '../../apps/mobile/src/ui';
 import { listAnnouncements } from '../support/announcements';
@@ -50,6 +51,17 @@ describe('the station preview', () => {
   test('takes focus only once it is on screen', async () => {
     await openStationPreview();
     expect(findFocusedProps()).toBeUndefined();
+
+    await measureSheet();
+
+    await waitFor(() => expect(findFocusedProps()?.role).toBe('heading'));
+  });
+
+  test('opens with Reduce Motion', async () => {
+    // Reanimated warns that the system setting is overridden.
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    render(<ReducedMotionConfig mode={ReduceMotion.Always} />);
+    await openStationPreview();
 
     await measureSheet();
 

@@ -9,9 +9,12 @@ export const motion = { shortMs: 150, longMs: 250 } as const;
 export const MIN_TOUCH_TARGET = 44;
 export const MIN_CONTROL_HEIGHT = 48;
 
+/** Outlines a raised surface in the dark theme, where its shadow is invisible. */
+const EDGE_HIGHLIGHT = '0 0 0 1px rgba(255, 255, 255, 0.16)';
+
 export const shadows = {
-  floating: { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.16)' },
-  sheet: { boxShadow: '0 -2px 16px rgba(0, 0, 0, 0.14)' },
+  floating: { boxShadow: `0 2px 10px rgba(0, 0, 0, 0.16), ${EDGE_HIGHLIGHT}` },
+  sheet: { boxShadow: `0 -2px 16px rgba(0, 0, 0, 0.14), ${EDGE_HIGHLIGHT}` },
 } as const satisfies Record<string, ViewStyle>;
 
 export const typography = {

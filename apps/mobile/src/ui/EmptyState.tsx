@@ -42,7 +42,12 @@ export function EmptyState({
         ) : null}
       </View>
       {(action ?? secondaryAction) && (
-        <View style={[styles.actions, !isCompact && styles.wideActions]}>
+        <View
+          style={[
+            styles.actions,
+            !isCompact && (isSmall ? styles.fullActions : styles.wideActions),
+          ]}
+        >
           {action && (
             <Button
               {...action}
@@ -64,5 +69,6 @@ const styles = StyleSheet.create({
   text: { alignSelf: 'stretch', gap: 6 },
   actions: { gap: spacing.xs, maxWidth: '100%' },
   wideActions: { width: 264, marginTop: spacing.sm },
+  fullActions: { alignSelf: 'stretch', marginTop: spacing.sm },
   button: { paddingHorizontal: spacing.xl },
 });

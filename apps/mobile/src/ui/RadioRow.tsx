@@ -27,6 +27,7 @@ export function RadioRow({ isSelected, onPress, ...rowProps }: RadioRowProps) {
     <ListRow
       {...rowProps}
       role="radio"
+      hasChevron={false}
       isChecked={isSelected}
       onPress={handlePress}
       {...(isLargeText ? { leading: indicator } : { trailing: indicator })}

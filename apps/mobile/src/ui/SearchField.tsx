@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createThemedStyles, MIN_CONTROL_HEIGHT, radius, spacing } from '../theme';
+import { createThemedStyles, MIN_CONTROL_HEIGHT, radius, spacing, useIsLargeText } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput, type TextInputProps } from './TextInput';
@@ -13,6 +13,8 @@ interface SearchFieldProps extends TextInputProps {
 
 export function SearchField(inputProps: SearchFieldProps) {
   const styles = useStyles();
+  // A placeholder cannot wrap.
+  const placeholder = useIsLargeText() ? 'Search' : inputProps.placeholder;
 
   return (
     <View style={styles.field}>
@@ -23,6 +25,7 @@ export function SearchField(inputProps: SearchFieldProps) {
         autoCapitalize="none"
         returnKeyType="search"
         {...inputProps}
+        placeholder={placeholder}
       />
       {inputProps.value !== '' && (
         <IconButton

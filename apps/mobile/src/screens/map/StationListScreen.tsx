@@ -9,7 +9,7 @@ import { listVisibleStations } from '../../components/schematic-map/visibleStati
 import { listStations } from '../../data/stations';
 import { useStatus } from '../../queries/useStatus';
 import { useStepFreeModeStore } from '../../stores/stepFreeModeStore';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import {
   EmptyState,
   RowGroupItem,
@@ -39,6 +39,7 @@ function insertLetterHeadings(stations: StationSummary[]): ListItem[] {
 /** The map's stations as a list, for screen readers and for browsing by name. */
 export function StationListScreen() {
   const contentStyle = useListContentStyle();
+  const isLargeText = useIsLargeText();
   const { data: status } = useStatus();
   const isStepFreeMode = useStepFreeModeStore((state) => state.isStepFreeMode);
   const [query, setQuery] = useState('');
@@ -51,6 +52,7 @@ export function StationListScreen() {
   );
   const badgeKinds = getStationBadgeKinds(status, isStepFreeMode);
   const stationKind = isStepFreeMode ? 'step-free stations' : 'stations';
+  const shortSubtitle = isStepFreeMode ? 'Step-free' : undefined;
   useAnnouncement(query.trim() === '' ? undefined : formatCount(items.length, 'result'));
 
   function renderItem({ item, index }: { item: ListItem; index: number }) {
@@ -69,7 +71,8 @@ export function StationListScreen() {
   return (
     <Screen
       title="Stations A–Z"
-      subtitle={`${stations.length} ${stationKind} on the map`}
+      // At large text sizes, a wrapped subtitle and the keyboard would leave no room for results.
+      subtitle={isLargeText ? shortSubtitle : `${stations.length} ${stationKind} on the map`}
       isScrollable={false}
     >
       <View style={styles.filter}>
