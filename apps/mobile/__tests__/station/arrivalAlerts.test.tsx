@@ -2,12 +2,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakePushService } from '../../../../dev/mobile/FakePushService';
 import { advanceClock, installPollingClock } from '../../../../test/support/pollingClock';
+import { refetchQuery } from '../../../../test/support/refetchQuery';
 import { renderApp } from '../../../../test/support/renderApp';
 
 const stopId = '490000002A';
 const BUS = { stopId, lineId: 'e3', destination: 'Greenford', secondsAway: 600 };
 const SET_BUTTON = { name: 'Set alert for Bus E3 to Greenford' };
 const CANCEL_BUTTON = { name: 'Cancel alert for Bus E3 to Greenford' };
+const EXPECTED_BODY = 'Expected at Acton Town Station at 09:50.';
 
 let push;
 
@@ -22,6 +24,7 @@ async function openStop(arrivals = [BUS]) {
     now: '2021-01-12T09:40:00Z',
     scenario: { arrivals },
     services: { push },
+    launchUrl: 'alight://journeys',
   });
   await app.openScreen('BusStop', { stopId });
   await screen.findByText('Acton Town Station');
@@ -58,7 +61,7 @@ test('states the expected time', async () => {
   await setAlert();
 
   expect(push.listScheduledAlerts()).toMatchObject([
-    { title: 'Bus E3 to Greenford', body: 'Expected at Acton Town Station at 09:50.' },
+    { title: 'Bus E3 to Greenford', body: EXPECTED_BODY },
   ]);
 });
 
@@ -107,6 +110,31 @@ test('follows a delay while another screen is open', async () => {
   await advanceClock(30_000);
 
   await waitFor(() => expect(listDelaysMin()).toEqual([11]));
+});
+
+describe.each([
+  ['next', { ...BUS, secondsAway: 960 }],
+  ['previous', { ...BUS, secondsAway: 480 }],
+])('when its bus leaves the feed', (busName, otherBus) => {
+  async function replaceArrivals(arrivals) {
+    const app = await setAlert();
+    for (const polledArrivals of [[BUS, otherBus], arrivals]) {
+      app.setScenario({ arrivals: polledArrivals });
+      await refetchQuery(app, 'arrivals');
+    }
+  }
+
+  test(`does not move to the ${busName} bus`, async () => {
+    await replaceArrivals([otherBus]);
+
+    expect(push.listScheduledAlerts()).toMatchObject([{ body: EXPECTED_BODY }]);
+  });
+
+  test(`does not report the cancellation of the ${busName} bus`, async () => {
+    await replaceArrivals([{ ...otherBus, isCancelled: true }]);
+
+    expect(push.listScheduledAlerts()).toMatchObject([{ body: EXPECTED_BODY }]);
+  });
 });
 
 test('reports a cancellation at once', async () => {

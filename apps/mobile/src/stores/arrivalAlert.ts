@@ -18,7 +18,7 @@ export type LeadMin = z.infer<typeof leadMinSchema>;
 // The feed has no usable vehicle ids, so a vehicle is recognised by its expected time. It can lose
 // much more time between two polls than it can gain.
 const MAX_GAIN_MS = 3 * MS_PER_MINUTE;
-const MAX_DELAY_MS = 20 * MS_PER_MINUTE;
+const MAX_DELAY_MS = 10 * MS_PER_MINUTE;
 
 export const arrivalAlertSchema = arrivalSchema
   .pick({ stopId: true, lineId: true, destination: true, expectedAt: true })
@@ -26,6 +26,9 @@ export const arrivalAlertSchema = arrivalSchema
     id: z.string(),
     stopName: z.string(),
     leadMin: leadMinSchema,
+    /** A prediction between these offsets from `expectedAt` is for the same vehicle. */
+    minOffsetMs: z.number(),
+    maxOffsetMs: z.number(),
     /** Added to the phone's clock, it gives the server's. */
     clockOffsetMs: z.number(),
   });
@@ -54,18 +57,39 @@ export function buildCancellationAlert(alert: ArrivalAlert): PushAlert {
   };
 }
 
+/**
+ * The alert's fields that identify the vehicle of `arrival`. Its window ends halfway to the
+ * route's adjacent vehicles in `stopArrivals`, so neither matches if this one leaves the feed.
+ */
+export function getVehicleWindow(arrival: Arrival, stopArrivals: readonly Arrival[]) {
+  const halfOffsetsMs = listRouteArrivals(arrival, stopArrivals).map(
+    (other) => getOffsetMs(arrival, other) / 2,
+  );
+  return {
+    expectedAt: arrival.expectedAt,
+    minOffsetMs: Math.max(-MAX_GAIN_MS, ...halfOffsetsMs.filter((offsetMs) => offsetMs < 0)),
+    maxOffsetMs: Math.min(MAX_DELAY_MS, ...halfOffsetsMs.filter((offsetMs) => offsetMs > 0)),
+  };
+}
+
 /** The one of `arrivals` that is the vehicle of `alert`. */
 export function findAlertArrival(
   alert: ArrivalAlert,
   arrivals: readonly Arrival[],
 ): Arrival | undefined {
-  const getDelayMs = ({ expectedAt }: Arrival) =>
-    getEpochMs(expectedAt) - getEpochMs(alert.expectedAt);
-  return arrivals
-    .filter(
-      ({ stopId, lineId, destination }) =>
-        stopId === alert.stopId && lineId === alert.lineId && destination === alert.destination,
-    )
-    .filter((arrival) => getDelayMs(arrival) >= -MAX_GAIN_MS && getDelayMs(arrival) <= MAX_DELAY_MS)
-    .sort((first, second) => Math.abs(getDelayMs(first)) - Math.abs(getDelayMs(second)))[0];
+  return listRouteArrivals(alert, arrivals)
+    .map((arrival) => ({ arrival, offsetMs: getOffsetMs(alert, arrival) }))
+    .filter(({ offsetMs }) => offsetMs >= alert.minOffsetMs && offsetMs <= alert.maxOffsetMs)
+    .sort((first, second) => Math.abs(first.offsetMs) - Math.abs(second.offsetMs))[0]?.arrival;
+}
+
+function listRouteArrivals(route: Arrival | ArrivalAlert, arrivals: readonly Arrival[]): Arrival[] {
+  return arrivals.filter(
+    ({ stopId, lineId, destination }) =>
+      stopId === route.stopId && lineId === route.lineId && destination === route.destination,
+  );
+}
+
+function getOffsetMs(from: Arrival | ArrivalAlert, to: Arrival): number {
+  return getEpochMs(to.expectedAt) - getEpochMs(from.expectedAt);
 }

@@ -1,5 +1,6 @@
 import type { ArrivalsSnapshot } from '@alight/core';
 import { z } from 'zod';
+import { shallow } from 'zustand/shallow';
 
 import type { PushService } from '../services/PushService';
 import {
@@ -8,6 +9,7 @@ import {
   buildPushAlert,
   findAlertArrival,
   getFireAtMs,
+  getVehicleWindow,
   leadMinSchema,
   type ArrivalAlert,
   type LeadMin,
@@ -67,7 +69,9 @@ export async function applyPrediction(
   if (snapshot.cancellations.includes(arrival)) {
     await push.schedule(buildCancellationAlert(alert));
     removeArrivalAlert(alert.id);
-  } else if (arrival.expectedAt !== alert.expectedAt) {
-    await scheduleArrivalAlert(push, { ...alert, expectedAt: arrival.expectedAt });
+    return;
   }
+  const stopArrivals = [...snapshot.arrivals, ...snapshot.cancellations];
+  const updatedAlert = { ...alert, ...getVehicleWindow(arrival, stopArrivals) };
+  if (!shallow(updatedAlert, alert)) await scheduleArrivalAlert(push, updatedAlert);
 }

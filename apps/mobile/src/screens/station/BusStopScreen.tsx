@@ -44,7 +44,7 @@ function BusStopContent({ stopId }: { stopId: string }) {
   const favourite = stop ? buildFavourite(stop) : savedStop;
   const name = favourite?.name ?? 'Bus stop';
   const groups = listRows(state.arrivals, selectedLineId);
-  const alertStop = { name, arrivals: state.arrivals, clockOffsetMs: state.clockOffsetMs };
+  const alertStop = { ...state, name };
 
   return (
     <StopLayout

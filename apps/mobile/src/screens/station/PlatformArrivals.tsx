@@ -44,9 +44,7 @@ export function PlatformArrivals({
             .filter(Boolean)
             .join(' · ')}
           trailing={<ArrivalTime arrival={arrival} />}
-          action={
-            arrival.headwayMin === undefined && <AlertBell stop={stop} arrivals={[arrival]} />
-          }
+          action={!arrival.isApproximate && <AlertBell stop={stop} arrivals={[arrival]} />}
           accessibilityLabel={describeArrival(arrival)}
         />
       ))}

@@ -34,7 +34,7 @@ export function RouteArrivals({
         .filter(Boolean)
         .join(' · ')}
       trailing={<ArrivalTime arrival={next} />}
-      action={next.headwayMin === undefined && <AlertBell stop={stop} arrivals={arrivals} />}
+      action={!next.isApproximate && <AlertBell stop={stop} arrivals={arrivals} />}
       accessibilityLabel={describeArrival(next) + (laterText && `, then ${laterText} minutes`)}
     />
   );

@@ -58,7 +58,7 @@ function StationContent({ station }: { station: StationSummary }) {
   const groups = groupByPlatform(
     state.arrivals.filter(({ lineId }) => !selectedLineId || lineId === selectedLineId),
   );
-  const alertStop = { name, arrivals: state.arrivals, clockOffsetMs: state.clockOffsetMs };
+  const alertStop = { ...state, name };
 
   return (
     <StopLayout

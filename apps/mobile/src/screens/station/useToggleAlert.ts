@@ -9,8 +9,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import uuid from 'react-native-uuid';
 
+import type { ArrivalsState } from '../../queries/useArrivals';
 import { useServices } from '../../services/Services';
-import { findAlertArrival } from '../../stores/arrivalAlert';
+import { findAlertArrival, getVehicleWindow } from '../../stores/arrivalAlert';
 import {
   cancelArrivalAlert,
   scheduleArrivalAlert,
@@ -18,13 +19,8 @@ import {
 } from '../../stores/arrivalAlertsStore';
 import { useToast } from '../../ui';
 
-/** The stop at which an alert is set. */
-export interface AlertStop {
-  name: string;
-  /** Every departure from the stop: an alert belongs to the nearest in time of them all. */
-  arrivals: Arrival[];
-  clockOffsetMs: number;
-}
+/** The stop at which an alert is set, with all of its departures. */
+export type AlertStop = ArrivalsState & { name: string };
 
 /** Cancels the alert on one of `rowArrivals`, or sets one on the first that is far enough away. */
 export function useToggleAlert(stop: AlertStop, rowArrivals: Arrival[]) {
@@ -51,14 +47,14 @@ export function useToggleAlert(stop: AlertStop, rowArrivals: Arrival[]) {
     }
     if ((await push.register()) === 'denied') return 'denied';
 
-    const { stopId, lineId, destination, expectedAt } = arrival;
+    const { stopId, lineId, destination } = arrival;
     await scheduleArrivalAlert(push, {
       id: `arrival-${uuid.v4()}`,
       stopId,
       stopName: stop.name,
       lineId,
       destination,
-      expectedAt,
+      ...getVehicleWindow(arrival, [...stop.arrivals, ...stop.cancellations]),
       leadMin,
       clockOffsetMs: stop.clockOffsetMs,
     });
