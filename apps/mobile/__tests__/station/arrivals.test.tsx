@@ -1,8 +1,9 @@
-import { TransportError } from '@alight/core';
+import { MS_PER_HOUR, TransportError } from '@alight/core';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { advanceClock, installPollingClock } from '../../../../test/support/pollingClock';
 import { renderApp } from '../../../../test/support/renderApp';
+import { createRequestFault } from '../../../../test/support/requestFaults';
 import { getArrivalTimeText } from '../../src/components/arrivals/arrivalText';
 import { setTextScale } from '../../src/stores/appearanceStore';
 
@@ -21,6 +22,7 @@ beforeEach(installPollingClock);
 
 async function openGreenPark(options = {}) {
   const app = await renderApp({
+    launchUrl: 'alight://journeys',
     now: TUESDAY_MORNING,
     scenario: { arrivals: [BRIXTON_TRAIN] },
     ...options,
@@ -29,19 +31,9 @@ async function openGreenPark(options = {}) {
   return app;
 }
 
-/** Arrivals requests time out while `isFailing` is true. */
-function createFaultyApi(isFailing) {
-  const fault = {
-    isFailing,
-    wrapApi: (api) => ({
-      ...api,
-      getJson: (path, ...otherArguments) =>
-        fault.isFailing && path.endsWith('/arrivals')
-          ? Promise.reject(new TransportError('timeout', 'timeoutMs exceeded'))
-          : api.getJson(path, ...otherArguments),
-    }),
-  };
-  return fault;
+function createArrivalsTimeout(isActive) {
+  const error = new TransportError('timeout', 'timeoutMs exceeded');
+  return createRequestFault({ isActive, pathPattern: /arrivals$/, error });
 }
 
 describe('Station', () => {
@@ -65,11 +57,11 @@ describe('Station', () => {
   });
 
   test('keeps the list when a refetch fails', async () => {
-    const fault = createFaultyApi(false);
+    const fault = createArrivalsTimeout(false);
     await openGreenPark({ wrapApi: fault.wrapApi });
     await screen.findByText('Brixton');
 
-    fault.isFailing = true;
+    fault.isActive = true;
     await advanceClock(30_000);
 
     expect(await screen.findByText('Last updated 09:41')).toBeTruthy();
@@ -77,11 +69,11 @@ describe('Station', () => {
   });
 
   test('recovers at the next poll after a request times out', async () => {
-    const fault = createFaultyApi(true);
+    const fault = createArrivalsTimeout(true);
     await openGreenPark({ wrapApi: fault.wrapApi });
     await screen.findByText("Couldn't load departures");
 
-    fault.isFailing = false;
+    fault.isActive = false;
     await advanceClock(30_000);
 
     expect(await screen.findByText('Brixton')).toBeTruthy();
@@ -142,9 +134,15 @@ describe('Bus stop', () => {
       { lineId: '73', destination: 'Oxford Circus', secondsAway: 230 },
       { lineId: 'e3', destination: 'Greenford', secondsAway: 290 },
       { lineId: 'e3', destination: 'Greenford', secondsAway: 710 },
+      { lineId: 'n11', destination: 'Whitehall', secondsAway: 54_000 },
     ].map((arrival) => ({ ...arrival, stopId: ACTON_TOWN_STOP }));
-    const app = await renderApp({ now: TUESDAY_MORNING, scenario: { arrivals } });
+    const app = await renderApp({
+      launchUrl: 'alight://journeys',
+      now: TUESDAY_MORNING,
+      scenario: { arrivals },
+    });
     await app.openScreen('BusStop', { stopId });
+    return app;
   }
 
   test('shows its letter and direction', async () => {
@@ -177,6 +175,18 @@ describe('Bus stop', () => {
 
     expect(screen.getAllByText('Greenford')).toHaveLength(2);
     expect(screen.queryByText('Oxford Circus')).toBeNull();
+  });
+
+  test('does not report no service once its predictions have expired offline', async () => {
+    const app = await openBusStop();
+    await screen.findByText('Oxford Circus');
+
+    await app.setOnline(false);
+    jest.setSystemTime(Date.now() + 3 * MS_PER_HOUR);
+    await advanceClock(5_000);
+
+    expect(screen.getByText('Whitehall')).toBeTruthy();
+    expect(screen.queryByText('No service right now.')).toBeNull();
   });
 
   test('says that an unknown stop cannot be found', async () => {

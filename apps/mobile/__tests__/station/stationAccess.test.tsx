@@ -1,9 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { refetchQuery } from '../../../../test/support/refetchQuery';
 import { renderApp } from '../../../../test/support/renderApp';
 
 const GREEN_PARK = '940GZZLUGPK';
 const JUBILEE_LIFT_FAULT = { brokenLiftIds: ['940GZZLUGPK-Lift-2'] };
+
+function renderWithoutMap(options = {}) {
+  return renderApp({ launchUrl: 'alight://journeys', ...options });
+}
 
 async function openPanel(app, stationId, panelName) {
   await app.openScreen('Station', { stationId });
@@ -11,7 +16,7 @@ async function openPanel(app, stationId, panelName) {
 }
 
 async function openAccess(stationId, options = {}) {
-  const app = await renderApp(options);
+  const app = await renderWithoutMap(options);
   await openPanel(app, stationId, 'Access');
   return app;
 }
@@ -54,6 +59,17 @@ test('reports no lift as working when the feed is old', async () => {
   expect(screen.queryByText('No fault reported')).toBeNull();
 });
 
+test("warns of a fault that is newer than the station's detail", async () => {
+  const app = await openAccess(GREEN_PARK);
+  await screen.findByLabelText('Lift 2, No fault reported');
+
+  app.setScenario(JUBILEE_LIFT_FAULT);
+  await refetchQuery(app, 'status');
+
+  expect(await screen.findByText('A lift is out of service.')).toBeTruthy();
+  expect(screen.queryByText('No fault reported')).toBeNull();
+});
+
 test('reads "Not measured" for a missing gap and step', async () => {
   await openAccess('910GSURBITN', { isOnline: false });
 
@@ -69,7 +85,7 @@ test('opens the nearest step-free station from one that is not step-free', async
 });
 
 test('shows a live busyness reading beside the typical day', async () => {
-  const app = await renderApp({
+  const app = await renderWithoutMap({
     scenario: { busyness: [{ stationId: GREEN_PARK, percentOfBaseline: 80 }] },
   });
   await openPanel(app, GREEN_PARK, 'Facilities');
@@ -82,7 +98,7 @@ test('shows a live busyness reading beside the typical day', async () => {
 });
 
 test('says that an unknown station cannot be found', async () => {
-  const app = await renderApp();
+  const app = await renderWithoutMap();
   await app.openScreen('Station', { stationId: 'NOWHERE' });
 
   expect(await screen.findByText("We can't find that station")).toBeTruthy();
@@ -98,7 +114,7 @@ describe('after a cold start with no network', () => {
   });
 
   test('still warns of the last known lift fault', async () => {
-    const app = await renderApp({ scenario: JUBILEE_LIFT_FAULT });
+    const app = await openAccess(GREEN_PARK, { scenario: JUBILEE_LIFT_FAULT });
     await waitFor(() => expect(app.services.queryClient.getQueryData(['status'])).toBeDefined());
     await app.setOnline(false);
     await app.restartApp();
@@ -119,7 +135,7 @@ describe('after a cold start with no network', () => {
 
 describe('the star', () => {
   async function addGreenPark() {
-    const app = await renderApp({ isOnline: false });
+    const app = await renderWithoutMap({ isOnline: false });
     await app.openScreen('Station', { stationId: GREEN_PARK });
     fireEvent.press(screen.getByRole('button', { name: 'Add to favourites' }));
     return app;

@@ -1,8 +1,10 @@
-import { HttpError } from '@alight/core';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pressControl } from '../../../../test/support/controls';
+import { refetchQuery } from '../../../../test/support/refetchQuery';
 import { renderApp } from '../../../../test/support/renderApp';
+import { createRequestFault } from '../../../../test/support/requestFaults';
+import { countBrokenLifts } from '../../src/screens/status/statusSections';
 
 const PART_CLOSURE = {
   lineId: 'victoria',
@@ -11,29 +13,13 @@ const PART_CLOSURE = {
   section: ['HUBVXH', 'HUBBRX'],
 };
 
-async function openStatusTab(options = {}) {
-  const app = await renderApp(options);
-  await app.openTab('Status');
-  return app;
+function openStatusTab(options = {}) {
+  return renderApp({ launchUrl: 'alight://status', ...options });
 }
 
 async function openLine(lineId, scenario = {}) {
-  const app = await renderApp({ scenario });
+  const app = await renderApp({ launchUrl: 'alight://journeys', scenario });
   await app.openScreen('LineStatus', { lineId });
-}
-
-function createServerFault(isActive) {
-  const fault = {
-    isActive,
-    wrapApi: (api) => ({
-      ...api,
-      getJson: (...parameters) =>
-        fault.isActive
-          ? Promise.reject(new HttpError(503, 'unavailable', 'unavailable'))
-          : api.getJson(...parameters),
-    }),
-  };
-  return fault;
 }
 
 describe('Status tab', () => {
@@ -85,10 +71,31 @@ describe('Status tab', () => {
 
     await app.setOnline(false);
     await app.restartApp();
-    await app.openTab('Status');
 
     expect(await screen.findByText('Track work.')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^You're offline\. Last updated \d\d:\d\d/)).toBeOnTheScreen();
+  });
+
+  test('an empty lift list is not good news offline', async () => {
+    const app = await openStatusTab();
+    await pressControl('Lifts', 'tab');
+
+    await app.setOnline(false);
+
+    expect(await screen.findByText('Lift status unavailable')).toBeOnTheScreen();
+  });
+
+  test('no line is running well offline', async () => {
+    const app = await openStatusTab();
+    await screen.findByText('Running well');
+
+    await app.setOnline(false);
+
+    expect(await screen.findByText('Good at the last update')).toBeOnTheScreen();
+  });
+
+  test('an outage that names no lift is counted', () => {
+    expect(countBrokenLifts({ liftOutages: [{ liftIds: [] }, { liftIds: ['a', 'b'] }] })).toBe(3);
   });
 
   test('a first start offline recovers on reconnection', async () => {
@@ -101,7 +108,7 @@ describe('Status tab', () => {
   });
 
   test('Try again recovers from a server error', async () => {
-    const fault = createServerFault(true);
+    const fault = createRequestFault({ isActive: true });
     await openStatusTab({ wrapApi: fault.wrapApi });
     await screen.findByText("Couldn't load status");
     fault.isActive = false;
@@ -112,12 +119,12 @@ describe('Status tab', () => {
   });
 
   test('a failed refetch keeps the list and shows its time', async () => {
-    const fault = createServerFault(false);
+    const fault = createRequestFault({ isActive: false });
     const app = await openStatusTab({ wrapApi: fault.wrapApi });
     await screen.findByLabelText('Bakerloo line, Good');
     fault.isActive = true;
 
-    await act(() => app.services.queryClient.refetchQueries({ queryKey: ['status'] }));
+    await refetchQuery(app, 'status');
 
     expect(await screen.findByLabelText(/^Last updated \d\d:\d\d/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Bakerloo line, Good')).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import { findStation } from '../../data/stations';
 import { useArrivals } from '../../queries/useArrivals';
 import { Pill, WrapRow } from '../../ui';
 import { ArrivalSourcePill } from '../arrivals/ArrivalSourcePill';
+import { LineBadge } from '../LineBadge';
 import { BUSYNESS_LABELS, getStepFreeLabel } from './stationLabels';
 import { useStationInfo, type StationInfo } from './useStationInfo';
 
@@ -13,16 +14,25 @@ export function StationPills({ stationId }: { stationId: string }) {
 }
 
 function PillRow({ station }: { station: StationSummary }) {
-  const { info } = useStationInfo(station);
-  const { arrivals, isLive, isStale } = useArrivals(station.id);
+  const { info, query } = useStationInfo(station);
+  const { arrivals, isLive, isStale, query: arrivalsQuery } = useArrivals(station.id);
   const { busyness = 'unknown', isBusynessLive } = info.station;
   const busynessLabel = BUSYNESS_LABELS[busyness];
   const zonesLabel = formatStationZones(station.zones);
+  const isLiftStatusUnknown =
+    station.stepFreeLevel !== 'none' && !info.liftStatusUpdatedAt && !query.isLoading;
 
   return (
     <WrapRow gap={6}>
+      {/* Departures name their lines. */}
+      {arrivals.length === 0 &&
+        !arrivalsQuery.isLoading &&
+        station.lineIds.map((lineId) => <LineBadge key={lineId} lineId={lineId} />)}
       {arrivals.length > 0 && !(isLive && isStale) && <ArrivalSourcePill isLive={isLive} />}
       <StepFreePill info={info} />
+      {isLiftStatusUnknown && info.liftOutages.length === 0 && (
+        <Pill icon="help-circle" label="Lift status not available" />
+      )}
       {busyness !== 'unknown' && (
         <Pill
           icon="users"

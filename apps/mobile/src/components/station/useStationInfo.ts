@@ -25,21 +25,35 @@ export interface StationInfo extends Omit<StationDetail, 'station' | 'platforms'
   platforms: StationPlatform[];
 }
 
-/** The server's detail while it is recent, and otherwise the bundled facts with the last status. */
+/** The server's detail, or the bundled facts with the last status if that knows of more faults. */
 export function useStationInfo(station: StationSummary) {
   const query = useStationDetail(station.id);
-  const status = useStatus().data;
+  const { data: status, dataUpdatedAt: statusUpdatedAt } = useStatus();
   const nowMs = useNow(MS_PER_MINUTE);
   const { data: detail, dataUpdatedAt } = query;
+  const isStatusNewer = statusUpdatedAt > dataUpdatedAt;
 
   const info = useMemo((): StationInfo => {
     if (!detail) return buildOfflineInfo(station, status, nowMs);
+    if (isStatusNewer) {
+      const offlineInfo = buildOfflineInfo(station, status, nowMs);
+      if (countAccessFaults(offlineInfo) > countAccessFaults(detail))
+        return {
+          ...offlineInfo,
+          busStops: detail.busStops,
+          typicalBusyness: detail.typicalBusyness,
+        };
+    }
     // Old faults still warn; an old busyness or absence of faults proves nothing.
     const isOld = nowMs - dataUpdatedAt > MAX_STATUS_AGE_MS;
     return isOld ? { ...detail, station, liftStatusUpdatedAt: null } : detail;
-  }, [detail, dataUpdatedAt, station, status, nowMs]);
+  }, [detail, dataUpdatedAt, station, status, isStatusNewer, nowMs]);
 
   return { info, query };
+}
+
+function countAccessFaults({ liftOutages, notices }: StationInfo): number {
+  return liftOutages.length + notices.filter(isStepFreeAccessSuspended).length;
 }
 
 function buildOfflineInfo(

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '../../components/formatCount';
 import type { ColorName } from '../../theme';
 import { Chip, type IconName } from '../../ui';
-import { useStatusView } from '../status/useStatusView';
+import { useStatusView } from '../../queries/useStatusView';
 
 interface StatusSummary {
   label: string;

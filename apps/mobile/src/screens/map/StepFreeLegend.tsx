@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { MapBadgeIcon } from '../../components/schematic-map/MapBadgeIcon';
 import { createThemedStyles, radius, shadows, spacing, typography } from '../../theme';
 import { Text } from '../../ui';
-import { useStatusView } from '../status/useStatusView';
+import { useStatusView } from '../../queries/useStatusView';
 import { StepFreeSymbol } from './StepFreeSymbol';
 
 const BADGE_SIZE = 22;

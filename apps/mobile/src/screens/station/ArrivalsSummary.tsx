@@ -15,7 +15,7 @@ import { Banner, StaleBanner, Text, WrapRow } from '../../ui';
 
 /** What qualifies a list of departures: its source, its age, and what is not running. */
 export function ArrivalsSummary({ state }: { state: ArrivalsState }) {
-  const { query, arrivals, cancellations, updatedAt } = state;
+  const { query, arrivals, cancellations, updatedAt, isStale } = state;
   const [nextArrival] = arrivals;
   if (!updatedAt) return null;
 
@@ -36,7 +36,8 @@ export function ArrivalsSummary({ state }: { state: ArrivalsState }) {
             .join(', ')}
         />
       )}
-      {nextArrival && nextArrival.secondsAway >= SECONDS_PER_HOUR && (
+      {/* In old data the near departures have expired, which does not mean that none run. */}
+      {!isStale && nextArrival && nextArrival.secondsAway >= SECONDS_PER_HOUR && (
         <Banner
           icon="moon"
           title="No service right now."

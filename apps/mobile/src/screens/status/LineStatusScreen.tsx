@@ -7,6 +7,7 @@ import {
 } from '@alight/core';
 
 import type { ScreenProps } from '../../navigation/types';
+import { useStatusView } from '../../queries/useStatusView';
 import { radius } from '../../theme';
 import { Banner, EmptyState, Screen, Section, Skeleton, SkeletonRows, StaleBanner } from '../../ui';
 import { LineStatusCard } from './LineStatusCard';
@@ -15,7 +16,6 @@ import { findStationPill } from './stationPills';
 import { StatusFallback } from './StatusFallback';
 import { STATUS_TABS } from './statusTabs';
 import { formatNextPeriod } from './statusText';
-import { useStatusView } from './useStatusView';
 
 export function LineStatusScreen({ route, navigation }: ScreenProps<'LineStatus'>) {
   const { lineId } = route.params;

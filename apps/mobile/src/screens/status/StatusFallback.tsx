@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { RequestErrorState } from '../../components/RequestErrorState';
+import type { StatusView } from '../../queries/useStatusView';
 import { OfflineState } from '../../ui';
-import type { StatusView } from './useStatusView';
 
 const OFFLINE_MESSAGE = "Status will appear as soon as you're back online.";
 
@@ -19,12 +19,5 @@ export function StatusFallback({
   const retryRequest = () => void refreshStatus();
   if (isOffline) return <OfflineState message={OFFLINE_MESSAGE} onRetry={retryRequest} />;
   if (!error) return skeleton;
-  return (
-    <RequestErrorState
-      error={error}
-      title="Couldn't load status"
-      offlineMessage={OFFLINE_MESSAGE}
-      onRetry={retryRequest}
-    />
-  );
+  return <RequestErrorState error={error} title="Couldn't load status" onRetry={retryRequest} />;
 }

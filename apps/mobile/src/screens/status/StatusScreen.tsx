@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useStatusView } from '../../queries/useStatusView';
 import { MIN_TOUCH_TARGET, radius, spacing, useIsLargeText } from '../../theme';
 import {
   Banner,
@@ -15,7 +16,6 @@ import {
 import { StatusFallback } from './StatusFallback';
 import { StatusList } from './StatusList';
 import { formatTabSummary, listTabOptions, STATUS_TABS, type StatusTabName } from './statusTabs';
-import { useStatusView } from './useStatusView';
 
 export function StatusScreen() {
   const view = useStatusView();
@@ -32,8 +32,10 @@ export function StatusScreen() {
   }
 
   const tab = STATUS_TABS[tabName];
-  const sections = tab.listSections(status, nowMs);
+  const sections = tab.listSections(status, nowMs, isStale);
   const isAvailable = tab.isAvailable(status);
+  // An empty list is good news only while it is current.
+  const isCurrent = isAvailable && !isStale;
   const summary = isStale ? undefined : formatTabSummary(tabName, status, nowMs);
 
   // At large text sizes the summary scrolls, so that the pinned header stays small.
@@ -59,8 +61,8 @@ export function StatusScreen() {
   const emptyState = (
     <EmptyState
       icon={tab.icon}
-      tone={isAvailable ? 'success' : 'warning'}
-      {...(isAvailable ? tab.empty : tab.unavailable)}
+      tone={isCurrent ? 'success' : 'warning'}
+      {...(isCurrent ? tab.empty : tab.unavailable)}
       secondaryAction={{ label: 'See line status', onPress: () => setTabName('lines') }}
     />
   );

@@ -1,6 +1,7 @@
 import {
   formatLineName,
   getSeverityRule,
+  groupItems,
   isDisrupted,
   isPeriodInForce,
   type Instant,
@@ -34,10 +35,11 @@ export interface StatusSection {
 }
 
 /** `lines` are sorted worst first, so the sections are too. */
-export function listLineSections({ lines }: NetworkStatus): StatusSection[] {
-  return [...new Set(lines.map(getSectionTitle))].map((title) => ({
+export function listLineSections(lines: Line[], isStale: boolean): StatusSection[] {
+  const linesByTitle = groupItems(lines, (line) => getSectionTitle(line, isStale));
+  return Array.from(linesByTitle, ([title, sectionLines]) => ({
     title,
-    entries: lines.filter((line) => getSectionTitle(line) === title).map(buildLineEntry),
+    entries: sectionLines.map((line) => buildLineEntry(line, isStale)),
   }));
 }
 
@@ -80,19 +82,26 @@ export function countAffectedStations(status: NetworkStatus, now: Instant): numb
   return new Set(notices.map(({ stationId }) => stationId)).size;
 }
 
+/** An outage that names no lift counts as one. */
 export function countBrokenLifts({ liftOutages }: NetworkStatus): number {
-  return new Set(liftOutages.flatMap(({ liftIds }) => liftIds)).size;
+  const unnamedCount = liftOutages.filter(({ liftIds }) => liftIds.length === 0).length;
+  return new Set(liftOutages.flatMap(({ liftIds }) => liftIds)).size + unnamedCount;
 }
 
-function getSectionTitle({ severity, mode }: Line): string {
+function getSectionTitle({ severity, mode }: Line, isStale: boolean): string {
   if (isDisrupted(severity, mode)) return 'Disrupted';
   if (severity === null) return 'No live information';
   if (getSeverityRule(severity, mode).level === 'serviceClosed') return 'Not running now';
+  if (isStale) return 'Good at the last update';
   return mode === 'national-rail' ? 'National Rail running well' : 'Running well';
 }
 
-function buildLineEntry({ id, name, mode, severity, statusText, reason }: Line): StatusEntry {
-  const { level, tone } = getSeverityRule(severity, mode);
+function buildLineEntry(
+  { id, name, mode, severity, statusText, reason }: Line,
+  isStale: boolean,
+): StatusEntry {
+  const { level, tone: currentTone } = getSeverityRule(severity, mode);
+  const tone = isStale && level === 'good' ? 'neutral' : currentTone;
   return {
     subject: { lineId: id },
     title: name,
@@ -106,12 +115,10 @@ type StationReport = StationNotice | LiftOutage;
 
 /** One entry for each station, however many reports it has. */
 function listStationEntries(reports: StationReport[], pill: PillContent): StatusEntry[] {
-  const reportsByStationId = new Map(reports.map((report) => [report.stationId, report]));
-  return [...reportsByStationId.values()].map((report) => {
-    const texts = reports
-      .filter(({ stationId }) => stationId === report.stationId)
-      .map(({ text }) => text);
-    return buildStationEntry(report, pill, texts);
+  const reportsByStationId = groupItems(reports, ({ stationId }) => stationId);
+  return Array.from(reportsByStationId.values(), (stationReports) => {
+    const texts = stationReports.map(({ text }) => text);
+    return buildStationEntry(stationReports[0], pill, texts);
   });
 }
 

@@ -15,7 +15,7 @@ import {
 export type StatusTabName = 'lines' | 'stations' | 'lifts';
 
 interface StatusTab {
-  listSections: (status: NetworkStatus, now: Instant) => StatusSection[];
+  listSections: (status: NetworkStatus, now: Instant, isStale: boolean) => StatusSection[];
   isAvailable: (status: NetworkStatus) => boolean;
   countProblems: (status: NetworkStatus, now: Instant) => number;
   /** Completes "3 lines disrupted". */
@@ -28,7 +28,7 @@ interface StatusTab {
 
 export const STATUS_TABS: Record<StatusTabName, StatusTab> = {
   lines: {
-    listSections: listLineSections,
+    listSections: ({ lines }, _now, isStale) => listLineSections(lines, isStale),
     isAvailable: ({ lines }) => lines.some(({ severity }) => severity !== null),
     countProblems: countDisruptedLines,
     noun: 'line',
