@@ -2,7 +2,7 @@ import { buildLine } from '@alight/core';
 
 import { startFeedServer } from '../../../../test/support/feedServer';
 import { getTestNetwork } from '../../../../test/support/transitServer';
-import { HttpLiveFeed } from '../../src/live-feed';
+import { CachedFeed, HttpLiveFeed } from '../../src/live-feed';
 import {
   buildLiftRow,
   buildLineRow,
@@ -168,6 +168,14 @@ describe('lift outages', () => {
     expect((await feed.fetchLiftOutages()).data).toMatchObject([
       { stationId: 'HUBBRX', liftIds: ['HUBBRX-Lift-1'] },
     ]);
+  });
+
+  test('a lift that the topology does not know ends step-free access at its station', async () => {
+    server.setResponse(LIFTS_PATH, [buildLiftRow({ disruptedLiftUniqueIds: ['HUBBRX-Lift-9'] })]);
+
+    const { stationNotices } = await new CachedFeed(feed, () => new Date(NOW)).getDisruptions();
+
+    expect(stationNotices).toMatchObject([{ stationId: 'HUBBRX', effect: 'noStepFreeAccess' }]);
   });
 
   test('a body with no valid row is an error, not an absence of faults', async () => {

@@ -1,3 +1,4 @@
+import { buildDisruptions } from '../../src/live-feed/disruptions';
 import { requestTransit } from '../live-feed/requestTransit';
 
 async function fetchStatus(scenario) {
@@ -70,4 +71,20 @@ test.each([
   });
 
   expect(stationNotices).toMatchObject([{ effect }]);
+});
+
+test('a stale lift feed does not explain a notice of no step-free access', () => {
+  const station = { stationId: 'HUBBRX', text: 'No step-free access: faulty lift.' };
+  const notice = { ...station, effect: 'noStepFreeAccess', startsAt: null, endsAt: null };
+  const snapshots = {
+    notices: { data: [notice], updatedAt: '2027-01-12T09:00:00Z' },
+    lifts: {
+      data: [{ ...station, liftIds: ['HUBBRX-Lift-1'] }],
+      updatedAt: '2027-01-12T08:00:00Z',
+    },
+  };
+
+  const { stationNotices } = buildDisruptions(snapshots, new Date(snapshots.notices.updatedAt));
+
+  expect(stationNotices).toEqual([notice]);
 });

@@ -3,6 +3,7 @@ import {
   getEpochMs,
   getServiceDate,
   getServiceDateEndMs,
+  groupItems,
   hasPeriodEnded,
   isPeriodInForce,
   MAX_STATUS_AGE_MS,
@@ -46,9 +47,19 @@ export function buildDisruptions(
   now: Date,
 ): Disruptions {
   const liftOutages = lifts?.data ?? [];
+  const isLiftStatusAvailable = isRecent(lifts?.updatedAt, now);
+  // A notice can report a lift that failed after a stale lift feed was read.
+  const currentOutages = isLiftStatusAvailable ? liftOutages : [];
   const lineEntries = [rail, bus].flatMap((snapshot) =>
     snapshot && isRecent(snapshot.updatedAt, now) ? [...snapshot.data] : [],
   );
+  const stationNotices = (notices?.data ?? [])
+    .filter((notice) => !hasPeriodEnded(notice, now))
+    .map((notice): StationNotice =>
+      isExplainedByLifts(notice, currentOutages, now)
+        ? { ...notice, effect: 'liftOutage' }
+        : notice,
+    );
 
   return {
     statusesByLineId: new Map(
@@ -57,14 +68,10 @@ export function buildDisruptions(
         statuses.map((status) => closeOpenPeriods(status, now)),
       ]),
     ),
-    stationNotices: (notices?.data ?? [])
-      .filter((notice) => !hasPeriodEnded(notice, now))
-      .map((notice) =>
-        isExplainedByLifts(notice, liftOutages, now) ? { ...notice, effect: 'liftOutage' } : notice,
-      ),
+    stationNotices: [...stationNotices, ...listUnidentifiedLiftNotices(liftOutages)],
     liftOutages,
     isStationStatusAvailable: isRecent(notices?.updatedAt, now),
-    isLiftStatusAvailable: isRecent(lifts?.updatedAt, now),
+    isLiftStatusAvailable,
     lineStatusUpdatedAt: rail?.updatedAt ?? null,
     liftStatusUpdatedAt: lifts?.updatedAt ?? null,
   };
@@ -81,6 +88,19 @@ function closeOpenPeriods(status: LineStatus, now: Date): LineStatus {
     endsAt: period.endsAt ?? getDefaultEnd(period),
   }));
   return { ...status, validityPeriods };
+}
+
+/** An outage that names no known lift could be on any path, so it excludes its whole station. */
+function listUnidentifiedLiftNotices(liftOutages: LiftOutage[]): StationNotice[] {
+  const outages = liftOutages.filter(({ liftIds }) => liftIds.length === 0);
+  return Array.from(groupItems(outages, ({ stationId }) => stationId).values(), ([outage]) => ({
+    stationId: outage.stationId,
+    stationName: outage.stationName,
+    text: 'A lift is out of service, so there may be no step-free access.',
+    effect: 'noStepFreeAccess',
+    startsAt: null,
+    endsAt: null,
+  }));
 }
 
 /** A notice with another cause, such as absent staff, stands even where a lift is also broken. */

@@ -26,6 +26,7 @@ export type StationNotice = z.infer<typeof stationNoticeSchema>;
 export const liftOutageSchema = z.object({
   stationId: z.string(),
   stationName: z.string(),
+  /** Empty if the feed names no lift that the network knows. */
   liftIds: z.array(z.string()),
   text: z.string(),
 });

@@ -65,10 +65,10 @@ export function parseStationNotices(body: unknown, stations: StationLookup): Sta
 
 export function parseLiftOutages(body: unknown, stations: StationLookup): LiftOutage[] {
   const outages = parseRows(body, liftRowSchema, 'lift outages').flatMap((row) => {
-    const liftIds = row.disruptedLiftUniqueIds;
+    const lifts = row.disruptedLiftUniqueIds.flatMap((liftId) => stations.findLift(liftId) ?? []);
+    const liftIds = lifts.map(({ id }) => id);
     // Two stations can share a hub id, so a lift identifies its station more precisely.
-    const knownLift = liftIds.map((liftId) => stations.findLift(liftId)).find(Boolean);
-    const station = stations.findStationByNaptanId(knownLift?.stationId ?? row.stationUniqueId);
+    const station = stations.findStationByNaptanId(lifts[0]?.stationId ?? row.stationUniqueId);
     return station
       ? { stationId: station.id, stationName: station.name, liftIds, text: row.message }
       : [];

@@ -57,9 +57,7 @@ function listAlternatives(
   notices: StationNotice[],
 ): StationDetail['nearestStepFreeStations'] {
   const brokenLiftIds = liftOutages.flatMap(({ liftIds }) => liftIds);
-  const isBlocking = ({ stationId, liftIds }: LiftOutage) =>
-    // An outage that names no known lift could be any of the station's lifts.
-    !liftIds.some((liftId) => stations.findLift(liftId)) ||
+  const isBlocking = ({ stationId }: LiftOutage) =>
     stations.listCutOffPlatforms(stationId, brokenLiftIds).length > 0;
   const impairedIds = new Set(
     [...liftOutages.filter(isBlocking), ...notices.filter(isStepFreeAccessSuspended)].map(
