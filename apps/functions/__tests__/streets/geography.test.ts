@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
 import { geographySchema, projectCoordinates } from '@alight/core';
+import { buildPolylinesData, Polylines } from '@alight/routing';
 import request from 'supertest';
 
 import { startTransitServer } from '../../../../test/support/transitServer';
@@ -86,21 +87,20 @@ test.each([
 
 describe('path data', () => {
   const viewport = { box: { minX: 0, minY: 0, maxX: 100, maxY: 100 }, metersPerPixel: 2 };
-  const parsePoints = (text) =>
-    text
-      .split(' ')
-      .map((pair) => pair.split(',').map(Number))
-      .map(([x, y]) => ({ x, y }));
+  function parsePolyline(text) {
+    const positions = text.split(' ').map((pair) => pair.split(',').map(Number));
+    return new Polylines(buildPolylinesData([positions.map(([x, y]) => ({ x, y }))]));
+  }
 
   test('a line is clipped to the view', () => {
-    expect(formatLines([parsePoints('-50,10 50,10 50,300')], viewport)).toBe('M0 10l50 0 0 90');
+    expect(formatLines(parsePolyline('-50,10 50,10 50,300'), viewport)).toBe('M0 10l50 0 0 90');
   });
 
   test('a bend of under a pixel is dropped', () => {
-    expect(formatLines([parsePoints('10,10 50,11 90,10')], viewport)).toBe('M10 10l80 0');
+    expect(formatLines(parsePolyline('10,10 50,11 90,10'), viewport)).toBe('M10 10l80 0');
   });
 
   test('an area of a few pixels is dropped', () => {
-    expect(formatRings([parsePoints('10,10 16,10 16,16 10,10')], viewport)).toBe('');
+    expect(formatRings(parsePolyline('10,10 16,10 16,16 10,10'), viewport)).toBe('');
   });
 });

@@ -2,6 +2,7 @@ import type { ProjectedPoint } from '@alight/core';
 import Flatbush from 'flatbush';
 
 import { buildRangeOffsets } from '../timetable/rangeOffsets';
+import { measureDistance } from './geometry';
 
 export interface Box {
   minX: number;
@@ -86,6 +87,27 @@ export class Polylines {
       this.getFirstPointIndex(polylineIndex),
       this.getLastPointIndex(polylineIndex),
     );
+  }
+
+  /** Omits each inner point that is within `minSpacingMeters` of the last one kept. */
+  listSpacedPoints(polylineIndex: number, minSpacingMeters: number): ProjectedPoint[] {
+    const lastPointIndex = this.getLastPointIndex(polylineIndex);
+    let previous = this.getPoint(this.getFirstPointIndex(polylineIndex));
+    const points = [previous];
+    for (let index = this.getFirstPointIndex(polylineIndex) + 1; index <= lastPointIndex; index++) {
+      const isNear = measureDistance(previous, this.getPoint(index)) < minSpacingMeters;
+      if (isNear && index < lastPointIndex) continue;
+      previous = this.getPoint(index);
+      points.push(previous);
+    }
+    return points;
+  }
+
+  /** As `listIndexesInBox`, without the polylines that fit in a square of side `minSideMeters`. */
+  listLargeIndexesInBox({ minX, minY, maxX, maxY }: Box, minSideMeters: number): number[] {
+    const isLarge = (_index: number, left: number, top: number, right: number, bottom: number) =>
+      Math.max(right - left, bottom - top) >= minSideMeters;
+    return this.spatialIndex?.search(minX, minY, maxX, maxY, isLarge) ?? [];
   }
 
   /** Lists the polylines whose bounding box intersects `box`. */

@@ -2,20 +2,12 @@ import {
   projectCoordinates,
   type Geography,
   type GeographyView,
-  type ProjectedPoint,
   type StationLabel,
 } from '@alight/core';
-import {
-  getBoundingBox,
-  isTrafficFree,
-  type Box,
-  type Polylines,
-  type WayAttributes,
-  type Ways,
-} from '@alight/routing';
+import { getBoundingBox, isTrafficFree, type Box, type WayAttributes } from '@alight/routing';
 
 import type { Network } from '../loadNetwork';
-import { formatLines, formatRings, measureBoxSide, type Viewport } from './formatLayer';
+import { formatLines, formatRings, type Viewport } from './formatLayer';
 
 /** A view is drawn as if it were at most this wide, which bounds the work of one request. */
 const MAX_VIEW_SIDE_PIXELS = 1400;
@@ -42,46 +34,31 @@ export function buildGeography(network: Network, view: GeographyView): Geography
 }
 
 function formatLayers({ geography, streets }: Network, viewport: Viewport): Geography['layers'] {
-  const { box, metersPerPixel } = viewport;
   const isDrawn = (name: keyof typeof MAX_METERS_PER_PIXEL) =>
-    metersPerPixel <= MAX_METERS_PER_PIXEL[name];
+    viewport.metersPerPixel <= MAX_METERS_PER_PIXEL[name];
   const isLocalRoad = ({ wayClass, cycleAccess }: WayAttributes) =>
     wayClass === 'street' || (wayClass === 'service' && cycleAccess !== 'none' && isDrawn('paths'));
   const isPath = (way: WayAttributes) =>
     isTrafficFree(way) && (way.cycleAccess !== 'none' || isDrawn('footways'));
+  const formatWays = (isIncluded: (way: WayAttributes) => boolean) =>
+    formatLines(streets.ways.polylines, viewport, (wayIndex) => {
+      const way = streets.ways.getAttributes(wayIndex);
+      return isIncluded(way) && !way.isTunnel;
+    });
 
   return {
-    parks: formatRings(listShapes(geography.parks, box), viewport),
-    water: formatRings(listShapes(geography.water, box), viewport),
-    paths: formatLines(isDrawn('paths') ? listWayShapes(streets.ways, box, isPath) : [], viewport),
-    localRoads: formatLines(
-      isDrawn('localRoads') ? listWayShapes(streets.ways, box, isLocalRoad) : [],
-      viewport,
-    ),
-    minorRoads: formatLines(
-      isDrawn('minorRoads') ? listShapes(geography.minorRoads, box) : [],
-      viewport,
-    ),
-    majorRoads: formatLines(listShapes(geography.majorRoads, box), viewport),
+    parks: formatRings(geography.parks, viewport),
+    water: formatRings(geography.water, viewport),
+    paths: isDrawn('paths') ? formatWays(isPath) : '',
+    localRoads: isDrawn('localRoads') ? formatWays(isLocalRoad) : '',
+    minorRoads: isDrawn('minorRoads') ? formatLines(geography.minorRoads, viewport) : '',
+    majorRoads: formatLines(geography.majorRoads, viewport),
   };
 }
 
-function listShapes(polylines: Polylines, box: Box): ProjectedPoint[][] {
-  return polylines.listIndexesInBox(box).map((index) => polylines.listPoints(index));
-}
-
-function listWayShapes(
-  ways: Ways,
-  box: Box,
-  isIncluded: (way: WayAttributes) => boolean,
-): ProjectedPoint[][] {
-  return ways.polylines
-    .listIndexesInBox(box)
-    .filter(
-      (wayIndex) =>
-        isIncluded(ways.getAttributes(wayIndex)) && !ways.getAttributes(wayIndex).isTunnel,
-    )
-    .map((wayIndex) => ways.polylines.listPoints(wayIndex));
+/** The side of a square with the box's area. */
+function measureBoxSide({ minX, minY, maxX, maxY }: Box): number {
+  return Math.sqrt((maxX - minX) * (maxY - minY));
 }
 
 function listStationLabels({ stations }: Network, view: GeographyView): StationLabel[] {

@@ -1,11 +1,11 @@
-import type { ProjectedPoint } from '@alight/core';
-import { getBoundingBox, type Box } from '@alight/routing';
+import type { Box, Polylines } from '@alight/routing';
 import { clipPolygon, clipPolyline, type ClipBox, type Position } from 'lineclip';
 import simplify from 'simplify-js';
 
 const TOLERANCE_PIXELS = 1;
-/** The side of the smallest square that is worth filling. */
-const MIN_AREA_SIDE_PIXELS = 10;
+/** An area or a line that fits in a square of this side is not drawn. */
+const MIN_AREA_PIXELS = 12;
+const MIN_LINE_PIXELS = 2;
 
 export interface Viewport {
   box: Box;
@@ -13,29 +13,37 @@ export interface Viewport {
 }
 
 /** Clipping keeps each ring's direction, so holes stay holes under the nonzero fill rule. */
-export function formatRings(rings: ProjectedPoint[][], { box, metersPerPixel }: Viewport): string {
-  return rings
-    .filter((ring) => measureBoxSide(getBoundingBox(ring)) >= MIN_AREA_SIDE_PIXELS * metersPerPixel)
-    .map((ring) => clipPolygon(simplifyPoints(ring, metersPerPixel), convertBox(box)))
-    .filter((ring) => ring.length > 2)
-    .map((ring) => `${formatSubpath(ring)}z`)
-    .join('');
+export function formatRings(rings: Polylines, { box, metersPerPixel }: Viewport): string {
+  const clipBox = convertBox(box);
+  let pathData = '';
+  for (const index of rings.listLargeIndexesInBox(box, MIN_AREA_PIXELS * metersPerPixel)) {
+    const ring = clipPolygon(simplifyPolyline(rings, index, metersPerPixel), clipBox);
+    if (ring.length > 2) pathData += `${formatSubpath(ring)}z`;
+  }
+  return pathData;
 }
 
-export function formatLines(lines: ProjectedPoint[][], { box, metersPerPixel }: Viewport): string {
-  return lines
-    .flatMap((line) => clipPolyline(simplifyPoints(line, metersPerPixel), convertBox(box)))
-    .map(formatSubpath)
-    .join('');
+export function formatLines(
+  lines: Polylines,
+  { box, metersPerPixel }: Viewport,
+  isIncluded: (polylineIndex: number) => boolean = () => true,
+): string {
+  const clipBox = convertBox(box);
+  let pathData = '';
+  for (const index of lines.listLargeIndexesInBox(box, MIN_LINE_PIXELS * metersPerPixel)) {
+    if (!isIncluded(index)) continue;
+    for (const part of clipPolyline(simplifyPolyline(lines, index, metersPerPixel), clipBox)) {
+      pathData += formatSubpath(part);
+    }
+  }
+  return pathData;
 }
 
-/** The side of a square with the box's area. */
-export function measureBoxSide({ minX, minY, maxX, maxY }: Box): number {
-  return Math.sqrt((maxX - minX) * (maxY - minY));
-}
-
-function simplifyPoints(points: ProjectedPoint[], metersPerPixel: number): Position[] {
-  return simplify(points, TOLERANCE_PIXELS * metersPerPixel).map(({ x, y }) => [x, y]);
+function simplifyPolyline(polylines: Polylines, index: number, metersPerPixel: number): Position[] {
+  const toleranceMeters = TOLERANCE_PIXELS * metersPerPixel;
+  // `listSpacedPoints` replaces the library's radial pass, which needs an object for every point.
+  const points = polylines.listSpacedPoints(index, toleranceMeters);
+  return simplify(points, toleranceMeters, true).map(({ x, y }) => [x, y]);
 }
 
 function convertBox({ minX, minY, maxX, maxY }: Box): ClipBox {
@@ -44,10 +52,16 @@ function convertBox({ minX, minY, maxX, maxY }: Box): ClipBox {
 
 /** Whole metres, each relative to the point before. */
 function formatSubpath(positions: Position[]): string {
-  const rounded = positions.map(([x, y]): Position => [Math.round(x), Math.round(y)]);
-  const offsets = rounded.slice(1).map(([x, y], index) => {
-    const [previousX, previousY] = rounded[index]!;
-    return `${x - previousX} ${y - previousY}`;
-  });
-  return `M${rounded[0]!.join(' ')}l${offsets.join(' ')}`;
+  let subpath = 'M';
+  let previousX = 0;
+  let previousY = 0;
+  for (let index = 0; index < positions.length; index++) {
+    const x = Math.round(positions[index]![0]);
+    const y = Math.round(positions[index]![1]);
+    if (index > 0) subpath += index === 1 ? 'l' : ' ';
+    subpath += `${x - previousX} ${y - previousY}`;
+    previousX = x;
+    previousY = y;
+  }
+  return subpath;
 }
