@@ -26,6 +26,7 @@ describe('search', () => {
     ['pancras', 'station', "King's Cross St Pancras"],
     ['elephant and castle', 'station', 'Elephant & Castle'],
     ['elephant an', 'station', 'Elephant & Castle'],
+    ['tcr', 'station', 'Tottenham Court Road'],
     ['picadilly', 'station', 'Piccadilly Circus'],
     ['brixotn', 'station', 'Brixton'],
     ['  green park station ', 'station', 'Green Park'],

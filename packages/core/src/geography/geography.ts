@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
 import { coordinatesSchema } from '../geo';
-import type { ApiClient } from '../http';
+import { queryNumberSchema, type ApiClient } from '../http';
 
 const { lat, lon } = coordinatesSchema.shape;
-const queryNumberSchema = z.string().trim().min(1).transform(Number);
 
 /** The query string of `GET /geography`. */
 export const geographyViewSchema = z

@@ -1,2 +1,3 @@
 export * from './ApiClient';
 export * from './errors';
+export * from './queryNumberSchema';

@@ -27,6 +27,7 @@ export function splitWords(text: string): string[] {
     .replace(/[\u0300-\u036f'‘’`ʼ]/g, '')
     .replace(/\bt([2-5])\b/g, 'terminal $1')
     .replace(/\bv ?& ?a\b/g, 'victoria and albert')
+    .replace(/\btcr\b/g, 'tottenham court road')
     .replace(/&/g, ' and ')
     .split(/[^a-z0-9]+/)
     .filter((word) => word !== '');

@@ -1,4 +1,4 @@
-import { coordinatesSchema, isInLondon, MAX_QUERY_LENGTH } from '@alight/core';
+import { coordinatesSchema, isInLondon, MAX_QUERY_LENGTH, queryNumberSchema } from '@alight/core';
 import { Router } from 'express';
 import { z } from 'zod';
 
@@ -9,10 +9,8 @@ import { LocationSearch } from './LocationSearch';
 
 const searchQuerySchema = z.object({ query: z.string().max(MAX_QUERY_LENGTH) });
 
-// `z.coerce.number()` would read an empty parameter as 0.
-const numberParameterSchema = z.string().trim().min(1).transform(Number);
 const nearbyQuerySchema = z
-  .object({ lat: numberParameterSchema, lon: numberParameterSchema })
+  .object({ lat: queryNumberSchema, lon: queryNumberSchema })
   .pipe(coordinatesSchema);
 
 export function createLocationsRouter({ network }: TransitDependencies): Router {
