@@ -7,18 +7,24 @@ export * from './timetable';
 
 // The importer depends on this package alone.
 export {
-  getDistanceMeters,
-  isInLondon,
-  LONDON_BOUNDS,
-  METERS_PER_DEGREE_LAT,
-  METERS_PER_DEGREE_LON,
-} from '@alight/core';
-export type { Coordinates, LatLon } from '@alight/core';
-export {
   buildNameIndex,
-  geographyLayerSchema,
+  CYCLE_SHUTTLE_LINE_ID,
+  cycleProfileSchema,
+  DAYS_PER_WEEK,
+  encodeOfflineStations,
+  getDistanceMeters,
+  getLineInfo,
+  isRailLine,
+  listBoardingMethods,
   listSearchWords,
+  NATIONAL_RAIL_LINE_ID,
   projectCoordinates,
-  unprojectPoint,
+  RAIL_LINES,
+  SECONDS_PER_HOUR,
+  SECONDS_PER_MINUTE,
+  toiletFeatureSchema,
+  type Coordinates,
+  type LatLon,
+  type ProjectedPoint,
+  type ToiletFeature,
 } from '@alight/core';
-export type { GeographyLayer, ProjectedPoint } from '@alight/core';

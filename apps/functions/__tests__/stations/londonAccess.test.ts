@@ -145,3 +145,11 @@ test("a train off its usual platform does not inherit another line's level board
     [],
   );
 });
+
+test.each([
+  ['Euston', 'Euston Square', true],
+  ['West Hampstead', 'West Hampstead Thameslink', true],
+  ['Bethnal Green', 'Whitechapel', false],
+])('a walk from %s to %s continues the fare: %s', (fromName, toName, expected) => {
+  expect(stations.isFareContinued(getStation(fromName).id, getStation(toName).id)).toBe(expected);
+});

@@ -21,6 +21,13 @@ test.each([
 });
 
 test.each([
+  ['Staines', { lat: 51.4322, lon: -0.5096 }, { lat: 51.43, lon: -0.517 }],
+  ['Dartford', { lat: 51.459, lon: 0.256 }, { lat: 51.47, lon: 0.262 }],
+])('no straight walk crosses the river at %s, beyond the streets', (_name, from, to) => {
+  expect(findWalk(streets, from, to, { ...WALK_OPTIONS, maxMeters: 3000 })).toBeUndefined();
+});
+
+test.each([
   ['Monument', 'London Bridge', 'London Bridge'],
   ['Cutty Sark', 'Island Gardens', 'Greenwich Foot Tunnel'],
 ])('the walk from %s to %s uses %s', (fromName, toName, crossingName) => {

@@ -25,6 +25,15 @@ test('consecutive rail rides are one fare, at the time of the first touch-in', (
   expect(findJourneyFare(rides)).toBe(390);
 });
 
+test('a walk that is no out-of-station interchange splits rail rides into two fares', () => {
+  const rides = [
+    buildRide('tube', '12:00', [[2]]),
+    buildRide('tube', '12:30', [[3]], { startsNewFare: true }),
+  ];
+
+  expect(findJourneyFare(rides)).toBe(220 + 220);
+});
+
 test('a bus between two rail rides splits them into two fares', () => {
   const rides = [
     buildRide('tube', '12:00', [[2]]),

@@ -16,9 +16,11 @@ export interface FareRide {
   toName: string;
   /** The zones of each station called at, ends included: [2, 3] on a boundary, [] if unknown. */
   stopZones: (readonly number[])[];
+  /** The walk from the previous rail ride is not an out-of-station interchange. */
+  startsNewFare?: boolean;
 }
 
-/** Consecutive rail rides need no touch between them, so they merge into one RailJourney. */
+/** Consecutive rail rides merge into one RailJourney. */
 function mergeRailRides(rides: FareRide[]): (FareRide | RailJourney)[] {
   const segments: (FareRide | RailJourney)[] = [];
   for (const ride of rides) {
@@ -27,7 +29,7 @@ function mergeRailRides(rides: FareRide[]): (FareRide | RailJourney)[] {
     const exit = { name: toName, mode };
     if (!hasZonalFare(mode)) {
       segments.push(ride);
-    } else if (previous && 'exit' in previous) {
+    } else if (previous && 'exit' in previous && !ride.startsNewFare) {
       previous.exit = exit;
       previous.modes.push(mode);
       previous.stopZones.push(...stopZones);

@@ -11,12 +11,12 @@ beforeEach(() => {
 });
 afterEach(() => rmSync(directory, { recursive: true }));
 
-function readSources({ osmRow = '', geoNamesRow = '' }) {
+function readSources({ osmRow = '', areaRow = '', geoNamesRow = '' }) {
   writeFileSync(
     join(directory, 'places.csv.gz'),
     gzipSync(`name,category,lat,lon,borough,alt_names,wikidata\n${osmRow}`),
   );
-  writeFileSync(join(directory, 'neighbourhoods.csv'), 'name,kind,lat,lon,borough\n');
+  writeFileSync(join(directory, 'neighbourhoods.csv'), `name,kind,lat,lon,borough\n${areaRow}`);
   writeFileSync(join(directory, 'geonames-landmarks.csv'), `name,category,lat,lon\n${geoNamesRow}`);
   return readPlaces(directory);
 }
@@ -47,4 +47,11 @@ test('converts an upper-case name to title case', async () => {
 
 test('omits a closed site', async () => {
   expect(await readSources({ geoNamesRow: 'Boleyn Ground,stadium,51.53,0.04' })).toEqual([]);
+});
+
+test.each([
+  ['Mill End,Hamlet.,51.5,-0.1,Camden', 'row 2, column kind'],
+  ['Total,hamlet,772.5,-1.5,', 'row 2, column lat'],
+])('rejects the area "%s" at %s', async (areaRow, position) => {
+  await expect(readSources({ areaRow })).rejects.toThrow(position);
 });

@@ -3,7 +3,7 @@ import { listUsableEdges, searchStationPaths, STREET_NODE } from '@alight/routin
 import { convertEdgesToRows, convertRowsToEdges } from '../../src/stations/pathRows';
 import { buildStationPaths } from '../../src/stations/stationPaths';
 import { listBoardings } from '../../src/stations/stationPlatforms';
-import { summarizeNotes } from '../../src/stations/summarizeNotes';
+import { summarizeLevelAccessLocation, summarizeNotes } from '../../src/stations/summarizeNotes';
 
 const POINT_NAMES = ['door', 'hall', 'landing', 'passage'];
 const getPointId = (name) =>
@@ -153,4 +153,8 @@ test('summarizeNotes keeps the entrance and the distance of a note', () => {
     'Step-free entrance: Mill Lane.',
     'A step-free change takes 240 m along the street.',
   ]);
+});
+
+test('summarizeLevelAccessLocation keeps the cars and the doors', () => {
+  expect(summarizeLevelAccessLocation('2 centre doors on car 7')).toBe('Middle doors of car 7');
 });

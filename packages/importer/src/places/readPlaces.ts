@@ -34,7 +34,12 @@ const osmRowSchema = z.object({
   alt_names: textColumn,
   wikidata: textColumn,
 });
-const areaRowSchema = z.object({ ...pointColumns, kind: textColumn, borough: textColumn });
+const MINOR_AREA_KINDS = ['neighbourhood', 'hamlet'];
+const areaRowSchema = z.object({
+  ...pointColumns,
+  kind: z.enum(['city', 'town', 'suburb', 'quarter', 'village', ...MINOR_AREA_KINDS]),
+  borough: textColumn,
+});
 const geoNamesRowSchema = z.object({ ...pointColumns, category: textColumn });
 
 /** Merges the three sources. Of two entries for one place, OpenStreetMap's is kept. */
@@ -57,7 +62,7 @@ export async function readPlaces(placesDirectory: string): Promise<SourcePlace[]
       ...row,
       category: 'area' as const,
       keywords: borough,
-      isNotable: !['neighbourhood', 'hamlet'].includes(kind),
+      isNotable: !MINOR_AREA_KINDS.includes(kind),
     })),
     ...geoNamesRows
       .filter(

@@ -2,15 +2,15 @@ import { join } from 'node:path';
 
 import { z } from 'zod';
 
-import { numberColumn, readCsvFile } from '../tables';
+import { latColumn, lonColumn, readCsvFile } from '../tables';
 import type { PointRow } from './tables';
 
 const UNIT_PATTERN = /^([A-Z]{1,2}\d[A-Z\d]?) *(\d[A-Z]{2})$/;
 
 const sourceRowSchema = z.object({
   postcode: z.string().toUpperCase().regex(UNIT_PATTERN, 'expected a postcode'),
-  lat: numberColumn,
-  lon: numberColumn,
+  lat: latColumn,
+  lon: lonColumn,
 });
 
 export function isPostcodeUnit(postcode: string): boolean {

@@ -2,13 +2,14 @@ import {
   booleanColumn,
   defineTable,
   idColumn,
-  numberColumn,
+  latColumn,
+  lonColumn,
   textColumn,
   type RowOf,
 } from '../tables';
 import { categoryColumn } from './categories';
 
-export const pointColumns = { name: idColumn, lat: numberColumn, lon: numberColumn };
+export const pointColumns = { name: idColumn, lat: latColumn, lon: lonColumn };
 
 export const placesTable = defineTable('places.csv', {
   ...pointColumns,

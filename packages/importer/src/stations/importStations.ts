@@ -5,6 +5,7 @@ import { readTable, writeTable } from '../tables';
 import { patternsTable, platformsTable, stationsTable } from '../timetable/tables';
 import { importBusyness } from './importBusyness';
 import { convertEdgesToRows } from './pathRows';
+import { readFareLinks } from './readFareLinks';
 import { readNationalRail } from './readNationalRail';
 import { readStopStructure } from './readStopStructure';
 import { readTopology, type TopologyLift } from './readTopology';
@@ -46,7 +47,10 @@ export async function importStations({
     isRailLine(lineId),
   );
 
-  const stations = (await readTable(timetableDirectory, stationsTable)).map(({ id: stationId }) => {
+  const stationRows = await readTable(timetableDirectory, stationsTable);
+  const fareLinks = await readFareLinks(sourceDirectory, stationRows);
+
+  const stations = stationRows.map(({ id: stationId }) => {
     const topology = topologies.get(stationId);
     const platformRows = timetablePlatforms.filter((platform) => platform.stationId === stationId);
     const platforms = listStationPlatforms(platformRows, topology, railStationsByCrs);
@@ -59,7 +63,10 @@ export async function importStations({
     return {
       stopIds,
       edges,
-      facilities: buildFacilitiesRow(stationId, platforms, topology, lineIds),
+      facilities: {
+        ...buildFacilitiesRow(stationId, platforms, topology, lineIds),
+        fareLinkIds: fareLinks.get(stationId)!,
+      },
       platformNodes: listPlatformNodeRows(stationId, platforms, transferTimes),
       boardings: platforms.flatMap((platform, platformIndex) =>
         listBoardings(platform).map((boarding) => ({

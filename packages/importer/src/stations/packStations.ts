@@ -61,6 +61,7 @@ export async function packStations(
         lineIds: facilities.lineIds,
         naptanIds: facilities.naptanIds,
         hubId: facilities.hubId,
+        fareLinkIds: facilities.fareLinkIds,
         category: facilities.category,
         hasLiftStatus: facilities.hasTopology,
         wifi: facilities.wifi,

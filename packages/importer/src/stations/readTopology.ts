@@ -1,13 +1,16 @@
 import { join } from 'node:path';
 
+import { isRailLine, NATIONAL_RAIL_LINE_ID } from '@alight/routing';
 import { z } from 'zod';
 
 import {
   booleanColumn,
   createNullableColumn,
+  DataError,
   idColumn,
   integerColumn,
-  numberColumn,
+  latColumn,
+  lonColumn,
   readCsvFile,
   textColumn,
 } from '../tables';
@@ -42,7 +45,10 @@ const platformSchema = z.object({
 const serviceSchema = z.object({
   PlatformUniqueId: idColumn,
   StopAreaNaptanCode: idColumn,
-  Line: idColumn,
+  Line: idColumn.refine(
+    (id) => isRailLine(id) || id === NATIONAL_RAIL_LINE_ID,
+    'expected a line id',
+  ),
   MaxGap: measurementColumn,
   AverageGap: measurementColumn,
   MaxStep: measurementColumn,
@@ -70,8 +76,8 @@ const pointSchema = z.object({
   StationUniqueId: idColumn,
   AreaName: textColumn,
   Level: integerColumn,
-  Lat: numberColumn,
-  Lon: numberColumn,
+  Lat: latColumn,
+  Lon: lonColumn,
 });
 
 const pathSchema = z.object({ From: idColumn, To: idColumn });
@@ -107,16 +113,34 @@ export interface StationTopology extends z.infer<typeof stationSchema> {
   stepFreeChangesMeters: number[];
 }
 
+function createReferenceColumn(rows: { UniqueId: string }[], fileName: string) {
+  const ids = new Set(rows.map(({ UniqueId }) => UniqueId));
+  return idColumn.refine((id) => ids.has(id), `expected a UniqueId of ${fileName}`);
+}
+
 /** Reads TfL's step-free station topology, keyed by station id. */
 export async function readTopology(sourceDirectory: string): Promise<Map<string, StationTopology>> {
-  const readRows = <Row>(fileName: string, schema: z.ZodType<Row>) =>
-    readCsvFile(join(sourceDirectory, 'rail/station-topology', fileName), schema);
+  async function readRows<Row>(fileName: string, schema: z.ZodType<Row>): Promise<Row[]> {
+    const filePath = join(sourceDirectory, 'rail/station-topology', fileName);
+    const rows = await readCsvFile(filePath, schema);
+    if (rows.length === 0)
+      throw new DataError(`${filePath}, row 2: expected a row after the header`);
+    return rows;
+  }
 
   const stations = await readRows('stations.csv', stationSchema);
   const allPlatforms = await readRows('platforms.csv', platformSchema);
-  const services = await readRows('platform-services.csv', serviceSchema);
+  const services = await readRows(
+    'platform-services.csv',
+    serviceSchema.extend({
+      PlatformUniqueId: createReferenceColumn(allPlatforms, 'platforms.csv'),
+    }),
+  );
   const allPoints = await readRows('station-points.csv', pointSchema);
-  const lifts = await readRows('lifts.csv', liftSchema);
+  const lifts = await readRows(
+    'lifts.csv',
+    liftSchema.extend({ StationUniqueId: createReferenceColumn(stations, 'stations.csv') }),
+  );
   const toilets = await readRows('toilets.csv', toiletSchema);
   const interchanges = await readRows('step-free-interchange-info.csv', interchangeSchema);
   const levelPaths = [

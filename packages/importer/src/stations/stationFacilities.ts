@@ -15,7 +15,7 @@ export function buildFacilitiesRow(
   platforms: StationPlatform[],
   topology: StationTopology | undefined,
   timetableLineIds: string[],
-): FacilitiesRow {
+): Omit<FacilitiesRow, 'fareLinkIds'> {
   const railStations = [...new Set(platforms.flatMap(({ railStation }) => railStation ?? []))];
   const services = platforms.flatMap((platform) => platform.topology?.services ?? []);
   const toilets = topology?.toilets ?? [];

@@ -31,6 +31,25 @@ const NOTE_RULES: [pattern: RegExp, template: string][] = [
   [/^Limited capacity/, 'Limited capacity.'],
 ];
 
+const DOOR_RULES: [pattern: RegExp, template: string][] = [
+  [/^\d centre doors on (cars? .+)$/, 'Middle doors of $1'],
+  [
+    /^(\d) car trains: cars (\d) \((\d).+ and (\d) \((\d).+$/,
+    'Door $3 of car $2 or door $5 of car $4, on $1-car trains',
+  ],
+  [
+    /^.*double doors on cars (\d) and (\d).*single doors.*$/,
+    'Any double door of car $1 or $2, or a single door where those cars meet',
+  ],
+];
+
+/** Restates which doors stop at a level access point. */
+export function summarizeLevelAccessLocation(location: string | null): string | null {
+  if (location === null) return null;
+  const rule = DOOR_RULES.find(([pattern]) => pattern.test(location));
+  return rule ? location.replace(...rule) : null;
+}
+
 /** Reduces free text to the access facts in it. The full network keeps the publisher's words. */
 export function summarizeNotes(notes: string[]): string[] {
   const sentences = notes.flatMap((note) =>

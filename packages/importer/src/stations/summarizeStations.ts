@@ -4,9 +4,9 @@ import { join } from 'node:path';
 import { encodeOfflineStations } from '@alight/routing';
 
 import type { SummarizeContext } from '../Dataset';
-import { readTable, writeTable, type Table } from '../tables';
+import { readTable, writeTable } from '../tables';
 import { packStations } from './packStations';
-import { summarizeNotes } from './summarizeNotes';
+import { summarizeLevelAccessLocation, summarizeNotes } from './summarizeNotes';
 import { boardingTable, busynessTable, liftsTable, type BusynessRow } from './tables';
 
 /** The app bundles this file. */
@@ -18,19 +18,25 @@ export async function summarizeStations({
   outputDirectory,
   getFullDirectory,
 }: SummarizeContext): Promise<void> {
-  async function summarizeTableNotes<Row extends { notes: string[] }>(table: Table<Row>) {
-    const rows = await readTable(inputDirectory, table);
-    await writeTable(
-      outputDirectory,
-      table,
-      rows.map((row) => ({ ...row, notes: summarizeNotes(row.notes) })),
-    );
-  }
-
   // The import has already contracted the paths, and any further loss would misreport access.
   await cp(inputDirectory, outputDirectory, { recursive: true });
-  await summarizeTableNotes(boardingTable);
-  await summarizeTableNotes(liftsTable);
+  await writeTable(
+    outputDirectory,
+    boardingTable,
+    (await readTable(inputDirectory, boardingTable)).map((row) => ({
+      ...row,
+      levelAccessLocation: summarizeLevelAccessLocation(row.levelAccessLocation),
+      notes: summarizeNotes(row.notes),
+    })),
+  );
+  await writeTable(
+    outputDirectory,
+    liftsTable,
+    (await readTable(inputDirectory, liftsTable)).map((row) => ({
+      ...row,
+      notes: summarizeNotes(row.notes),
+    })),
+  );
   await writeTable(
     outputDirectory,
     busynessTable,

@@ -18,6 +18,7 @@ export const facilitiesTable = defineTable('facilities.csv', {
   lineIds: createListColumn(idColumn),
   naptanIds: createListColumn(idColumn),
   hubId: createNullableColumn(idColumn),
+  fareLinkIds: createListColumn(idColumn),
   hasTopology: booleanColumn,
   /** National Rail's step-free category. */
   category: createNullableColumn(z.string().pipe(z.enum(['A', 'B', 'C']))),

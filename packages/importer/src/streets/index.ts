@@ -8,6 +8,7 @@ import { compactWays } from './compactWays';
 import { simplifyPath } from './paths';
 import { readGeoJsonPolygons } from './readGeoJsonPolygons';
 import { readOsmHighways } from './readOsmHighways';
+import { RIVER_EXTENSION_RINGS } from './riverExtensions';
 import { selectBuiltInWays } from './selectBuiltInWays';
 import { readStreetNetworkInput, writeRiverRings, writeWays } from './tables';
 
@@ -21,7 +22,7 @@ export const streetsDataset: Dataset = {
 
   async importSource({ sourceDirectory, outputDirectory }) {
     const riverPolygons = await readGeoJsonPolygons(join(sourceDirectory, RIVER_PATH));
-    await writeRiverRings(outputDirectory, riverPolygons.flat());
+    await writeRiverRings(outputDirectory, [...riverPolygons.flat(), ...RIVER_EXTENSION_RINGS]);
     const highways = await readOsmHighways(join(sourceDirectory, OSM_PATH));
     await writeWays(outputDirectory, buildWays(highways));
   },

@@ -1,10 +1,7 @@
-import { readFile } from 'node:fs/promises';
-import { gunzipSync } from 'node:zlib';
-
 import type { LatLon } from '@alight/routing';
 import { z } from 'zod';
 
-import { DataError } from '../tables';
+import { readJsonFile } from '../tables';
 
 /** Closed rings: the outline first, then the holes. */
 export type Polygon = LatLon[][];
@@ -23,23 +20,8 @@ const featureCollectionSchema = z.object({
 
 /** Reads a feature collection, which is gzipped if `filePath` ends in `.gz`. */
 export async function readGeoJsonPolygons(filePath: string): Promise<Polygon[]> {
-  const result = featureCollectionSchema.safeParse(await readJson(filePath));
-  if (!result.success) {
-    const { path, message } = result.error.issues[0]!;
-    throw new DataError(`${filePath}, ${path.join('.')}: ${message}`);
-  }
-  return result.data.features.flatMap(({ geometry }) =>
+  const { features } = await readJsonFile(filePath, featureCollectionSchema);
+  return features.flatMap(({ geometry }) =>
     geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates,
   );
-}
-
-async function readJson(filePath: string): Promise<unknown> {
-  const bytes = await readFile(filePath);
-  try {
-    return JSON.parse(
-      new TextDecoder().decode(filePath.endsWith('.gz') ? gunzipSync(bytes) : bytes),
-    );
-  } catch (error) {
-    throw new DataError(`${filePath}: cannot be read as JSON (${String(error)})`);
-  }
 }

@@ -19,6 +19,9 @@ export const numberColumn = z
   .regex(/^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i, 'expected a number')
   .transform(Number);
 
+export const latColumn = numberColumn.pipe(z.number().min(-90).max(90));
+export const lonColumn = numberColumn.pipe(z.number().min(-180).max(180));
+
 /** Reads `1`, `true`, `yes` and their opposites, in any case. */
 export const booleanColumn = z.stringbool();
 

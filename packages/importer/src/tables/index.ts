@@ -1,4 +1,5 @@
 export * from './columns';
 export * from './DataError';
 export * from './readCsv';
+export * from './readJsonFile';
 export * from './table';

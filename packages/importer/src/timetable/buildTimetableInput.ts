@@ -51,7 +51,7 @@ function listStops({ stations, platforms, busStops }: Stops): Stop[] {
     };
   });
   const roadStops = busStops.map(({ id, name, letter, towards, smsCode, lat, lon }) => {
-    const description = towards && `Towards ${towards}`;
+    const description = towards && `Towards ${towards.replaceAll(' Or ', ' or ')}`;
     return {
       id,
       name,

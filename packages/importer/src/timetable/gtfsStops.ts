@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { ColumnError, idColumn, numberColumn, textColumn } from '../tables';
+import { ColumnError, idColumn, latColumn, lonColumn, textColumn } from '../tables';
 import type { GtfsArchive } from './openGtfs';
 import type { Stops } from './stopTables';
 import type { BusStopRow, PlatformRow, StationRow } from './tables';
@@ -11,8 +11,8 @@ const STOP_LOCATION_TYPES = ['', '0'];
 const stopRowSchema = z.object({
   stop_id: idColumn,
   stop_name: idColumn,
-  stop_lat: numberColumn.pipe(z.number().min(-90).max(90)),
-  stop_lon: numberColumn.pipe(z.number().min(-180).max(180)),
+  stop_lat: latColumn,
+  stop_lon: lonColumn,
   location_type: z.enum(['', '0', '1', '2', '3', '4']),
   parent_station: textColumn,
   stop_code: textColumn.default(''),

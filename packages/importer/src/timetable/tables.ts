@@ -6,6 +6,8 @@ import {
   defineTable,
   idColumn,
   integerColumn,
+  latColumn,
+  lonColumn,
   numberColumn,
   textColumn,
   type RowOf,
@@ -15,8 +17,8 @@ import { serviceTimeColumn } from './serviceTime';
 export const stationsTable = defineTable('stations.csv', {
   id: idColumn,
   name: idColumn,
-  lat: numberColumn,
-  lon: numberColumn,
+  lat: latColumn,
+  lon: lonColumn,
   /** `1`, `2/3`, `tram` or empty. */
   zone: textColumn,
 });
@@ -28,16 +30,16 @@ export const platformsTable = defineTable('platforms.csv', {
   code: textColumn,
   description: textColumn,
   crs: textColumn,
-  lat: numberColumn,
-  lon: numberColumn,
+  lat: latColumn,
+  lon: lonColumn,
 });
 export type PlatformRow = RowOf<typeof platformsTable>;
 
 export const busStopsTable = defineTable('bus-stops.csv', {
   id: idColumn,
   name: idColumn,
-  lat: numberColumn,
-  lon: numberColumn,
+  lat: latColumn,
+  lon: lonColumn,
   letter: textColumn,
   /** Without the word "Towards". */
   towards: textColumn,

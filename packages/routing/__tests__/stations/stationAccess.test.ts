@@ -55,6 +55,12 @@ test('lists the lifts of an exit in the order taken', () => {
   expect(listIds(path.lifts)).toEqual(['B', 'A']);
 });
 
+test('with no access option, an escalator is preferred to an equally fast lift', () => {
+  const stations = buildStations(['street lift:A 60 P1', 'street escalator 60 P1']);
+
+  expect(stations.getAccess('unrestricted').findPath(ENTRY).lifts).toEqual([]);
+});
+
 describe('with a broken lift', () => {
   const stations = buildStations([
     'street lift:A 60 hall',

@@ -63,6 +63,13 @@ export class StationNetwork {
     return this.liftsById.get(liftId);
   }
 
+  /** Whether a change between the two stations, even by the street, continues the same fare. */
+  isFareContinued(fromStationId: string, toStationId: string): boolean {
+    const [from, to] = [this.findStation(fromStationId), this.findStation(toStationId)];
+    if (!from || !to) return false;
+    return (from.hubId ?? from.id) === (to.hubId ?? to.id) || from.fareLinkIds.includes(to.id);
+  }
+
   /** A lift fault never stops a traveller who has no access option, so `unrestricted` ignores it. */
   getAccess(profile: PathProfile, brokenLiftIds: Iterable<string> = []): StationAccess {
     const excludedLiftIds = new Set(profile === 'unrestricted' ? [] : brokenLiftIds);

@@ -59,10 +59,16 @@ export function listUsableEdges<Node>(
   edges: readonly PathEdge<Node>[],
   { profile, brokenLiftIds }: PathConstraints,
 ): PathEdge<Node>[] {
-  return edges.filter(
+  const usableEdges = edges.filter(
     ({ type, liftId }) =>
       ALLOWED_TYPES[profile].has(type) && !(liftId && brokenLiftIds?.has(liftId)),
   );
+  // The first of two equally fast edges is taken, and most travellers take the escalator.
+  return profile === 'unrestricted'
+    ? usableEdges.sort(
+        (first, second) => Number(first.type === 'lift') - Number(second.type === 'lift'),
+      )
+    : usableEdges;
 }
 
 /**

@@ -32,6 +32,8 @@ export interface StationRecord extends StationSummary, StationFacilities {
   naptanIds: string[];
   /** Set where the feed groups several of our stations under one id, as at West Hampstead. */
   hubId: string | null;
+  /** The stations to which a walk on the street continues the same fare. */
+  fareLinkIds: string[];
   /** False for a station outside the topology, whose lifts the live feed does not report. */
   hasLiftStatus: boolean;
   lifts: Lift[];

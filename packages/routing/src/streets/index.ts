@@ -13,6 +13,3 @@ export * from './StreetNetwork';
 export * from './walking';
 export type { WalkOptions } from './WalkRouter';
 export * from './Ways';
-
-// The importer depends on this package alone.
-export { cycleProfileSchema } from '@alight/core';

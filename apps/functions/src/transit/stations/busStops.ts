@@ -38,7 +38,7 @@ function buildBusStop(
     lat,
     lon,
     letter: platformCode || null,
-    towards: description.replace(/^Towards /, '').replaceAll(' Or ', ' or ') || null,
+    towards: description.replace(/^Towards /, '') || null,
     lineIds: timetable
       .listSiteLines(id)
       .map((line) => line.id)
