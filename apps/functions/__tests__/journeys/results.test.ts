@@ -79,6 +79,31 @@ describe('options', () => {
     expect(journeys.find(({ labels }) => labels.includes('fewestChanges')).changeCount).toBe(0);
   });
 
+  test.each([
+    [BRIXTON, 'HUBHX5', 'victoria,piccadilly'],
+
+    ['HUBRMD', 'HUBSRA', 'mildmay'],
+  ])('%s to %s offers the slower, cheaper %s', async (from, to, expectedRoute) => {
+    const { journeys } = await requestJourneys(from, to);
+
+    expect(journeys.map((journey) => listLineIds(journey).join())).toContain(expectedRoute);
+  });
+
+  test('the Heathrow Express, which has no zonal fare, comes with a journey that has one', async () => {
+    const { journeys } = await requestJourneys('HUBPAD', 'HUBHX5');
+
+    expect(journeys.slice(0, 2).map(({ farePence }) => farePence)).toEqual([
+      null,
+      expect.any(Number),
+    ]);
+  });
+
+  test('no ride is offered that needs more walking than walking all the way', async () => {
+    const { journeys } = await requestJourneys(BANK, '940GZZLUMMT');
+
+    expect(listRides(...journeys).filter(({ mode }) => mode === 'tube')).toEqual([]);
+  });
+
   test('no change is offered on top of a direct line', async () => {
     const { journeys } = await requestJourneys(BRIXTON, KINGS_CROSS);
 

@@ -21,6 +21,13 @@ export class Raptor {
    * `slackSeconds` of it. The earliest end comes first, and among equal ends the fewest rides.
    */
   findPaths(query: SearchQuery, maxRideCount: number): Path[] {
+    const { filter, originWalks, destinationWalks } = query.space;
+    const endWalks = query.direction.sign > 0 ? destinationWalks : originWalks;
+    if (
+      maxRideCount === 0 ||
+      ![...endWalks.keys()].some((stopIndex) => filter.hasLineAt(stopIndex))
+    )
+      return [];
     return sortPaths(new Search(this.timetable, this.buffers, query).searchInRounds(maxRideCount));
   }
 

@@ -36,7 +36,7 @@ export interface SearchQuery {
   startStopIndex?: number;
   /** From a search in the opposite direction over the same space, or over a superset of it. */
   limits?: StopLimits;
-  /** From `computeLowerBounds`, for an interval that contains this query's. */
+  /** From `computeLowerBounds`, for an interval that contains this query's. Higher values lose paths. */
   lowerBounds?: Int32Array;
 }
 

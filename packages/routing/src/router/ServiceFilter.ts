@@ -17,6 +17,15 @@ export class ServiceFilter {
     return this.isLineUsable[lineIndex]!;
   }
 
+  hasLineAt(stopIndex: number): boolean {
+    const { timetable } = this;
+    return timetable
+      .listStopCalls(stopIndex)
+      .some((callIndex) =>
+        this.hasLine(timetable.getLineIndex(timetable.getCallPatternIndex(callIndex))),
+      );
+  }
+
   hasTrip(tripIndex: number): boolean {
     return this.excludedTrips.length === 0 || !this.excludedTrips.includes(tripIndex);
   }

@@ -1,13 +1,12 @@
-import { SECONDS_PER_MINUTE } from '@alight/core';
+import { SECONDS_PER_MINUTE, TRANSIT_MODES, type TransitMode } from '@alight/core';
 
 import type { Timetable, TimetableLine } from '../timetable';
 import { getEndSeconds, reverseDirection, type Direction } from './direction';
+import { estimateRemainingSeconds } from './estimateRemainingSeconds';
 import { buildItinerary, scheduleItinerary, type Itinerary } from './Itinerary';
-import { TYPICAL_BOUND_RATIO } from './lowerBounds';
 import type { Raptor } from './Raptor';
-import { listRideCalls } from './Ride';
 import { searchFastestPath } from './searchFastestPath';
-import type { Path, SearchQuery, SearchSpace } from './SearchQuery';
+import type { SearchQuery, SearchSpace } from './SearchQuery';
 import { UNREACHABLE } from './StopLabels';
 import type { WalkingRates } from './TransferModel';
 
@@ -17,8 +16,22 @@ const CHANGE_PENALTY_SECONDS = 4 * SECONDS_PER_MINUTE;
 const WALK_PENALTY_FACTOR = 0.5;
 const LIFT_PENALTY_SECONDS = 5 * SECONDS_PER_MINUTE;
 const LEAST_WALKING_FACTOR = 3;
-const MAX_BUS_RIDE_COUNT = 2;
+/** A cheaper or simpler journey may take twice as long, up to this much more. */
+const MAX_EXTRA_SECONDS = 30 * SECONDS_PER_MINUTE;
+/** A cheaper train can be both slower and half-hourly. */
+const RAIL_EXTRA_SECONDS = 50 * SECONDS_PER_MINUTE;
+const MAX_SIMPLE_RIDE_COUNT = 2;
+const BUS_FARE_MODES: TransitMode[] = ['bus', 'tram'];
+/** National Rail has its own fares, and the Elizabeth line has a premium at Heathrow. */
+const HIGHER_FARE_MODES: TransitMode[][] = [['national-rail'], ['national-rail', 'elizabeth-line']];
 const MAX_ITINERARY_COUNT = 16;
+
+interface SlowerSearch {
+  modes: readonly TransitMode[];
+  maxRideCount: number;
+  /** Extends the deadline. */
+  extraSeconds: number;
+}
 
 export interface ItineraryQuery {
   space: SearchSpace;
@@ -94,43 +107,25 @@ function listVariantQueries(
   return [...withoutOneLine, leastWalking, ...fewestLifts];
 }
 
-/** Buses and trams have the lowest fare and need no lift, so they may take twice as long. */
-function buildBusQuery(query: SearchQuery, fastest: Itinerary): SearchQuery {
-  return {
-    ...query,
-    space: excludeLines(query.space, ({ mode }) => mode !== 'bus' && mode !== 'tram'),
-
-    deadlineSeconds: query.deadlineSeconds + fastest.arriveSeconds - fastest.departSeconds,
+/** Lists the searches for cheaper or simpler journeys, for which travellers accept a longer time. */
+function listSlowerSearches(timetable: Timetable, fastest: Itinerary): SlowerSearch[] {
+  const { rides, departSeconds, arriveSeconds } = fastest;
+  const extraSeconds = Math.min(arriveSeconds - departSeconds, MAX_EXTRA_SECONDS);
+  const usedModes = rides.map(({ lineIndex }) => timetable.lines[lineIndex]!.mode);
+  const byBus = { modes: BUS_FARE_MODES, extraSeconds, maxRideCount: MAX_SIMPLE_RIDE_COUNT };
+  const withFewerRides = {
+    modes: TRANSIT_MODES,
+    extraSeconds,
+    maxRideCount: Math.min(rides.length - 1, MAX_SIMPLE_RIDE_COUNT),
   };
-}
-
-/**
- * Scales the lower bounds by the least ratio that the fastest path has to them. They are then
- * estimates, which can lose an alternative; the fastest path's own stops keep their bounds.
- */
-function estimateRemainingSeconds(
-  timetable: Timetable,
-  path: Path,
-  query: SearchQuery,
-): Int32Array {
-  const { direction } = query;
-  const lowerBounds = query.lowerBounds!;
-  const ratios = path.rides.map((ride) => {
-    const remainingSeconds = path.endSeconds + getEndSeconds(ride, reverseDirection(direction));
-    const stopIndex = direction.sign > 0 ? ride.fromStopIndex : ride.toStopIndex;
-    return remainingSeconds / Math.max(1, lowerBounds[stopIndex]!);
-  });
-  const ratio = Math.min(TYPICAL_BOUND_RATIO, ...ratios);
-
-  const estimates = new Int32Array(lowerBounds.length);
-  for (let stopIndex = 0; stopIndex < estimates.length; stopIndex++) {
-    estimates[stopIndex] = lowerBounds[stopIndex]! * ratio;
-  }
-  for (const callIndex of path.rides.flatMap(listRideCalls)) {
-    const stopIndex = timetable.getCallStopIndex(callIndex);
-    estimates[stopIndex] = lowerBounds[stopIndex]!;
-  }
-  return estimates;
+  const byCheaperRail = HIGHER_FARE_MODES.filter((modes) =>
+    modes.some((mode) => usedModes.includes(mode)),
+  ).map((excludedModes) => ({
+    modes: TRANSIT_MODES.filter((mode) => mode !== 'bus' && !excludedModes.includes(mode)),
+    extraSeconds: RAIL_EXTRA_SECONDS,
+    maxRideCount: MAX_SIMPLE_RIDE_COUNT + 1,
+  }));
+  return [byBus, withFewerRides, ...byCheaperRail];
 }
 
 /**
@@ -149,11 +144,12 @@ export function findItineraries(
   const searchItineraries = (query: SearchQuery, maxRideCount = result.path.rides.length + 1) =>
     raptor.findPaths(query, maxRideCount).map(({ rides }) => buildItinerary(space, rides));
 
+  const estimates = estimateRemainingSeconds(timetable, result.path, result.query);
   const outward = searchItineraries({
     ...result.query,
     deadlineSeconds,
     slackSeconds: SLACK_SECONDS,
-    lowerBounds: estimateRemainingSeconds(timetable, result.path, result.query),
+    lowerBounds: estimates,
   });
   const inward = searchItineraries({
     space,
@@ -169,9 +165,18 @@ export function findItineraries(
   const variants = listVariantQueries(timetable, query, fastest, shouldMinimizeLifts).flatMap(
     (variant) => searchItineraries(variant),
   );
-  const byBus = searchItineraries(
-    buildBusQuery({ ...result.query, deadlineSeconds }, fastest),
-    MAX_BUS_RIDE_COUNT,
+
+  const slower = listSlowerSearches(timetable, fastest).flatMap(
+    ({ modes, maxRideCount, extraSeconds }) =>
+      searchItineraries(
+        {
+          ...result.query,
+          space: excludeLines(space, ({ mode }) => !modes.includes(mode)),
+          deadlineSeconds: deadlineSeconds + extraSeconds,
+          lowerBounds: estimates,
+        },
+        maxRideCount,
+      ),
   );
 
   const fastestByRideCount = outward.filter(
@@ -179,7 +184,7 @@ export function findItineraries(
       itinerary === outward.find(({ rides }) => rides.length <= itinerary.rides.length),
   );
   const others = keepBestByLines([...outward, ...inward], direction).slice(0, MAX_ITINERARY_COUNT);
-  return [...new Set([...fastestByRideCount, ...variants, ...byBus, ...others])].flatMap(
+  return [...new Set([...fastestByRideCount, ...variants, ...slower, ...others])].flatMap(
     (itinerary) => scheduleItinerary(timetable, space, itinerary, direction) ?? [],
   );
 }

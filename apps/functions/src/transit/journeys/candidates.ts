@@ -18,6 +18,9 @@ import {
 
 import { getPlanEpochMs, type PlanContext } from './PlanContext';
 
+const RIDE_PENALTY_SECONDS = 60;
+const SLOW_RIDE_PENALTY_SECONDS = 180;
+
 /** An itinerary with the figures by which the results are chosen. */
 export interface Candidate extends Itinerary {
   /** The arrival, or the negated departure of an arrive-by request: lower is better. */
@@ -26,6 +29,10 @@ export interface Candidate extends Itinerary {
   farePence: number | null;
   /** The stations and bus stops that each ride calls at. */
   siteIdsByRide: string[][];
+  /** Passes a site twice, or rides through the origin or destination. */
+  doublesBack: boolean;
+  /** What the rides must save to be worth taking: more for a bus, and under an access option. */
+  ridePenaltySeconds: number;
   /** Uses a line with severe delays, or with a part closure of unknown extent. */
   isUnreliable: boolean;
 }
@@ -45,6 +52,20 @@ function isLineUnreliable(
         getPlanEpochMs(context, times.arriveSeconds),
       ),
   );
+}
+
+/** A loop within one ride and a change at one site are not repeats. */
+function hasRepeatedSite(siteIdsByRide: string[][]): boolean {
+  const siteIds = siteIdsByRide
+    .flatMap((rideSiteIds) => [...new Set(rideSiteIds)])
+    .filter((siteId, index, all) => siteId !== all[index - 1]);
+  return new Set(siteIds).size < siteIds.length;
+}
+
+function getRidePenaltySeconds({ profile }: PlanContext, { mode }: TimetableLine): number {
+  return mode === 'bus' || profile !== 'unrestricted'
+    ? SLOW_RIDE_PENALTY_SECONDS
+    : RIDE_PENALTY_SECONDS;
 }
 
 function buildCandidate(context: PlanContext, itinerary: Itinerary): Candidate {
@@ -71,6 +92,11 @@ function buildCandidate(context: PlanContext, itinerary: Itinerary): Candidate {
     generalizedCost: getGeneralizedCost(itinerary, context.direction),
     farePence,
     siteIdsByRide,
+    doublesBack: hasRepeatedSite([[context.from.id], ...siteIdsByRide, [context.to.id]]),
+    ridePenaltySeconds: rides.reduce(
+      (sum, { lineIndex }) => sum + getRidePenaltySeconds(context, timetable.lines[lineIndex]!),
+      0,
+    ),
     isUnreliable: rides.some((ride) =>
       isLineUnreliable(context, timetable.lines[ride.lineIndex]!, ride),
     ),

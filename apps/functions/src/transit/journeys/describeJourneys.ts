@@ -11,6 +11,7 @@ import {
   type Leg,
   type RideLeg,
 } from '@alight/core';
+import { isStairFree } from '@alight/routing';
 
 import { describeRouteRide, listOnwardWalkLegs, listOriginWalkLegs } from './describeLegs';
 import { describeTimes } from './describeTimes';
@@ -34,8 +35,14 @@ export function buildJourneyId(legs: Leg[]): string {
 }
 
 /** An unknown count of stairs or escalators is not step-free. */
-export function isLegStepFree(leg: Leg): boolean {
-  if (!isRideLeg(leg)) return leg.steps.every(({ wayKind }) => wayKind !== 'steps');
+export function isLegStepFree({ profile }: PlanContext, leg: Leg): boolean {
+  if (!isRideLeg(leg)) {
+    // A foot tunnel is known to be step-free only if the walk was planned to be.
+    return (
+      isStairFree(profile) ||
+      leg.steps.every(({ wayKind }) => wayKind !== 'steps' && wayKind !== 'footTunnel')
+    );
+  }
   return (
     listStationPaths(leg).every(
       ({ stairCount, escalatorCount }) => stairCount === 0 && escalatorCount === 0,
@@ -44,15 +51,16 @@ export function isLegStepFree(leg: Leg): boolean {
 }
 
 function describeStepFreeLevel(
+  context: PlanContext,
   legs: Leg[],
-  requestNeeds: AccessNeeds,
 ): Pick<Journey, 'stepFree' | 'needsRamp'> {
-  if (!legs.every(isLegStepFree)) return { stepFree: 'none', needsRamp: false };
+  if (!legs.every((leg) => isLegStepFree(context, leg)))
+    return { stepFree: 'none', needsRamp: false };
   const rides = legs.filter(isRideLeg);
   const platforms = rides
     .flatMap(({ boarding, alighting }) => [boarding, alighting])
     .filter((platform) => platform !== null);
-  const needs: AccessNeeds = { ...requestNeeds, access: ['stepFreeVehicle'] };
+  const needs: AccessNeeds = { ...context.request, access: ['stepFreeVehicle'] };
   if (!platforms.every((platform) => canBoard(platform, needs)))
     return { stepFree: 'platform', needsRamp: false };
   return {
@@ -101,7 +109,7 @@ export function describeJourneys(
       walkMin: Math.round(candidate.walkSeconds / SECONDS_PER_MINUTE),
       liftCount: candidate.liftCount,
       access: request.access,
-      ...describeStepFreeLevel(legs, request),
+      ...describeStepFreeLevel(context, legs),
       labels: candidate === reliableAlternative ? ['avoidsDisruption'] : [],
       hasDisruption: legs.filter(isRideLeg).some(hasDisruption),
       isAdjustedForAccess: false,

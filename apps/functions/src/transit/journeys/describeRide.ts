@@ -15,6 +15,7 @@ import {
   type Stop,
 } from '@alight/routing';
 
+import { getCallHeadsign } from '../arrivals/getCallHeadsign';
 import { describeTimes } from './describeTimes';
 import { formatPlanTime, type PlanContext } from './PlanContext';
 import type { RidePathEnds } from './stationPathEnds';
@@ -84,7 +85,7 @@ export function describeRide(
     mode: line.mode,
     lineId: line.id,
     lineName: line.name,
-    towards: timetable.getHeadsign(timetable.getCallPatternIndex(ride.boardCall)),
+    towards: getCallHeadsign(timetable, ride.boardCall),
     fromId: getSiteId(from),
     toId: getSiteId(to),
     fromName: getName(from),

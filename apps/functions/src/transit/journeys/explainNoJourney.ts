@@ -2,7 +2,6 @@ import {
   addDays,
   DEFAULT_TRAVEL_OPTIONS,
   formatLondonIso,
-  getLondonDate,
   getLondonEpochMs,
   getServiceDate,
   isCustomOptions,
@@ -13,11 +12,11 @@ import {
   type NoJourneyReason,
   type TravelOptions,
 } from '@alight/core';
-import { isChristmasDay } from '@alight/routing';
 
 import type { Disruptions } from '../../live-feed';
 import { findJourneys } from './findJourneys';
 import { buildPlanContext, type PlanContext } from './PlanContext';
+import { isChristmasClosure } from './searchTransit';
 
 const SUGGESTED_CLOCK_SECONDS = 9 * SECONDS_PER_HOUR;
 /** Enough to pass Easter, the longest run of days without a weekday service. */
@@ -85,9 +84,7 @@ async function findRelaxation(context: PlanContext): Promise<Relaxation | undefi
 
 /** Finds a cause that is not part of the request. */
 async function findExternalReason(context: PlanContext): Promise<NoJourneyReason | undefined> {
-  const { referenceMs } = context;
-  if ([getLondonDate(referenceMs), getServiceDate(referenceMs)].some(isChristmasDay))
-    return 'christmasDay';
+  if (isChristmasClosure(context)) return 'christmasDay';
   if (
     !(await hasJourney(
       context,

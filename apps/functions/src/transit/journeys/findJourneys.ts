@@ -1,4 +1,10 @@
-import { getEpochMs, MAX_JOURNEY_COUNT, type AccessAdjustment, type Journey } from '@alight/core';
+import {
+  getEpochMs,
+  MAX_JOURNEY_COUNT,
+  SECONDS_PER_MINUTE,
+  type AccessAdjustment,
+  type Journey,
+} from '@alight/core';
 
 import { describeJourneys } from './describeJourneys';
 import { labelJourneys } from './labelJourneys';
@@ -21,7 +27,8 @@ export async function findJourneys(context: PlanContext): Promise<JourneyResults
   );
   const transit = await searchTransit(context, {
     maxCount: MAX_JOURNEY_COUNT - streetJourneys.length,
-    maxStreetMeters: (walkingJourney?.legs[0].distanceMeters ?? Infinity) * MAX_WALK_FRACTION,
+    maxWalkSeconds:
+      (walkingJourney?.durationMin ?? Infinity) * SECONDS_PER_MINUTE * MAX_WALK_FRACTION,
   });
 
   const getRank = ({ departAt, arriveAt }: Journey) =>

@@ -32,6 +32,11 @@ function getPaging(journeys: Journey[]): Pick<JourneysResponse, 'earlier' | 'lat
   };
 }
 
+/** Boxing Day has a reduced service even when its bank holiday moves to a weekday. */
+function hasHolidayService(date: string): boolean {
+  return isBankHoliday(date) || date.endsWith('-12-26');
+}
+
 function buildResponse(
   { network, disruptions, referenceMs }: PlanContext,
   results: JourneyResults,
@@ -41,7 +46,7 @@ function buildResponse(
     ...results,
     ...getPaging(results.journeys),
     isApproximate: network.timetable.isApproximate,
-    isBankHoliday: [...new Set(instants.map(getServiceDate))].some(isBankHoliday),
+    isBankHoliday: [...new Set(instants.map(getServiceDate))].some(hasHolidayService),
     liftStatusUpdatedAt: disruptions.isLiftStatusAvailable ? disruptions.liftStatusUpdatedAt : null,
   };
 }

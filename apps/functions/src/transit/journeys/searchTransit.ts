@@ -1,4 +1,5 @@
 import {
+  getLondonDate,
   getServiceDate,
   isStepFreeRequired,
   SECONDS_PER_HOUR,
@@ -32,8 +33,8 @@ export interface TransitResult {
 
 export interface TransitLimits {
   maxCount: number;
-  /** A journey that walks further than this on the street is no better than walking all the way. */
-  maxStreetMeters: number;
+  /** A journey that walks for longer than this is no better than walking all the way. */
+  maxWalkSeconds: number;
 }
 
 interface Restrictions {
@@ -123,13 +124,14 @@ function isLastingClosure(context: PlanContext, closure: Closure): boolean {
   );
 }
 
-function getStreetMeters(
-  { originWalks, destinationWalks }: SearchSpace,
-  { rides, transfers }: Candidate,
-): number {
-  const endMeters =
-    originWalks.get(rides[0]!.fromStopIndex)! + destinationWalks.get(rides.at(-1)!.toStopIndex)!;
-  return transfers.reduce((sum, { streetMeters }) => sum + (streetMeters ?? 0), endMeters);
+function isDirectRide({ from, to }: PlanContext, { siteIdsByRide }: Candidate): boolean {
+  const [siteIds] = siteIdsByRide;
+  return siteIds![0] === from.id && siteIds!.at(-1) === to.id;
+}
+
+/** The closure runs from midnight until the first service of the next day. */
+export function isChristmasClosure({ referenceMs }: PlanContext): boolean {
+  return [getLondonDate(referenceMs), getServiceDate(referenceMs)].some(isChristmasDay);
 }
 
 /**
@@ -138,12 +140,11 @@ function getStreetMeters(
  */
 export async function searchTransit(
   context: PlanContext,
-  { maxCount, maxStreetMeters }: TransitLimits,
+  { maxCount, maxWalkSeconds }: TransitLimits,
 ): Promise<TransitResult> {
   const { network, request, from, to, referenceMs } = context;
   const usualSpace = network.router.buildSearchSpace(from, to, referenceMs, request);
-  if (isChristmasDay(getServiceDate(referenceMs)))
-    return { candidates: [], space: usualSpace, adjustments: [] };
+  if (isChristmasClosure(context)) return { candidates: [], space: usualSpace, adjustments: [] };
 
   const allClosures = listClosures(context);
   let restrictions: Restrictions = {
@@ -156,7 +157,7 @@ export async function searchTransit(
     const space = applyRestrictions(context, usualSpace, restrictions);
     const candidates = selectCandidates(
       listCandidates(context, space).filter(
-        (candidate) => getStreetMeters(space, candidate) <= maxStreetMeters,
+        (candidate) => candidate.walkSeconds <= maxWalkSeconds || isDirectRide(context, candidate),
       ),
       maxCount,
       isStepFreeRequired(request.access),

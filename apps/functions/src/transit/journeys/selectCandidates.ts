@@ -2,7 +2,6 @@ import { SECONDS_PER_MINUTE } from '@alight/core';
 
 import type { Candidate } from './candidates';
 
-const MIN_GAIN_PER_CHANGE_SECONDS = SECONDS_PER_MINUTE;
 const MIN_DOUBLING_BACK_GAIN_SECONDS = 5 * SECONDS_PER_MINUTE;
 const MIN_WALK_SAVING_SECONDS = 5 * SECONDS_PER_MINUTE;
 const MIN_DURATION_SAVING_SECONDS = 2 * SECONDS_PER_MINUTE;
@@ -27,13 +26,19 @@ const RELIABILITY: Criterion = {
 };
 const LIFTS: Criterion = { getValue: ({ liftCount }) => liftCount, minSaving: 1, allowance: 0.75 };
 const COMMON_CRITERIA: Criterion[] = [
-  { getValue: getDurationSeconds, minSaving: MIN_DURATION_SAVING_SECONDS, allowance: 0.25 },
-  { getValue: ({ rides }) => rides.length, minSaving: 1, allowance: 0.4 },
+  { getValue: ({ farePence }) => Number(farePence === null), minSaving: 1, allowance: Infinity },
   {
+    getValue: (candidate) => getDurationSeconds(candidate) + candidate.ridePenaltySeconds,
+    minSaving: MIN_DURATION_SAVING_SECONDS,
+    allowance: 0.25,
+  },
+  { getValue: ({ rides }) => rides.length, minSaving: 1, allowance: 0.4 },
+  // A long bus ride is nearly always the cheapest, so the cheapest quick journey is chosen too.
+  ...[0.3, 1].map((allowance): Criterion => ({
     getValue: ({ farePence }) => farePence ?? Infinity,
     minSaving: MIN_FARE_SAVING_PENCE,
-    allowance: 1,
-  },
+    allowance,
+  })),
   {
     getValue: ({ walkSeconds }) => walkSeconds,
     minSaving: MIN_WALK_SAVING_SECONDS,
@@ -48,31 +53,26 @@ function getDurationSeconds({
   return arriveSeconds - departSeconds;
 }
 
-function doublesBack({ siteIdsByRide }: Candidate): boolean {
-  const siteIds = siteIdsByRide.flat().filter((siteId, index, all) => siteId !== all[index - 1]);
-  return siteIdsByRide.length > 1 && new Set(siteIds).size < siteIds.length;
-}
-
 /** `simpler` omits some of the candidate's rides, and the candidate gains nothing by them. */
 function hasPointlessChange(
   candidate: Candidate,
   simpler: Candidate,
   shouldMinimizeLifts: boolean,
 ): boolean {
-  const extraRideCount = candidate.rides.length - simpler.rides.length;
   return (
-    extraRideCount > 0 &&
+    candidate.rides.length > simpler.rides.length &&
     simpler.rides.every(({ lineIndex }) =>
       candidate.rides.some((ride) => ride.lineIndex === lineIndex),
     ) &&
-    simpler.endSeconds - candidate.endSeconds < extraRideCount * MIN_GAIN_PER_CHANGE_SECONDS &&
+    simpler.endSeconds - candidate.endSeconds <
+      candidate.ridePenaltySeconds - simpler.ridePenaltySeconds &&
     simpler.walkSeconds - candidate.walkSeconds < MIN_WALK_SAVING_SECONDS &&
     !(shouldMinimizeLifts && candidate.liftCount < simpler.liftCount)
   );
 }
 
 function removePointless(candidates: Candidate[], shouldMinimizeLifts: boolean): Candidate[] {
-  const directCandidates = candidates.filter((candidate) => !doublesBack(candidate));
+  const directCandidates = candidates.filter(({ doublesBack }) => !doublesBack);
   const directEndSeconds = Math.min(...directCandidates.map(({ endSeconds }) => endSeconds));
   return candidates
     .filter(
@@ -140,8 +140,8 @@ export function selectCandidates(
   const candidates = removePointless(allCandidates, shouldMinimizeLifts).sort(
     (a, b) => a.generalizedCost - b.generalizedCost,
   );
-  const getRank = ({ endSeconds, rides }: Candidate) =>
-    endSeconds + rides.length * MIN_GAIN_PER_CHANGE_SECONDS;
+  const getRank = ({ endSeconds, ridePenaltySeconds }: Candidate) =>
+    endSeconds + ridePenaltySeconds;
   const [fastest] = candidates.toSorted((a, b) => getRank(a) - getRank(b));
   if (!fastest) return [];
 

@@ -3,7 +3,6 @@ import {
   TRANSIT_MODES,
   WALKING_METERS_PER_SECOND,
   type Journey,
-  type StreetLeg,
 } from '@alight/core';
 
 import { planCycleRoutes } from '../cycle-routes/planCycleRoutes';
@@ -16,13 +15,11 @@ const MAX_ALTERNATIVE_WALK_METERS = 3000;
 const MAX_ALTERNATIVE_CYCLE_METERS = 25_000;
 const MAX_WALK_METERS = 25_000;
 
-export type WalkingJourney = Journey & { legs: [StreetLeg] };
-
 function hasTransitMode({ request }: PlanContext): boolean {
   return TRANSIT_MODES.some((mode) => request.modes.includes(mode));
 }
 
-export function findWalkingJourney(context: PlanContext): WalkingJourney | undefined {
+export function findWalkingJourney(context: PlanContext): Journey | undefined {
   const { request, from, to } = context;
   const maxMeters = hasTransitMode(context) ? MAX_ALTERNATIVE_WALK_METERS : MAX_WALK_METERS;
   if (!request.modes.includes('walking') || getDistanceMeters(from, to) > maxMeters)
@@ -46,7 +43,7 @@ export function findWalkingJourney(context: PlanContext): WalkingJourney | undef
     walkMin: leg.durationMin,
     liftCount: 0,
     access: request.access,
-    stepFree: isLegStepFree(leg) ? 'vehicle' : 'none',
+    stepFree: isLegStepFree(context, leg) ? 'vehicle' : 'none',
     needsRamp: false,
     labels: [],
     hasDisruption: false,
