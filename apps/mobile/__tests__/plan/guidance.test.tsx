@@ -1,5 +1,6 @@
 import { getEpochMs, MS_PER_MINUTE } from '@alight/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { FakePushService } from '../../../../dev/mobile/FakePushService';
 import { pressControl } from '../../../../test/support/controls';
@@ -30,6 +31,15 @@ test('shows the current step and the next', async () => {
 
   expect(getStepHeading(/^Take the Victoria line towards/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Then: Get off at Green Park')).toBeOnTheScreen();
+});
+
+test('starts at the first step of a journey that was left open past its arrival', async () => {
+  await openGreenParkJourney();
+  await advanceMinutes(90);
+
+  await pressControl('Start');
+
+  expect(getStepHeading(/^Take the Victoria line/)).toBeOnTheScreen();
 });
 
 test('advances by the clock with no signal', async () => {
@@ -114,6 +124,18 @@ test('explains refused notifications and still guides', async () => {
 
   expect(await screen.findByLabelText(/^Notifications are off/)).toBeOnTheScreen();
   expect(getStepHeading(/^Take the Victoria line/)).toBeOnTheScreen();
+});
+
+test('schedules the alerts on return from allowing notifications', async () => {
+  const { push } = await startGuidance({ services: { push: new FakePushService('denied') } });
+  const addEventListener = jest.spyOn(AppState, 'addEventListener');
+  await pressControl(/^Notifications are off.*Open settings$/);
+  const [, notifyAppState] = addEventListener.mock.lastCall;
+
+  push.permission = 'granted';
+  await act(async () => notifyAppState('active'));
+
+  await waitFor(() => expect(push.listScheduledAlerts()).toHaveLength(2));
 });
 
 test('opens the lift fallback offline from the step that needs the lift', async () => {

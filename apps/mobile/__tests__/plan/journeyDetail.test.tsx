@@ -55,7 +55,7 @@ describe('steps', () => {
     await openJourney(/minutes, Metropolitan line, leave/);
 
     expect(
-      screen.getByLabelText(/^Getting off at Wembley Park: .*Where to board: .*cars/),
+      screen.getByLabelText(/^Getting off at Wembley Park: .*Where to board: .*car 4/),
     ).toBeOnTheScreen();
   });
 
@@ -139,6 +139,21 @@ describe('live disruptions', () => {
     await screen.findByLabelText(/^Minor delays/);
 
     expect(screen.queryByText('This journey uses it.')).toBeNull();
+  });
+
+  test('names a line that closes while the journey is open', async () => {
+    const app = await openGreenParkJourney();
+
+    app.setScenario({ lineStatuses: [{ lineId: 'jubilee', severity: 2 }] });
+    await advanceMinutes(1);
+
+    expect(await screen.findByText('Jubilee line: Closed.')).toBeOnTheScreen();
+  });
+
+  test('says when the feed omits one of its lines', async () => {
+    await openGreenParkJourney({ scenario: { omittedLineIds: ['jubilee'] } });
+
+    expect(await screen.findByText('Status unavailable.')).toBeOnTheScreen();
   });
 
   test('says at its top when lift status is unavailable', async () => {

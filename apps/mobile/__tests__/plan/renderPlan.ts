@@ -1,4 +1,5 @@
 import { MS_PER_MINUTE } from '@alight/core';
+import { waitFor } from '@testing-library/react-native';
 
 import { fillPlan, openJourney, STEP_FREE } from '../../../../test/support/planDriver';
 import { advanceClock, installPollingClock } from '../../../../test/support/pollingClock';
@@ -7,15 +8,14 @@ import { renderApp } from '../../../../test/support/renderApp';
 const WEEKDAY_MORNING = '2026-06-09T09:41:00+01:00';
 
 /** Opens the Plan tab on a weekday morning. `services.api.postJson` is a mock that calls the server. */
-export async function renderPlan(options = {}) {
+export function renderPlan(options = {}) {
   installPollingClock();
   jest.setSystemTime(new Date(WEEKDAY_MORNING));
-  const app = await renderApp({
+  return renderApp({
+    launchUrl: 'alight://journeys',
     wrapApi: (api) => ({ ...api, postJson: jest.fn(api.postJson) }),
     ...options,
   });
-  await app.openTab('Plan');
-  return app;
 }
 
 /** Opens the step-free journey from Brixton to Wembley Park that changes at Green Park. */
@@ -23,6 +23,10 @@ export async function openGreenParkJourney(options = {}) {
   const app = await renderPlan(options);
   await fillPlan('Brixton', 'Wembley Park', { ...STEP_FREE, modes: ['tube'] });
   await openJourney(/Victoria line, then Jubilee line/);
+  // A poll that falls due during a request is skipped.
+  await waitFor(() =>
+    expect(app.services.queryClient.isFetching({ queryKey: ['status'] })).toBe(0),
+  );
   return app;
 }
 

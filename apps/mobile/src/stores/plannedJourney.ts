@@ -1,4 +1,5 @@
 import {
+  accessAdjustmentSchema,
   isRideLeg,
   journeySchema,
   requestTimeSchema,
@@ -24,6 +25,7 @@ export type JourneyQuery = z.infer<typeof journeyQuerySchema>;
 
 export const plannedJourneySchema = journeyQuerySchema.extend({
   journey: journeySchema,
+  adjustments: z.array(accessAdjustmentSchema),
   /** The time of the disruptions that are stored on the journey's legs. */
   plannedAtMs: z.number(),
   wasLiftStatusAvailable: z.boolean(),
@@ -48,7 +50,7 @@ export function getRouteKey({ from, to, journey }: PlannedJourney): string {
 
 export function listPlannedJourneys(
   { from, to, when, options }: JourneyQuery,
-  { journeys, liftStatusUpdatedAt }: JourneysResponse,
+  { journeys, adjustments, liftStatusUpdatedAt }: JourneysResponse,
   plannedAtMs: number,
 ): PlannedJourney[] {
   const wasLiftStatusAvailable = liftStatusUpdatedAt !== null;
@@ -58,6 +60,7 @@ export function listPlannedJourneys(
     when,
     options,
     journey,
+    adjustments,
     plannedAtMs,
     wasLiftStatusAvailable,
     isRetimed: false,

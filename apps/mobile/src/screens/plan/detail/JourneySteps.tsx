@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { PlannedJourney } from '../../../stores/plannedJourney';
 import { spacing } from '../../../theme';
 import { Banner, SectionHeading } from '../../../ui';
+import { AdjustmentBanners } from '../journey/AdjustmentBanners';
 import { BlockedJourneyBanner } from '../journey/BlockedJourneyBanner';
 import { DataFreshnessBanners } from '../journey/DataFreshnessBanners';
 import { listBlockingDisruptions } from '../journey/disruptions';
@@ -39,8 +40,16 @@ export function JourneySteps({ planned }: { planned: PlannedJourney }) {
   return (
     <BottomSheetScrollView key={blockingDisruptions.length} contentContainerStyle={styles.content}>
       <JourneySummary journey={journey} destinationName={planned.to.name} />
-      {blockingDisruptions.length > 0 && <BlockedJourneyBanner disruptions={blockingDisruptions} />}
+      {blockingDisruptions.length > 0 && (
+        <BlockedJourneyBanner legs={journey.legs} disruptions={blockingDisruptions} />
+      )}
       <DataFreshnessBanners live={live} />
+      {journey.isAdjustedForAccess && (
+        <AdjustmentBanners
+          adjustments={planned.adjustments}
+          message="This route avoids that station."
+        />
+      )}
       {planned.isRetimed && (
         <Banner
           icon="clock"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '../../../components/formatCount';
 import { useNow } from '../../../queries/useNow';
+import { spacing } from '../../../theme';
 import { Pill, Text, WrapRow } from '../../../ui';
 import { listBlockingDisruptions } from '../journey/disruptions';
 import { joinDetails } from '../journey/joinParts';
@@ -18,10 +19,10 @@ export function JourneySummary({
 }) {
   const nowMs = useNow(MS_PER_MINUTE);
   const { durationMin, access, liftCount } = journey;
-  const pill = journey.isAdjustedForAccess ? ADJUSTED_PILL : findAccessPill(journey);
+  const accessPill = findAccessPill(journey);
   const isBlocked = listBlockingDisruptions(journey.legs).length > 0;
   return (
-    <View>
+    <View style={styles.summary}>
       <WrapRow style={styles.titleRow}>
         <Text
           role="heading"
@@ -30,7 +31,12 @@ export function JourneySummary({
         >
           {durationMin} min
         </Text>
-        {pill && !isBlocked && <Pill {...pill} />}
+        {!isBlocked && (
+          <WrapRow gap={6} style={styles.pills}>
+            {accessPill && <Pill {...accessPill} />}
+            {journey.isAdjustedForAccess && <Pill {...ADJUSTED_PILL} />}
+          </WrapRow>
+        )}
       </WrapRow>
       <Text variant="caption">
         {joinDetails([
@@ -45,5 +51,7 @@ export function JourneySummary({
 }
 
 const styles = StyleSheet.create({
+  summary: { gap: spacing.xs },
   titleRow: { justifyContent: 'space-between' },
+  pills: { maxWidth: '100%' },
 });

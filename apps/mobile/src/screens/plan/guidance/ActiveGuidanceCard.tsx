@@ -3,38 +3,51 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { useNow } from '../../../queries/useNow';
-import { useGuidanceStore } from '../../../stores/guidanceStore';
+import { useGuidanceStore, type Guidance } from '../../../stores/guidanceStore';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 import { Icon, Pressable, Text } from '../../../ui';
+import { formatBlockingCauses } from '../journey/disruptions';
 import { joinSpokenParts } from '../journey/joinParts';
-import { getStepIndex, isGuidanceExpired } from './guidanceProgress';
+import { useLiveJourney } from '../journey/useLiveJourney';
+import {
+  getOverrunMs,
+  getStepIndex,
+  isGuidanceExpired,
+  listBlockingDisruptionsAhead,
+} from './guidanceProgress';
 import { listGuidanceSteps } from './guidanceSteps';
 
 const CLOCK_INTERVAL_MS = 15 * MS_PER_SECOND;
 
 /** Returns the user to the journey in progress. Renders nothing when there is none. */
 export function ActiveGuidanceCard() {
-  const styles = useStyles();
-  const navigation = useNavigation();
   const guidance = useGuidanceStore((state) => state.guidance);
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   if (!guidance || isGuidanceExpired(guidance, nowMs)) return null;
+  return <GuidanceCard guidance={guidance} nowMs={nowMs} />;
+}
 
+function GuidanceCard({ guidance, nowMs }: { guidance: Guidance; nowMs: number }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { journey } = useLiveJourney(guidance.planned, getOverrunMs(guidance, nowMs));
+  const remainingSteps = listGuidanceSteps(journey).slice(getStepIndex(guidance, nowMs));
+  const warning = formatBlockingCauses(listBlockingDisruptionsAhead(remainingSteps), journey.legs);
   const heading = `On your way to ${guidance.planned.to.name}`;
-  const step = listGuidanceSteps(guidance.planned.journey)[getStepIndex(guidance, nowMs)];
+  const message = warning || remainingSteps[0]?.title;
   return (
     <Pressable
-      accessibilityLabel={joinSpokenParts([heading, step?.title])}
+      accessibilityLabel={joinSpokenParts([heading, message])}
       onPress={() => navigation.navigate('Guidance')}
-      style={styles.card}
+      style={[styles.card, warning !== '' && styles.blockedCard]}
     >
-      <Icon name="navigation" color="onPrimary" />
+      <Icon name={warning ? 'alert-triangle' : 'navigation'} color="onPrimary" />
       <View style={styles.text}>
         <Text variant="caption" color="onPrimary">
           {heading}
         </Text>
         <Text variant="rowTitle" color="onPrimary">
-          {step?.title}
+          {message}
         </Text>
       </View>
       <Icon name="chevron-right" size={18} color="onPrimary" />
@@ -52,5 +65,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.primary,
   },
+  blockedCard: { backgroundColor: colors.error },
   text: { flex: 1 },
 }));

@@ -1,10 +1,24 @@
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import { useGuidanceStore } from '../../../stores/guidanceStore';
 import { Banner, Text } from '../../../ui';
+import { ExactAlarmBanner } from '../../station/ExactAlarmBanner';
+import { useGuidanceActions } from './useGuidanceActions';
 
 export function GuidanceNotices() {
   const alertState = useGuidanceStore((state) => state.alertState);
+  const { rescheduleAlerts } = useGuidanceActions();
+
+  function openSettings() {
+    // One retry only: on Android the permission request itself changes AppState.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      subscription.remove();
+      rescheduleAlerts();
+    });
+    return Linking.openSettings();
+  }
+
   return (
     <>
       {alertState === 'denied' && (
@@ -13,7 +27,7 @@ export function GuidanceNotices() {
           icon="bell-off"
           title="Notifications are off,"
           message="so we can't tell you when to get off."
-          action={{ label: 'Open settings', onPress: () => Linking.openSettings() }}
+          action={{ label: 'Open settings', onPress: openSettings }}
         />
       )}
       {alertState === 'failed' && (
@@ -24,6 +38,7 @@ export function GuidanceNotices() {
           message="Keep an eye on the stops."
         />
       )}
+      {alertState === 'scheduled' && <ExactAlarmBanner />}
       <Text variant="caption">
         Steps follow the clock, so they work with no signal. If you are ahead or behind, use
         Previous and Next.

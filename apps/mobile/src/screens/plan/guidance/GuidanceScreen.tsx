@@ -30,9 +30,9 @@ import { GuidanceNotices } from './GuidanceNotices';
 import {
   findRideWithBrokenLift,
   getArrivalMs,
+  getOverrunMs,
   getStepIndex,
   listBlockingDisruptionsAhead,
-  selectNextStep,
   selectPreviousStep,
 } from './guidanceProgress';
 import { listGuidanceSteps } from './guidanceSteps';
@@ -54,10 +54,10 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
   const navigation = useNavigation();
   const openJourney = useOpenJourney();
   const { showToast } = useToast();
-  const { setGuidance } = useGuidanceActions();
+  const { setGuidance, advanceGuidance } = useGuidanceActions();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const { planned, delayMs, isPaused } = guidance;
-  const live = useLiveJourney(planned);
+  const live = useLiveJourney(planned, getOverrunMs(guidance, nowMs));
 
   const steps = listGuidanceSteps(live.journey);
   const stepIndex = getStepIndex(guidance, nowMs);
@@ -68,11 +68,6 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
   const { leg } = step;
   const blockingDisruptions = listBlockingDisruptionsAhead(steps.slice(stepIndex));
   const advisories = nextStep ? listDisruptions([leg]).filter(({ isBlocking }) => !isBlocking) : [];
-
-  const nextAction = {
-    label: step.kind === 'board' ? "I'm on board" : 'Next',
-    onPress: () => setGuidance(selectNextStep(guidance, stepIndex, Date.now())),
-  };
 
   function openFallback(ride: RideLeg) {
     navigation.navigate('LiftFallback', { ride, needs: planned.options });
@@ -109,7 +104,14 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
       }
       footer={
         <FooterActions
-          primary={nextStep ? nextAction : { label: 'Finish', onPress: endGuidance }}
+          primary={
+            nextStep
+              ? {
+                  label: step.kind === 'board' ? "I'm on board" : 'Next',
+                  onPress: () => advanceGuidance(guidance, stepIndex),
+                }
+              : { label: 'Finish', onPress: endGuidance }
+          }
           secondary={{
             icon: 'arrow-left',
             label: 'Previous',
@@ -122,6 +124,7 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
       <ProgressBar fraction={(stepIndex + 1) / steps.length} />
       {blockingDisruptions.length > 0 && (
         <BlockedJourneyBanner
+          legs={live.journey.legs}
           disruptions={blockingDisruptions}
           action={{ label: 'See what to do', onPress: openRemedy }}
         />

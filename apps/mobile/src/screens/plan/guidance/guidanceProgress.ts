@@ -73,3 +73,12 @@ export function findRideWithBrokenLift(
       disruptions.some(({ kind, stationId }) => kind === 'lift' && stationId === toId),
     );
 }
+
+/** How far the traveller is behind the plan. It keeps growing while guidance is paused. */
+export function getOverrunMs(
+  { planned, delayMs, selectedStepIndex, isPaused }: Guidance,
+  nowMs: number,
+): number {
+  const pausedStep = isPaused ? listGuidanceSteps(planned.journey)[selectedStepIndex] : undefined;
+  return Math.max(0, delayMs, pausedStep ? nowMs - pausedStep.startMs : 0);
+}

@@ -4,7 +4,10 @@ import type { PushService } from '../../../services/PushService';
 import { useServices } from '../../../services/Services';
 import { useGuidanceStore, type Guidance } from '../../../stores/guidanceStore';
 import type { PlannedJourney } from '../../../stores/plannedJourney';
+import { setLastOpenedJourney } from '../../../stores/savedJourneysStore';
+import { retimePastJourney } from '../journey/retimeJourney';
 import { listGuidanceAlerts } from './guidanceAlerts';
+import { selectNextStep } from './guidanceProgress';
 
 interface GuidanceChange {
   previous: Guidance | null;
@@ -40,9 +43,18 @@ export function useGuidanceActions() {
     updateAlerts({ previous, next });
   }
 
+  function startGuidance(openJourney: PlannedJourney) {
+    // Journey detail can stay open past the journey's arrival time.
+    const planned = retimePastJourney(openJourney, Date.now());
+    setLastOpenedJourney(planned);
+    setGuidance({ planned, delayMs: 0, selectedStepIndex: 0, isPaused: false });
+  }
+
   return {
     setGuidance,
-    startGuidance: (planned: PlannedJourney) =>
-      setGuidance({ planned, delayMs: 0, selectedStepIndex: 0, isPaused: false }),
+    advanceGuidance: (guidance: Guidance, stepIndex: number) =>
+      setGuidance(selectNextStep(guidance, stepIndex, Date.now())),
+    rescheduleAlerts: () => setGuidance(useGuidanceStore.getState().guidance),
+    startGuidance,
   };
 }

@@ -1,17 +1,19 @@
-import type { LegDisruption } from '@alight/core';
+import type { LegDisruption, RouteLeg } from '@alight/core';
 import { useEffect } from 'react';
 
 import { Banner, playHaptic, type Action } from '../../../ui';
 import { LIFT_ICON } from './accessIcons';
+import { formatBlockingCauses } from './disruptions';
 
 interface BlockedJourneyBannerProps {
+  legs: RouteLeg[];
   /** At least one. */
   disruptions: LegDisruption[];
   action?: Action;
 }
 
-export function BlockedJourneyBanner({ disruptions, action }: BlockedJourneyBannerProps) {
-  const title = [...new Set(disruptions.map((disruption) => `${disruption.title}.`))].join(' ');
+export function BlockedJourneyBanner({ legs, disruptions, action }: BlockedJourneyBannerProps) {
+  const title = formatBlockingCauses(disruptions, legs);
   const isLiftFault = disruptions.every(({ kind }) => kind === 'lift');
   useEffect(() => playHaptic('error'), [title]);
 
@@ -21,7 +23,7 @@ export function BlockedJourneyBanner({ disruptions, action }: BlockedJourneyBann
       tone="error"
       icon={isLiftFault ? LIFT_ICON : 'alert-triangle'}
       title={title}
-      message={isLiftFault ? 'This journey uses it.' : "You can't make this journey as planned."}
+      message={isLiftFault ? 'This journey uses it.' : 'You need another route.'}
       action={action}
     />
   );

@@ -1,4 +1,4 @@
-import { StaleBanner } from '../../../ui';
+import { Banner, StaleBanner } from '../../../ui';
 import { needsLiftStatus } from './disruptions';
 import { LiftStatusUnavailableBanner } from './LiftStatusUnavailableBanner';
 import type { LiveJourney } from './useLiveJourney';
@@ -10,6 +10,13 @@ export function DataFreshnessBanners({ live }: { live: LiveJourney }) {
     <>
       {isStale && <StaleBanner updatedAt={updatedAtMs} isOffline={isOffline} />}
       {needsLiftStatus(journey) && !isLiftStatusAvailable && <LiftStatusUnavailableBanner />}
+      {live.isServiceStatusMissing && (
+        <Banner
+          icon="help-circle"
+          title="Status unavailable."
+          message="There may be delays or closures that we cannot show."
+        />
+      )}
     </>
   );
 }

@@ -1,4 +1,7 @@
 import {
+  formatLineName,
+  formatLondonIso,
+  getEpochMs,
   getSeverityRule,
   isRideLeg,
   listLegDisruptions,
@@ -46,9 +49,13 @@ export function applyStatus<StoredLeg extends RouteLeg>(
   legs: StoredLeg[],
   access: AccessOption[],
   status: NetworkStatus,
+  overrunMs = 0,
 ): StoredLeg[] {
-  const getChanges = (leg: RouteLeg) =>
-    isRideLeg(leg) ? { disruptions: listLegDisruptions(leg, access, status) } : {};
+  function getChanges(leg: RouteLeg) {
+    if (!isRideLeg(leg)) return {};
+    const arriveAt = formatLondonIso(getEpochMs(leg.arriveAt) + overrunMs);
+    return { disruptions: listLegDisruptions({ ...leg, arriveAt }, access, status) };
+  }
   return legs.map((leg) => ({ ...leg, ...getChanges(leg) }));
 }
 
@@ -58,4 +65,15 @@ export function listDisruptions(legs: RouteLeg[]): LegDisruption[] {
 
 export function listBlockingDisruptions(legs: RouteLeg[]): LegDisruption[] {
   return listDisruptions(legs).filter((disruption) => disruption.isBlocking);
+}
+
+/** One sentence for each distinct disruption. `legs` supplies the name of a disrupted line. */
+export function formatBlockingCauses(disruptions: LegDisruption[], legs: RouteLeg[]): string {
+  function formatCause(disruption: LegDisruption): string {
+    const { kind, title } = disruption;
+    const ride = legs.filter(isRideLeg).find((leg) => leg.disruptions.includes(disruption));
+    if (kind === 'line' && ride) return `${formatLineName(ride.lineId)}: ${title}.`;
+    return kind === 'station' ? `You can't use ${title} at this time.` : `${title}.`;
+  }
+  return [...new Set(disruptions.map(formatCause))].join(' ');
 }

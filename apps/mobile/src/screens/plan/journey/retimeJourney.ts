@@ -62,6 +62,7 @@ export function retimePastJourney(planned: PlannedJourney, nowMs: number): Plann
   return {
     ...planned,
     when: null,
+    adjustments: [],
     isRetimed: true,
     journey: {
       ...shiftPeriod(journey),

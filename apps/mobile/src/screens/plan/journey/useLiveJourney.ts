@@ -1,8 +1,11 @@
-import type { Journey } from '@alight/core';
+import {
+  isRideLeg,
+  LIVE_REFETCH_INTERVAL_MS,
+  type Journey,
+  type NetworkStatus,
+} from '@alight/core';
 
-import { isOfflineError } from '../../../components/describeError';
-import { useIsOnline } from '../../../queries/useIsOnline';
-import { useStatus } from '../../../queries/useStatus';
+import { useStatusView } from '../../../queries/useStatusView';
 import type { PlannedJourney } from '../../../stores/plannedJourney';
 import { applyStatus } from './disruptions';
 
@@ -13,24 +16,39 @@ export interface LiveJourney {
   isOffline: boolean;
   isStale: boolean;
   isLiftStatusAvailable: boolean;
+  /** The feed reports nothing about stations, or about one of the journey's rail lines. */
+  isServiceStatusMissing: boolean;
 }
 
-/** Polls the network's status while the screen is focused, and applies it to `planned`. */
-export function useLiveJourney({
-  journey,
-  plannedAtMs,
-  wasLiftStatusAvailable,
-}: PlannedJourney): LiveJourney {
-  const { data, dataUpdatedAt, error } = useStatus();
-  const isOffline = !useIsOnline() || isOfflineError(error);
-  const newerStatus = dataUpdatedAt > plannedAtMs ? data : undefined;
+function lacksServiceStatus(
+  { legs }: Journey,
+  { lines, isStationStatusAvailable }: NetworkStatus,
+): boolean {
+  const lineIds = legs.filter(isRideLeg).map((ride) => ride.lineId);
+  return lines.some(
+    ({ id, severity }) => lineIds.includes(id) && (severity === null || !isStationStatusAvailable),
+  );
+}
+
+/**
+ * Polls the network's status while the screen is focused, and applies it to the journey.
+ * `overrunMs` is how far the traveller is behind the planned times.
+ */
+export function useLiveJourney(
+  { journey, plannedAtMs, wasLiftStatusAvailable }: PlannedJourney,
+  overrunMs = 0,
+): LiveJourney {
+  const { status, dataUpdatedAt, nowMs, isOffline, isStale } = useStatusView();
+  const newerStatus = dataUpdatedAt > plannedAtMs ? status : undefined;
+  const isPlanCurrent = nowMs - plannedAtMs < LIVE_REFETCH_INTERVAL_MS;
   return {
     journey: newerStatus
-      ? { ...journey, legs: applyStatus(journey.legs, journey.access, newerStatus) }
+      ? { ...journey, legs: applyStatus(journey.legs, journey.access, newerStatus, overrunMs) }
       : journey,
     updatedAtMs: Math.max(dataUpdatedAt, plannedAtMs),
     isOffline,
-    isStale: isOffline || error !== null,
+    isStale: isOffline || (isStale && !isPlanCurrent),
     isLiftStatusAvailable: newerStatus?.isLiftStatusAvailable ?? wasLiftStatusAvailable,
+    isServiceStatusMissing: status !== undefined && lacksServiceStatus(journey, status),
   };
 }

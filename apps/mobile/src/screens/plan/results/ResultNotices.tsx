@@ -1,15 +1,9 @@
-import type { AccessAdjustment, JourneysResponse } from '@alight/core';
+import type { JourneysResponse } from '@alight/core';
 
 import { Banner } from '../../../ui';
-import { LIFT_ICON } from '../journey/accessIcons';
+import { AdjustmentBanners } from '../journey/AdjustmentBanners';
 import { needsLiftStatus } from '../journey/disruptions';
 import { LiftStatusUnavailableBanner } from '../journey/LiftStatusUnavailableBanner';
-
-function formatAdjustment({ stationName, lifts }: AccessAdjustment): string {
-  if (lifts.length === 0) return `No step-free access at ${stationName}.`;
-  const liftNames = lifts.map((lift) => lift.name).join(', ');
-  return `${lifts.length === 1 ? 'Lift' : 'Lifts'} out at ${stationName} (${liftNames}).`;
-}
 
 export function ResultNotices({ response }: { response: JourneysResponse }) {
   const { journeys, adjustments, isBankHoliday, liftStatusUpdatedAt } = response;
@@ -21,15 +15,10 @@ export function ResultNotices({ response }: { response: JourneysResponse }) {
       {journeys.some(needsLiftStatus) && liftStatusUpdatedAt === null && (
         <LiftStatusUnavailableBanner />
       )}
-      {adjustments.map((adjustment) => (
-        <Banner
-          key={adjustment.stationId}
-          tone="warning"
-          icon={LIFT_ICON}
-          title={formatAdjustment(adjustment)}
-          message={hasJourneys ? avoidanceMessage : undefined}
-        />
-      ))}
+      <AdjustmentBanners
+        adjustments={adjustments}
+        message={hasJourneys ? avoidanceMessage : undefined}
+      />
       {hasJourneys && isBankHoliday && (
         <Banner
           icon="calendar"

@@ -6,30 +6,40 @@ import type { PlannedJourney } from '../../../stores/plannedJourney';
 import { spacing } from '../../../theme';
 import { Card, Icon, Pill, Text, WrapRow } from '../../../ui';
 import { LIFT_ICON } from '../journey/accessIcons';
-import { listDisruptions } from '../journey/disruptions';
+import { listBlockingDisruptions, listDisruptions, needsLiftStatus } from '../journey/disruptions';
 import { joinSpokenParts } from '../journey/joinParts';
-import { findDisruptionPill, type JourneyPill } from '../journey/journeyPills';
+import { findAccessPill, findDisruptionPill, type JourneyPill } from '../journey/journeyPills';
 import { describeLegs, formatJourneyTitle } from '../journey/journeyText';
 import { LegBadges } from '../journey/LegBadges';
 import { retimePastJourney } from '../journey/retimeJourney';
-import { useLiveJourney } from '../journey/useLiveJourney';
+import { useLiveJourney, type LiveJourney } from '../journey/useLiveJourney';
 import { useOpenJourney } from '../journey/useOpenJourney';
 
-const UNKNOWN_LIFTS_PILL: JourneyPill = { label: 'Lift status unavailable', icon: LIFT_ICON };
+function findUnknownStatusPill(live: LiveJourney): JourneyPill | undefined {
+  if (live.isStale || live.isServiceStatusMissing)
+    return { label: 'Status unavailable', icon: 'help-circle' };
+  const isLiftStatusMissing = needsLiftStatus(live.journey) && !live.isLiftStatusAvailable;
+  return isLiftStatusMissing ? { label: 'Lift status unavailable', icon: LIFT_ICON } : undefined;
+}
 
 export function StoredJourneyCard({ stored }: { stored: PlannedJourney }) {
   const openJourney = useOpenJourney();
   const planned = retimePastJourney(stored, useNow(MS_PER_MINUTE));
-  const { journey, isStale, isLiftStatusAvailable } = useLiveJourney(planned);
-  const isLiftStatusUnknown = journey.access.length > 0 && (isStale || !isLiftStatusAvailable);
-  const pill =
-    findDisruptionPill(listDisruptions(journey.legs)) ??
-    (isLiftStatusUnknown ? UNKNOWN_LIFTS_PILL : undefined);
+  const live = useLiveJourney(planned);
+  const { journey } = live;
+  const pill = findDisruptionPill(listDisruptions(journey.legs)) ?? findUnknownStatusPill(live);
+  const isBlocked = listBlockingDisruptions(journey.legs).length > 0;
+  const accessPill = isBlocked ? undefined : findAccessPill(journey);
   const title = formatJourneyTitle(planned);
 
   return (
     <Card
-      accessibilityLabel={joinSpokenParts([title, describeLegs(journey.legs), pill?.label])}
+      accessibilityLabel={joinSpokenParts([
+        title,
+        describeLegs(journey.legs),
+        accessPill?.label,
+        pill?.label,
+      ])}
       onPress={() => openJourney(planned)}
       style={styles.card}
     >
@@ -41,7 +51,10 @@ export function StoredJourneyCard({ stored }: { stored: PlannedJourney }) {
       </View>
       <WrapRow style={styles.legsRow}>
         <LegBadges legs={journey.legs} />
-        {pill && <Pill {...pill} />}
+        <WrapRow gap={6} style={styles.pills}>
+          {accessPill && <Pill {...accessPill} />}
+          {pill && <Pill {...pill} />}
+        </WrapRow>
       </WrapRow>
     </Card>
   );
@@ -51,5 +64,6 @@ const styles = StyleSheet.create({
   card: { paddingVertical: 14 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
+  pills: { maxWidth: '100%' },
   legsRow: { justifyContent: 'space-between' },
 });
