@@ -56,6 +56,12 @@ test('cycle feedback', async ({ app, page }) => {
     .fill('The right turn crosses two lanes of fast traffic.');
   await app.captureScreen('cycle-feedback');
 
+  await app.failRequests('**/postCycleFeedback');
+  await page.getByRole('button', { name: 'Send feedback' }).click();
+  await expect(page.getByText("Your feedback wasn't sent")).toBeVisible();
+  await app.captureScreen('cycle-feedback-error');
+  await app.restoreRequests('**/postCycleFeedback');
+
   await page.getByRole('button', { name: 'Send feedback' }).click();
   await expect(page.getByRole('heading', { name: 'Thanks for your feedback' })).toBeVisible();
   await app.captureScreen('cycle-feedback-sent');

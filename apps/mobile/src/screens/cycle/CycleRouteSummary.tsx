@@ -1,6 +1,7 @@
 import {
   CYCLE_PROFILE_NAMES,
   formatDistance,
+  isRideLeg,
   type CycleProfile,
   type CycleRoute,
 } from '@alight/core';
@@ -8,7 +9,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '../../components/formatCount';
 import { spacing } from '../../theme';
-import { FigureTile, SegmentedControl, TileRow, useAnnouncement } from '../../ui';
+import { Banner, FigureTile, SegmentedControl, TileRow, useAnnouncement } from '../../ui';
+import { describeShuttle } from './cycleDirections';
 
 interface CycleRouteSummaryProps {
   routes: CycleRoute[];
@@ -20,6 +22,8 @@ export function CycleRouteSummary({ routes, route, onProfileChange }: CycleRoute
   const spokenDuration = formatCount(route.durationMin, 'minute');
   const distance = formatDistance(route.distanceMeters);
   const trafficFreeShare = `${Math.round(route.trafficFreeShare * 100)}%`;
+  const shuttleLeg = route.legs.find(isRideLeg);
+  const shuttle = shuttleLeg && describeShuttle(shuttleLeg, route.isApproximate);
   useAnnouncement(`Cycle route, ${spokenDuration}, ${distance}, ${trafficFreeShare} traffic-free`);
 
   return (
@@ -45,6 +49,9 @@ export function CycleRouteSummary({ routes, route, onProfileChange }: CycleRoute
         <FigureTile size="large" label="Distance" value={distance} />
         <FigureTile size="large" label="Traffic-free" value={trafficFreeShare} />
       </TileRow>
+      {shuttle && (
+        <Banner icon={shuttle.icon} title={`${shuttle.title}.`} message={shuttle.subtitle} />
+      )}
     </View>
   );
 }

@@ -41,7 +41,7 @@ function describeStep(step: DirectionStep): CycleDirection {
   };
 }
 
-function describeShuttle(leg: RideLeg, isApproximate: boolean): CycleDirection {
+export function describeShuttle(leg: RideLeg, isApproximate: boolean): CycleDirection {
   const clockTime = `Leaves ${isApproximate ? 'about ' : ''}${formatLondonTime(leg.departAt)}`;
   const departure = leg.headwayMin === null ? clockTime : `Every ${leg.headwayMin} min`;
   return {
