@@ -52,6 +52,16 @@ test('says "No fault reported" with a time', async () => {
   expect(screen.getByText('Updated 09:41')).toBeTruthy();
 });
 
+test.each([
+  [{}, 'Zone 1 · Step-free'],
+  [JUBILEE_LIFT_FAULT, 'Zone 1'],
+])('under the scenario %j, the subtitle reads "%s"', async (scenario, expectedSubtitle) => {
+  await openAccess(GREEN_PARK, { scenario });
+  await screen.findByLabelText('Lift 1, No fault reported');
+
+  expect(screen.getByText(expectedSubtitle)).toBeTruthy();
+});
+
 test('reports no lift as working when the feed is old', async () => {
   await openAccess(GREEN_PARK, { scenario: { dataAgeSeconds: 600 } });
 

@@ -158,6 +158,12 @@ describe('line detail', () => {
     expect(await screen.findByLabelText('Kilburn, Lift out')).toBeOnTheScreen();
   });
 
+  test('says that lift status is unavailable above its step-free symbols', async () => {
+    await openLine('jubilee', { failingResources: ['liftOutages'] });
+
+    expect(await screen.findByText('Lift status is unavailable.')).toBeOnTheScreen();
+  });
+
   test("marks step-free access by the line's own platforms", async () => {
     await openLine('northern');
 

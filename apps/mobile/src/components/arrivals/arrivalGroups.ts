@@ -1,4 +1,10 @@
-import { groupItems, getLineInfo, RAIL_LINES, type Arrival } from '@alight/core';
+import {
+  groupItems,
+  getLineInfo,
+  RAIL_LINES,
+  SECONDS_PER_MINUTE,
+  type Arrival,
+} from '@alight/core';
 
 export interface ArrivalGroup {
   key: string;
@@ -13,6 +19,15 @@ export function removeRepeatedHeadways(arrivals: Arrival[]): Arrival[] {
     (arrival) =>
       arrival.headwayMin === undefined || routes.get(getRouteKey(arrival))?.[0] === arrival,
   );
+}
+
+/** The departures that a walk of `walkMin` can reach, or all of them if it reaches none. */
+export function listReachableArrivals(arrivals: Arrival[], walkMin = 0): Arrival[] {
+  const reachableArrivals = arrivals.filter(
+    ({ secondsAway, headwayMin }) =>
+      headwayMin !== undefined || secondsAway >= walkMin * SECONDS_PER_MINUTE,
+  );
+  return removeRepeatedHeadways(reachableArrivals.length > 0 ? reachableArrivals : arrivals);
 }
 
 /** In line order and then platform order, so that a refresh does not move the groups. */

@@ -52,7 +52,7 @@ export function useStationInfo(station: StationSummary) {
   return { info, query };
 }
 
-function countAccessFaults({ liftOutages, notices }: StationInfo): number {
+export function countAccessFaults({ liftOutages, notices }: StationInfo): number {
   return liftOutages.length + notices.filter(isStepFreeAccessSuspended).length;
 }
 

@@ -1,6 +1,6 @@
+import { useStatusView } from '../../queries/useStatusView';
 import { shadows } from '../../theme';
 import { Banner, StaleBanner } from '../../ui';
-import { useStatusView } from '../../queries/useStatusView';
 
 /** Says how old the status on the map is, when it cannot be refreshed. */
 export function MapStatusBanner() {

@@ -1,6 +1,7 @@
 import { useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { listReachableArrivals } from '../../components/arrivals/arrivalGroups';
 import { describeArrival } from '../../components/arrivals/arrivalText';
 import { ArrivalTime } from '../../components/arrivals/ArrivalTime';
 import { LineBadge } from '../../components/LineBadge';
@@ -29,8 +30,8 @@ const TITLE = 'Departures';
 /** The collapsed sheet's one stop, with its next departure while that is current. */
 function FeaturedStop({ ref, stop, onPress }: FeaturedStopProps) {
   const { arrivals, isStale } = useArrivals(stop.id);
-  const arrival = isStale ? undefined : arrivals[0];
-  const overline = stop.walkMin === undefined ? 'Favourite' : `Nearest · ${stop.walkMin} min walk`;
+  const arrival = isStale ? undefined : listReachableArrivals(arrivals, stop.walkMin)[0];
+  const overline = stop.walkMin === undefined ? 'Favourite' : `${stop.walkMin} min walk`;
 
   return (
     <Pressable

@@ -4,10 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import { LineBadge } from '../../components/LineBadge';
 import { findLayoutStation } from '../../components/schematic-map/layout';
 import type { StationBadgeKind } from '../../components/schematic-map/mapStatus';
-import { spacing } from '../../theme';
+import { STEP_FREE_LABELS } from '../../components/station/stationLabels';
+import { StepFreeSymbol } from '../../components/StepFreeSymbol';
+import { spacing, useIsLargeText } from '../../theme';
 import { ListRow, Pill, WrapRow } from '../../ui';
 import { STATION_WARNINGS } from './StationWarning';
-import { StepFreeSymbol } from './StepFreeSymbol';
 
 const STEP_FREE_DESCRIPTIONS = {
   full: 'step-free to all platforms',
@@ -25,6 +26,7 @@ export function StationListRow({
   badgeKind,
 }: StationListRowProps) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const lineIds = findLayoutStation(id)?.lineIds ?? [];
   const warning = badgeKind && STATION_WARNINGS[badgeKind];
   const phrases = [
@@ -38,7 +40,9 @@ export function StationListRow({
     <ListRow
       title={name}
       accessibilityLabel={phrases.filter(Boolean).join(', ')}
-      trailing={stepFreeLevel !== 'none' && <StepFreeSymbol level={stepFreeLevel} />}
+      trailing={
+        !isLargeText && stepFreeLevel !== 'none' && <StepFreeSymbol level={stepFreeLevel} />
+      }
       hasChevron
       onPress={() => navigation.navigate('Station', { stationId: id })}
     >
@@ -47,6 +51,13 @@ export function StationListRow({
         {lineIds.map((lineId, index) => (
           <LineBadge key={index} lineId={lineId} />
         ))}
+        {isLargeText && stepFreeLevel !== 'none' && (
+          <Pill
+            tone="primary"
+            icon="wheelchair-accessibility"
+            label={STEP_FREE_LABELS[stepFreeLevel]}
+          />
+        )}
         {warning && <Pill tone={warning.tone} icon={warning.icon} label={warning.title} />}
       </WrapRow>
     </ListRow>

@@ -2,9 +2,9 @@ import { getSeverityRule, isDisrupted, type Line } from '@alight/core';
 import { useNavigation } from '@react-navigation/native';
 
 import { formatCount } from '../../components/formatCount';
+import { useStatusView } from '../../queries/useStatusView';
 import type { ColorName } from '../../theme';
 import { Chip, type IconName } from '../../ui';
-import { useStatusView } from '../../queries/useStatusView';
 
 interface StatusSummary {
   label: string;

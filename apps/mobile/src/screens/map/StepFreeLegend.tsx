@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MapBadgeIcon } from '../../components/schematic-map/MapBadgeIcon';
+import { StepFreeSymbol } from '../../components/StepFreeSymbol';
+import { useStatusView } from '../../queries/useStatusView';
 import { createThemedStyles, radius, shadows, spacing, typography } from '../../theme';
 import { Text } from '../../ui';
-import { useStatusView } from '../../queries/useStatusView';
-import { StepFreeSymbol } from './StepFreeSymbol';
 
 const BADGE_SIZE = 22;
 // Any larger and the legend would cover the map that it explains.
@@ -54,8 +54,7 @@ const useStyles = createThemedStyles(({ colors, fontScale }) => ({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    columnGap: spacing.lg,
     rowGap: spacing.xs,
     padding: spacing.md,
     borderRadius: radius.card,

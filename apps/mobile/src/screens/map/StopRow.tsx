@@ -2,7 +2,7 @@ import { formatLondonTime, type Arrival, type Location } from '@alight/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { removeRepeatedHeadways } from '../../components/arrivals/arrivalGroups';
+import { listReachableArrivals } from '../../components/arrivals/arrivalGroups';
 import { describeArrival } from '../../components/arrivals/arrivalText';
 import { ArrivalTime } from '../../components/arrivals/ArrivalTime';
 import { LineBadge } from '../../components/LineBadge';
@@ -53,12 +53,12 @@ function DeparturesSkeleton() {
   ));
 }
 
-function DeparturesRow({ stopId, ...rowProps }: ListRowProps & { stopId: string }) {
-  const state = useArrivals(stopId);
-  const arrivals = removeRepeatedHeadways(state.arrivals).slice(0, DEPARTURE_COUNT);
+function DeparturesRow({ stop, ...rowProps }: ListRowProps & { stop: ListedStop }) {
+  const state = useArrivals(stop.id);
+  const arrivals = listReachableArrivals(state.arrivals, stop.walkMin).slice(0, DEPARTURE_COUNT);
   const note = findArrivalsNote(state);
   const findStopWarning = useStopWarnings();
-  const warning = findStopWarning(stopId);
+  const warning = findStopWarning(stop.id);
   const phrases = [
     rowProps.title,
     warning?.title,
@@ -98,7 +98,7 @@ export function StopRow({ stop, isVisible }: { stop: ListedStop; isVisible: bool
         : navigation.navigate('BusStop', { stopId: stop.id }),
   };
 
-  if (isVisible) return <DeparturesRow stopId={stop.id} {...rowProps} />;
+  if (isVisible) return <DeparturesRow stop={stop} {...rowProps} />;
   return <ListRow {...rowProps} />;
 }
 

@@ -9,7 +9,11 @@ import {
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-import type { StationInfo, StationPlatform } from '../../components/station/useStationInfo';
+import {
+  countAccessFaults,
+  type StationInfo,
+  type StationPlatform,
+} from '../../components/station/useStationInfo';
 import { ListRow, Pill, RowGroup, Section, SkeletonRows, Text } from '../../ui';
 import { PlatformCard } from './PlatformCard';
 import { mergeEqualPlatforms } from './platformGroups';
@@ -27,9 +31,7 @@ export const AccessPanel = memo(function AccessPanel({
     info.liftOutages.length > 0 && !info.lifts.some(({ hasFault }) => hasFault);
   const isLiftStatusKnown = info.liftStatusUpdatedAt !== null && !hasUnmatchedOutage;
   const isUsable =
-    !isSuspended &&
-    info.platforms.some(({ isStepFree }) => isStepFree) &&
-    info.liftOutages.length === 0;
+    countAccessFaults(info) === 0 && info.platforms.some(({ isStepFree }) => isStepFree);
 
   return (
     <>

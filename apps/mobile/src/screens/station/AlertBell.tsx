@@ -33,7 +33,7 @@ export function AlertBell({
         <ConfirmDialog
           isVisible
           title="Notifications are off"
-          message="Alight needs to send a notification to alert you. Allow notifications in your phone's settings, then tap the bell again."
+          message="Alerts need them. Allow them in your phone's settings, then tap the bell again."
           confirmLabel="Open settings"
           cancelLabel="Not now"
           onConfirm={() => {

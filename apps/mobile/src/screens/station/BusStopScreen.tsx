@@ -14,8 +14,8 @@ import type { ScreenProps } from '../../navigation/types';
 import { useArrivals } from '../../queries/useArrivals';
 import { useBusStop } from '../../queries/useBusStop';
 import { useFavouritesStore, type Favourite } from '../../stores/favouritesStore';
-import { spacing } from '../../theme';
-import { RowGroupItem, Text } from '../../ui';
+import { MIN_TOUCH_TARGET, radius, spacing } from '../../theme';
+import { RowGroupItem, Skeleton, Text } from '../../ui';
 import { ArrivalsSummary } from './ArrivalsSummary';
 import { LineFilter } from './LineFilter';
 import { RouteArrivals } from './RouteArrivals';
@@ -55,6 +55,7 @@ function BusStopContent({ stopId }: { stopId: string }) {
       onRefresh={() => state.query.refetch()}
       beforeList={
         <>
+          {stopQuery.isLoading && <SignSkeleton />}
           {stop && (
             <View style={styles.sign}>
               <StopLetter letter={stop.letter} />
@@ -83,6 +84,20 @@ function BusStopContent({ stopId }: { stopId: string }) {
       )}
       afterList={groups.length === 0 && <ArrivalsPlaceholder state={state} rowCount={4} />}
     />
+  );
+}
+
+/** Reserves the height of the sign, the route filter and the source line. */
+function SignSkeleton() {
+  return (
+    <>
+      <View style={styles.sign}>
+        <Skeleton width={MIN_TOUCH_TARGET} height={MIN_TOUCH_TARGET} radius={radius.full} />
+        <Skeleton width="55%" height={16} />
+      </View>
+      <Skeleton width="60%" height={MIN_TOUCH_TARGET} radius={radius.full} />
+      <Skeleton width="45%" height={24} radius={radius.full} />
+    </>
   );
 }
 

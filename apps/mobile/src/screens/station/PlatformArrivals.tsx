@@ -24,7 +24,6 @@ export function PlatformArrivals({
 }: PlatformArrivalsProps) {
   const [{ platform, lineId }] = arrivals;
   const hasOneLine = listLineIds(arrivals).length === 1;
-  const hasLiveArrivals = stop.arrivals.some(({ isLive }) => isLive);
 
   return (
     <RowGroup style={styles.group}>
@@ -39,7 +38,7 @@ export function PlatformArrivals({
           title={arrival.destination}
           subtitle={[
             !hasOneLine && getLineInfo(arrival.lineId).name,
-            hasLiveArrivals && !arrival.isLive && 'Scheduled',
+            stop.isLive && !arrival.isLive && 'Scheduled',
           ]
             .filter(Boolean)
             .join(' · ')}

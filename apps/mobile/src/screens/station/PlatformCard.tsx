@@ -34,6 +34,7 @@ export function PlatformCard(props: PlatformCardProps) {
           )}
         </WrapRow>
       </View>
+      <StreetAccessPill {...props} />
       <TileRow>
         <FigureTile label={isMeasured ? 'Gap' : 'Gap and step'} value={formatMeasurement(gapMm)} />
         {isMeasured && <FigureTile label="Step" value={formatMeasurement(stepMm)} />}
@@ -42,7 +43,6 @@ export function PlatformCard(props: PlatformCardProps) {
           value={isMeasured && boarding.length === 0 ? 'Not level' : formatBoarding(boarding)}
         />
       </TileRow>
-      <StreetAccessPill {...props} />
       {levelAccessLocation ? (
         <Text variant="callout">{`Level boarding: ${levelAccessLocation}.`}</Text>
       ) : null}

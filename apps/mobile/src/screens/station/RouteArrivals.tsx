@@ -5,7 +5,7 @@ import { describeArrival } from '../../components/arrivals/arrivalText';
 import { ArrivalTime } from '../../components/arrivals/ArrivalTime';
 import { RouteBadge } from '../../components/arrivals/RouteBadge';
 import { useIsLargeText } from '../../theme';
-import { ListRow } from '../../ui';
+import { ListRow, Text } from '../../ui';
 import { AlertBell } from './AlertBell';
 import type { AlertStop } from './useToggleAlert';
 
@@ -23,19 +23,31 @@ export function RouteArrivals({
   const laterText = listMinutes(
     laterArrivals.filter(({ isLive }) => isLive === next.isLive).slice(0, MAX_LATER_COUNT),
   ).join(', ');
-  const isScheduledAmongLive = !next.isLive && stop.arrivals.some(({ isLive }) => isLive);
+  const isScheduledAmongLive = !next.isLive && stop.isLive;
   const isRunning = getCountdown(next).type !== 'clockTime';
+  const caption = [isScheduledAmongLive && 'Scheduled', laterText && `Then ${laterText} min`]
+    .filter(Boolean)
+    .join(' · ');
+  const rowProps = {
+    action: !next.isApproximate && <AlertBell stop={stop} arrivals={arrivals} />,
+    accessibilityLabel: describeArrival(next) + (laterText && `, then ${laterText} minutes`),
+  };
 
+  if (isLargeText) {
+    return (
+      <ListRow {...rowProps} title={formatArrivalName(next)}>
+        <ArrivalTime arrival={next} />
+        {caption ? <Text variant="caption">{caption}</Text> : null}
+      </ListRow>
+    );
+  }
   return (
     <ListRow
-      leading={!isLargeText && <RouteBadge lineId={next.lineId} isRunning={isRunning} />}
-      title={isLargeText ? formatArrivalName(next) : next.destination}
-      subtitle={[isScheduledAmongLive && 'Scheduled', laterText && `Then ${laterText} min`]
-        .filter(Boolean)
-        .join(' · ')}
+      {...rowProps}
+      leading={<RouteBadge lineId={next.lineId} isRunning={isRunning} />}
+      title={next.destination}
+      subtitle={caption}
       trailing={<ArrivalTime arrival={next} />}
-      action={!next.isApproximate && <AlertBell stop={stop} arrivals={arrivals} />}
-      accessibilityLabel={describeArrival(next) + (laterText && `, then ${laterText} minutes`)}
     />
   );
 }

@@ -7,7 +7,7 @@ import { FavouriteButton } from '../../components/FavouriteButton';
 import { LineBadge } from '../../components/LineBadge';
 import { PlanActions } from '../../components/PlanActions';
 import { getStepFreeLabel } from '../../components/station/stationLabels';
-import { useStationInfo } from '../../components/station/useStationInfo';
+import { countAccessFaults, useStationInfo } from '../../components/station/useStationInfo';
 import { findStation } from '../../data/stations';
 import type { ScreenProps } from '../../navigation/types';
 import { useArrivals } from '../../queries/useArrivals';
@@ -55,6 +55,9 @@ function StationContent({ station }: { station: StationSummary }) {
 
   const zonesLabel = formatStationZones(station.zones);
   const hasSteps = info.platforms.some(({ isStepFree }) => !isStepFree);
+  const isAccessConfirmed = info.liftStatusUpdatedAt !== null && countAccessFaults(info) === 0;
+  const accessLabel =
+    (hasSteps || isAccessConfirmed) && getStepFreeLabel(station.stepFreeLevel, info.platforms);
   const groups = groupByPlatform(
     state.arrivals.filter(({ lineId }) => !selectedLineId || lineId === selectedLineId),
   );
@@ -63,9 +66,7 @@ function StationContent({ station }: { station: StationSummary }) {
   return (
     <StopLayout
       title={name}
-      subtitle={[zonesLabel, hasSteps && getStepFreeLabel(station.stepFreeLevel, info.platforms)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={[zonesLabel, accessLabel].filter(Boolean).join(' · ')}
       headerTrailing={
         <FavouriteButton
           favourite={{ id, type: 'station', name, description: zonesLabel ?? 'Station' }}

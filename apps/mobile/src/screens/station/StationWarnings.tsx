@@ -1,4 +1,4 @@
-import type { NoticeEffect } from '@alight/core';
+import { isStepFreeAccessSuspended, type NoticeEffect } from '@alight/core';
 
 import type { StationInfo } from '../../components/station/useStationInfo';
 import { Banner, type BannerProps } from '../../ui';
@@ -31,12 +31,12 @@ export function StationWarnings({ info, onShowAccess }: StationWarningsProps) {
 
   return (
     <>
-      {notices.map(({ effect, text }, index) => (
+      {notices.map((notice, index) => (
         <Banner
           key={index}
-          {...NOTICE_BANNERS[effect]}
-          message={text}
-          action={effect === 'noStepFreeAccess' ? action : undefined}
+          {...NOTICE_BANNERS[notice.effect]}
+          message={notice.text}
+          action={isStepFreeAccessSuspended(notice) ? action : undefined}
         />
       ))}
       {liftOutages.length > 0 && (

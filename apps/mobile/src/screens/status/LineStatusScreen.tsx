@@ -10,6 +10,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useStatusView } from '../../queries/useStatusView';
 import { radius } from '../../theme';
 import { Banner, EmptyState, Screen, Section, Skeleton, SkeletonRows, StaleBanner } from '../../ui';
+import { LiftStatusUnavailableBanner } from '../plan/journey/LiftStatusUnavailableBanner';
 import { LineStatusCard } from './LineStatusCard';
 import { LineStations } from './LineStations';
 import { findStationPill } from './stationPills';
@@ -96,10 +97,14 @@ function LineDetail({ line, status, nowMs, isStale }: LineDetailProps) {
               key={index}
               line={line}
               status={lineStatus}
+              findPill={findPill}
               periodText={formatNextPeriod(lineStatus.validityPeriods, nowMs)}
             />
           ))}
         </Section>
+      )}
+      {!status.isLiftStatusAvailable && line.mode !== 'national-rail' && (
+        <LiftStatusUnavailableBanner />
       )}
       <LineStations line={line} findPill={findPill} />
     </>

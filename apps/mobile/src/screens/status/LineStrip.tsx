@@ -20,7 +20,7 @@ export interface LineStripProps {
   stationIds: string[];
   /** The track that these close is drawn as closed. */
   statuses: LineStatus[];
-  findPill?: (stationId: string) => PillContent | undefined;
+  findPill: (stationId: string) => PillContent | undefined;
 }
 
 export function LineStrip({ line, stationIds, statuses, findPill }: LineStripProps) {
@@ -57,7 +57,7 @@ export function LineStrip({ line, stationIds, statuses, findPill }: LineStripPro
           lineColor={lineColor}
           trackAbove={getTrackState(stations[index - 1]?.id, station.id)}
           trackBelow={getTrackState(station.id, stations[index + 1]?.id)}
-          pill={findPill?.(station.id)}
+          pill={findPill(station.id)}
         />
       ))}
     </View>

@@ -3,8 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { STEP_FREE_LABELS } from '../../components/station/stationLabels';
+import { StepFreeSymbol } from '../../components/StepFreeSymbol';
 import { createThemedStyles, MIN_TOUCH_TARGET, radius, spacing, useTheme } from '../../theme';
-import { Icon, Pill, Pressable, Text, WrapRow } from '../../ui';
+import { Pill, Pressable, Text } from '../../ui';
 import type { PillContent } from './stationPills';
 
 export type TrackState = 'open' | 'closed' | 'none';
@@ -36,9 +37,8 @@ export function LineStripRow({
   const styles = useStyles();
   const { colors } = useTheme();
   // A station with a current problem is not advertised as step-free.
-  const stepFreeLabel =
-    !pill && hasService && stepFreeLevel !== 'none' && STEP_FREE_LABELS[stepFreeLevel];
-  const isFullyStepFree = stepFreeLevel === 'full';
+  const isStepFree = !pill && hasService && stepFreeLevel !== 'none';
+  const stepFreeLabel = isStepFree && STEP_FREE_LABELS[stepFreeLevel];
 
   return (
     <Pressable
@@ -56,7 +56,7 @@ export function LineStripRow({
         />
         <Track state={trackBelow} color={lineColor} />
       </View>
-      <WrapRow gap={spacing.xs} style={styles.content}>
+      <View style={styles.content}>
         <Text
           variant="bodyStrong"
           color={hasService ? 'textPrimary' : 'textSecondary'}
@@ -65,16 +65,8 @@ export function LineStripRow({
           {station.name}
         </Text>
         {pill ? <Pill {...pill} /> : !hasService && <Text variant="caption">No service</Text>}
-      </WrapRow>
-      {stepFreeLabel && (
-        <View style={[styles.stepFreeMark, isFullyStepFree && styles.filledMark]}>
-          <Icon
-            name="wheelchair-accessibility"
-            size={13}
-            color={isFullyStepFree ? 'onPrimary' : 'primary'}
-          />
-        </View>
-      )}
+      </View>
+      {isStepFree && <StepFreeSymbol level={stepFreeLevel} />}
     </Pressable>
   );
 }
@@ -94,7 +86,7 @@ function Track({ state, color }: { state: TrackState; color: string }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   row: {
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
@@ -115,13 +107,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.full,
     backgroundColor: colors.surface,
   },
-  content: { flex: 1, justifyContent: 'space-between', paddingVertical: spacing.sm },
-  name: { flexShrink: 1 },
-  stepFreeMark: {
-    padding: 3,
-    borderWidth: 1.5,
-    borderRadius: radius.full,
-    borderColor: colors.primary,
+  content: {
+    flex: 1,
+    flexDirection: isLargeText ? 'column' : 'row',
+    alignItems: isLargeText ? 'flex-start' : 'center',
+    gap: spacing.xs,
+    justifyContent: 'space-between',
+    paddingVertical: spacing.sm,
   },
-  filledMark: { backgroundColor: colors.primary },
+  name: { flexShrink: 1 },
 }));

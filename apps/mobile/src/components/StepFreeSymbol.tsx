@@ -1,6 +1,6 @@
 import Svg from 'react-native-svg';
 
-import { StepFreeMarkers } from '../../components/schematic-map/StepFreeMarkers';
+import { StepFreeMarkers } from './schematic-map/StepFreeMarkers';
 
 const RADIUS = 11;
 const SIZE = 2 * RADIUS + 1;

@@ -1,1 +1,0 @@
-export { useStatusView } from '../../queries/useStatusView';
