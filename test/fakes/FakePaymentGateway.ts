@@ -1,5 +1,5 @@
 import { canAdvancePayment, MS_PER_MINUTE } from '@alight/core';
-import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import { GrpcStatus, type CollectionReference, type Firestore } from 'firebase-admin/firestore';
 
 import { NotFoundError } from '../../apps/functions/src/http';
 import type { Webhook } from '../../apps/functions/src/payments/handleWebhook';
@@ -37,31 +37,25 @@ export class FakePaymentGateway implements PaymentGateway {
     ) as CollectionReference<FakeCheckout>;
   }
 
-  createCheckout(reference: string, request: CheckoutRequest): Promise<Checkout> {
-    const { firestore, checkoutPageUrl, getNow } = this.options;
+  async createCheckout(reference: string, request: CheckoutRequest): Promise<Checkout> {
+    const { checkoutPageUrl, getNow } = this.options;
     const providerRef = getProviderRef(reference);
-    return firestore.runTransaction(async (transaction) => {
-      const storedCheckout = (await transaction.get(this.checkouts.doc(providerRef))).data();
-      if (storedCheckout) {
-        return this.applyExpiry(storedCheckout);
-      }
-      const checkout: FakeCheckout = {
+    const last4 = reference.replace(/\D/g, '').padEnd(4, '0').slice(0, 4);
+    // In the emulator, concurrent transactions on one document wait seconds for a lock.
+    await this.checkouts
+      .doc(providerRef)
+      .create({
         ...request,
         providerRef,
         redirectUrl: `${checkoutPageUrl}?providerRef=${providerRef}`,
         state: 'pending',
         expiresAtMs: getNow().getTime() + CHECKOUT_LIFETIME_MS,
-        card:
-          request.purpose === 'cardLink'
-            ? {
-                fingerprint: reference,
-                last4: reference.replace(/\D/g, '').padEnd(4, '0').slice(0, 4),
-              }
-            : null,
-      };
-      transaction.create(this.checkouts.doc(providerRef), checkout);
-      return checkout;
-    });
+        card: request.purpose === 'cardLink' ? { fingerprint: reference, last4 } : null,
+      })
+      .catch((error: { code?: number }) => {
+        if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
+      });
+    return this.applyExpiry(await this.getCheckoutByProviderRef(providerRef));
   }
 
   async findCheckout(reference: string): Promise<FakeCheckout | undefined> {

@@ -1,9 +1,21 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { ADDRESSES } from '../../../../test/support/accountClient';
-import { renderAccountTab } from '../../../../test/support/accountDriver';
-import { pressControl } from '../../../../test/support/controls';
+import {
+  accounts,
+  confirmPayment,
+  createUserWithCard,
+  dropFirstResponse,
+  failFirstRequest,
+  interceptFirstRequest,
+  readAllStorage,
+  renderAccountTab,
+  renderCardScreen,
+  renderSignedIn,
+} from '../../../../test/support/accountDriver';
+import { fillFields, pressControl } from '../../../../test/support/controls';
+import { createTestUser } from '../../../../test/support/testUsers';
 import { darkColors } from '../../src/theme';
 
 async function renderSettings(options = {}) {
@@ -97,4 +109,96 @@ test('a build without a support address offers no e-mail', async () => {
 
   expect(screen.getByText('Common questions')).toBeVisible();
   expect(screen.queryByText('E-mail support')).toBeNull();
+});
+
+test('signing out leaves nothing of the account in storage', async () => {
+  const { user, card } = await createUserWithCard();
+  const accountPattern = new RegExp([user.id, user.email, card.id, card.label].join('|'));
+  const app = await renderCardScreen(
+    'TopUp',
+    { user, card },
+    { wrapApi: failFirstRequest('/createTopUp') },
+  );
+  await confirmPayment('Pay £10.00');
+  await waitFor(async () => expect(await readAllStorage()).toContain(card.label));
+  await app.openScreen('Settings');
+  app.services.fileExport.deleteExportedFiles.mockClear();
+
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
+
+  await screen.findByText("You've signed out.");
+  await waitFor(async () => expect(await readAllStorage()).not.toMatch(accountPattern));
+  expect(app.services.fileExport.deleteExportedFiles).toHaveBeenCalled();
+});
+
+test('a card link whose response arrives after sign-out is not stored', async () => {
+  let cardLink;
+  const wrapApi = interceptFirstRequest('/addCard', async (sendRequest) => {
+    const response = await sendRequest();
+    await app.services.auth.signOut();
+    await screen.findByText('Top up anywhere');
+    cardLink = response.cardLink;
+    return response;
+  });
+  const app = await renderSignedIn(await createTestUser(), { wrapApi });
+  await pressControl('Add card');
+  await pressControl('Contactless', 'tab');
+
+  await pressControl('Link bank card');
+
+  await waitFor(() => expect(cardLink).toBeDefined());
+  expect(await readAllStorage()).not.toContain(cardLink.id);
+});
+
+describe('deleting an account', () => {
+  async function renderDeleteAccount(user, options = {}) {
+    const app = await renderSignedIn(user, options);
+    await app.openScreen('DeleteAccount');
+    return app;
+  }
+
+  test('deletes the sign-in', async () => {
+    const user = await createTestUser();
+    await renderDeleteAccount(user);
+
+    await fillFields({ Password: user.password });
+    await pressControl('Delete my account');
+
+    await screen.findByText('Your account has been deleted.');
+    await pressControl('Sign in');
+    await fillFields({ 'E-mail': user.email, Password: user.password });
+    await pressControl('Sign in');
+    expect(await screen.findByText("That e-mail and password don't match.")).toBeVisible();
+  });
+
+  test('warns about a balance', async () => {
+    const { user } = await createUserWithCard({ balancePence: 2000 });
+
+    await renderDeleteAccount(user);
+
+    expect(await screen.findByText('You still have £20.00 of credit.')).toBeVisible();
+  });
+
+  test('is refused while a payment is pending', async () => {
+    const { user, card } = await createUserWithCard();
+    await accounts.topUpCard(user, card, 1000, 'pending');
+
+    await renderDeleteAccount(user);
+
+    await screen.findByText('A payment is still in progress.');
+    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  });
+
+  test('signs out on the retry of a deletion whose response was lost', async () => {
+    const user = await createTestUser();
+    const app = await renderDeleteAccount(user, { wrapApi: dropFirstResponse('/deleteAccount') });
+    await fillFields({ Password: user.password });
+    await pressControl('Delete my account');
+    await screen.findByText(/^That took too long/);
+
+    await pressControl('Delete my account');
+
+    await waitFor(() => expect(app.services.auth.getSession()).toBeNull());
+  });
 });

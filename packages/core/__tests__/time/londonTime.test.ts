@@ -81,6 +81,13 @@ describe('schemas', () => {
     expect(dateSchema.safeParse(date).success).toBe(false);
   });
 
+  test.each(['2027-01-09T09:00Z', '2027-06-01T09:00:00.5+01:00'])(
+    'dateTimeSchema accepts %s',
+    (dateTime) => {
+      expect(dateTimeSchema.parse(dateTime)).toBe(dateTime);
+    },
+  );
+
   test('dateTimeSchema rejects a time without an offset', () => {
     expect(dateTimeSchema.safeParse('2027-01-09T09:00:00').success).toBe(false);
   });

@@ -8,7 +8,7 @@ import { useOpenAccountTab } from '../useOpenAccountTab';
 function describeRemoval({ balancePence }: Card): string {
   return balancePence === null
     ? 'You can still travel with it, but its journeys will no longer show here.'
-    : `Its ${formatPence(balancePence)} balance and any Travelcards stay on the card. To add it again, you'll need to know where its last journey started.`;
+    : `Its ${formatPence(balancePence)} balance and any Travelcards stay on the card. If you add it again, we may ask where its last journey started.`;
 }
 
 export function RemoveCardDialog({ card, onClose }: { card: Card; onClose: () => void }) {

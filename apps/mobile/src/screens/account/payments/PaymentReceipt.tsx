@@ -38,7 +38,7 @@ export function PaymentReceipt({ payment, card, newBalancePence }: PaymentReceip
       {travelcard && <ValueRow label="Travelcard" value={formatTravelcardName(travelcard)} />}
       {travelcard && <ValueRow label="Valid" value={formatDateRange(travelcard)} />}
       <ValueRow
-        label={state === 'succeeded' ? 'Paid' : 'Started'}
+        label={state === 'succeeded' ? 'Paid' : 'Date'}
         value={`${formatDayAndMonth(getLondonDate(createdAt))}, ${formatLondonTime(createdAt)}`}
       />
       <ValueRow label="Reference" value={id.slice(0, REFERENCE_LENGTH).toUpperCase()} />

@@ -25,7 +25,7 @@ export function describePayment(
   const amount = formatPence(payment.amountPence);
   const isTopUp = payment.kind === 'topUp';
 
-  if (isStillProcessing(payment, now)) {
+  if (payment.state === 'pending' && isStillProcessing(payment, now)) {
     return {
       icon: 'clock',
       tone: 'warning',
@@ -41,7 +41,7 @@ export function describePayment(
         tone: 'warning',
         title: 'Payment not started',
         message:
-          "The checkout didn't open, so you haven't been charged. If you leave this payment, we'll cancel it.",
+          "The checkout didn't open, so you haven't been charged. If you leave it, we'll cancel it.",
       };
     case 'pending':
       return {
