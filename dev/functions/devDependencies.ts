@@ -1,5 +1,5 @@
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
+import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 
 import type { AccountDependencies } from '../../apps/functions/src/AccountDependencies';
 import { createDatabase } from '../../apps/functions/src/database/Database';
@@ -17,6 +17,7 @@ export const DEV_SECRETS = {
 export const DEFAULT_COUNTRY = 'GB';
 
 interface DevDependencyOptions {
+  firestore?: Firestore;
   countryDatabasePath: string;
   getNow: () => Date;
   deliverWebhook: (webhook: Webhook) => Promise<unknown>;
@@ -28,11 +29,11 @@ export interface DevDependencies extends AccountDependencies {
 
 /** Requires an initialized Admin SDK app. */
 export function createDevDependencies({
+  firestore = getFirestore(),
   countryDatabasePath,
   getNow,
   deliverWebhook,
 }: DevDependencyOptions): DevDependencies {
-  const firestore = getFirestore();
   const findCountry = createCountryFinder(countryDatabasePath);
   // dev/start.ts sets DEV_HOSTNAME to this computer's LAN address, which a phone can reach.
   const checkoutPageUrl = `${getFunctionsUrl(process.env.DEV_HOSTNAME)}/showCheckout`;

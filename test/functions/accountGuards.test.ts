@@ -1,7 +1,7 @@
 import { ADDRESSES } from '../support/accountClient';
 import { buildRequestBodies, FUNCTION_NAMES } from '../support/accountRequests';
 import { setUpAccountServer } from '../support/accountServer';
-import { createTestOperator, createTestUser } from '../support/testUsers';
+import { createTestUser } from '../support/testUsers';
 
 const server = setUpAccountServer();
 const bodies = buildRequestBodies();
@@ -92,7 +92,7 @@ describe('region', () => {
     const response = await server.sendRequest(
       name,
       bodies[name],
-      await createTestOperator(),
+      await server.createOperator(),
       headers,
     );
 
@@ -128,7 +128,9 @@ describe('a missing setting fails closed', () => {
   ])('%s returns 503 without %s', async (name, secretName) => {
     server.dependencies.secrets = { ...server.dependencies.secrets, [secretName]: undefined };
 
-    expect(await server.sendRequest(name, bodies[name], await createTestOperator())).toMatchObject({
+    expect(
+      await server.sendRequest(name, bodies[name], await server.createOperator()),
+    ).toMatchObject({
       status: 503,
     });
   });

@@ -1,7 +1,6 @@
 import { buildRequestBodies, FUNCTION_NAMES } from '../support/accountRequests';
 import { setUpAccountServer } from '../support/accountServer';
 import { assertRandomInputIsHandled, listFieldPaths } from '../support/randomInput';
-import { createTestOperator } from '../support/testUsers';
 
 const server = setUpAccountServer();
 
@@ -12,7 +11,7 @@ function sendAuthorizedRequest(name, body, operator) {
 test.each(FUNCTION_NAMES.filter((name) => listFieldPaths(buildRequestBodies()[name]).length > 0))(
   '%s never returns a 5xx for a random value in any field',
   async (name) => {
-    const operator = await createTestOperator();
+    const operator = await server.createOperator();
     const card = await server.addCard(operator);
 
     await assertRandomInputIsHandled({
@@ -24,7 +23,7 @@ test.each(FUNCTION_NAMES.filter((name) => listFieldPaths(buildRequestBodies()[na
 );
 
 test.each(FUNCTION_NAMES)('%s returns 400 for a body that is not an object', async (name) => {
-  const response = await sendAuthorizedRequest(name, [1], await createTestOperator());
+  const response = await sendAuthorizedRequest(name, [1], await server.createOperator());
 
   expect(response).toMatchObject({ status: 400, message: expect.stringContaining('body') });
 });

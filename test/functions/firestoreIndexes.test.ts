@@ -3,7 +3,6 @@ import { buildTap } from '../support/accountClient';
 import { setUpAccountServer } from '../support/accountServer';
 import { recordCompositeIndexes } from '../support/firestoreRecorder';
 
-// The scheduled functions scan every account, so this clock precedes all other files' data.
 const NOW = '2020-01-10T12:00:00Z';
 const server = setUpAccountServer(NOW);
 

@@ -2,13 +2,12 @@ import { buildTap } from '../support/accountClient';
 import { buildRequestBodies } from '../support/accountRequests';
 import { setUpAccountServer } from '../support/accountServer';
 import { recordReads } from '../support/firestoreRecorder';
-import { createTestOperator } from '../support/testUsers';
 
 const server = setUpAccountServer();
 
 test('each function reads the number of documents that docs/payments.md states', async () => {
   // Two cards, one pending payment, and three taps in the history range with many before it.
-  const user = await createTestOperator();
+  const user = await server.createOperator();
   const card = await server.addCard(user);
   const otherCard = await server.addCard(user);
   const payment = await server.topUpCard(user, card, 1000, 'pending');

@@ -4,7 +4,6 @@ import { buildTap } from '../support/accountClient';
 import { setUpAccountServer } from '../support/accountServer';
 import { createTestUser } from '../support/testUsers';
 
-// deleteExpiredHistory scans every account, so this clock precedes the other files' card removals.
 const server = setUpAccountServer('2025-06-20T20:00:00+01:00');
 const JUNE = { fromDate: '2025-06-01', toDate: '2025-06-30' };
 let user;

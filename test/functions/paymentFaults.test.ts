@@ -6,7 +6,6 @@ import { setUpAccountServer } from '../support/accountServer';
 
 jest.mock('firebase-functions/logger');
 
-// reconcilePayments scans every account, so this clock precedes the other files' payments.
 const server = setUpAccountServer('2024-01-10T12:00:00Z');
 let user;
 let card;

@@ -25,7 +25,7 @@ export function buildTap(at, fields = {}) {
 }
 
 /** Calls the account functions at baseUrl: the Functions emulator by default. */
-export function createAccountClient(baseUrl = getFunctionsUrl()) {
+export function createAccountClient(baseUrl = getFunctionsUrl(), databaseId = undefined) {
   let operatorPromise;
 
   async function sendRequest(functionName, body, user = undefined, headers = {}) {
@@ -85,7 +85,7 @@ export function createAccountClient(baseUrl = getFunctionsUrl()) {
   }
 
   async function callAsOperator(functionName, body) {
-    operatorPromise ??= createTestOperator();
+    operatorPromise ??= createTestOperator(databaseId);
     return callFunction(functionName, body, await operatorPromise);
   }
 

@@ -2,15 +2,19 @@
 import { EMULATOR_PORTS, PROJECT_ID } from '../../dev/addresses';
 import { callEmulatorApi } from './jsonRequests';
 
-const DOCUMENTS_URL = `http://127.0.0.1:${EMULATOR_PORTS.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+const DATABASES_URL = `http://127.0.0.1:${EMULATOR_PORTS.firestore}/v1/projects/${PROJECT_ID}/databases`;
 
-export function mergeDocument(documentPath, fields) {
+export function mergeDocument(documentPath, fields, databaseId = '(default)') {
   const query = new URLSearchParams(
     Object.keys(fields).map((name) => ['updateMask.fieldPaths', name]),
   );
   // The Firestore emulator treats the token "owner" as the Admin SDK.
   const options = { method: 'PATCH', headers: { Authorization: 'Bearer owner' } };
-  return callEmulatorApi(`${DOCUMENTS_URL}/${documentPath}?${query}`, { fields }, options);
+  return callEmulatorApi(
+    `${DATABASES_URL}/${databaseId}/documents/${documentPath}?${query}`,
+    { fields },
+    options,
+  );
 }
 
 /** Gives a pending payment the state that a gateway timeout leaves. */

@@ -15,12 +15,13 @@ export async function createTestUser({ name = 'Test User' } = {}) {
   return { id: localId, email, password, name, idToken };
 }
 
-export async function createTestOperator() {
+export async function createTestOperator(databaseId = undefined) {
   const user = await createTestUser();
-  await mergeDocument(`accounts/${user.id}`, {
+  const fields = {
     formatVersion: { integerValue: 1 },
     role: { stringValue: 'operator' },
     cards: { arrayValue: {} },
-  });
+  };
+  await mergeDocument(`accounts/${user.id}`, fields, databaseId);
   return user;
 }
