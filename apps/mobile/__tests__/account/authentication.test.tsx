@@ -66,6 +66,17 @@ describe('signing in', () => {
     expect(await screen.findByText(/^You're offline/)).toBeVisible();
   });
 
+  test('keeps no password in the mutation cache after sign-out', async () => {
+    const user = await createTestUser();
+    const { services } = await renderAuthScreen('SignIn');
+    await submitSignIn(user.email, user.password);
+    await screen.findByText('No cards yet');
+
+    await act(() => services.auth.signOut());
+
+    expect(services.queryClient.getMutationCache().getAll()).toHaveLength(0);
+  });
+
   test('retries with a new token when the server rejects the cached one', async () => {
     const fetchSpy = jest.spyOn(globalThis, 'fetch');
     const wrapApi = failFirstRequest(

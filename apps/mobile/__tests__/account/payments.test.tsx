@@ -15,7 +15,7 @@ import {
   renderSignedIn,
   returnFromCheckout,
 } from '../../../../test/support/accountDriver';
-import { fillFields, pressControl } from '../../../../test/support/controls';
+import { pressControl } from '../../../../test/support/controls';
 import { revertPaymentToCreated } from '../../../../test/support/emulatorDocuments';
 import { createTestUser } from '../../../../test/support/testUsers';
 

@@ -14,6 +14,7 @@ import {
 } from '../../../../test/support/accountDriver';
 import { fillFields, pressControl } from '../../../../test/support/controls';
 import { formatLongDay } from '../../src/screens/account/formatCards';
+import { setTextScale } from '../../src/stores/appearanceStore';
 
 describe('the top-up amount', () => {
   test('can have a pound sign or zero pence', async () => {
@@ -37,6 +38,13 @@ describe('the top-up amount', () => {
 
     expect(screen.getByText(expectedMessage)).toBeVisible();
     expect(getPayButton()).toBeDisabled();
+  });
+
+  test('has its error repeated beside Pay at large text sizes', async () => {
+    setTextScale(2);
+    await renderCardScreen('TopUp', await createUserWithCard({ balancePence: 8500 }));
+
+    expect(await screen.findByText('Over the £90 limit')).toBeVisible();
   });
 
   test('is limited by pending top-ups', async () => {

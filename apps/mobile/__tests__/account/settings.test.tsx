@@ -33,7 +33,7 @@ test.each([
     /only available in the UK/,
   ],
 ])('Settings is reachable %s', async (_description, options, accountTabText) => {
-  const app = await renderAccountTab(options);
+  await renderAccountTab(options);
   await screen.findByText(accountTabText);
 
   await pressControl('Settings');
