@@ -48,7 +48,11 @@ const PLAN_VISITS = [
   },
   { route: 'JourneyDetail', action: () => openJourney(), text: 'If a lift is out here' },
   { route: 'Guidance', action: createPress('Start'), text: 'Map and all steps' },
-  { route: 'LiftFallback', action: createPress(/^If a lift is out/), text: /^Without / },
+  {
+    route: 'LiftFallback',
+    action: createPress('If a lift is out at Wembley Park'),
+    text: /^Without /,
+  },
   { route: 'TravelOptions', text: 'Travel by' },
   { route: 'TravelOptions', action: createPress(/^Largest gap/), text: 'Save limits' },
   {

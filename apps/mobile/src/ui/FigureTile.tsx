@@ -25,7 +25,11 @@ export function FigureTile({
   const styles = useStyles();
 
   return (
-    <View accessible accessibilityLabel={accessibilityLabel} style={styles.tile}>
+    <View
+      accessible
+      accessibilityLabel={accessibilityLabel}
+      style={[styles.tile, !icon && styles.bottomAlignedValue]}
+    >
       {icon ? (
         <Icon name={icon} color={color} />
       ) : (
@@ -51,5 +55,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surfaceVariant,
   },
+  bottomAlignedValue: { justifyContent: 'space-between' },
   overline: { letterSpacing: 0.5 },
 }));
