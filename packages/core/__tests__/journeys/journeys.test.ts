@@ -76,6 +76,14 @@ describe('listLegDisruptions', () => {
     ]);
   });
 
+  test('a fault that names no lift is flagged at a station of the ride', () => {
+    const liftOutages = [{ stationId: 'C', liftIds: [] }];
+
+    expect(listDisruptions({ access: ['noStairs'], liftOutages })).toMatchObject([
+      { kind: 'lift', isBlocking: false },
+    ]);
+  });
+
   test('a notice for a station that the ride only passes is omitted', () => {
     const stationNotices = [{ stationId: 'B', effect: 'closed', startsAt: null, endsAt: null }];
 

@@ -3,6 +3,7 @@ import {
   isLineStatusInForce,
   isPeriodInForce,
   isWithinAffectedSection,
+  type LiftOutage,
   type Line,
   type LineStatus,
   type NetworkStatus,
@@ -79,16 +80,19 @@ function listLiftDisruptions(
   source: DisruptionSource,
 ): LegDisruption[] {
   const lifts = listStationPaths(ride).flatMap((path) => path.lifts);
-  return source.liftOutages
-    .filter(({ liftIds }) => lifts.some(({ id }) => liftIds.includes(id)))
-    .map(({ stationId, stationName, text }) => ({
-      kind: 'lift',
-      title: `Lift out at ${stationName}`,
-      text,
-      isBlocking: access.length > 0,
-      severity: null,
-      stationId,
-    }));
+  // An outage that names no lift can be any lift of its station.
+  const isAffected = ({ stationId, liftIds }: LiftOutage) =>
+    liftIds.length > 0
+      ? lifts.some(({ id }) => liftIds.includes(id))
+      : lifts.length > 0 && [ride.fromId, ride.toId].includes(stationId);
+  return source.liftOutages.filter(isAffected).map(({ stationId, stationName, liftIds, text }) => ({
+    kind: 'lift',
+    title: `Lift out at ${stationName}`,
+    text,
+    isBlocking: access.length > 0 && liftIds.length > 0,
+    severity: null,
+    stationId,
+  }));
 }
 
 /** Lists what affects the ride at its own times, for a traveller with the `access` options. */
