@@ -1,4 +1,4 @@
-import { getEpochMs, MS_PER_MINUTE } from '@alight/core';
+import { formatLondonIso, getEpochMs, MS_PER_MINUTE } from '@alight/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
@@ -160,4 +160,46 @@ test('leads from the failure of a lift ahead to its fallback', async () => {
   await pressControl(/^Lift out at Green Park\..*See what to do$/);
 
   expect(screen.getByRole('heading', { name: 'Without Lift 2' })).toBeOnTheScreen();
+});
+
+test('keeps a lift fallback available after the clock has passed its step', async () => {
+  const { rides } = await startGuidance();
+
+  await advanceClockTo(rides[1].arriveAt, 15);
+
+  expect(screen.getByRole('button', { name: 'If a lift is out at Green Park' })).toBeOnTheScreen();
+});
+
+test('warns a late traveller of a closure that starts after the planned ride', async () => {
+  const { app, rides } = await startGuidance();
+  await pressControl("I'm on board");
+  await pressControl('Previous');
+  const startsAt = formatLondonIso(getEpochMs(rides[1].arriveAt) + 10 * MS_PER_MINUTE);
+
+  app.setScenario({ lineStatuses: [{ lineId: 'jubilee', severity: 2, startsAt }] });
+  await advanceMinutes(30);
+
+  expect(await screen.findByText('Jubilee line: Closed.')).toBeOnTheScreen();
+});
+
+test('reports the failure of a lift ahead on the Plan tab', async () => {
+  const { app } = await startGuidance();
+
+  app.setScenario({ brokenLiftIds: [GREEN_PARK_JUBILEE_LIFT] });
+  await app.restartApp();
+  await advanceMinutes(1);
+
+  expect(
+    await screen.findByLabelText('On your way to Wembley Park, Lift out at Green Park.'),
+  ).toBeOnTheScreen();
+});
+
+test('says that a replacement journey starts at the origin', async () => {
+  const { app } = await startGuidance();
+  await pressControl('Map and all steps');
+
+  app.setScenario({ brokenLiftIds: [GREEN_PARK_JUBILEE_LIFT] });
+  await advanceMinutes(1);
+
+  expect(await screen.findByText('If you are still at Brixton')).toBeOnTheScreen();
 });

@@ -12,6 +12,10 @@ import {
   listJourneyLabels,
   openJourney,
 } from '../../../../test/support/planDriver';
+import {
+  MAX_SAVED_JOURNEY_COUNT,
+  useSavedJourneysStore,
+} from '../../src/stores/savedJourneysStore';
 import { advanceMinutes, openGreenParkJourney, renderPlan } from './renderPlan';
 
 describe('steps', () => {
@@ -67,6 +71,14 @@ describe('steps', () => {
 
     expect(screen.getByText(/^To the platform: about \d+ min$/)).toBeOnTheScreen();
     expect(screen.queryByText(/^Getting on/)).toBeNull();
+  });
+
+  test('says when the departure time has passed', async () => {
+    await openGreenParkJourney();
+
+    await advanceMinutes(15);
+
+    expect(screen.getByLabelText(/^This journey was due to start at 09:4\d/)).toBeOnTheScreen();
   });
 
   test('gives walking directions', async () => {
@@ -126,6 +138,24 @@ describe('live disruptions', () => {
 
     expect(screen.getByText('Adjusted for access')).toBeOnTheScreen();
     expect(screen.queryByRole('heading', { name: /^Green Park/ })).toBeNull();
+  });
+
+  test('replaces Start with "Start anyway" on a blocked journey', async () => {
+    const app = await openGreenParkJourney();
+
+    app.setScenario({ brokenLiftIds: [GREEN_PARK_JUBILEE_LIFT] });
+    await advanceMinutes(1);
+
+    expect(await screen.findByRole('button', { name: 'Start anyway' })).toBeOnTheScreen();
+  });
+
+  test('gives the time of old status while a request is unanswered', async () => {
+    const app = await openGreenParkJourney();
+    app.services.api.getJson.mockReturnValue(new Promise(() => {}));
+
+    await advanceMinutes(10);
+
+    expect(screen.getByText('Last updated 09:41')).toBeOnTheScreen();
   });
 
   test('ignores the failure of a lift that the journey does not use', async () => {
@@ -241,6 +271,22 @@ describe('stored journeys', () => {
     await pressControl(/Get current times$/);
 
     expect((await listJourneyLabels())[0]).toMatch(/leave about 14:\d\d.*Step-free/);
+  });
+
+  test('refuses a journey beyond the limit and says why', async () => {
+    await openGreenParkJourney();
+    useSavedJourneysStore.setState(({ lastOpenedJourney }) => ({
+      savedJourneys: Array.from({ length: MAX_SAVED_JOURNEY_COUNT }, (_, index) => ({
+        ...lastOpenedJourney,
+        to: { id: `place-${index}`, name: `Place ${index}` },
+      })),
+    }));
+
+    await pressControl('Save');
+
+    expect(
+      screen.getByText('You can save 20 journeys. Remove one to save this.'),
+    ).toBeOnTheScreen();
   });
 
   test('removes a saved journey', async () => {

@@ -111,7 +111,7 @@ describe('results', () => {
     await fillPlan('Brixton', 'Oxford Circus');
 
     expect((await listJourneyLabels())[0]).toMatch(
-      /^\d+ minutes, Victoria line, leave about 09:4\d, arrive about \d\d:\d\d, Every \d min, Direct, £\d\.\d\d/,
+      /^\d+ minutes, Victoria line, leave about 09:4\d, arrive about \d\d:\d\d, Every \d\smin, Direct, £\d\.\d\d/,
     );
   });
 
@@ -217,6 +217,17 @@ describe('failures', () => {
     await app.setOnline(true);
 
     expect((await listJourneyLabels())[0]).toMatch(/Victoria line/);
+  });
+
+  test('gives the time of old results while a request is unanswered', async () => {
+    const app = await renderPlan();
+    await fillPlan('Brixton', 'Oxford Circus');
+    await listJourneyLabels();
+    app.services.api.postJson.mockReturnValue(new Promise(() => {}));
+
+    await advanceMinutes(10);
+
+    expect(screen.getByText('Last updated 09:41')).toBeOnTheScreen();
   });
 
   test('keeps the results, with their time, when the connection drops', async () => {

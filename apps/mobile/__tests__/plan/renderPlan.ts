@@ -7,13 +7,13 @@ import { renderApp } from '../../../../test/support/renderApp';
 
 const WEEKDAY_MORNING = '2026-06-09T09:41:00+01:00';
 
-/** Opens the Plan tab on a weekday morning. `services.api.postJson` is a mock that calls the server. */
+/** Opens the Plan tab on a weekday morning. `services.api` holds mocks that call the server. */
 export function renderPlan(options = {}) {
   installPollingClock();
   jest.setSystemTime(new Date(WEEKDAY_MORNING));
   return renderApp({
     launchUrl: 'alight://journeys',
-    wrapApi: (api) => ({ ...api, postJson: jest.fn(api.postJson) }),
+    wrapApi: (api) => ({ getJson: jest.fn(api.getJson), postJson: jest.fn(api.postJson) }),
     ...options,
   });
 }

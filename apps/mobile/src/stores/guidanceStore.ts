@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createPersistedStore } from './createPersistedStore';
-import { plannedJourneySchema } from './plannedJourney';
+import { plannedJourneySchema, type PlannedJourney } from './plannedJourney';
 
 const guidanceSchema = z.object({
   planned: plannedJourneySchema,
@@ -24,3 +24,8 @@ export const useGuidanceStore = createPersistedStore({
   }),
   initialState: { guidance: null, alertState: 'none' },
 });
+
+export function useIsJourneyGuided({ journey }: PlannedJourney): boolean {
+  const guidedJourney = useGuidanceStore((state) => state.guidance?.planned.journey);
+  return guidedJourney?.id === journey.id && guidedJourney.departAt === journey.departAt;
+}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useArrivals } from '../../queries/useArrivals';
 import { createThemedStyles, spacing } from '../../theme';
 import { RowGroup, StaleBanner, Text } from '../../ui';
+import { joinDetails } from '../joinParts';
 import { LineBar } from '../LineBar';
 import { removeRepeatedHeadways } from './arrivalGroups';
 import { ArrivalsPlaceholder } from './ArrivalsPlaceholder';
@@ -35,9 +36,10 @@ function DepartureRow({ arrival, isAmongLive }: { arrival: Arrival; isAmongLive:
   const styles = useStyles();
   const { lineId, destination, isLive } = arrival;
   const isRail = isRailLine(lineId);
-  const caption = [isRail && getLineInfo(lineId).name, isAmongLive && !isLive && 'Scheduled']
-    .filter(Boolean)
-    .join(' · ');
+  const caption = joinDetails([
+    isRail && getLineInfo(lineId).name,
+    isAmongLive && !isLive && 'Scheduled',
+  ]);
 
   return (
     <View accessible accessibilityLabel={describeArrival(arrival)} style={styles.row}>

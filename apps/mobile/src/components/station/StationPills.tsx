@@ -3,6 +3,7 @@ import { formatStationZones, isStepFreeAccessSuspended, type StationSummary } fr
 import { findStation } from '../../data/stations';
 import { useArrivals } from '../../queries/useArrivals';
 import { Pill, WrapRow } from '../../ui';
+import { LIFT_ICON, STEP_FREE_ICON } from '../accessIcons';
 import { ArrivalSourcePill } from '../arrivals/ArrivalSourcePill';
 import { LineBadge } from '../LineBadge';
 import { BUSYNESS_LABELS, getStepFreeLabel } from './stationLabels';
@@ -53,7 +54,6 @@ function StepFreePill({
   if (station.stepFreeLevel === 'none') return <Pill icon="stairs" label={label} />;
   if (notices.some(isStepFreeAccessSuspended))
     return <Pill tone="warning" icon="alert-triangle" label="Not step-free now" />;
-  if (liftOutages.length > 0)
-    return <Pill tone="warning" icon="elevator-passenger-outline" label="Lift out" />;
-  return <Pill tone="primary" icon="wheelchair-accessibility" label={label} />;
+  if (liftOutages.length > 0) return <Pill tone="warning" icon={LIFT_ICON} label="Lift out" />;
+  return <Pill tone="primary" icon={STEP_FREE_ICON} label={label} />;
 }

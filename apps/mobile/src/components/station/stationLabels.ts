@@ -1,4 +1,4 @@
-import type { Busyness, Platform, StepFreeLevel } from '@alight/core';
+import type { BoardingMethod, Busyness, Platform, StepFreeLevel } from '@alight/core';
 
 export const BUSYNESS_LABELS: Record<Busyness, string> = {
   quiet: 'Quiet',
@@ -11,6 +11,12 @@ export const STEP_FREE_LABELS: Record<StepFreeLevel, string> = {
   full: 'Step-free',
   partial: 'Partly step-free',
   none: 'Not step-free',
+};
+
+export const BOARDING_LABELS: Record<BoardingMethod, string> = {
+  level: 'Level',
+  manualRamp: 'Ramp',
+  staffAssist: 'Staff help',
 };
 
 /** At a station on the map, `stepFreeLevel` leaves out the National Rail platforms. */

@@ -1,6 +1,8 @@
 import { formatLineName, type StationSummary } from '@alight/core';
 import { useNavigation } from '@react-navigation/native';
 
+import { STEP_FREE_ICON } from '../../components/accessIcons';
+import { joinSpokenParts } from '../../components/joinParts';
 import { LineBadge } from '../../components/LineBadge';
 import { findLayoutStation } from '../../components/schematic-map/layout';
 import type { StationBadgeKind } from '../../components/schematic-map/mapStatus';
@@ -39,7 +41,7 @@ export function StationListRow({
   return (
     <ListRow
       title={name}
-      accessibilityLabel={phrases.filter(Boolean).join(', ')}
+      accessibilityLabel={joinSpokenParts(phrases)}
       trailing={
         !isLargeText && stepFreeLevel !== 'none' && <StepFreeSymbol level={stepFreeLevel} />
       }
@@ -52,11 +54,7 @@ export function StationListRow({
           <LineBadge key={index} lineId={lineId} />
         ))}
         {isLargeText && stepFreeLevel !== 'none' && (
-          <Pill
-            tone="primary"
-            icon="wheelchair-accessibility"
-            label={STEP_FREE_LABELS[stepFreeLevel]}
-          />
+          <Pill tone="primary" icon={STEP_FREE_ICON} label={STEP_FREE_LABELS[stepFreeLevel]} />
         )}
         {warning && <Pill tone={warning.tone} icon={warning.icon} label={warning.title} />}
       </WrapRow>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { listReachableArrivals } from '../../components/arrivals/arrivalGroups';
 import { describeArrival } from '../../components/arrivals/arrivalText';
 import { ArrivalTime } from '../../components/arrivals/ArrivalTime';
+import { joinDetails } from '../../components/joinParts';
 import { LineBadge } from '../../components/LineBadge';
 import { useArrivals, type ArrivalsState } from '../../queries/useArrivals';
 import { createThemedStyles, spacing } from '../../theme';
@@ -88,9 +89,10 @@ export function StopRow({ stop, isVisible }: { stop: ListedStop; isVisible: bool
   const navigation = useNavigation();
   const rowProps = {
     title: stop.name,
-    subtitle: [stop.walkMin !== undefined && `${stop.walkMin} min walk`, stop.description]
-      .filter(Boolean)
-      .join(' · '),
+    subtitle: joinDetails([
+      stop.walkMin !== undefined && `${stop.walkMin} min walk`,
+      stop.description,
+    ]),
     hasChevron: false,
     onPress: () =>
       stop.type === 'station'

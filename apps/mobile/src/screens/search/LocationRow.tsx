@@ -1,10 +1,7 @@
-import {
-  isStepFreeRequired,
-  type Location,
-  type LocationType,
-  type StepFreeLevel,
-} from '@alight/core';
+import { isStepFreeRequired, type Location, type LocationType } from '@alight/core';
 
+import { joinSpokenParts } from '../../components/joinParts';
+import { STEP_FREE_LABELS } from '../../components/station/stationLabels';
 import { findStation } from '../../data/stations';
 import { useTravelOptions } from '../../stores/useTravelOptions';
 import type { Tone } from '../../theme';
@@ -21,18 +18,14 @@ const LOCATION_TYPES: Record<LocationType, { name: string; icon: IconName; tone?
   coordinates: { name: 'point on the map', icon: 'crosshair' },
 };
 
-/** `full` has no label: the bundled level ignores lift faults, so it must not read as good news. */
-const ACCESS_WARNINGS: Partial<Record<StepFreeLevel, string>> = {
-  partial: 'Partly step-free',
-  none: 'Not step-free',
-};
-
 export function LocationRow({ location, onPress }: { location: Location; onPress: () => void }) {
   const { id, name, type, description } = location;
   const { name: typeName, icon, tone = 'neutral' } = LOCATION_TYPES[type];
   const { requestOptions } = useTravelOptions();
   const station = isStepFreeRequired(requestOptions.access) ? findStation(id) : undefined;
-  const warning = station && ACCESS_WARNINGS[station.stepFreeLevel];
+  // `full` has no label: the bundled level ignores lift faults, so it must not read as good news.
+  const warning =
+    station && station.stepFreeLevel !== 'full' && STEP_FREE_LABELS[station.stepFreeLevel];
 
   return (
     <ListRow
@@ -40,7 +33,7 @@ export function LocationRow({ location, onPress }: { location: Location; onPress
       leading={<IconCircle icon={icon} tone={tone} size={LEADING_ICON_SIZE} />}
       title={name}
       subtitle={description}
-      accessibilityLabel={[name, typeName, description, warning].filter(Boolean).join(', ')}
+      accessibilityLabel={joinSpokenParts([name, typeName, description, warning])}
       hasChevron={false}
       onPress={onPress}
     >

@@ -9,6 +9,7 @@ import {
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
+import { STEP_FREE_ICON } from '../../components/accessIcons';
 import {
   countAccessFaults,
   type StationInfo,
@@ -147,7 +148,7 @@ function NearestStepFree({ info: { nearestStepFreeStations } }: { info: StationI
         {nearestStepFreeStations.map(({ id, name, lineIds, distanceMeters }) => (
           <ListRow
             key={id}
-            icon="wheelchair-accessibility"
+            icon={STEP_FREE_ICON}
             iconColor="primary"
             title={name}
             subtitle={`${formatDistance(distanceMeters)} · ${formatStepFreeLines(lineIds)}`}

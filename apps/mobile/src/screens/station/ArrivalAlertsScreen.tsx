@@ -1,5 +1,6 @@
 import { formatArrivalName, formatLondonTime, isRailLine } from '@alight/core';
 
+import { ExactAlarmBanner } from '../../components/ExactAlarmBanner';
 import { formatCount } from '../../components/formatCount';
 import { LineBar } from '../../components/LineBar';
 import type { ScreenProps } from '../../navigation/types';
@@ -22,7 +23,6 @@ import {
   Text,
   useToast,
 } from '../../ui';
-import { ExactAlarmBanner } from './ExactAlarmBanner';
 
 export function ArrivalAlertsScreen({ navigation }: ScreenProps<'ArrivalAlerts'>) {
   const { push } = useServices();

@@ -9,6 +9,7 @@ import {
 } from '../../components/arrivals/arrivalGroups';
 import { ArrivalsPlaceholder } from '../../components/arrivals/ArrivalsPlaceholder';
 import { FavouriteButton } from '../../components/FavouriteButton';
+import { joinDetails } from '../../components/joinParts';
 import { PlanActions } from '../../components/PlanActions';
 import type { ScreenProps } from '../../navigation/types';
 import { useArrivals } from '../../queries/useArrivals';
@@ -110,9 +111,7 @@ function listRows(arrivals: Arrival[], lineId: string | undefined): ArrivalGroup
 }
 
 function buildFavourite({ id, name, letter, towards }: BusStop): Favourite {
-  const description = [letter && `Stop ${letter}`, towards && `Towards ${towards}`]
-    .filter(Boolean)
-    .join(' · ');
+  const description = joinDetails([letter && `Stop ${letter}`, towards && `Towards ${towards}`]);
   return { id, type: 'stop', name, description: description || 'Bus stop' };
 }
 

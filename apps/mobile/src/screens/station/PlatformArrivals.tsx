@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { listLineIds, type ArrivalGroup } from '../../components/arrivals/arrivalGroups';
 import { describeArrival } from '../../components/arrivals/arrivalText';
 import { ArrivalTime } from '../../components/arrivals/ArrivalTime';
+import { joinDetails } from '../../components/joinParts';
 import { LineBadge } from '../../components/LineBadge';
 import { LineBar } from '../../components/LineBar';
 import { spacing } from '../../theme';
@@ -36,12 +37,10 @@ export function PlatformArrivals({
           key={index}
           leading={<LineBar lineId={arrival.lineId} />}
           title={arrival.destination}
-          subtitle={[
+          subtitle={joinDetails([
             !hasOneLine && getLineInfo(arrival.lineId).name,
             stop.isLive && !arrival.isLive && 'Scheduled',
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          ])}
           trailing={<ArrivalTime arrival={arrival} />}
           action={!arrival.isApproximate && <AlertBell stop={stop} arrivals={[arrival]} />}
           accessibilityLabel={describeArrival(arrival)}

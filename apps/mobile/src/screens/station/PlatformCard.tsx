@@ -1,6 +1,7 @@
 import { getPlatformLineName, NATIONAL_RAIL_LINE_ID } from '@alight/core';
 import { StyleSheet, View } from 'react-native';
 
+import { STEP_FREE_ICON } from '../../components/accessIcons';
 import { LineBadge } from '../../components/LineBadge';
 import type { StationPlatform } from '../../components/station/useStationInfo';
 import { spacing } from '../../theme';
@@ -64,7 +65,7 @@ function StreetAccessPill({
   const label = isLiftStatusKnown
     ? 'Step-free from the street'
     : 'Usually step-free from the street';
-  return <Pill tone="primary" icon="wheelchair-accessibility" label={label} />;
+  return <Pill tone="primary" icon={STEP_FREE_ICON} label={label} />;
 }
 
 const styles = StyleSheet.create({

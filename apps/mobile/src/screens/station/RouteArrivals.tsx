@@ -4,6 +4,7 @@ import type { ArrivalGroup } from '../../components/arrivals/arrivalGroups';
 import { describeArrival } from '../../components/arrivals/arrivalText';
 import { ArrivalTime } from '../../components/arrivals/ArrivalTime';
 import { RouteBadge } from '../../components/arrivals/RouteBadge';
+import { joinDetails } from '../../components/joinParts';
 import { useIsLargeText } from '../../theme';
 import { ListRow, Text } from '../../ui';
 import { AlertBell } from './AlertBell';
@@ -25,9 +26,10 @@ export function RouteArrivals({
   ).join(', ');
   const isScheduledAmongLive = !next.isLive && stop.isLive;
   const isRunning = getCountdown(next).type !== 'clockTime';
-  const caption = [isScheduledAmongLive && 'Scheduled', laterText && `Then ${laterText} min`]
-    .filter(Boolean)
-    .join(' · ');
+  const caption = joinDetails([
+    isScheduledAmongLive && 'Scheduled',
+    laterText && `Then ${laterText} min`,
+  ]);
   const rowProps = {
     action: !next.isApproximate && <AlertBell stop={stop} arrivals={arrivals} />,
     accessibilityLabel: describeArrival(next) + (laterText && `, then ${laterText} minutes`),

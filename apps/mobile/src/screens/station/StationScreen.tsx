@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { groupByPlatform } from '../../components/arrivals/arrivalGroups';
 import { ArrivalsPlaceholder } from '../../components/arrivals/ArrivalsPlaceholder';
 import { FavouriteButton } from '../../components/FavouriteButton';
+import { joinDetails } from '../../components/joinParts';
 import { LineBadge } from '../../components/LineBadge';
 import { PlanActions } from '../../components/PlanActions';
 import { getStepFreeLabel } from '../../components/station/stationLabels';
@@ -66,7 +67,7 @@ function StationContent({ station }: { station: StationSummary }) {
   return (
     <StopLayout
       title={name}
-      subtitle={[zonesLabel, accessLabel].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([zonesLabel, accessLabel])}
       headerTrailing={
         <FavouriteButton
           favourite={{ id, type: 'station', name, description: zonesLabel ?? 'Station' }}

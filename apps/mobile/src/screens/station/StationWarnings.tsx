@@ -1,5 +1,6 @@
 import { isStepFreeAccessSuspended, type NoticeEffect } from '@alight/core';
 
+import { LIFT_ICON } from '../../components/accessIcons';
 import type { StationInfo } from '../../components/station/useStationInfo';
 import { Banner, type BannerProps } from '../../ui';
 import { describeBrokenLifts, describeCutOffPlatforms } from './accessText';
@@ -7,7 +8,7 @@ import { describeBrokenLifts, describeCutOffPlatforms } from './accessText';
 const NOTICE_BANNERS: Record<NoticeEffect, BannerProps> = {
   closed: { tone: 'error', icon: 'slash', title: 'Station closed.' },
   noStepFreeAccess: { tone: 'warning', title: 'No step-free access.' },
-  liftOutage: { tone: 'warning', icon: 'elevator-passenger-outline' },
+  liftOutage: { tone: 'warning', icon: LIFT_ICON },
   information: {},
 };
 

@@ -5,6 +5,7 @@ import {
   type BoardingMethod,
 } from '@alight/core';
 
+import { BOARDING_LABELS } from '../../components/station/stationLabels';
 import type { StationInfo, StationPlatform } from '../../components/station/useStationInfo';
 
 /** "A", "A and B", "A, B and C". Hermes has no `Intl.ListFormat`. */
@@ -43,12 +44,6 @@ export function describeCutOffPlatforms(platforms: StationPlatform[]): string | 
 export function formatMeasurement(valueMm: number | null): string {
   return valueMm === null ? 'Not measured' : `${valueMm} mm`;
 }
-
-const BOARDING_LABELS: Record<BoardingMethod, string> = {
-  level: 'Level',
-  manualRamp: 'Ramp',
-  staffAssist: 'Staff help',
-};
 
 export function formatBoarding(methods: BoardingMethod[]): string {
   const labels = methods.map((method) => BOARDING_LABELS[method]);

@@ -6,13 +6,13 @@ import {
   type NetworkStatus,
 } from '@alight/core';
 
+import { LiftStatusUnavailableBanner } from '../../components/LiftStatusUnavailableBanner';
 import type { ScreenProps } from '../../navigation/types';
 import { useStatusView } from '../../queries/useStatusView';
 import { radius } from '../../theme';
 import { Banner, EmptyState, Screen, Section, Skeleton, SkeletonRows, StaleBanner } from '../../ui';
-import { LiftStatusUnavailableBanner } from '../plan/journey/LiftStatusUnavailableBanner';
-import { LineStatusCard } from './LineStatusCard';
 import { LineStations } from './LineStations';
+import { LineStatusCard } from './LineStatusCard';
 import { findStationPill } from './stationPills';
 import { StatusFallback } from './StatusFallback';
 import { STATUS_TABS } from './statusTabs';

@@ -2,6 +2,7 @@ import type { StationSummary, StepFreeLevel } from '@alight/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { joinSpokenParts } from '../../components/joinParts';
 import { STEP_FREE_LABELS } from '../../components/station/stationLabels';
 import { StepFreeSymbol } from '../../components/StepFreeSymbol';
 import { createThemedStyles, MIN_TOUCH_TARGET, radius, spacing, useTheme } from '../../theme';
@@ -43,9 +44,12 @@ export function LineStripRow({
   return (
     <Pressable
       feedback="highlight"
-      accessibilityLabel={[station.name, !hasService && 'No service', pill?.label, stepFreeLabel]
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityLabel={joinSpokenParts([
+        station.name,
+        !hasService && 'No service',
+        pill?.label,
+        stepFreeLabel,
+      ])}
       onPress={() => navigation.navigate('Station', { stationId: station.id })}
       style={styles.row}
     >

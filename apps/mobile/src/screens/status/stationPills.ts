@@ -1,5 +1,6 @@
 import { isPeriodInForce, type Instant, type NetworkStatus } from '@alight/core';
 
+import { LIFT_ICON } from '../../components/accessIcons';
 import type { Tone } from '../../theme';
 import type { IconName } from '../../ui';
 
@@ -18,7 +19,7 @@ export const NO_STEP_FREE_PILL: PillContent = {
 export const LIFT_OUT_PILL: PillContent = {
   label: 'Lift out',
   tone: 'warning',
-  icon: 'elevator-passenger-outline',
+  icon: LIFT_ICON,
 };
 
 /** The station's worst current problem. */

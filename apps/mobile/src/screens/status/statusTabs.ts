@@ -1,5 +1,6 @@
 import { formatLondonTime, type Instant, type NetworkStatus } from '@alight/core';
 
+import { LIFT_ICON } from '../../components/accessIcons';
 import { formatCount } from '../../components/formatCount';
 import type { IconName } from '../../ui';
 import {
@@ -62,7 +63,7 @@ export const STATUS_TABS: Record<StatusTabName, StatusTab> = {
     countProblems: countBrokenLifts,
     noun: 'lift',
     problem: 'out of service',
-    icon: 'elevator-passenger-outline',
+    icon: LIFT_ICON,
     unavailable: {
       title: 'Lift status unavailable',
       message: 'If you rely on a lift, check with staff before you travel.',

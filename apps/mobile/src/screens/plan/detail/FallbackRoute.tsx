@@ -6,8 +6,9 @@ import {
   type NetworkStatus,
 } from '@alight/core';
 
+import { LIFT_ICON } from '../../../components/accessIcons';
+import { formatQuantity } from '../../../components/formatQuantity';
 import { Banner, Card } from '../../../ui';
-import { LIFT_ICON } from '../journey/accessIcons';
 import { applyStatus, listBlockingDisruptions } from '../journey/disruptions';
 import { describePath, type PathKind, type StepNote } from '../timeline/accessNotes';
 import { JourneyTimeline } from '../timeline/JourneyTimeline';
@@ -94,7 +95,11 @@ export function FallbackRoute({
           tone="primary"
           icon="corner-up-right"
           title="Take this step-free route from the platform."
-          message={delayMin > 0 ? `It adds about ${delayMin} min.` : 'It takes no longer.'}
+          message={
+            delayMin > 0
+              ? `It adds about ${formatQuantity(delayMin, 'min')}.`
+              : 'It takes no longer.'
+          }
         />
       )}
       <Card>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useGuidanceStore } from '../../../stores/guidanceStore';
+import { useIsJourneyGuided } from '../../../stores/guidanceStore';
 import type { PlannedJourney } from '../../../stores/plannedJourney';
 import {
   MAX_SAVED_JOURNEY_COUNT,
@@ -10,16 +10,17 @@ import {
 } from '../../../stores/savedJourneysStore';
 import { useToast } from '../../../ui';
 import { useGuidanceActions } from '../guidance/useGuidanceActions';
+import { listBlockingDisruptions } from '../journey/disruptions';
 import { FooterActions } from '../journey/FooterActions';
+import { useLiveJourney } from '../journey/useLiveJourney';
 
 export function JourneyActions({ planned }: { planned: PlannedJourney }) {
   const navigation = useNavigation();
   const { showToast } = useToast();
   const { startGuidance } = useGuidanceActions();
   const isSaved = useIsJourneySaved(planned);
-  const guidedJourney = useGuidanceStore((state) => state.guidance?.planned.journey);
-  const isGuided =
-    guidedJourney?.id === planned.journey.id && guidedJourney.departAt === planned.journey.departAt;
+  const isGuided = useIsJourneyGuided(planned);
+  const isBlocked = listBlockingDisruptions(useLiveJourney(planned).journey.legs).length > 0;
 
   function addToSaved() {
     const message = saveJourney(planned)
@@ -40,7 +41,11 @@ export function JourneyActions({ planned }: { planned: PlannedJourney }) {
 
   return (
     <FooterActions
-      primary={{ icon: 'navigation', label: isGuided ? 'Resume' : 'Start', onPress: openGuidance }}
+      primary={
+        isBlocked && !isGuided
+          ? { variant: 'secondary', label: 'Start anyway', onPress: openGuidance }
+          : { icon: 'navigation', label: isGuided ? 'Resume' : 'Start', onPress: openGuidance }
+      }
       secondary={
         isSaved
           ? {

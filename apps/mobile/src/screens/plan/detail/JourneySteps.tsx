@@ -5,22 +5,21 @@ import { StyleSheet } from 'react-native';
 
 import type { PlannedJourney } from '../../../stores/plannedJourney';
 import { spacing } from '../../../theme';
-import { Banner, SectionHeading } from '../../../ui';
+import { SectionHeading } from '../../../ui';
 import { AdjustmentBanners } from '../journey/AdjustmentBanners';
 import { BlockedJourneyBanner } from '../journey/BlockedJourneyBanner';
 import { DataFreshnessBanners } from '../journey/DataFreshnessBanners';
 import { listBlockingDisruptions } from '../journey/disruptions';
 import { useLiveJourney } from '../journey/useLiveJourney';
-import { usePlanAgain } from '../journey/usePlanAgain';
 import { JourneyTimeline } from '../timeline/JourneyTimeline';
 import { TimelineLink } from '../timeline/TimelineLink';
 import { JourneySummary } from './JourneySummary';
+import { OutdatedTimesBanner } from './OutdatedTimesBanner';
 import { ReplacementJourney } from './ReplacementJourney';
 
 /** The content of Journey detail's sheet. */
 export function JourneySteps({ planned }: { planned: PlannedJourney }) {
   const navigation = useNavigation();
-  const planAgain = usePlanAgain();
   const live = useLiveJourney(planned);
   const { journey } = live;
   const blockingDisruptions = listBlockingDisruptions(journey.legs);
@@ -50,17 +49,7 @@ export function JourneySteps({ planned }: { planned: PlannedJourney }) {
           message="This route avoids that station."
         />
       )}
-      {planned.isRetimed && (
-        <Banner
-          icon="clock"
-          message="Times are estimated from when you planned this journey."
-          action={
-            live.isOffline
-              ? undefined
-              : { label: 'Get current times', onPress: () => planAgain(planned) }
-          }
-        />
-      )}
+      <OutdatedTimesBanner planned={planned} />
       {blockingDisruptions.length > 0 && (
         <>
           <ReplacementJourney planned={planned} />

@@ -2,11 +2,11 @@ import { MS_PER_MINUTE, type Journey } from '@alight/core';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '../../../components/formatCount';
+import { joinDetails } from '../../../components/joinParts';
 import { useNow } from '../../../queries/useNow';
 import { spacing } from '../../../theme';
 import { Pill, Text, WrapRow } from '../../../ui';
 import { listBlockingDisruptions } from '../journey/disruptions';
-import { joinDetails } from '../journey/joinParts';
 import { ADJUSTED_PILL, findAccessPill } from '../journey/journeyPills';
 import { formatArrival, formatFare, formatOtherDay } from '../journey/journeyText';
 
@@ -38,6 +38,7 @@ export function JourneySummary({
           </WrapRow>
         )}
       </WrapRow>
+      <Text variant="bodyStrong">To {destinationName}</Text>
       <Text variant="caption">
         {joinDetails([
           formatOtherDay(journey.departAt, nowMs),
@@ -51,7 +52,7 @@ export function JourneySummary({
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.xs },
+  summary: { gap: spacing.xxs },
   titleRow: { justifyContent: 'space-between' },
   pills: { maxWidth: '100%' },
 });

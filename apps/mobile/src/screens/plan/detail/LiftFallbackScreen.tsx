@@ -1,10 +1,10 @@
 import type { LiftFallback } from '@alight/core';
 import { useState } from 'react';
 
+import { LIFT_ICON } from '../../../components/accessIcons';
 import type { ScreenProps } from '../../../navigation/types';
 import { useStatus } from '../../../queries/useStatus';
 import { RadioRow, RowGroup, Screen, Section, Text } from '../../../ui';
-import { LIFT_ICON } from '../journey/accessIcons';
 import { FallbackRoute, isAnyLiftOut } from './FallbackRoute';
 
 function formatLiftNames({ lifts }: LiftFallback): string {

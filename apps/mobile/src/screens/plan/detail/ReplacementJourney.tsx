@@ -2,6 +2,7 @@ import { getEpochMs, MS_PER_MINUTE } from '@alight/core';
 
 import { useJourneys } from '../../../queries/useJourneys';
 import { useNow } from '../../../queries/useNow';
+import { useIsJourneyGuided } from '../../../stores/guidanceStore';
 import {
   buildJourneyRequest,
   listPlannedJourneys,
@@ -9,6 +10,7 @@ import {
 } from '../../../stores/plannedJourney';
 import { Banner, Section } from '../../../ui';
 import { JourneyCard } from '../journey/JourneyCard';
+import { getNamedEndpoints } from '../journey/journeyText';
 import { useOpenJourney } from '../journey/useOpenJourney';
 import { usePlanAgain } from '../journey/usePlanAgain';
 import { JourneySkeletons } from '../results/JourneySkeletons';
@@ -17,6 +19,8 @@ import { JourneySkeletons } from '../results/JourneySkeletons';
 export function ReplacementJourney({ planned }: { planned: PlannedJourney }) {
   const openJourney = useOpenJourney();
   const planAgain = usePlanAgain();
+  // The replacement starts at the origin, which a guided traveller may have left.
+  const isGuided = useIsJourneyGuided(planned);
   const hasDeparted = getEpochMs(planned.journey.departAt) < useNow(MS_PER_MINUTE);
   const query = { ...planned, when: hasDeparted ? null : planned.when };
   const { data, dataUpdatedAt, isFetchedAfterMount, isPaused, isError, refetch } = useJourneys(
@@ -46,7 +50,13 @@ export function ReplacementJourney({ planned }: { planned: PlannedJourney }) {
 
   const replacement = replacements?.[0];
   return (
-    <Section title="Take this journey instead">
+    <Section
+      title={
+        isGuided
+          ? `If you are still at ${getNamedEndpoints(planned).from.name}`
+          : 'Take this journey instead'
+      }
+    >
       {replacement ? (
         <JourneyCard planned={replacement} onPress={() => openJourney(replacement)} />
       ) : (

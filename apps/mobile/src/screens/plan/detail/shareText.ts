@@ -1,7 +1,7 @@
 import { formatDay, getLondonDate, isRideLeg, MODE_NAMES, type Leg } from '@alight/core';
 
+import { joinDetails } from '../../../components/joinParts';
 import type { PlannedJourney } from '../../../stores/plannedJourney';
-import { joinDetails } from '../journey/joinParts';
 import {
   formatFare,
   formatJourneyTitle,

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { joinDetails } from '../../../components/joinParts';
 import { useNow } from '../../../queries/useNow';
 import {
   resetTravelOptions,
@@ -11,7 +12,6 @@ import {
 } from '../../../stores/plannerFormStore';
 import { useTravelOptions } from '../../../stores/useTravelOptions';
 import { Button, Chip, WrapRow } from '../../../ui';
-import { joinDetails } from '../journey/joinParts';
 import { formatOtherDay } from '../journey/journeyText';
 import { JourneyTimeSheet } from './JourneyTimeSheet';
 

@@ -1,5 +1,5 @@
+import { STEP_FREE_ICON } from '../../../components/accessIcons';
 import { Banner } from '../../../ui';
-import { STEP_FREE_ICON } from '../journey/accessIcons';
 
 export function StepFreeModeBanner() {
   return (

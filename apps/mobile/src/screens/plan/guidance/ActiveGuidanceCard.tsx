@@ -2,12 +2,12 @@ import { MS_PER_SECOND } from '@alight/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { joinSpokenParts } from '../../../components/joinParts';
 import { useNow } from '../../../queries/useNow';
 import { useGuidanceStore, type Guidance } from '../../../stores/guidanceStore';
 import { createThemedStyles, radius, spacing } from '../../../theme';
 import { Icon, Pressable, Text } from '../../../ui';
 import { formatBlockingCauses } from '../journey/disruptions';
-import { joinSpokenParts } from '../journey/joinParts';
 import { useLiveJourney } from '../journey/useLiveJourney';
 import {
   getOverrunMs,

@@ -1,8 +1,8 @@
 import { AppState, Linking } from 'react-native';
 
+import { ExactAlarmBanner } from '../../../components/ExactAlarmBanner';
 import { useGuidanceStore } from '../../../stores/guidanceStore';
 import { Banner, Text } from '../../../ui';
-import { ExactAlarmBanner } from '../../station/ExactAlarmBanner';
 import { useGuidanceActions } from './useGuidanceActions';
 
 export function GuidanceNotices() {

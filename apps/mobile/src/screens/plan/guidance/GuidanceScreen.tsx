@@ -2,6 +2,8 @@ import { formatLondonTime, isRideLeg, MS_PER_SECOND, type RideLeg } from '@aligh
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { LIFT_ICON } from '../../../components/accessIcons';
+import { joinDetails } from '../../../components/joinParts';
 import { useNow } from '../../../queries/useNow';
 import { useGuidanceStore, type Guidance } from '../../../stores/guidanceStore';
 import { spacing } from '../../../theme';
@@ -17,11 +19,11 @@ import {
   useAnnouncement,
   useToast,
 } from '../../../ui';
-import { LIFT_ICON } from '../journey/accessIcons';
 import { BlockedJourneyBanner } from '../journey/BlockedJourneyBanner';
 import { DataFreshnessBanners } from '../journey/DataFreshnessBanners';
 import { listDisruptions } from '../journey/disruptions';
 import { FooterActions } from '../journey/FooterActions';
+import { formatOtherDay } from '../journey/journeyText';
 import { NoJourneyScreen } from '../journey/NoJourneyScreen';
 import { useLiveJourney } from '../journey/useLiveJourney';
 import { useOpenJourney } from '../journey/useOpenJourney';
@@ -65,9 +67,14 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
   useAnnouncement(step?.title);
   if (!step) return <NoJourneyScreen title="No journey in progress" />;
 
-  const { leg } = step;
+  const ridesWithFallbacks = live.journey.legs
+    .filter(isRideLeg)
+    .filter((ride) => ride.liftFallbacks.length > 0);
+  const arrivalMs = getArrivalMs(guidance);
   const blockingDisruptions = listBlockingDisruptionsAhead(steps.slice(stepIndex));
-  const advisories = nextStep ? listDisruptions([leg]).filter(({ isBlocking }) => !isBlocking) : [];
+  const advisories = nextStep
+    ? listDisruptions([step.leg]).filter(({ isBlocking }) => !isBlocking)
+    : [];
 
   function openFallback(ride: RideLeg) {
     navigation.navigate('LiftFallback', { ride, needs: planned.options });
@@ -91,7 +98,10 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
   return (
     <Screen
       title={`To ${planned.to.name}`}
-      subtitle={`Arrive about ${formatLondonTime(getArrivalMs(guidance))}`}
+      subtitle={joinDetails([
+        formatOtherDay(arrivalMs, nowMs),
+        `Arrive about ${formatLondonTime(arrivalMs)}`,
+      ])}
       headerTrailing={
         nextStep && (
           <Button
@@ -156,13 +166,15 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
         </Card>
       )}
       <RowGroup>
-        {nextStep && isRideLeg(leg) && leg.liftFallbacks.length > 0 && (
+        {/* The clock moves on while a broken lift holds the traveller, so no step hides these. */}
+        {ridesWithFallbacks.map((ride) => (
           <ListRow
+            key={ride.departAt}
             icon={LIFT_ICON}
-            title={`If a lift is out at ${leg.toName}`}
-            onPress={() => openFallback(leg)}
+            title={`If a lift is out at ${ride.toName}`}
+            onPress={() => openFallback(ride)}
           />
-        )}
+        ))}
         <ListRow icon="map" title="Map and all steps" onPress={() => openJourney(planned)} />
       </RowGroup>
       <GuidanceNotices />

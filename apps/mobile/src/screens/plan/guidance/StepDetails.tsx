@@ -1,9 +1,10 @@
 import { formatDistance, getEpochMs, MS_PER_MINUTE, type AccessNeeds } from '@alight/core';
 
 import { formatCount } from '../../../components/formatCount';
+import { formatQuantity } from '../../../components/formatQuantity';
+import { joinDetails } from '../../../components/joinParts';
 import { LineBadge } from '../../../components/LineBadge';
 import { Text, WrapRow } from '../../../ui';
-import { joinDetails } from '../journey/joinParts';
 import { listDepartureDetails } from '../journey/journeyText';
 import { describePath, findOnwardPathNote, listBoardingNotes } from '../timeline/accessNotes';
 import { NoteRow } from '../timeline/NoteRow';
@@ -29,7 +30,7 @@ export function StepDetails({
     case 'walk':
       return (
         <>
-          <Text color="textSecondary">{`${formatDistance(leg.distanceMeters)} · ${leg.durationMin} min`}</Text>
+          <Text color="textSecondary">{`${formatDistance(leg.distanceMeters)} · ${formatQuantity(leg.durationMin, 'min')}`}</Text>
           <WalkingDirections size="large" steps={leg.steps} />
         </>
       );
@@ -59,7 +60,7 @@ export function StepDetails({
             <LineBadge lineId={leg.lineId} />
             <Text color="textSecondary">
               {remainingMin > 0
-                ? `${formatCount(stops.length, 'stop')} to go · about ${remainingMin} min`
+                ? `${formatCount(stops.length, 'stop')} to go · about ${formatQuantity(remainingMin, 'min')}`
                 : 'Running later than planned'}
             </Text>
           </WrapRow>

@@ -1,7 +1,7 @@
 import type { AccessAdjustment } from '@alight/core';
 
+import { LIFT_ICON } from '../../../components/accessIcons';
 import { Banner } from '../../../ui';
-import { LIFT_ICON } from './accessIcons';
 
 function formatAdjustment({ stationName, lifts }: AccessAdjustment): string {
   if (lifts.length === 0) return `No step-free access at ${stationName}.`;

@@ -1,8 +1,8 @@
 import type { LegDisruption, RouteLeg } from '@alight/core';
 import { useEffect } from 'react';
 
+import { LIFT_ICON } from '../../../components/accessIcons';
 import { Banner, playHaptic, type Action } from '../../../ui';
-import { LIFT_ICON } from './accessIcons';
 import { formatBlockingCauses } from './disruptions';
 
 interface BlockedJourneyBannerProps {

@@ -1,6 +1,6 @@
+import { LiftStatusUnavailableBanner } from '../../../components/LiftStatusUnavailableBanner';
 import { Banner, StaleBanner } from '../../../ui';
 import { needsLiftStatus } from './disruptions';
-import { LiftStatusUnavailableBanner } from './LiftStatusUnavailableBanner';
 import type { LiveJourney } from './useLiveJourney';
 
 /** States what is not known about a journey, so that the absence of a warning is not good news. */

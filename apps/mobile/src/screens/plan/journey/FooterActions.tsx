@@ -4,7 +4,7 @@ import { spacing, useIsLargeText } from '../../../theme';
 import { Button, IconButton, type Action, type IconName } from '../../../ui';
 
 interface FooterActionsProps {
-  primary: Action & { icon?: IconName };
+  primary: Action & { icon?: IconName; variant?: 'primary' | 'secondary' };
   secondary: Action & { icon: IconName; accessibilityHint?: string; isDisabled?: boolean };
 }
 

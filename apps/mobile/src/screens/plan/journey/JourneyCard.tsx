@@ -2,10 +2,10 @@ import { formatDistance, isRideLeg, type Journey, type RideLeg } from '@alight/c
 import { View } from 'react-native';
 
 import { formatCount } from '../../../components/formatCount';
+import { joinDetails, joinSpokenParts } from '../../../components/joinParts';
 import type { PlannedJourney } from '../../../stores/plannedJourney';
 import { createThemedStyles, spacing } from '../../../theme';
 import { Card, Figure, Pill, Text, WrapRow } from '../../../ui';
-import { joinDetails, joinSpokenParts } from './joinParts';
 import { listJourneyPills } from './journeyPills';
 import {
   describeLegs,

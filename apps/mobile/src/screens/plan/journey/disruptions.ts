@@ -12,10 +12,10 @@ import {
   type RouteLeg,
 } from '@alight/core';
 
+import { LIFT_ICON } from '../../../components/accessIcons';
 import { SEVERITY_ICONS } from '../../../components/severityIcons';
 import type { Tone } from '../../../theme';
 import type { IconName } from '../../../ui';
-import { LIFT_ICON } from './accessIcons';
 
 const TONES_WORST_FIRST: Tone[] = ['error', 'warning', 'neutral'];
 

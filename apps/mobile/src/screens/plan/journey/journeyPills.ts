@@ -1,8 +1,8 @@
 import { isRideLeg, type Journey, type JourneyLabel, type LegDisruption } from '@alight/core';
 
+import { LIFT_ICON, STEP_FREE_ICON } from '../../../components/accessIcons';
 import type { Tone } from '../../../theme';
 import type { IconName } from '../../../ui';
-import { LIFT_ICON, STEP_FREE_ICON } from './accessIcons';
 import { findWorstDisruption, getDisruptionAppearance, listDisruptions } from './disruptions';
 
 export interface JourneyPill {

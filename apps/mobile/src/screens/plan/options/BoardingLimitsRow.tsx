@@ -9,8 +9,9 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { formatQuantity } from '../../../components/formatQuantity';
+import { joinDetails } from '../../../components/joinParts';
 import { Button, FormTextField, ListRow, ModalSheet, Text } from '../../../ui';
-import { joinDetails } from '../journey/joinParts';
 
 type BoardingLimits = Pick<TravelOptions, 'maxGapMm' | 'maxStepMm'>;
 
@@ -20,15 +21,18 @@ const limitTextSchema = z
   .regex(/^(\d+\s*(mm)?)?$/i, 'Enter a whole number of millimetres.')
   .transform((text) => (text === '' ? undefined : parseInt(text, 10)))
   .pipe(
-    z.number().max(MAX_PERSONAL_LIMIT_MM, `Enter ${MAX_PERSONAL_LIMIT_MM} mm or less.`).optional(),
+    z
+      .number()
+      .max(MAX_PERSONAL_LIMIT_MM, `Enter ${formatQuantity(MAX_PERSONAL_LIMIT_MM, 'mm')} or less.`)
+      .optional(),
   );
 
 const limitsFormSchema = z.object({ maxGapMm: limitTextSchema, maxStepMm: limitTextSchema });
 
 function formatLimits({ maxGapMm, maxStepMm }: BoardingLimits): string {
   const limits = joinDetails([
-    maxGapMm !== undefined && `${maxGapMm} mm gap`,
-    maxStepMm !== undefined && `${maxStepMm} mm step`,
+    maxGapMm !== undefined && `${formatQuantity(maxGapMm, 'mm')} gap`,
+    maxStepMm !== undefined && `${formatQuantity(maxStepMm, 'mm')} step`,
   ]);
   return limits || 'No limit';
 }
@@ -74,7 +78,7 @@ export function BoardingLimitsRow({ limits, onChange }: BoardingLimitsRowProps) 
           name="maxGapMm"
           label="Largest gap (mm)"
           placeholder="No limit"
-          hint={`Level boarding is up to ${LEVEL_GAP_MM} mm.`}
+          hint={`Level boarding is up to ${formatQuantity(LEVEL_GAP_MM, 'mm')}.`}
           keyboardType="number-pad"
           returnKeyType="next"
           submitBehavior="submit"
@@ -85,7 +89,7 @@ export function BoardingLimitsRow({ limits, onChange }: BoardingLimitsRowProps) 
           name="maxStepMm"
           label="Largest step (mm)"
           placeholder="No limit"
-          hint={`Level boarding is up to ${LEVEL_STEP_MM} mm.`}
+          hint={`Level boarding is up to ${formatQuantity(LEVEL_STEP_MM, 'mm')}.`}
           keyboardType="number-pad"
           returnKeyType="done"
           onSubmitEditing={() => submitLimits()}

@@ -1,5 +1,6 @@
 import { MODE_NAMES, type AccessOption, type Mode, type TravelOptions } from '@alight/core';
 
+import { LIFT_ICON, STEP_FREE_ICON } from '../../../components/accessIcons';
 import { MODE_ICONS } from '../../../components/ModeIcon';
 import {
   Chip,
@@ -10,7 +11,6 @@ import {
   WrapRow,
   type IconName,
 } from '../../../ui';
-import { LIFT_ICON, STEP_FREE_ICON } from '../journey/accessIcons';
 import { BoardingLimitsRow } from './BoardingLimitsRow';
 
 interface AccessRow {

@@ -1,9 +1,10 @@
-import { HttpError } from '@alight/core';
+import { HttpError, MS_PER_MINUTE } from '@alight/core';
 
 import { isOfflineError } from '../../../components/describeError';
 import { RequestErrorState } from '../../../components/RequestErrorState';
 import { useIsOnline } from '../../../queries/useIsOnline';
 import { useJourneys } from '../../../queries/useJourneys';
+import { useNow } from '../../../queries/useNow';
 import { buildJourneyRequest, type JourneyQuery } from '../../../stores/plannedJourney';
 import { clearPlannerForm } from '../../../stores/plannerFormStore';
 import { EmptyState, OfflineState, StaleBanner, useAnnouncement } from '../../../ui';
@@ -12,6 +13,9 @@ import { JourneyList } from './JourneyList';
 import { JourneySkeletons } from './JourneySkeletons';
 import { NoJourneys } from './NoJourneys';
 import { ResultNotices } from './ResultNotices';
+
+/** Results refetch every minute, so older ones date from before the app was suspended. */
+const STALE_AGE_MS = 3 * MS_PER_MINUTE;
 
 /** The error codes that a retry cannot fix. */
 const LOCATION_ERROR_MESSAGES = new Map([
@@ -33,6 +37,7 @@ export function JourneyResults({ query, isCustom }: JourneyResultsProps) {
   } = useJourneys({ ...buildJourneyRequest(query), isCustom });
   const isOnline = useIsOnline();
   const isOffline = !isOnline || isOfflineError(error);
+  const isOld = useNow(MS_PER_MINUTE) - dataUpdatedAt > STALE_AGE_MS;
   const locationMessage =
     error instanceof HttpError ? LOCATION_ERROR_MESSAGES.get(error.code) : undefined;
   useAnnouncement(locationMessage);
@@ -40,7 +45,9 @@ export function JourneyResults({ query, isCustom }: JourneyResultsProps) {
   if (response) {
     return (
       <>
-        {(isOffline || error) && <StaleBanner updatedAt={dataUpdatedAt} isOffline={isOffline} />}
+        {(isOffline || isOld || error) && (
+          <StaleBanner updatedAt={dataUpdatedAt} isOffline={isOffline} />
+        )}
         <ResultNotices response={response} />
         {response.journeys.length > 0 ? (
           <JourneyList query={query} response={response} plannedAtMs={dataUpdatedAt} />

@@ -11,10 +11,10 @@ import {
 } from '@alight/core';
 import { useNavigation } from '@react-navigation/native';
 
+import { LIFT_ICON, STEP_FREE_ICON } from '../../../components/accessIcons';
 import { updatePlannerForm } from '../../../stores/plannerFormStore';
 import { setStepFreeMode, useStepFreeModeStore } from '../../../stores/stepFreeModeStore';
 import { EmptyState, useAnnouncement, type Action, type IconName } from '../../../ui';
-import { LIFT_ICON, STEP_FREE_ICON } from '../journey/accessIcons';
 
 const EXPLANATIONS: Record<NoJourneyReason, { icon: IconName; title: string; message: string }> = {
   sameLocation: {

@@ -1,9 +1,9 @@
 import type { JourneysResponse } from '@alight/core';
 
+import { LiftStatusUnavailableBanner } from '../../../components/LiftStatusUnavailableBanner';
 import { Banner } from '../../../ui';
 import { AdjustmentBanners } from '../journey/AdjustmentBanners';
 import { needsLiftStatus } from '../journey/disruptions';
-import { LiftStatusUnavailableBanner } from '../journey/LiftStatusUnavailableBanner';
 
 export function ResultNotices({ response }: { response: JourneysResponse }) {
   const { journeys, adjustments, isBankHoliday, liftStatusUpdatedAt } = response;

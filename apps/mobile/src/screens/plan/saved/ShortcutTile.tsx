@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '../../../components/formatCount';
+import { joinSpokenParts } from '../../../components/joinParts';
 import { SHORTCUTS } from '../../../components/shortcuts';
 import { useIsOnline } from '../../../queries/useIsOnline';
 import { useJourneys } from '../../../queries/useJourneys';
@@ -11,7 +12,6 @@ import { useSavedLocationsStore, type ShortcutKind } from '../../../stores/saved
 import { useTravelOptions } from '../../../stores/useTravelOptions';
 import { Card, Figure, IconCircle, Skeleton, Text } from '../../../ui';
 import { useEndpoints } from '../form/useEndpoints';
-import { joinSpokenParts } from '../journey/joinParts';
 
 /** Home or Work, with the journey time now from the form's origin, or else from the other one. */
 export function ShortcutTile({ kind }: { kind: ShortcutKind }) {

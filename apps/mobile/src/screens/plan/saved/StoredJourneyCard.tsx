@@ -1,13 +1,13 @@
 import { MS_PER_MINUTE } from '@alight/core';
 import { StyleSheet, View } from 'react-native';
 
+import { LIFT_ICON } from '../../../components/accessIcons';
+import { joinSpokenParts } from '../../../components/joinParts';
 import { useNow } from '../../../queries/useNow';
 import type { PlannedJourney } from '../../../stores/plannedJourney';
 import { spacing } from '../../../theme';
 import { Card, Icon, Pill, Text, WrapRow } from '../../../ui';
-import { LIFT_ICON } from '../journey/accessIcons';
 import { listBlockingDisruptions, listDisruptions, needsLiftStatus } from '../journey/disruptions';
-import { joinSpokenParts } from '../journey/joinParts';
 import { findAccessPill, findDisruptionPill, type JourneyPill } from '../journey/journeyPills';
 import { describeLegs, formatJourneyTitle } from '../journey/journeyText';
 import { LegBadges } from '../journey/LegBadges';

@@ -1,10 +1,10 @@
 import { formatLineName, type RouteRide } from '@alight/core';
 import { StyleSheet, View } from 'react-native';
 
+import { joinDetails, joinSpokenParts } from '../../../components/joinParts';
 import { LineBadge } from '../../../components/LineBadge';
 import { spacing } from '../../../theme';
 import { Text, WrapRow } from '../../../ui';
-import { joinDetails, joinSpokenParts } from '../journey/joinParts';
 import { listDepartureDetails } from '../journey/journeyText';
 
 export function RideHeading({ ride, isApproximate }: { ride: RouteRide; isApproximate: boolean }) {

@@ -1,6 +1,6 @@
 import { Linking, Platform } from 'react-native';
 
-import { Banner } from '../../ui';
+import { Banner } from '../ui';
 
 /** Android 14 denies exact alarms by default, and expo-notifications then uses inexact ones. */
 const FIRST_RESTRICTED_API_LEVEL = 34;

@@ -1,5 +1,5 @@
-import { Banner } from '../../../ui';
 import { LIFT_ICON } from './accessIcons';
+import { Banner } from '../ui';
 
 export function LiftStatusUnavailableBanner() {
   return (
