@@ -23,6 +23,8 @@ function createNodeProject(displayName, testMatch) {
     displayName,
     testMatch,
     modulePathIgnorePatterns,
+    // A global lookup is slow in Jest's sandbox, and the routers call Math in their hot loops.
+    sandboxInjectedGlobals: ['Math'],
     transform: { '\\.[jt]s$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [`/node_modules/(?!(${SERVER_ESM_PACKAGES})/)`],
   };
