@@ -73,6 +73,17 @@ describe('options', () => {
     expect(journeys.find(({ labels }) => labels.includes('cheapest')).farePence).toBe(185);
   });
 
+  test('a walk from Bethnal Green to Whitechapel, which is no interchange, costs two fares', async () => {
+    const { journeys } = await requestJourneys('910GCLAPTON', 'HUBCAW', {
+      modes: ['overground', 'elizabeth-line'],
+    });
+
+    const journey = journeys.find(
+      (item) => listLineIds(item).join() === 'weaver,elizabeth' && item.legs.length === 3,
+    );
+    expect(journey.farePence).toBe(220 + 220);
+  });
+
   test('a slower journey with no change is offered', async () => {
     const { journeys } = await requestJourneys(KINGS_CROSS, WESTMINSTER, { modes: ['tube'] });
 

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { accessOptionSchema } from '../stations';
+import { instantSchema } from '../time';
 import { timeIsSchema } from './journeyRequest';
-import { journeyTimeSchema, legSchema } from './leg';
+import { legSchema } from './leg';
 import { travelOptionsSchema } from './travelOptions';
 
 export const MAX_JOURNEY_COUNT = 5;
@@ -20,8 +21,8 @@ export type JourneyLabel = z.infer<typeof journeyLabelSchema>;
 export const journeySchema = z.object({
   id: z.string(),
   /** From street to street, so they include the walks to and from the platforms. */
-  departAt: journeyTimeSchema,
-  arriveAt: journeyTimeSchema,
+  departAt: instantSchema,
+  arriveAt: instantSchema,
   durationMin: z.int(),
   legs: z.array(legSchema),
   changeCount: z.int(),
@@ -66,7 +67,7 @@ export const noJourneyReasonSchema = z.enum([
 ]);
 export type NoJourneyReason = z.infer<typeof noJourneyReasonSchema>;
 
-export const requestTimeSchema = z.object({ time: journeyTimeSchema, timeIs: timeIsSchema });
+export const requestTimeSchema = z.object({ time: instantSchema, timeIs: timeIsSchema });
 export type RequestTime = z.infer<typeof requestTimeSchema>;
 
 /** The replacement for one part of the request with which the planner found a journey. */
@@ -90,6 +91,6 @@ export const journeysResponseSchema = z.object({
   /** The Sunday timetable was used, so times may differ. */
   isBankHoliday: z.boolean(),
   /** `null` when lift status is unavailable. */
-  liftStatusUpdatedAt: journeyTimeSchema.nullable(),
+  liftStatusUpdatedAt: instantSchema.nullable(),
 });
 export type JourneysResponse = z.infer<typeof journeysResponseSchema>;

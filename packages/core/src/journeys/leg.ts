@@ -4,8 +4,7 @@ import { directionStepSchema } from '../directions';
 import { latLonSchema } from '../geo';
 import { transitModeSchema } from '../lines';
 import { boardingAccessSchema, liftSchema } from '../stations';
-
-export const journeyTimeSchema = z.iso.datetime({ offset: true });
+import { instantSchema } from '../time';
 
 export const legDisruptionSchema = z.object({
   kind: z.enum(['line', 'station', 'lift']),
@@ -40,8 +39,8 @@ const legBaseSchema = z.object({
   toId: z.string(),
   fromName: z.string(),
   toName: z.string(),
-  departAt: journeyTimeSchema,
-  arriveAt: journeyTimeSchema,
+  departAt: instantSchema,
+  arriveAt: instantSchema,
   durationMin: z.int(),
   path: z.array(latLonSchema),
   isShuttle: z.boolean(),
@@ -65,7 +64,7 @@ const routeRideSchema = legBaseSchema.extend({
   fromPlatform: z.string().nullable(),
   toPlatform: z.string().nullable(),
   /** Every station or bus stop called at, both ends included. */
-  stops: z.array(z.object({ id: z.string(), name: z.string(), at: journeyTimeSchema })),
+  stops: z.array(z.object({ id: z.string(), name: z.string(), at: instantSchema })),
   /** Set when the times are approximate and the line is frequent: "every 6 min". */
   headwayMin: z.int().nullable(),
   /** `null` on buses and trams, which are always step-free. */
@@ -96,7 +95,7 @@ export const liftFallbackSchema = z.object({
       /** From the alighting platform to the first leg. `null` if it leaves from that platform. */
       startPath: legStationPathSchema.nullable(),
       legs: z.array(routeLegSchema),
-      arriveAt: journeyTimeSchema,
+      arriveAt: instantSchema,
       /** Minutes added to the journey's arrival. */
       delayMin: z.int(),
     })

@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import {
   getEpochMs,
+  instantSchema,
   MS_PER_SECOND,
   SECONDS_PER_HOUR,
   SECONDS_PER_MINUTE,
   type Instant,
 } from '../time';
 import { lineSchema } from './lineStatus';
-import { instantSchema } from './validityPeriod';
 
 export const LIVE_REFETCH_INTERVAL_MS = 30 * MS_PER_SECOND;
 

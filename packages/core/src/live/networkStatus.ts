@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import { MS_PER_MINUTE } from '../time';
+import { instantSchema, MS_PER_MINUTE } from '../time';
 import { lineSchema } from './lineStatus';
 import { liftOutageSchema, stationNoticeSchema } from './stationDisruptions';
-import { instantSchema } from './validityPeriod';
 
 /** Feed data older than this is not presented as current. */
 export const MAX_STATUS_AGE_MS = 5 * MS_PER_MINUTE;

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
-import { getEpochMs, type Instant } from '../time';
-
-export const instantSchema = z.iso.datetime({ offset: true });
+import { getEpochMs, instantSchema, type Instant } from '../time';
 
 /** A `null` bound is open. */
 export const validityPeriodSchema = z.object({

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { coordinatesSchema } from '../geo';
 import { getLineInfo, MODE_NAMES } from '../lines';
+import { instantSchema } from '../time';
 import { boardingAccessSchema } from './boarding';
 import { busynessSchema } from './busyness';
 
@@ -27,7 +28,7 @@ export type StationSummary = z.infer<typeof stationSummarySchema>;
 
 export const stationSchema = stationSummarySchema.extend({
   busyness: busynessSchema,
-  busynessUpdatedAt: z.iso.datetime({ offset: true }),
+  busynessUpdatedAt: instantSchema,
   /** False when `busyness` is typical for the time, not a reading. */
   isBusynessLive: z.boolean(),
 });

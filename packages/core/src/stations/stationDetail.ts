@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { instantSchema, liftOutageSchema, stationNoticeSchema } from '../live';
+import { liftOutageSchema, stationNoticeSchema } from '../live';
+import { instantSchema } from '../time';
 import { busStopSchema } from './busStop';
 import {
   liftSchema,

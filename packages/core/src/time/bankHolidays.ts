@@ -1,4 +1,6 @@
-import { addDays, getWeekStartDate, isWeekend } from './calendar';
+import { addDays, getWeekdayIndex, getWeekStartDate, isWeekend } from './calendar';
+
+const SUNDAY_INDEX = 6;
 
 /** Gauss's Easter algorithm, with the constants for the years 1900 to 2099. */
 function getEasterSunday(year: number): string {
@@ -34,4 +36,9 @@ const bankHolidaysByYear: Record<number, string[]> = {};
 export function isBankHoliday(date: string): boolean {
   const year = Number(date.slice(0, 4));
   return (bankHolidaysByYear[year] ??= listBankHolidays(year)).includes(date);
+}
+
+/** The weekday whose service runs on `date`: Sunday's on a bank holiday. */
+export function getServiceWeekdayIndex(date: string): number {
+  return isBankHoliday(date) ? SUNDAY_INDEX : getWeekdayIndex(date);
 }

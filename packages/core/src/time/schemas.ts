@@ -22,3 +22,6 @@ export const dateTimeSchema = z
     abort: true,
   })
   .refine(hasSupportedYear, YEAR_RANGE_ERROR);
+
+/** A time in a response. */
+export const instantSchema = z.iso.datetime({ offset: true });

@@ -94,7 +94,9 @@ describe('buildStationPaths', () => {
     });
 
     expect(
-      findEntry(edges, 'stepFree').edges.map(({ type, durationSec }) => `${type} ${durationSec}`),
+      findEntry(edges, 'stepFree').edges.map(
+        ({ type, durationSeconds }) => `${type} ${durationSeconds}`,
+      ),
     ).toEqual(['level 90', 'lift 180', 'level 120']);
   });
 
@@ -120,7 +122,7 @@ describe('buildStationPaths', () => {
 });
 
 test('path rows keep a one-way edge one-way', () => {
-  const edges = [{ fromNode: 2, toNode: 1, type: 'escalator', durationSec: 60, liftId: null }];
+  const edges = [{ fromNode: 2, toNode: 1, type: 'escalator', durationSeconds: 60, liftId: null }];
 
   expect(convertRowsToEdges(convertEdgesToRows('S', edges))).toEqual(edges);
 });

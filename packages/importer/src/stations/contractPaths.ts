@@ -38,7 +38,13 @@ function listLevelWalks(edges: NamedEdge[], nodes: string[], type: PathType): Na
   return nodes.flatMap((fromNode) =>
     [...searchStationPaths(walkableEdges, fromNode)]
       .filter(([toNode]) => nodes.includes(toNode))
-      .map(([toNode, { durationSec }]) => ({ fromNode, toNode, type, durationSec, liftId: null })),
+      .map(([toNode, { durationSeconds }]) => ({
+        fromNode,
+        toNode,
+        type,
+        durationSeconds,
+        liftId: null,
+      })),
   );
 }
 
@@ -55,7 +61,7 @@ function removeRedundantEdges(edges: NamedEdge[]): NamedEdge[] {
       (other) => other !== edge && canSubstitute(other, edge),
     );
     const detour = searchStationPaths(substitutes, edge.fromNode).get(edge.toNode);
-    if (detour && detour.durationSec <= edge.durationSec) keptEdges.delete(edge);
+    if (detour && detour.durationSeconds <= edge.durationSeconds) keptEdges.delete(edge);
   }
   return [...keptEdges];
 }

@@ -118,8 +118,8 @@ function listPlatformNodeRows(
   return platforms.map(({ stopId, number, direction, topology, railStation }) => {
     const secondsByStopId = transferTimes.get(stopId);
     const changesMin = platforms.map((other) => {
-      const durationSec = secondsByStopId?.get(other.stopId);
-      return durationSec === undefined ? NO_CHANGE_TIME : durationSec / SECONDS_PER_MINUTE;
+      const durationSeconds = secondsByStopId?.get(other.stopId);
+      return durationSeconds === undefined ? NO_CHANGE_TIME : durationSeconds / SECONDS_PER_MINUTE;
     });
     const isAccessKnown =
       Boolean(topology?.HasStepFreeRouteInformation) || railStation?.step_free_category === 'C';

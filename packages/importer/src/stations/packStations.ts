@@ -96,7 +96,7 @@ function buildLayout(
         changeMin === NO_CHANGE_TIME ? null : changeMin * SECONDS_PER_MINUTE,
       ),
     ),
-    streetCrossingSec: Math.round(crossingMeters / INDOOR_METERS_PER_SECOND),
+    streetCrossingSeconds: Math.round(crossingMeters / INDOOR_METERS_PER_SECOND),
   };
 }
 

@@ -12,8 +12,8 @@ export function convertEdgesToRows(stationId: string, edges: PathEdge[]): PathRo
 }
 
 export function convertRowsToEdges(rows: PathRow[]): PathEdge[] {
-  return rows.flatMap(({ fromNode, toNode, type, durationSec, liftId, isTwoWay }) => {
-    const edge = { fromNode, toNode, type, durationSec, liftId };
+  return rows.flatMap(({ fromNode, toNode, type, durationSeconds, liftId, isTwoWay }) => {
+    const edge = { fromNode, toNode, type, durationSeconds, liftId };
     return isTwoWay ? [edge, reverseEdge(edge)] : [edge];
   });
 }
@@ -22,6 +22,6 @@ function reverseEdge(edge: PathEdge): PathEdge {
   return { ...edge, fromNode: edge.toNode, toNode: edge.fromNode };
 }
 
-function getEdgeKey({ fromNode, toNode, type, durationSec, liftId }: PathEdge): string {
-  return [fromNode, toNode, type, durationSec, liftId].join();
+function getEdgeKey({ fromNode, toNode, type, durationSeconds, liftId }: PathEdge): string {
+  return [fromNode, toNode, type, durationSeconds, liftId].join();
 }

@@ -20,14 +20,14 @@ import {
 } from './topologyEdges';
 
 /** From the street to a platform that has no path data. */
-const ASSUMED_DURATIONS_SEC = {
+const ASSUMED_DURATIONS_SECONDS = {
   assumedStairs: 120,
   declaredStepFree: 180,
   unknown: 240,
 } satisfies Partial<Record<PathType, number>>;
 
 /** From the street to a platform beside it, as at a tram stop. */
-const DOORWAY_SEC = 30;
+const DOORWAY_SECONDS = 30;
 /** A cutting is level -1. */
 const LOWEST_SURFACE_LEVEL = -1;
 
@@ -67,8 +67,13 @@ function listSurveyedEdges(
   );
   return [...topologyEdges, ...structureEdges].map((edge) => {
     const [fromNode, toNode] = [mergeNode(edge.fromNode), mergeNode(edge.toNode)];
-    const minDurationSec = fromNode === STREET_ID || toNode === STREET_ID ? DOORWAY_SEC : 0;
-    return { ...edge, fromNode, toNode, durationSec: Math.max(edge.durationSec, minDurationSec) };
+    const minDurationSeconds = fromNode === STREET_ID || toNode === STREET_ID ? DOORWAY_SECONDS : 0;
+    return {
+      ...edge,
+      fromNode,
+      toNode,
+      durationSeconds: Math.max(edge.durationSeconds, minDurationSeconds),
+    };
   });
 }
 
@@ -81,13 +86,13 @@ function listAssumedEdges(
   const stepFreeEdges = listUsableEdges(surveyedEdges, { profile: 'stepFree' });
   const hasStairsData = isSurveyed && stepFreeEdges.length < surveyedEdges.length;
 
-  const types: (keyof typeof ASSUMED_DURATIONS_SEC)[] = [];
+  const types: (keyof typeof ASSUMED_DURATIONS_SECONDS)[] = [];
   if (!platform.topology && platform.railStation?.step_free_category === 'A')
     types.push('declaredStepFree');
   if (!hasStairsData && isSurfaceRailPlatform(platform, topology)) types.push('assumedStairs');
   if (!isSurveyed && types.length === 0) types.push('unknown');
   return types.flatMap((type) =>
-    createTwoWayEdges(STREET_ID, platform.stopId, type, ASSUMED_DURATIONS_SEC[type]),
+    createTwoWayEdges(STREET_ID, platform.stopId, type, ASSUMED_DURATIONS_SECONDS[type]),
   );
 }
 

@@ -58,7 +58,7 @@ export function listStructureEdges(
     toNode: footpath.to_area_id,
     type: PATH_TYPES_BY_FOOTPATH_TYPE[footpath.type] ?? 'unknown',
     // A footpath of 0 minutes was not timed.
-    durationSec: Math.max(1, footpath.duration_min) * SECONDS_PER_MINUTE,
+    durationSeconds: Math.max(1, footpath.duration_min) * SECONDS_PER_MINUTE,
     liftId: null,
   }));
 

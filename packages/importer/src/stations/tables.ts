@@ -72,7 +72,7 @@ export const pathsTable = defineTable('paths.csv', {
   fromNode: integerColumn,
   toNode: integerColumn,
   type: z.enum(PATH_TYPES),
-  durationSec: integerColumn,
+  durationSeconds: integerColumn,
   isTwoWay: booleanColumn,
   liftId: createNullableColumn(idColumn),
 });
@@ -81,7 +81,7 @@ export type PathRow = RowOf<typeof pathsTable>;
 export const indoorLinksTable = defineTable('indoor-links.csv', {
   fromStopId: idColumn,
   toStopId: idColumn,
-  durationSec: integerColumn,
+  durationSeconds: integerColumn,
 });
 
 export const busynessTable = defineTable('busyness.csv', {

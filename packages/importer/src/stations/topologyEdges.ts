@@ -14,18 +14,18 @@ export type NamedEdge = PathEdge<string>;
 
 export const INDOOR_METERS_PER_SECOND = 1.1;
 /** The wait and the ride, where the stop structure gives no time. */
-const LIFT_SEC = 90;
-const DURATION_STEP_SEC = 10;
+const LIFT_SECONDS = 90;
+const DURATION_STEP_SECONDS = 10;
 
 export function createTwoWayEdges(
   firstNode: string,
   secondNode: string,
   type: PathType,
-  durationSec: number,
+  durationSeconds: number,
 ): NamedEdge[] {
   return [
-    { fromNode: firstNode, toNode: secondNode, type, durationSec, liftId: null },
-    { fromNode: secondNode, toNode: firstNode, type, durationSec, liftId: null },
+    { fromNode: firstNode, toNode: secondNode, type, durationSeconds, liftId: null },
+    { fromNode: secondNode, toNode: firstNode, type, durationSeconds, liftId: null },
   ];
 }
 
@@ -51,10 +51,11 @@ export function listTopologyEdges(
         row.to_area_id === toNode &&
         footpathTypes.includes(row.type),
     );
-    const durationSec = footpath?.duration_min
+    const durationSeconds = footpath?.duration_min
       ? footpath.duration_min * SECONDS_PER_MINUTE
-      : estimateWalkSec(pointsById.get(fromId), pointsById.get(toId)) + (liftId ? LIFT_SEC : 0);
-    return { fromNode, toNode, type: liftId ? 'lift' : 'level', durationSec, liftId };
+      : estimateWalkSeconds(pointsById.get(fromId), pointsById.get(toId)) +
+        (liftId ? LIFT_SECONDS : 0);
+    return { fromNode, toNode, type: liftId ? 'lift' : 'level', durationSeconds, liftId };
   }
 
   const liftEdges = topology.lifts
@@ -85,13 +86,14 @@ function isStairlift(lift: TopologyLift): boolean {
   return /stairlift/i.test(lift.LiftNotes);
 }
 
-function estimateWalkSec(from?: TopologyPoint, to?: TopologyPoint): number {
+function estimateWalkSeconds(from?: TopologyPoint, to?: TopologyPoint): number {
   if (!from || !to) return 0;
   const distanceMeters = getDistanceMeters(
     { lat: from.Lat, lon: from.Lon },
     { lat: to.Lat, lon: to.Lon },
   );
   return (
-    Math.ceil(distanceMeters / INDOOR_METERS_PER_SECOND / DURATION_STEP_SEC) * DURATION_STEP_SEC
+    Math.ceil(distanceMeters / INDOOR_METERS_PER_SECOND / DURATION_STEP_SECONDS) *
+    DURATION_STEP_SECONDS
   );
 }

@@ -44,18 +44,21 @@ export function listIndoorLinks(
     graphs.flatMap((graph) =>
       graph.stopIds.map((stopId, platformIndex) => {
         const node = getPlatformNode(platformIndex);
-        const entrySec = searchStationPaths(graph.edges, STREET_NODE).get(node)!.durationSec;
-        const exitSec = searchStationPaths(graph.edges, node).get(STREET_NODE)!.durationSec;
-        return [stopId, { graph, entrySec, exitSec }] as const;
+        const entrySeconds = searchStationPaths(graph.edges, STREET_NODE).get(
+          node,
+        )!.durationSeconds;
+        const exitSeconds = searchStationPaths(graph.edges, node).get(STREET_NODE)!.durationSeconds;
+        return [stopId, { graph, entrySeconds, exitSeconds }] as const;
       }),
     ),
   );
 
   return [...platformsByStopId].flatMap(([fromStopId, from]) =>
-    [...(transferTimes.get(fromStopId) ?? [])].flatMap(([toStopId, durationSec]) => {
+    [...(transferTimes.get(fromStopId) ?? [])].flatMap(([toStopId, durationSeconds]) => {
       const to = platformsByStopId.get(toStopId);
-      const isIndoors = to && to.graph !== from.graph && durationSec < from.exitSec + to.entrySec;
-      return isIndoors ? [{ fromStopId, toStopId, durationSec }] : [];
+      const isIndoors =
+        to && to.graph !== from.graph && durationSeconds < from.exitSeconds + to.entrySeconds;
+      return isIndoors ? [{ fromStopId, toStopId, durationSeconds }] : [];
     }),
   );
 }

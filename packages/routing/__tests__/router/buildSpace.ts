@@ -15,7 +15,7 @@ const RATES = {
 export function findPathCost(paths, from, to) {
   const key = `${from} ${to}`;
   const path = key in paths ? paths[key] : { minutes: key.includes('street') ? 0 : 1 };
-  return path && { durationSec: path.minutes * 60, liftCount: path.liftCount ?? 0 };
+  return path && { durationSeconds: path.minutes * 60, liftCount: path.liftCount ?? 0 };
 }
 
 function buildStationWalks(timetable, paths) {

@@ -103,7 +103,7 @@ function listAllRides(lines) {
 /** Tries every ride between every two calls until no arrival improves. */
 function findArrivalByBruteForce({ lines, paths, footpaths, ends: [from, to] }, startSeconds) {
   const getPathSeconds = (first, second) =>
-    findPathCost(paths, first, second)?.durationSec ?? Infinity;
+    findPathCost(paths, first, second)?.durationSeconds ?? Infinity;
   function getTransferSeconds(fromId, toId) {
     if (fromId[0] === toId[0])
       return fromId.length === 1 ? STREET_MARGIN_SECONDS : getPathSeconds(fromId, toId);

@@ -9,7 +9,7 @@ function buildStations(rows, { changeSeconds = [] } = {}) {
     const [firstName, label, seconds, secondName] = row.split(' ');
     const [type, liftId = null] = label.split(':');
     const [fromNode, toNode] = [NODE_NAMES.indexOf(firstName), NODE_NAMES.indexOf(secondName)];
-    const edge = { fromNode, toNode, type, liftId, durationSec: Number(seconds) };
+    const edge = { fromNode, toNode, type, liftId, durationSeconds: Number(seconds) };
     return [edge, { ...edge, fromNode: toNode, toNode: fromNode }];
   });
   const liftIds = new Set(edges.flatMap(({ liftId }) => liftId ?? []));
@@ -19,7 +19,7 @@ function buildStations(rows, { changeSeconds = [] } = {}) {
     hasLiftStatus: true,
     lifts: [...liftIds].map((id) => ({ id, name: `Lift ${id}`, notes: [] })),
     platforms: STOP_IDS.map((stopId) => ({ stopId, lineIds: ['victoria'], isAccessKnown: true })),
-    layout: { stopIds: STOP_IDS, edges, changeSeconds, streetCrossingSec: 200 },
+    layout: { stopIds: STOP_IDS, edges, changeSeconds, streetCrossingSeconds: 200 },
     indoorLinks: [],
   });
   return new StationNetwork({ stations: [station] });
@@ -91,13 +91,13 @@ describe('with a broken lift', () => {
     expect(stations.getAccess('stepFree', ['B']).findWalks('P1')).toEqual({
       entry: null,
       exit: null,
-      transfers: [{ toStopId: 'P1', durationSec: 60, liftCount: 0 }],
+      transfers: [{ toStopId: 'P1', durationSeconds: 60, liftCount: 0 }],
     });
   });
 
   test('takes the stairs when only escalators are avoided', () => {
     expect(stations.getAccess('noEscalators', ['B']).findPath(ENTRY)).toMatchObject({
-      durationSec: 180,
+      durationSeconds: 180,
       stairCount: 1,
     });
   });
@@ -116,19 +116,19 @@ describe('change times', () => {
   test("are the timetable's without an access option", () => {
     const stations = buildStations(['P1 lift:A 300 P2'], { changeSeconds });
 
-    expect(stations.getAccess('unrestricted').findPath(CHANGE).durationSec).toBe(180);
+    expect(stations.getAccess('unrestricted').findPath(CHANGE).durationSeconds).toBe(180);
   });
 
   test("are never shorter than the timetable's when step-free", () => {
     const stations = buildStations(['P1 level 20 P2'], { changeSeconds });
 
-    expect(stations.getAccess('stepFree').findPath(CHANGE).durationSec).toBe(180);
+    expect(stations.getAccess('stepFree').findPath(CHANGE).durationSeconds).toBe(180);
   });
 
   test('include the walk between two entrances', () => {
     const stations = buildStations(['street level 30 P1', 'street level 30 P2']);
 
-    expect(stations.getAccess('stepFree').findPath(CHANGE).durationSec).toBe(260);
+    expect(stations.getAccess('stepFree').findPath(CHANGE).durationSeconds).toBe(260);
   });
 });
 

@@ -57,10 +57,10 @@ export class StationWalks {
       [...this.walksByPlatform.keys()].map((stopIndex) => [stopIndex, []]),
     );
     for (const [fromStopIndex, { changes }] of this.walksByPlatform) {
-      for (const { stopIndex, durationSec, liftCount } of changes) {
+      for (const { stopIndex, durationSeconds, liftCount } of changes) {
         this.incomingChanges
           .get(stopIndex)
-          ?.push({ stopIndex: fromStopIndex, durationSec, liftCount });
+          ?.push({ stopIndex: fromStopIndex, durationSeconds, liftCount });
       }
     }
     return this.incomingChanges;
@@ -71,10 +71,12 @@ export class StationWalks {
     const walksByPlatform = new Map(this.walksByPlatform);
     for (const fromStopIndex of stopIndexes) {
       const walks = access.findWalks(timetable.getStop(fromStopIndex).id);
-      const changes = (walks?.transfers ?? []).flatMap(({ toStopId, durationSec, liftCount }) => {
-        const stopIndex = platformIndexById.get(toStopId);
-        return stopIndex === undefined ? [] : [{ stopIndex, durationSec, liftCount }];
-      });
+      const changes = (walks?.transfers ?? []).flatMap(
+        ({ toStopId, durationSeconds, liftCount }) => {
+          const stopIndex = platformIndexById.get(toStopId);
+          return stopIndex === undefined ? [] : [{ stopIndex, durationSeconds, liftCount }];
+        },
+      );
       walksByPlatform.set(fromStopIndex, {
         entry: walks?.entry ?? null,
         exit: walks?.exit ?? null,

@@ -71,9 +71,9 @@ export class TransferModel {
     return graph;
   }
 
-  getPathSeconds({ durationSec, liftCount }: PathCost): number {
+  getPathSeconds({ durationSeconds, liftCount }: PathCost): number {
     const { stationTimeFactor, secondsPerLift } = this.rates;
-    return Math.ceil(durationSec * stationTimeFactor) + liftCount * secondsPerLift;
+    return Math.ceil(durationSeconds * stationTimeFactor) + liftCount * secondsPerLift;
   }
 
   getStreetSeconds(distanceMeters: number): number {

@@ -1,7 +1,7 @@
 import type { Lift } from '@alight/core';
 
 export interface PathCost {
-  durationSec: number;
+  durationSeconds: number;
   liftCount: number;
 }
 

@@ -25,7 +25,7 @@ export function createStationAccess(
     if (profile !== 'unrestricted') return [];
     return station.indoorLinks
       .filter(({ fromStopId }) => fromStopId === stopId)
-      .map(({ toStopId, durationSec }) => ({ durationSec, liftCount: 0, toStopId }));
+      .map(({ toStopId, durationSeconds }) => ({ durationSeconds, liftCount: 0, toStopId }));
   }
 
   function findStation({ fromStopId, toStopId }: PathEnds): StationRecord | undefined {
@@ -43,7 +43,11 @@ export function createStationAccess(
     station.layout.stopIds.forEach((toStopId, platformIndex) => {
       const cost = findPathCost(costs, node, getPlatformNode(platformIndex));
       if (cost)
-        transfers.push({ durationSec: cost.durationSec, liftCount: cost.liftCount, toStopId });
+        transfers.push({
+          durationSeconds: cost.durationSeconds,
+          liftCount: cost.liftCount,
+          toStopId,
+        });
     });
     return {
       entry: findPathCost(costs, STREET_NODE, node) ?? null,
@@ -78,7 +82,7 @@ export function createStationAccess(
     // The penalty selects the path with the fewest broken lifts, so a working twin is preferred.
     const edges = listUsableEdges(station.layout.edges, { profile }).map((edge) =>
       edge.liftId && brokenLiftIds.has(edge.liftId)
-        ? { ...edge, durationSec: SECONDS_PER_DAY }
+        ? { ...edge, durationSeconds: SECONDS_PER_DAY }
         : edge,
     );
     const pathEdges = searchStationPaths(edges, nodes.fromNode).get(nodes.toNode)?.edges ?? [];

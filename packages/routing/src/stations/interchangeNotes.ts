@@ -58,7 +58,7 @@ function describeStepFreeChange(stepFreeCosts: CostMatrix, from: LineGroup, to: 
 }
 
 function formatMinutes(costs: PathCost[]): string {
-  return `${formatRange(costs.map(({ durationSec }) => Math.ceil(durationSec / SECONDS_PER_MINUTE)))} min`;
+  return `${formatRange(costs.map(({ durationSeconds }) => Math.ceil(durationSeconds / SECONDS_PER_MINUTE)))} min`;
 }
 
 function formatLiftCount(costs: PathCost[]): string {

@@ -11,11 +11,11 @@ import {
 import type { CostMatrix, StationLayout } from './stationRecord';
 
 const NO_PATH = 0xffff;
-const MIN_CHANGE_SEC = 60;
+const MIN_CHANGE_SECONDS = 60;
 
 export function computeCostMatrix(layout: StationLayout, constraints: PathConstraints): CostMatrix {
   const nodeCount = layout.stopIds.length + 1;
-  const durationsSec = new Uint16Array(nodeCount * nodeCount).fill(NO_PATH);
+  const durationsSeconds = new Uint16Array(nodeCount * nodeCount).fill(NO_PATH);
   const liftCounts = new Uint8Array(nodeCount * nodeCount);
   const edges = listUsableEdges(layout.edges, constraints);
 
@@ -24,13 +24,13 @@ export function computeCostMatrix(layout: StationLayout, constraints: PathConstr
       if (toNode >= nodeCount) continue;
       const isChange = fromNode !== STREET_NODE && toNode !== STREET_NODE;
       const cellIndex = fromNode * nodeCount + toNode;
-      durationsSec[cellIndex] = isChange
-        ? getChangeDurationSec(layout, fromNode, toNode, path, constraints.profile)
-        : path.durationSec;
+      durationsSeconds[cellIndex] = isChange
+        ? getChangeDurationSeconds(layout, fromNode, toNode, path, constraints.profile)
+        : path.durationSeconds;
       liftCounts[cellIndex] = path.edges.filter(({ liftId }) => liftId !== null).length;
     }
   }
-  return { durationsSec, liftCounts };
+  return { durationsSeconds, liftCounts };
 }
 
 export function findPathCost(
@@ -38,10 +38,10 @@ export function findPathCost(
   fromNode: number,
   toNode: number,
 ): PathCost | undefined {
-  const cellIndex = fromNode * Math.sqrt(costs.durationsSec.length) + toNode;
-  const durationSec = costs.durationsSec[cellIndex]!;
-  if (durationSec === NO_PATH) return undefined;
-  return { durationSec, liftCount: costs.liftCounts[cellIndex]! };
+  const cellIndex = fromNode * Math.sqrt(costs.durationsSeconds.length) + toNode;
+  const durationSeconds = costs.durationsSeconds[cellIndex]!;
+  if (durationSeconds === NO_PATH) return undefined;
+  return { durationSeconds, liftCount: costs.liftCounts[cellIndex]! };
 }
 
 export function hasEntryAndExit(costs: CostMatrix, platformNode: number): boolean {
@@ -56,15 +56,15 @@ export function isViaStreet({ edges }: EdgePath): boolean {
 }
 
 /** The timetable's change time is that of the fastest route, so it bounds the others from below. */
-function getChangeDurationSec(
+function getChangeDurationSeconds(
   layout: StationLayout,
   fromNode: number,
   toNode: number,
   path: EdgePath,
   profile: PathProfile,
 ): number {
-  const publishedSec = layout.changeSeconds[fromNode - 1]?.[toNode - 1] ?? null;
-  if (profile === 'unrestricted' && publishedSec !== null) return publishedSec;
-  const walkSec = path.durationSec + (isViaStreet(path) ? layout.streetCrossingSec : 0);
-  return Math.max(walkSec, publishedSec ?? MIN_CHANGE_SEC);
+  const publishedSeconds = layout.changeSeconds[fromNode - 1]?.[toNode - 1] ?? null;
+  if (profile === 'unrestricted' && publishedSeconds !== null) return publishedSeconds;
+  const walkSeconds = path.durationSeconds + (isViaStreet(path) ? layout.streetCrossingSeconds : 0);
+  return Math.max(walkSeconds, publishedSeconds ?? MIN_CHANGE_SECONDS);
 }

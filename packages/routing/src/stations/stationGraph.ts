@@ -41,7 +41,7 @@ export interface PathEdge<Node = number> {
   fromNode: Node;
   toNode: Node;
   type: PathType;
-  durationSec: number;
+  durationSeconds: number;
   liftId: string | null;
 }
 
@@ -51,7 +51,7 @@ export interface PathConstraints {
 }
 
 export interface EdgePath<Node = number> {
-  durationSec: number;
+  durationSeconds: number;
   edges: PathEdge<Node>[];
 }
 
@@ -79,7 +79,7 @@ export function searchStationPaths<Node>(
   edges: readonly PathEdge<Node>[],
   sourceNode: Node,
 ): Map<Node, EdgePath<Node>> {
-  const paths = new Map<Node, EdgePath<Node>>([[sourceNode, { durationSec: 0, edges: [] }]]);
+  const paths = new Map<Node, EdgePath<Node>>([[sourceNode, { durationSeconds: 0, edges: [] }]]);
   const queue = new FlatQueue<Node>();
   queue.push(sourceNode, 0);
 
@@ -88,10 +88,10 @@ export function searchStationPaths<Node>(
     const path = paths.get(node)!;
     for (const edge of edges) {
       if (edge.fromNode !== node) continue;
-      const durationSec = path.durationSec + edge.durationSec;
-      if (durationSec >= (paths.get(edge.toNode)?.durationSec ?? Infinity)) continue;
-      paths.set(edge.toNode, { durationSec, edges: [...path.edges, edge] });
-      queue.push(edge.toNode, durationSec);
+      const durationSeconds = path.durationSeconds + edge.durationSeconds;
+      if (durationSeconds >= (paths.get(edge.toNode)?.durationSeconds ?? Infinity)) continue;
+      paths.set(edge.toNode, { durationSeconds, edges: [...path.edges, edge] });
+      queue.push(edge.toNode, durationSeconds);
     }
   }
   return paths;

@@ -9,12 +9,12 @@ export interface StationLayout {
   /** The timetable's change times, by platform index twice. `null` where it has none. */
   changeSeconds: (number | null)[][];
   /** The walk between two entrances, which `STREET_NODE` merges. */
-  streetCrossingSec: number;
+  streetCrossingSeconds: number;
 }
 
 /** Both arrays are square matrices over the street and platform nodes, a row for each origin. */
 export interface CostMatrix {
-  durationsSec: Uint16Array;
+  durationsSeconds: Uint16Array;
   liftCounts: Uint8Array;
 }
 
@@ -22,7 +22,7 @@ export interface CostMatrix {
 export interface IndoorLink {
   fromStopId: string;
   toStopId: string;
-  durationSec: number;
+  durationSeconds: number;
 }
 
 export type PlatformRecord = Platform & { stopId: string };

@@ -2,12 +2,9 @@ import {
   addDays,
   getLondonDate,
   getServiceEpochMs,
-  getWeekdayIndex,
-  isBankHoliday,
+  getServiceWeekdayIndex,
   MS_PER_SECOND,
 } from '@alight/core';
-
-const SUNDAY_INDEX = 6;
 
 /** One service date on a search's time axis, which counts seconds from a reference instant. */
 export interface ServiceDay {
@@ -31,7 +28,7 @@ export function listServiceDays(referenceMs: number): ServiceDay[] {
     .map((dayOffset) => addDays(referenceDate, dayOffset))
     .filter((date) => !isChristmasDay(date))
     .map((date) => ({
-      weekdayIndex: isBankHoliday(date) ? SUNDAY_INDEX : getWeekdayIndex(date),
+      weekdayIndex: getServiceWeekdayIndex(date),
       startSeconds: Math.round((getServiceEpochMs(date, 0) - referenceMs) / MS_PER_SECOND),
     }));
 }

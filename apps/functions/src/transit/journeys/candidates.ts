@@ -70,7 +70,7 @@ function getRidePenaltySeconds({ profile }: PlanContext, { mode }: TimetableLine
 
 function buildCandidate(context: PlanContext, itinerary: Itinerary): Candidate {
   const { timetable, stations } = context.network;
-  const { rides } = itinerary;
+  const { rides, transfers } = itinerary;
   const siteIdsByRide = rides.map((ride) =>
     listRideCalls(ride).map((callIndex) => getSiteId(timetable.getCallStop(callIndex))),
   );
@@ -81,6 +81,12 @@ function buildCandidate(context: PlanContext, itinerary: Itinerary): Candidate {
       departAt: getPlanEpochMs(context, ride.departSeconds),
       fromName: timetable.getStop(ride.fromStopIndex).name,
       toName: timetable.getStop(ride.toStopIndex).name,
+      startsNewFare:
+        typeof transfers[rideIndex - 1]?.streetMeters === 'number' &&
+        !stations.isFareContinued(
+          siteIdsByRide[rideIndex - 1]!.at(-1)!,
+          siteIdsByRide[rideIndex]![0]!,
+        ),
       stopZones: siteIdsByRide[rideIndex]!.map(
         (siteId) => stations.findStation(siteId)?.zones ?? [],
       ),

@@ -3,8 +3,7 @@ import {
   formatLondonIso,
   getLondonClockSeconds,
   getLondonDate,
-  getWeekdayIndex,
-  isBankHoliday,
+  getServiceWeekdayIndex,
   SECONDS_PER_HOUR,
   type Station,
   type StationSummary,
@@ -12,8 +11,6 @@ import {
 import type { StationRecord } from '@alight/routing';
 
 import type { BusynessReading } from '../../live-feed';
-
-const SUNDAY_INDEX = 6;
 
 /** An instant, as the indexes of `StationRecord.typicalBusyness`. */
 export interface ProfileTime {
@@ -25,7 +22,7 @@ export interface ProfileTime {
 export function getProfileTime(now: Date): ProfileTime {
   const date = getLondonDate(now);
   return {
-    weekdayIndex: isBankHoliday(date) ? SUNDAY_INDEX : getWeekdayIndex(date),
+    weekdayIndex: getServiceWeekdayIndex(date),
     hour: Math.floor(getLondonClockSeconds(now) / SECONDS_PER_HOUR),
     instant: formatLondonIso(now),
   };
