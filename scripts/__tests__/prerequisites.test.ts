@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 
 import { assertPortIsFree, getCommandPath } from '../support/prerequisites';
 
-test('names a missing command and its remedy', () => {
+test('names a missing command and its install hint', () => {
   expect(() => getCommandPath('missing-command', 'Install it.')).toThrow(
     '"missing-command" is not on PATH. Install it.',
   );

@@ -1,6 +1,6 @@
 import { getCommandPath } from './prerequisites';
 
-/** The browser can resolve no host but this computer. */
+/** The browser resolves only loopback hostnames. */
 export function getChromiumLaunchOptions() {
   return {
     executablePath: getCommandPath(

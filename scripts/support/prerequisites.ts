@@ -1,10 +1,10 @@
 import { detectPort } from 'detect-port';
 import which from 'which';
 
-/** Returns the path of `command`, or throws one line that ends with `remedy`. */
-export function getCommandPath(command: string, remedy: string): string {
+/** Returns the path of `command`, or throws one line that ends with `installHint`. */
+export function getCommandPath(command: string, installHint: string): string {
   const commandPath = which.sync(command, { nothrow: true });
-  if (commandPath === null) throw new Error(`"${command}" is not on PATH. ${remedy}`);
+  if (commandPath === null) throw new Error(`"${command}" is not on PATH. ${installHint}`);
   return commandPath;
 }
 

@@ -6,6 +6,7 @@ import waitOn from 'wait-on';
 import { ROOT_DIRECTORY } from './paths';
 
 const SERVER_START_TIMEOUT_MS = 300_000;
+const STOP_TIMEOUT_MS = 30_000;
 
 /** Disables the telemetry, update checks and metadata server detection of every tool. */
 const OFFLINE_VARIABLES = {
@@ -27,6 +28,8 @@ export function runScript(main: () => Promise<void>): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => void exitScript(130));
   }
+  // Also receives unhandled rejections, and the EPIPE of a closed standard output.
+  process.on('uncaughtException', (error) => void exitScript(1, error.stack));
   main().then(
     () => exitScript(0),
     (error: Error) => exitScript(1, error.message),
@@ -39,8 +42,9 @@ export async function runCommand(
   args: string[],
   options?: SpawnOptions,
 ): Promise<void> {
-  const [exitCode] = await once(spawnChild(command, args, options), 'exit');
-  if (exitCode !== 0) throw new Error(`${command} exited with code ${exitCode}`);
+  const [exitCode, signal] = await once(spawnChild(command, args, options), 'exit');
+  if (exitCode !== 0)
+    throw new Error(`${command} exited with ${formatExitStatus(exitCode, signal)}`);
 }
 
 /** Resolves when the wait-on `readyResources` are available. The server's exit ends the script. */
@@ -50,8 +54,8 @@ export async function startServer(
   readyResources: string[],
   options?: SpawnOptions,
 ): Promise<void> {
-  spawnChild(command, args, options).once('exit', (exitCode) => {
-    void exitScript(1, `${command} exited unexpectedly with code ${exitCode}`);
+  spawnChild(command, args, options).once('exit', (exitCode, signal) => {
+    void exitScript(1, `${command} exited unexpectedly with ${formatExitStatus(exitCode, signal)}`);
   });
   await waitOn({
     resources: readyResources,
@@ -61,7 +65,14 @@ export async function startServer(
   });
 }
 
+function formatExitStatus(exitCode: number | null, signal: string | null): string {
+  return signal ? `signal ${signal}` : `code ${exitCode}`;
+}
+
 function spawnChild(command: string, args: string[], options?: SpawnOptions): ChildProcess {
+  // `main` continues while exitScript waits, and a child spawned then would be orphaned.
+  if (isExiting) throw new Error(`Cannot spawn ${command}: the script is exiting`);
+
   // In its own process group a child receives one SIGINT, from exitScript. A second one, from the
   // terminal, would make the Firebase CLI exit without stopping the Firestore emulator.
   const child = spawn(command, args, {
@@ -76,15 +87,19 @@ function spawnChild(command: string, args: string[], options?: SpawnOptions): Ch
 }
 
 async function stopChild(child: ChildProcess): Promise<void> {
-  if (child.pid === undefined) return;
-  process.kill(-child.pid, 'SIGINT');
+  const { pid } = child;
+  if (pid === undefined) return;
+  process.kill(-pid, 'SIGINT');
+  const timer = setTimeout(() => process.kill(-pid, 'SIGKILL'), STOP_TIMEOUT_MS);
   await once(child, 'exit');
+  clearTimeout(timer);
 }
 
 async function exitScript(exitCode: number, errorMessage?: string): Promise<void> {
   if (isExiting) return;
   isExiting = true;
-  await Promise.all([...runningChildren].map(stopChild));
+  // Signalling a child that has just exited throws ESRCH, or EPERM on macOS.
+  await Promise.allSettled([...runningChildren].map(stopChild));
   if (errorMessage) console.error(errorMessage);
   process.exit(exitCode);
 }
