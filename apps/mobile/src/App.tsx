@@ -6,12 +6,15 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { AccountCleanup } from './components/AccountCleanup';
 import { ArrivalAlertTracker } from './components/arrivals/ArrivalAlertTracker';
+import { StorageErrorNotifier } from './components/StorageErrorNotifier';
 import { RootNavigator } from './navigation/RootNavigator';
 import { QueryProvider } from './queries/QueryProvider';
+import { clearQueryCache } from './queries/queryPersistence';
 import { CrashScreen } from './screens/CrashScreen';
 import { ServicesContext, type Services } from './services/Services';
 import { useAppearanceStore } from './stores/appearanceStore';
 import { hydrateStores } from './stores/createPersistedStore';
+import { clearPlannerForm } from './stores/plannerFormStore';
 import { ThemeProvider } from './theme';
 import { ToastProvider } from './ui';
 
@@ -23,19 +26,26 @@ export function App({ services }: { services: Services }) {
     void hydrateStores().then(() => setIsHydrated(true));
   }, []);
 
+  // Both outlive the component tree, so either could cause the same render error again.
+  function clearTransientState() {
+    clearPlannerForm();
+    void clearQueryCache(services.queryClient);
+  }
+
   if (!isHydrated) return null;
 
   return (
     <GestureHandlerRootView onLayout={() => SplashScreen.hide()}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider appearance={appearance} textScale={textScale}>
-          <ErrorBoundary FallbackComponent={CrashScreen}>
+          <ErrorBoundary FallbackComponent={CrashScreen} onReset={clearTransientState}>
             <ServicesContext value={services}>
               <QueryProvider>
                 <ToastProvider>
                   <RootNavigator />
                   <AccountCleanup />
                   <ArrivalAlertTracker />
+                  <StorageErrorNotifier />
                 </ToastProvider>
               </QueryProvider>
             </ServicesContext>

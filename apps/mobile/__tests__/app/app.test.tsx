@@ -4,6 +4,7 @@ import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 
 import { renderApp } from '../../../../test/support/renderApp';
+import { useAppearanceStore } from '../../src/stores/appearanceStore';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -62,4 +63,29 @@ test('offers a restart after a render error', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Restart Alight' }));
 
   await waitFor(() => expect(screen.getByTestId('tab-Map')).toBeSelected());
+});
+
+test('a restart discards the cached response that caused the render error', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { services } = await renderApp({ isOnline: false });
+  await act(async () =>
+    services.queryClient.setQueriesData(
+      { queryKey: ['status'] },
+      { lines: 7, updatedAt: new Date().toISOString() },
+    ),
+  );
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Restart Alight' }));
+
+  await waitFor(() => expect(screen.getByTestId('tab-Map')).toBeSelected());
+});
+
+test('reports a failed write to storage', async () => {
+  await renderApp({ launchUrl: 'alight://status' });
+  const writeError = new Error('database or disk is full');
+  AsyncStorage.setItem.mockRejectedValueOnce(writeError);
+
+  await expect(useAppearanceStore.setState({ appearance: 'system' })).rejects.toBe(writeError);
+
+  expect(await screen.findByText(/couldn't save to this phone/)).toBeOnTheScreen();
 });

@@ -58,3 +58,11 @@ test('migrates an older format version', async () => {
 
   expect(store.getState().label).toBe('Gym');
 });
+
+test('reads the valid fields of a newer format version', async () => {
+  const storedText = JSON.stringify({ version: 2, state: { label: {}, stopIds: ['A'] } });
+
+  const store = await hydrateStore('downgraded', storedText);
+
+  expect(store.getState()).toEqual({ label: 'Home', stopIds: ['A'] });
+});

@@ -14,7 +14,7 @@ export function createQueryClient(overrides: DefaultOptions = {}): QueryClient {
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: { retry: shouldRetryQuery, ...overrides.queries },
-      // The default mode queues an offline write and sends it later, when the user has moved on.
+      // The default mode queues an offline write and sends it after its screen has closed.
       mutations: { networkMode: 'always', ...overrides.mutations },
     },
   });

@@ -40,6 +40,12 @@ function parseStoredClient(json: string): PersistedClient {
   return { timestamp, buster, clientState: dehydrate(validQueries) };
 }
 
+/** Removes every query, in memory and in storage. */
+export function clearQueryCache(queryClient: QueryClient): Promise<void> {
+  queryClient.clear();
+  return AsyncStorage.removeItem(STORAGE_KEY);
+}
+
 export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
   // The library's own persister throttles by the wall clock: it would delay the removal of account
   // data after sign-out, and stop saving when the phone's clock is set back.

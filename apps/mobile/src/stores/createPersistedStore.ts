@@ -1,20 +1,32 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
-import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { create, createStore, type StoreApi, type UseBoundStore } from 'zustand';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
 interface PersistedStoreOptions<State> {
   /** The AsyncStorage key is `alight.<name>`. */
   name: string;
-  /** The stored format's version. Raising it requires `migrate`, or the stored state is lost. */
+  /** The stored format's version. */
   version: number;
   schema: z.ZodType<State> & { shape: Record<string, z.ZodType> };
   initialState: NoInfer<State>;
+  /** Converts the state of another version. By default, its valid fields are read unchanged. */
   migrate?: (storedState: unknown, storedVersion: number) => unknown;
 }
 
 const storedStateSchema = z.record(z.string(), z.unknown()).catch({});
 const persistedStores: { rehydrate(): Promise<void> | void }[] = [];
+const writeErrorStore = createStore<{ error?: unknown }>(() => ({}));
+
+const stateStorage: StateStorage = {
+  getItem: (key) => AsyncStorage.getItem(key),
+  removeItem: (key) => AsyncStorage.removeItem(key),
+  setItem: (key, json) =>
+    AsyncStorage.setItem(key, json).catch((error: unknown) => {
+      writeErrorStore.setState({ error });
+      throw error;
+    }),
+};
 
 /**
  * Creates a store of plain data that is saved on every change. Each field is validated on read,
@@ -25,7 +37,7 @@ export function createPersistedStore<State extends object>({
   version,
   schema,
   initialState,
-  migrate,
+  migrate = (storedState) => storedState,
 }: PersistedStoreOptions<State>): UseBoundStore<StoreApi<State>> {
   function parseStoredState(storedState: unknown): State {
     const storedFields = storedStateSchema.parse(storedState);
@@ -42,7 +54,7 @@ export function createPersistedStore<State extends object>({
       version,
       migrate,
       merge: parseStoredState,
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: createJSONStorage(() => stateStorage),
       skipHydration: true,
     }),
   );
@@ -53,6 +65,11 @@ export function createPersistedStore<State extends object>({
 /** Reads every store. The app renders no screen before it resolves, so no write precedes a read. */
 export async function hydrateStores(): Promise<void> {
   await Promise.all(persistedStores.map((store) => store.rehydrate()));
+}
+
+/** Calls `listener` when any store's write fails. Returns the function that removes it. */
+export function addWriteErrorListener(listener: () => void): () => void {
+  return writeErrorStore.subscribe(listener);
 }
 
 /** An array schema that drops invalid items and keeps the rest. */
