@@ -3,19 +3,18 @@ import path from 'node:path';
 import { packNetwork } from '@alight/importer';
 
 import { assertNoDevCode, checkAppExport } from './support/bundleChecks';
-import { bundleFunctions } from './support/functionsBundle';
+import { assertBundleLoads, bundleFunctions, getBundlePath } from './support/functionsBundle';
 import { ROOT_DIRECTORY } from './support/paths';
 import { runCommand, runScript } from './support/processes';
 
 const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile');
-const FUNCTIONS_BUNDLE_PATH = path.join(ROOT_DIRECTORY, 'apps/functions/dist/production/index.js');
+const FUNCTIONS_BUNDLE_PATH = getBundlePath('production');
 
 runScript(async () => {
   const { packedDirectory, networkName } = await packNetwork({ reportProgress: console.log });
   await bundleFunctions('production', packedDirectory);
   assertNoDevCode(FUNCTIONS_BUNDLE_PATH);
-  // Fails if the bundle does not load.
-  await runCommand(process.execPath, [FUNCTIONS_BUNDLE_PATH]);
+  await assertBundleLoads(FUNCTIONS_BUNDLE_PATH);
   console.log(`Built the functions with the ${networkName} network`);
 
   // Without --clear, Metro's cache keeps the previous EXPO_PUBLIC_* values.

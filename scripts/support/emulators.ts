@@ -2,6 +2,7 @@ import { mkdir, open, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { EMULATOR_PORTS, getFunctionsUrl, PROJECT_ID } from '../../dev/addresses';
+import { assertBundleLoads, getBundlePath } from './functionsBundle';
 import { CACHE_DIRECTORY } from './paths';
 import { assertPortIsFree, getCommandPath } from './prerequisites';
 import { startServer } from './processes';
@@ -17,11 +18,10 @@ export async function assertEmulatorsCanStart(): Promise<void> {
   }
 }
 
-/**
- * Starts the emulators on the dev bundle, and points this process and its children at them.
- * The CLI keeps running when the functions fail to load, so readiness is a function's response.
- */
+/** Starts the emulators on the dev bundle, and points this process and its children at them. */
 export async function startEmulators(logTarget: 'terminal' | 'file'): Promise<void> {
+  // The CLI keeps running when the functions fail to load.
+  await assertBundleLoads(getBundlePath('dev'));
   await writeCliConfig();
   console.log(
     logTarget === 'file'
