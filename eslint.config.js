@@ -1,3 +1,5 @@
+const { builtinModules } = require('node:module');
+
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
@@ -16,12 +18,12 @@ const WORKSPACE_IMPORTS = {
 
 /** For each layer of the app, the layers that it may not import. */
 const FORBIDDEN_LAYER_IMPORTS = {
-  theme: ['ui', 'components', 'screens', 'navigation', 'queries', 'stores', 'services'],
-  ui: ['components', 'screens', 'navigation', 'queries', 'stores', 'services'],
+  theme: ['ui', 'components', 'screens', 'navigation', 'queries', 'stores', 'services', 'data'],
+  ui: ['components', 'screens', 'navigation', 'queries', 'stores', 'services', 'data'],
   components: ['screens'],
-  queries: ['components', 'screens'],
-  stores: ['ui', 'components', 'screens', 'queries'],
-  services: ['components', 'screens', 'queries', 'stores'],
+  queries: ['ui', 'components', 'screens', 'navigation'],
+  stores: ['ui', 'components', 'screens', 'navigation', 'queries'],
+  services: ['components', 'screens', 'navigation', 'queries', 'stores'],
 };
 
 function createWorkspaceConfig([directory, allowedNames]) {
@@ -31,13 +33,13 @@ function createWorkspaceConfig([directory, allowedNames]) {
       message: `${directory} may import only these workspaces: [${allowedNames.join(', ')}].`,
     },
     {
-      regex: '^(\\.\\./)+(dev|test|scripts|bench|apps|packages)/',
+      regex: '^(\\.\\./)+(dev|test|scripts|bench|apps|packages|\\w+/src)/|^@alight/[^/]+/',
       message: 'Product code imports no tooling, and other workspaces only by package name.',
     },
   ];
   if (directory === 'packages/core' || directory === 'packages/routing') {
     patterns.push({
-      group: ['node:*', 'firebase*'],
+      regex: `^(node:|firebase|(${builtinModules.join('|')})$)`,
       message: `${directory} is platform-independent.`,
     });
   }
@@ -95,7 +97,7 @@ module.exports = defineConfig([
     files: ['apps/mobile/src/**'],
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'error',
-      'import/no-restricted-paths': ['error', { zones: layerZones }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: layerZones }],
     },
   },
   ...Object.entries(WORKSPACE_IMPORTS).map(createWorkspaceConfig),
