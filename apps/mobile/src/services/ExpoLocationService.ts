@@ -16,7 +16,7 @@ function requestPosition(): Promise<ExpoLocation.LocationObject> {
     );
     ExpoLocation.getCurrentPositionAsync({
       accuracy: ExpoLocation.Accuracy.High,
-      // The position is also read on each return to the foreground, where a dialog would intrude.
+      // The position is also read on each return to the foreground, which must not open a dialog.
       mayShowUserSettingsDialog: false,
     })
       .then(resolve, reject)
@@ -25,17 +25,17 @@ function requestPosition(): Promise<ExpoLocation.LocationObject> {
 }
 
 export class ExpoLocationService implements LocationService {
-  private hasUserRefused = false;
+  private isDeniedByUser = false;
 
   async getPermission(): Promise<LocationPermission> {
     const { status, canAskAgain } = await ExpoLocation.getForegroundPermissionsAsync();
     // Android also reports `denied` once an "Only this time" grant has expired.
-    return status === 'denied' && canAskAgain && !this.hasUserRefused ? 'undetermined' : status;
+    return status === 'denied' && canAskAgain && !this.isDeniedByUser ? 'undetermined' : status;
   }
 
   async requestPermission(): Promise<LocationPermission> {
     const { status } = await ExpoLocation.requestForegroundPermissionsAsync();
-    this.hasUserRefused = status === 'denied';
+    this.isDeniedByUser = status === 'denied';
     return status;
   }
 

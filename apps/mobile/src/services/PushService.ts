@@ -11,9 +11,9 @@ export interface PushAlert {
 
 export type PushPermission = 'granted' | 'denied';
 
-/** Local notifications: nothing leaves the phone. */
+/** Local notifications, with no network request. */
 export interface PushService {
-  /** Prompts on first use; afterwards returns the stored answer. */
+  /** Prompts on first use; afterwards returns the stored permission. */
   register(): Promise<PushPermission>;
   schedule(alert: PushAlert): Promise<void>;
   cancelAlert(alertId: string): Promise<void>;

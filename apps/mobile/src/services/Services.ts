@@ -10,7 +10,7 @@ import type { FileExportService } from './FileExportService';
 import type { LocationService } from './LocationService';
 import type { PushService } from './PushService';
 
-/** Everything that an entry point chooses. */
+/** The dependencies that an entry point injects. */
 export interface Services {
   api: ApiClient;
   auth: AuthService;

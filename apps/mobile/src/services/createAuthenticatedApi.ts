@@ -19,7 +19,7 @@ export function createAuthenticatedApi(api: ApiClient, auth: AuthService): ApiCl
     try {
       return await sendRequest(await addIdToken(options, false));
     } catch (error) {
-      // The SDK judges expiry by the phone's clock, so the server can reject a cached token.
+      // The SDK checks expiry against the device clock, so the server can reject a cached token.
       if (error instanceof HttpError && error.status === 401) {
         return sendRequest(await addIdToken(options, true));
       }

@@ -27,7 +27,7 @@ interface SchematicRouteMapProps {
 const MAX_FIT_SCALE = 1;
 const MIN_STOP_LABEL_SCALE = 0.6;
 const DIMMING_OPACITY = 0.82;
-// A route that ends near the diagram's edge needs room to be centred.
+// A route that ends near the diagram's edge needs a margin to be centred.
 const BOUNDS = expandRect(LAYOUT_BOUNDS, 600);
 
 const RouteOnNetwork = memo(function RouteOnNetwork({

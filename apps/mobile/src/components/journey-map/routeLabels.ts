@@ -24,16 +24,16 @@ const LEG_END = { offset: 13, spacing: 28, fontSizeIncrease: 2 };
 const SECONDARY_OFFSET = 8;
 const ROUTE_SAMPLE = { interval: 8, size: 8 };
 
-/** Keeps each stop that repeats no name, and is `spacing` from `labelledStops` and those kept. */
-function thinStops(stops: RouteStop[], spacing: number, labelledStops: RouteStop[] = []) {
-  const keptStops = [...labelledStops];
+/** Selects stops with distinct names, at least `spacing` from each other and `labelledStops`. */
+function selectSpacedStops(stops: RouteStop[], spacing: number, labelledStops: RouteStop[] = []) {
+  const selectedStops = [...labelledStops];
   for (const stop of stops) {
-    const isRedundant = keptStops.some(
+    const isRedundant = selectedStops.some(
       ({ name, point }) => name === stop.name || getDistance(point, stop.point) < spacing,
     );
-    if (!isRedundant) keptStops.push(stop);
+    if (!isRedundant) selectedStops.push(stop);
   }
-  return keptStops.slice(labelledStops.length);
+  return selectedStops.slice(labelledStops.length);
 }
 
 export function placeRouteLabels(route: RouteShape, options: RouteLabelOptions): MapLabel[] {
@@ -54,8 +54,8 @@ export function placeRouteLabels(route: RouteShape, options: RouteLabelOptions):
     height: viewportRect.height - insets.top - insets.bottom,
   };
 
-  // The destination moves to the front, so that it and the origin outrank the changes.
-  const legEnds = thinStops(
+  // The destination moves to the front, so that it and the origin have priority over transfers.
+  const legEnds = selectSpacedStops(
     projectStops([...route.legEnds.slice(-1), ...route.legEnds]),
     LEG_END.spacing,
   );
@@ -69,7 +69,7 @@ export function placeRouteLabels(route: RouteShape, options: RouteLabelOptions):
     });
     return sortByObstruction(alternatives, routeBoxes, visibleRect);
   });
-  const secondaryCandidates = thinStops(
+  const secondaryCandidates = selectSpacedStops(
     projectStops(secondaryStops),
     secondarySpacing,
     legEnds,

@@ -12,7 +12,7 @@ interface FrameViewProps {
 
 /**
  * Positions a frame in map units inside the camera's view. Its transform and its content change in
- * one commit and the camera's transform is never reset, so a redraw cannot move the picture.
+ * one commit and the camera's transform is never reset, so a redraw cannot shift the map.
  */
 export function FrameView({ frame, backgroundColor, children }: FrameViewProps) {
   const { region, scale, size } = frame;

@@ -25,7 +25,7 @@ interface PanZoomViewProps {
   minScale?: number;
   maxScale: number;
   insets: MapInsets;
-  /** The camera moves here when its identity changes. `null` leaves the camera alone. */
+  /** The camera moves here when its identity changes. `null` leaves the camera unchanged. */
   focus: CameraFocus | null;
   /** Drawn once, under the detail frame, so that a gesture uncovers no blank edge. */
   renderOverview: (frame: MapFrame) => ReactNode;

@@ -56,17 +56,17 @@ export function useCamera(initialCamera: Camera, onRedraw: (camera: Camera) => v
       // `withTiming` completes at once under Reduce Motion.
       const config = { duration: durationMs, easing: Easing.out(Easing.cubic) };
       // An animation to the current value also completes at once, hence a check on all three.
-      const redrawOnArrival = () => {
+      const redrawAtTarget = () => {
         'worklet';
-        const hasArrived =
+        const isAtTarget =
           translateX.get() === target.translateX &&
           translateY.get() === target.translateY &&
           scale.get() === target.scale;
-        if (hasArrived) requestRedraw(target);
+        if (isAtTarget) requestRedraw(target);
       };
-      translateX.set(withTiming(target.translateX, config, redrawOnArrival));
-      translateY.set(withTiming(target.translateY, config, redrawOnArrival));
-      scale.set(withTiming(target.scale, config, redrawOnArrival));
+      translateX.set(withTiming(target.translateX, config, redrawAtTarget));
+      translateY.set(withTiming(target.translateY, config, redrawAtTarget));
+      scale.set(withTiming(target.scale, config, redrawAtTarget));
     };
 
     const stopAnimation = () => {

@@ -1,3 +1,4 @@
+import { groupItems } from '@alight/core';
 import { Path } from 'react-native-svg';
 
 import { formatCapsulePath } from '../pan-zoom/svgPaths';
@@ -11,14 +12,12 @@ interface Marker {
 
 /** Native SVG nodes are costly, so markers of one colour and radius share a path. */
 export function MarkerShapes({ markers }: { markers: Marker[] }) {
-  const groups = new Map<string, { color: string; radius: number; path: string }>();
-  for (const { shapes, radius, color } of markers) {
-    const key = `${color} ${radius}`;
-    const group = groups.get(key) ?? { color, radius, path: '' };
-    group.path += shapes.map(({ start, end }) => formatCapsulePath(start, end)).join('');
-    groups.set(key, group);
-  }
-  return [...groups].map(([key, { color, radius, path }]) => (
-    <Path key={key} testID="map-markers" d={path} stroke={color} strokeWidth={2 * radius} />
-  ));
+  const markersByStyle = groupItems(markers, ({ color, radius }) => `${color} ${radius}`);
+  return [...markersByStyle].map(([key, group]) => {
+    const { color, radius } = group[0];
+    const path = group
+      .flatMap(({ shapes }) => shapes.map(({ start, end }) => formatCapsulePath(start, end)))
+      .join('');
+    return <Path key={key} testID="map-markers" d={path} stroke={color} strokeWidth={2 * radius} />;
+  });
 }

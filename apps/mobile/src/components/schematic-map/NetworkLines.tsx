@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { LAYOUT_LINES, type LayoutSegment } from './layout';
+import { LAYOUT_LINES, listDrawnSegments, type LayoutSegment } from './layout';
 import { LineTrack } from './LineTrack';
 import { joinSegmentPaths } from './sections';
 
@@ -14,7 +14,7 @@ export const NetworkLines = memo(function NetworkLines({
   closedSegments,
 }: NetworkLinesProps) {
   return LAYOUT_LINES.map((line) => {
-    const segments = line.segments.filter(({ isHighlightOnly }) => !isHighlightOnly);
+    const segments = listDrawnSegments(line);
     return (
       <LineTrack
         key={line.id}

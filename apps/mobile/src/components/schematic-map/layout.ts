@@ -116,6 +116,11 @@ export function findLayoutStation(stationId: string): LayoutStation | undefined 
   return stationsById.get(stationId);
 }
 
+/** The segments that the network map draws. */
+export function listDrawnSegments({ segments }: LayoutLine): LayoutSegment[] {
+  return segments.filter(({ isHighlightOnly }) => !isHighlightOnly);
+}
+
 export function findLayoutLine(lineId: string): LayoutLine | undefined {
   return LAYOUT_LINES.find(({ id }) => id === lineId);
 }

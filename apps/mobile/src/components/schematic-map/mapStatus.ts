@@ -8,7 +8,13 @@ import {
   type SeverityLevel,
 } from '@alight/core';
 
-import { findLayoutLine, findLayoutStation, type LayoutLine, type LayoutSegment } from './layout';
+import {
+  findLayoutLine,
+  findLayoutStation,
+  listDrawnSegments,
+  type LayoutLine,
+  type LayoutSegment,
+} from './layout';
 import { findSection } from './sections';
 
 /** A current line status, with the segments of the diagram that it covers. */
@@ -34,10 +40,7 @@ export function listLineDisruptions(lines: Line[]): LineDisruption[] {
   return lines.flatMap(({ id, mode, statuses }) => {
     const line = findLayoutLine(id);
     if (!line) return [];
-    const drawnLine = {
-      ...line,
-      segments: line.segments.filter((segment) => !segment.isHighlightOnly),
-    };
+    const drawnLine = { ...line, segments: listDrawnSegments(line) };
     return statuses.map((status) => {
       const effect = getPlannerEffect(status, mode);
       return {

@@ -16,7 +16,7 @@ export function getMagnification(scale: number): number {
   return Math.max(1, MIN_LINE_WIDTH_POINTS / (LAYOUT_STYLE.lineWidth * scale));
 }
 
-export function getStepFreeRadius(scale: number): number {
+function getStepFreeRadius(scale: number): number {
   if (scale >= MIN_SYMBOL_SCALE) return STEP_FREE_SYMBOL_RADIUS;
   return STEP_FREE_DOT_RADIUS * getMagnification(scale);
 }

@@ -26,7 +26,7 @@ const ANCHOR_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 // A label whose middle is within this many map units of its marker's is level with the marker.
 const LEVEL_TOLERANCE = 4;
 
-export function getLabelFontSize(scale: number, minFontSize: number): number {
+function getLabelFontSize(scale: number, minFontSize: number): number {
   return Math.max(minFontSize, Math.min(MAX_LABEL_FONT_SIZE, LAYOUT_STYLE.fontSize * scale));
 }
 
