@@ -63,15 +63,19 @@ async function tapStation(page, stationId) {
 test('map', async ({ app, page, transit }) => {
   transit.setScenario(buildDisruptedScenario());
   await app.openApp();
-  await expect(page.getByText('3 lines disrupted')).toBeVisible();
-  await app.captureScreen('map');
+  await app.captureWithText('map', '3 lines disrupted');
 
   await page.getByRole('switch', { name: 'Step-free' }).click();
   await app.captureScreen('map-step-free');
 
   await app.setOnline(false);
-  await expect(page.getByText("You're offline.")).toBeVisible();
-  await app.captureScreen('map-offline');
+  await app.captureWithText('map-offline', "You're offline.");
+});
+
+test('map without status', async ({ app }) => {
+  await app.failRequests('**/serveTransit/status');
+  await app.openApp();
+  await app.captureWithText('map-error', 'Status unavailable');
 });
 
 test('map zoom', async ({ app, page, transit }) => {
@@ -116,8 +120,7 @@ test('map preview', async ({ app, page, transit }) => {
 
   await app.failRequests('**/arrivals');
   await tapStation(page, '940GZZLUCGN');
-  await expect(page.getByText("Couldn't load departures")).toBeVisible();
-  await app.captureScreen('map-preview-closed');
+  await app.captureWithText('map-preview-closed', "Couldn't load departures");
 });
 
 test('map nearby and favourites', async ({ app, page, context }) => {

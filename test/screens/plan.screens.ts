@@ -9,28 +9,26 @@ const MINOR_DELAYS = {
   reason: 'An earlier faulty train.',
 };
 
-const getControl = (page, name, role = 'button') =>
-  page.getByRole(role, { name, exact: true }).first();
-const pressControl = (page, name, role = 'button') => getControl(page, name, role).click();
 const getFirstResult = (page) => page.getByTestId('journey-card').locator('visible=true').first();
-const waitForText = (page, text) =>
-  expect(page.getByText(text).locator('visible=true').first()).toBeVisible();
 
-async function chooseLocation(page, controlName, query) {
-  await pressControl(page, controlName);
+async function chooseLocation(app, page, controlName, query) {
+  await app.pressControl(controlName);
   await page.getByRole('searchbox').fill(query);
-  await pressControl(page, new RegExp(`^${query},`));
+  await page
+    .getByRole('button', { name: new RegExp(`^${query},`) })
+    .first()
+    .click();
 }
 
-async function planJourney(page, fromName, toName) {
-  await chooseLocation(page, 'Where from?', fromName);
-  await chooseLocation(page, 'Where to?', toName);
+async function planJourney(app, page, fromName, toName) {
+  await chooseLocation(app, page, 'Where from?', fromName);
+  await chooseLocation(app, page, 'Where to?', toName);
 }
 
-async function requireStepFree(page) {
-  await pressControl(page, 'Options');
-  await pressControl(page, 'Step-free to vehicle', 'switch');
-  await pressControl(page, 'Done');
+async function requireStepFree(app) {
+  await app.pressControl('Options');
+  await app.pressControl('Step-free to vehicle', 'switch');
+  await app.pressControl('Done');
 }
 
 test.beforeEach(async ({ app, page, transit }) => {
@@ -42,20 +40,20 @@ test.beforeEach(async ({ app, page, transit }) => {
 test('plan form', async ({ app, page }) => {
   await app.captureScreen('plan-first-use');
 
-  await pressControl(page, 'Leave now');
-  await pressControl(page, 'Arrive by', 'radio');
+  await app.pressControl('Leave now');
+  await app.pressControl('Arrive by', 'radio');
   await app.captureScreen('plan-time');
-  await pressControl(page, 'Done');
+  await app.pressControl('Done');
 
-  await pressControl(page, 'Options');
-  await pressControl(page, 'Step-free to vehicle', 'switch');
-  await pressControl(page, /^Largest gap/);
+  await app.pressControl('Options');
+  await app.pressControl('Step-free to vehicle', 'switch');
+  await app.pressControl(/^Largest gap/);
   await page.getByRole('textbox').first().fill('85');
   await page.getByRole('textbox').last().fill('900');
-  await pressControl(page, 'Save limits');
+  await app.pressControl('Save limits');
   await app.captureScreen('travel-options-limits');
   await page.getByRole('textbox').last().fill('50');
-  await pressControl(page, 'Save limits');
+  await app.pressControl('Save limits');
   await app.captureScreen('travel-options');
 
   await app.openScreen('DefaultTravelOptions');
@@ -63,16 +61,14 @@ test('plan form', async ({ app, page }) => {
 });
 
 test('search', async ({ app, page }) => {
-  await pressControl(page, 'Where to?');
+  await app.pressControl('Where to?');
   await app.captureScreen('search-first-use');
 
   await page.getByRole('searchbox').fill('victoria');
-  await expect(getControl(page, /, (place|street|bus stop),/)).toBeVisible();
-  await app.captureScreen('search-filled');
+  await app.captureWithText('search-filled', 'Victoria Park');
 
   await page.getByRole('searchbox').fill('qqqqzzzz');
-  await waitForText(page, 'Nothing found');
-  await app.captureScreen('search-empty');
+  await app.captureWithText('search-empty', 'Nothing found');
 
   await app.suspendRequests(LOCATIONS_URL);
   await page.getByRole('searchbox').fill('sw1a 1aa');
@@ -80,8 +76,7 @@ test('search', async ({ app, page }) => {
 
   await app.failRequests(LOCATIONS_URL);
   await page.getByRole('searchbox').fill('sw1a 2aa');
-  await waitForText(page, "Search isn't working");
-  await app.captureScreen('search-error');
+  await app.captureWithText('search-error', "Search isn't working");
 
   await app.setOnline(false);
   await page.getByRole('searchbox').fill('heathrow');
@@ -90,25 +85,28 @@ test('search', async ({ app, page }) => {
 
 test('result states', async ({ app, page }) => {
   await app.suspendRequests(JOURNEYS_URL);
-  await planJourney(page, 'Brixton', 'Heathrow Terminals 2 & 3');
+  await planJourney(app, page, 'Brixton', 'Heathrow Terminals 2 & 3');
   await app.captureScreen('plan-loading');
 
   await app.failRequests(JOURNEYS_URL);
-  await pressControl(page, 'Swap from and to');
-  await waitForText(page, "We couldn't plan this journey");
-  await app.captureScreen('plan-error');
+  await app.pressControl('Swap from and to');
+  await app.captureWithText('plan-error', "We couldn't plan this journey");
 
   await app.restoreRequests(JOURNEYS_URL);
-  await pressControl(page, 'Swap from and to');
+  await app.pressControl('Swap from and to');
   await expect(getFirstResult(page)).toBeVisible();
   await app.captureScreen('plan-results');
 
-  await pressControl(page, 'Options');
+  await app.failRequests(JOURNEYS_URL);
+  await app.refetchQueries();
+  await app.captureWithText('plan-stale', 'Last updated');
+  await app.restoreRequests(JOURNEYS_URL);
+
+  await app.pressControl('Options');
   for (const mode of ['Tube', 'Bus', 'Elizabeth line', 'National Rail'])
-    await pressControl(page, mode, 'checkbox');
-  await pressControl(page, 'Show journeys');
-  await waitForText(page, 'No journey by these modes');
-  await app.captureScreen('plan-empty');
+    await app.pressControl(mode, 'checkbox');
+  await app.pressControl('Show journeys');
+  await app.captureWithText('plan-empty', 'No journey by these modes');
 });
 
 test('step-free journey', async ({ app, page, transit }) => {
@@ -116,78 +114,92 @@ test('step-free journey', async ({ app, page, transit }) => {
     brokenLiftIds: [GREEN_PARK_JUBILEE_LIFT],
     lineStatuses: [{ ...MINOR_DELAYS, lineId: 'jubilee' }],
   });
-  await requireStepFree(page);
-  await planJourney(page, 'Brixton', 'Wembley Park');
+  await requireStepFree(app);
+  await planJourney(app, page, 'Brixton', 'Wembley Park');
   await expect(getFirstResult(page)).toBeVisible();
   await app.captureScreen('plan-results-adjusted');
 
   await getFirstResult(page).click();
   await app.captureScreen('journey-detail-step-free');
-  await pressControl(page, 'Show all steps');
+  await app.pressControl('Show all steps');
   await app.captureScreen('journey-detail-expanded');
 
-  await page
-    .getByRole('button', { name: /^If a lift is out/ })
-    .last()
-    .click();
-  await waitForText(page, /^Without Lift/);
-  await app.captureScreen('lift-fallback');
+  await app.pressControl(/^If a lift is out/);
+  await app.captureWithText('lift-fallback', /^Without Lift/);
 });
 
 test('lift failure', async ({ app, page, transit }) => {
-  await requireStepFree(page);
-  await planJourney(page, 'Brixton', 'Wembley Park');
-  await pressControl(page, /Victoria line, then Jubilee line/);
+  await requireStepFree(app);
+  await planJourney(app, page, 'Brixton', 'Wembley Park');
+  await app.pressControl(/Victoria line, then Jubilee line/);
   transit.setScenario({ brokenLiftIds: [GREEN_PARK_JUBILEE_LIFT] });
   await page.clock.fastForward('00:31');
   await expect(getFirstResult(page)).toBeVisible({ timeout: 45_000 });
   await app.captureScreen('journey-detail-lift-out');
+
+  await app.pressControl('Start anyway');
+  await app.pressControl("I'm on board");
+  await app.captureWithText('guidance-lift-out', 'See what to do');
+
+  await app.openScreen('Tabs', { screen: 'Map' });
+  await app.captureWithText('map-guidance-lift-out', 'On your way to');
+});
+
+test('walking journey', async ({ app, page }) => {
+  await planJourney(app, page, 'Charing Cross', 'Leicester Square');
+  await app.pressControl(/minutes, Walk \d+ minutes, leave/);
+  await page.clock.fastForward('04:00');
+  await app.captureWithText('journey-detail-departed', 'was due to start');
+
+  await app.pressControl('Start');
+  await app.captureScreen('guidance-walk');
+  await app.pressControl('Next');
+  await app.captureScreen('guidance-arrival');
 });
 
 test('saved journeys', async ({ app, page, transit }) => {
   transit.setScenario({ lineStatuses: [{ ...MINOR_DELAYS, lineId: 'victoria' }] });
-  await chooseLocation(page, 'Set Home', 'Walthamstow Central');
-  await chooseLocation(page, 'Set Work', 'Canary Wharf');
-  await planJourney(page, 'Brixton', 'Tate Modern');
+  await chooseLocation(app, page, 'Set Home', 'Walthamstow Central');
+  await chooseLocation(app, page, 'Set Work', 'Canary Wharf');
+  await planJourney(app, page, 'Brixton', 'Tate Modern');
   await getFirstResult(page).click();
   await app.captureScreen('journey-detail');
-  await pressControl(page, 'Save');
-  await pressControl(page, 'Back');
-  await pressControl(page, /Bus /);
+  await app.pressControl('Save');
+  await app.pressControl('Back');
+  await app.pressControl(/Bus /);
   await app.captureScreen('journey-detail-bus');
-  await pressControl(page, 'Back');
-  await pressControl(page, 'Clear journey');
-  await waitForText(page, 'from Work');
-  await app.captureScreen('plan-filled');
+  await app.pressControl('Back');
+  await app.pressControl('Clear journey');
+  await app.captureWithText('plan-filled', 'from Work');
 
   await app.setOnline(false);
-  await planJourney(page, 'Stratford', 'Vauxhall');
+  await planJourney(app, page, 'Stratford', 'Vauxhall');
   await app.captureScreen('plan-offline');
-  await pressControl(page, /^Brixton to Tate Modern/);
+  await app.pressControl(/^Brixton to Tate Modern/);
   await app.captureScreen('journey-detail-offline');
 });
 
 test('guidance', async ({ app, page }) => {
   await app.openScreen('Guidance');
   await app.captureScreen('guidance-empty');
-  await pressControl(page, 'Plan a journey');
+  await app.pressControl('Plan a journey');
 
-  await requireStepFree(page);
-  await planJourney(page, 'Brixton', 'Wembley Park');
-  await pressControl(page, /Victoria line, then Jubilee line/);
-  await pressControl(page, 'Start');
+  await requireStepFree(app);
+  await planJourney(app, page, 'Brixton', 'Wembley Park');
+  await app.pressControl(/Victoria line, then Jubilee line/);
+  await app.pressControl('Start');
   await app.captureScreen('guidance-boarding');
 
   await app.setOnline(false);
-  await pressControl(page, "I'm on board");
+  await app.pressControl("I'm on board");
   await app.captureScreen('guidance-offline');
 
-  await pressControl(page, 'If a lift is out at Green Park');
+  await app.pressControl('If a lift is out at Green Park');
   await app.captureScreen('lift-fallback-offline');
-  await pressControl(page, 'Back');
+  await app.pressControl('Back');
 
-  await pressControl(page, 'Back');
-  await pressControl(page, 'Back');
-  await pressControl(page, 'Clear journey');
+  await app.pressControl('Back');
+  await app.pressControl('Back');
+  await app.pressControl('Clear journey');
   await app.captureScreen('plan-guidance-active');
 });

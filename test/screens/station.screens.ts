@@ -7,10 +7,6 @@ const DETAIL_URL = '**/serveTransit/stations/*';
 
 test.beforeEach(({ transit }) => transit.setNow('2027-01-12T09:41:00Z'));
 
-function selectPanel(page, name) {
-  return page.getByRole('tab', { name }).click();
-}
-
 function scrollToHeading(page, name) {
   return page
     .getByRole('heading', { name })
@@ -35,8 +31,7 @@ test('station arrivals', async ({ app, page, transit }) => {
     lineStatuses: [{ lineId: 'central', severity: 6, reason: 'Signal failure at Leytonstone.' }],
   });
   await app.openScreen('Station', { stationId: 'HUBSRA' });
-  await expect(page.getByText('Central line: Severe.')).toBeVisible();
-  await app.captureScreen('station-hub');
+  await app.captureWithText('station-hub', 'Central line: Severe.');
 
   await app.openScreen('Station', { stationId: '910GSURBITN' });
   await expect(page.getByRole('heading', { name: 'Platform 1' })).toBeVisible();
@@ -44,18 +39,15 @@ test('station arrivals', async ({ app, page, transit }) => {
 
   transit.setNow('2027-01-12T03:00:00Z');
   await app.openScreen('Station', { stationId: 'HUBBRX' });
-  await expect(page.getByText('No service right now.')).toBeVisible();
-  await app.captureScreen('station-no-service');
+  await app.captureWithText('station-no-service', 'No service right now.');
 
   transit.setScenario({ closedStationIds: ['940GZZLUCGN'] });
   await app.openScreen('Station', { stationId: '940GZZLUCGN' });
-  await expect(page.getByText('No departures')).toBeVisible();
-  await app.captureScreen('station-closed');
+  await app.captureWithText('station-closed', 'No departures');
 
   await app.failRequests(ARRIVALS_URL);
   await app.openScreen('Station', { stationId: '940GZZLUOXC' });
-  await expect(page.getByText("Couldn't load departures")).toBeVisible();
-  await app.captureScreen('station-error');
+  await app.captureWithText('station-error', "Couldn't load departures");
 
   await app.setOnline(false);
   await app.openScreen('Station', { stationId: '940GZZLUAGL' });
@@ -74,13 +66,37 @@ test('station with long names', async ({ app, page, transit }) => {
   await app.captureScreen('station-long-names');
 });
 
+test('station with a cancellation, stale or unknown', async ({ app, page, transit }) => {
+  const train = {
+    stopId: 'HUBABW',
+    lineId: 'elizabeth',
+    destination: 'Reading',
+    platform: 'Platform 3',
+  };
+  transit.setScenario({
+    arrivals: [
+      { ...train, secondsAway: 240, isCancelled: true },
+      { ...train, secondsAway: 840 },
+    ],
+  });
+  await app.openApp('station/HUBABW');
+  await app.captureWithText('station-cancellation', 'Cancelled:');
+
+  await app.failRequests(ARRIVALS_URL);
+  await app.refetchQueries();
+  await app.captureWithText('station-stale', 'Last updated');
+
+  await app.openScreen('Station', { stationId: 'UNKNOWN' });
+  await app.captureWithText('station-not-found', "We can't find that station");
+});
+
 test('station access', async ({ app, page, transit }) => {
   transit.setScenario({ brokenLiftIds: ['940GZZLUGPK-Lift-2'] });
   await app.openApp(`station/${GREEN_PARK}`);
   await expect(page.getByText('Lift 2 is out of service.')).toBeVisible();
-  await selectPanel(page, 'Facilities');
+  await app.pressControl('Facilities', 'tab');
   await app.captureScreen('station-facilities');
-  await selectPanel(page, 'Access');
+  await app.pressControl('Access', 'tab');
   await app.captureScreen('station-lift-fault');
   await scrollToHeading(page, 'Platform 4');
   await app.captureScreen('station-platforms');
@@ -89,13 +105,12 @@ test('station access', async ({ app, page, transit }) => {
 
   await app.failRequests(DETAIL_URL);
   await app.openScreen('Station', { stationId: 'HUBWAT' });
-  await selectPanel(page, 'Access');
-  await expect(page.getByText("Couldn't check lifts and busyness.")).toBeVisible();
-  await app.captureScreen('station-access-error');
+  await app.pressControl('Access', 'tab');
+  await app.captureWithText('station-access-error', "Couldn't check lifts and busyness.");
 
   await app.setOnline(false);
   await app.openScreen('Station', { stationId: 'HUBZWL' });
-  await selectPanel(page, 'Access');
+  await app.pressControl('Access', 'tab');
   await app.captureScreen('station-access-offline');
 });
 
@@ -105,13 +120,11 @@ test('bus stop', async ({ app, page }) => {
   await app.captureScreen('bus-stop');
 
   await app.failRequests(ARRIVALS_URL);
-  await page.evaluate(() => globalThis.alight.services.queryClient.refetchQueries());
-  await expect(page.getByText(/Last updated/).last()).toBeVisible();
-  await app.captureScreen('bus-stop-stale');
+  await app.refetchQueries();
+  await app.captureWithText('bus-stop-stale', /Last updated/);
 
   await app.openScreen('BusStop', { stopId: '490000002A' });
-  await expect(page.getByText("Couldn't load departures")).toBeVisible();
-  await app.captureScreen('bus-stop-error');
+  await app.captureWithText('bus-stop-error', "Couldn't load departures");
 
   await app.suspendRequests('**/serveTransit/stops/**');
   await app.openScreen('BusStop', { stopId: '490000002B' });
@@ -123,6 +136,7 @@ test('bus stop', async ({ app, page }) => {
 });
 
 test('arrival alerts', async ({ app, page }) => {
+  const firstBell = page.getByRole('button', { name: /^Set alert/ }).first();
   const setPermission = (permission) =>
     page.evaluate((value) => (globalThis.alight.services.push.permission = value), permission);
   await app.openApp();
@@ -131,19 +145,13 @@ test('arrival alerts', async ({ app, page }) => {
 
   await app.openScreen('BusStop', { stopId: PICCADILLY_STOP });
   await setPermission('denied');
-  await page
-    .getByRole('button', { name: /^Set alert/ })
-    .first()
-    .click();
+  await firstBell.click();
   await app.captureScreen('alerts-refused');
 
-  await page.getByRole('button', { name: 'Not now' }).click();
+  await app.pressControl('Not now');
   await setPermission('granted');
-  await page.getByRole('button', { name: 'Add to favourites' }).click();
-  await page
-    .getByRole('button', { name: /^Set alert/ })
-    .first()
-    .click();
+  await app.pressControl('Add to favourites');
+  await firstBell.click();
   await app.captureScreen('bus-stop-alert-set');
 
   await app.openScreen('ArrivalAlerts');

@@ -1,35 +1,31 @@
 import { buildTypicalDayScenario } from '../../dev/functions/typicalDayScenario';
-import { expect, test } from './support/fixtures';
+import { test } from './support/fixtures';
 
 const STATUS_URL = '**/serveTransit/status';
 
+/** Metro answers `/status` itself, so the tab's link cannot start the preview. */
 async function openStatusTab(app) {
-  await app.openApp();
+  await app.openApp('journeys');
   await app.openScreen('Tabs', { screen: 'Status' });
 }
 
-async function captureWithText({ app, page }, text, screenName) {
-  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
-  await app.captureScreen(screenName);
-}
-
-test('status lists', async ({ app, page, transit }) => {
+test('status lists', async ({ app, transit }) => {
   transit.setScenario(buildTypicalDayScenario(new Date()));
   await openStatusTab(app);
-  await captureWithText({ app, page }, 'Running well', 'status-lines');
+  await app.captureWithText('status-lines', 'Running well');
 
-  await page.getByRole('tab', { name: 'Stations' }).click();
-  await captureWithText({ app, page }, 'Closed now', 'status-stations');
+  await app.pressControl(/^Stations/, 'tab');
+  await app.captureWithText('status-stations', 'Closed now');
 
-  await page.getByRole('tab', { name: 'Lifts' }).click();
-  await captureWithText({ app, page }, 'Lift out', 'status-lifts');
+  await app.pressControl(/^Lifts/, 'tab');
+  await app.captureWithText('status-lifts', 'Lift out');
 
-  await page.getByRole('tab', { name: 'Lines' }).click();
+  await app.pressControl(/^Lines/, 'tab');
   await app.setOnline(false);
-  await captureWithText({ app, page }, "You're offline", 'status-offline');
+  await app.captureWithText('status-offline', "You're offline");
 });
 
-test('line detail', async ({ app, page, transit }) => {
+test('line detail', async ({ app, transit }) => {
   transit.setScenario(buildTypicalDayScenario(new Date()));
   await openStatusTab(app);
 
@@ -39,45 +35,48 @@ test('line detail', async ({ app, page, transit }) => {
     ['victoria', 'Good service.', 'good'],
   ]) {
     await app.openScreen('LineStatus', { lineId });
-    await captureWithText({ app, page }, text, `line-${stateName}`);
+    await app.captureWithText(`line-${stateName}`, text);
   }
   await app.setOnline(false);
   await app.openScreen('LineStatus', { lineId: 'southern' });
-  await captureWithText({ app, page }, "You're offline", 'line-offline');
+  await app.captureWithText('line-offline', "You're offline");
 });
 
-test('status with a stale or partial feed', async ({ app, page, transit }) => {
+test('status with a stale or partial feed', async ({ app, transit }) => {
   transit.setScenario({ dataAgeSeconds: 900 });
   await openStatusTab(app);
-  await captureWithText({ app, page }, 'No live information', 'status-stale');
+  await app.captureWithText('status-stale', 'No live information');
 
-  await page.getByRole('tab', { name: 'Lifts' }).click();
-  await captureWithText({ app, page }, 'Lift status unavailable', 'status-lifts-unavailable');
+  await app.pressControl(/^Lifts/, 'tab');
+  await app.captureWithText('status-lifts-unavailable', 'Lift status unavailable');
 
   await app.openScreen('LineStatus', { lineId: 'bakerloo' });
-  await captureWithText({ app, page }, 'All stations', 'line-stale');
+  await app.captureWithText('line-stale', 'All stations');
 });
 
-test('status with nothing to list', async ({ app, page }) => {
+test('status with nothing to list', async ({ app }) => {
   await openStatusTab(app);
-  await page.getByRole('tab', { name: 'Lifts' }).click();
-  await captureWithText({ app, page }, 'No fault reported', 'status-empty');
+  await app.pressControl(/^Lifts/, 'tab');
+  await app.captureWithText('status-empty', 'No fault reported');
+
+  await app.setOnline(false);
+  await app.captureWithText('status-empty-offline', 'Lift status unavailable');
 });
 
-test('status while loading', async ({ app, page }) => {
+test('status while loading', async ({ app }) => {
   await app.suspendRequests(STATUS_URL);
   await openStatusTab(app);
-  await captureWithText({ app, page }, 'Checking the lines', 'status-loading');
+  await app.captureWithText('status-loading', 'Checking the lines');
 
   await app.openScreen('LineStatus', { lineId: 'district' });
-  await captureWithText({ app, page }, 'District line', 'line-loading');
+  await app.captureWithText('line-loading', 'District line');
 });
 
-test('status after an error', async ({ app, page }) => {
+test('status after an error', async ({ app }) => {
   await app.failRequests(STATUS_URL);
   await openStatusTab(app);
-  await captureWithText({ app, page }, "Couldn't load status", 'status-error');
+  await app.captureWithText('status-error', "Couldn't load status");
 
   await app.openScreen('LineStatus', { lineId: 'district' });
-  await captureWithText({ app, page }, "Couldn't load status", 'line-error');
+  await app.captureWithText('line-error', "Couldn't load status");
 });

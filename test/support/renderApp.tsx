@@ -128,6 +128,13 @@ export async function renderApp({ scenario, now, ...options } = {}) {
   return startApp(transit, options);
 }
 
+/** `renderApp`, with one screen open above the Plan tab: the Map tab is slow to render. */
+export async function renderScreen(routeName, params, options = {}) {
+  const app = await renderApp({ launchUrl: 'alight://journeys', ...options });
+  await app.openScreen(routeName, params);
+  return app;
+}
+
 /** Renders the real app on the emulators. A test that depends on the feed passes `scenario`. */
 export async function renderAppOnEmulators({ scenario, ...options } = {}) {
   if (scenario) {

@@ -34,6 +34,15 @@ function createAppDriver(page, devTools) {
         [routeName, params],
       ),
     captureScreen: (screenName) => captureScreen(page, devTools, screenName),
+    /** Screens below the top one stay in the document, so only a visible match counts. */
+    async captureWithText(screenName, text) {
+      await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+      await captureScreen(page, devTools, screenName);
+    },
+    pressControl: (name, role = 'button') =>
+      page.getByRole(role, { name, exact: true }).last().click(),
+    refetchQueries: () =>
+      page.evaluate(() => globalThis.alight.services.queryClient.refetchQueries()),
     /** Leaves matching requests unanswered, which shows a loading state. */
     suspendRequests: (urlGlob) => page.route(urlGlob, () => {}),
     failRequests: (urlGlob, status = 503, code = 'unavailable') =>

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakePushService } from '../../../../dev/mobile/FakePushService';
 import { advanceClock, installPollingClock } from '../../../../test/support/pollingClock';
 import { refetchQuery } from '../../../../test/support/refetchQuery';
-import { renderApp } from '../../../../test/support/renderApp';
+import { renderApp, renderScreen } from '../../../../test/support/renderApp';
 
 const stopId = '490000002A';
 const BUS = { stopId, lineId: 'e3', destination: 'Greenford', secondsAway: 600 };
@@ -20,13 +20,15 @@ beforeEach(() => {
 
 /** The server's clock is years from the phone's, so every test covers the clock offset. */
 async function openStop(arrivals = [BUS]) {
-  const app = await renderApp({
-    now: '2021-01-12T09:40:00Z',
-    scenario: { arrivals },
-    services: { push },
-    launchUrl: 'alight://journeys',
-  });
-  await app.openScreen('BusStop', { stopId });
+  const app = await renderScreen(
+    'BusStop',
+    { stopId },
+    {
+      now: '2021-01-12T09:40:00Z',
+      scenario: { arrivals },
+      services: { push },
+    },
+  );
   await screen.findByText('Acton Town Station');
   await screen.findByRole('button', SET_BUTTON);
   return app;

@@ -2,7 +2,7 @@ import { MS_PER_HOUR, TransportError } from '@alight/core';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { advanceClock, installPollingClock } from '../../../../test/support/pollingClock';
-import { renderApp } from '../../../../test/support/renderApp';
+import { renderScreen } from '../../../../test/support/renderApp';
 import { createRequestFault } from '../../../../test/support/requestFaults';
 import { getArrivalTimeText } from '../../src/components/arrivals/arrivalText';
 import { setTextScale } from '../../src/stores/appearanceStore';
@@ -20,15 +20,16 @@ const BRIXTON_TRAIN = {
 
 beforeEach(installPollingClock);
 
-async function openGreenPark(options = {}) {
-  const app = await renderApp({
-    launchUrl: 'alight://journeys',
-    now: TUESDAY_MORNING,
-    scenario: { arrivals: [BRIXTON_TRAIN] },
-    ...options,
-  });
-  await app.openScreen('Station', { stationId: GREEN_PARK });
-  return app;
+function openGreenPark(options = {}) {
+  return renderScreen(
+    'Station',
+    { stationId: GREEN_PARK },
+    {
+      now: TUESDAY_MORNING,
+      scenario: { arrivals: [BRIXTON_TRAIN] },
+      ...options,
+    },
+  );
 }
 
 function createArrivalsTimeout(isActive) {
@@ -129,20 +130,21 @@ describe('Station', () => {
 });
 
 describe('Bus stop', () => {
-  async function openBusStop(stopId = ACTON_TOWN_STOP) {
+  function openBusStop(stopId = ACTON_TOWN_STOP) {
     const arrivals = [
       { lineId: '73', destination: 'Oxford Circus', secondsAway: 230 },
       { lineId: 'e3', destination: 'Greenford', secondsAway: 290 },
       { lineId: 'e3', destination: 'Greenford', secondsAway: 710 },
       { lineId: 'n11', destination: 'Whitehall', secondsAway: 54_000 },
     ].map((arrival) => ({ ...arrival, stopId: ACTON_TOWN_STOP }));
-    const app = await renderApp({
-      launchUrl: 'alight://journeys',
-      now: TUESDAY_MORNING,
-      scenario: { arrivals },
-    });
-    await app.openScreen('BusStop', { stopId });
-    return app;
+    return renderScreen(
+      'BusStop',
+      { stopId },
+      {
+        now: TUESDAY_MORNING,
+        scenario: { arrivals },
+      },
+    );
   }
 
   test('shows its letter and direction', async () => {

@@ -1,23 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressControl } from '../../../../test/support/controls';
 import { refetchQuery } from '../../../../test/support/refetchQuery';
-import { renderApp } from '../../../../test/support/renderApp';
+import { renderScreen } from '../../../../test/support/renderApp';
 
 const GREEN_PARK = '940GZZLUGPK';
 const JUBILEE_LIFT_FAULT = { brokenLiftIds: ['940GZZLUGPK-Lift-2'] };
 
-function renderWithoutMap(options = {}) {
-  return renderApp({ launchUrl: 'alight://journeys', ...options });
-}
-
-async function openPanel(app, stationId, panelName) {
-  await app.openScreen('Station', { stationId });
-  fireEvent.press(await screen.findByRole('tab', { name: panelName }));
-}
-
 async function openAccess(stationId, options = {}) {
-  const app = await renderWithoutMap(options);
-  await openPanel(app, stationId, 'Access');
+  const app = await renderScreen('Station', { stationId }, options);
+  await pressControl('Access', 'tab');
   return app;
 }
 
@@ -95,10 +87,14 @@ test('opens the nearest step-free station from one that is not step-free', async
 });
 
 test('shows a live busyness reading beside the typical day', async () => {
-  const app = await renderWithoutMap({
-    scenario: { busyness: [{ stationId: GREEN_PARK, percentOfBaseline: 80 }] },
-  });
-  await openPanel(app, GREEN_PARK, 'Facilities');
+  await renderScreen(
+    'Station',
+    { stationId: GREEN_PARK },
+    {
+      scenario: { busyness: [{ stationId: GREEN_PARK, percentOfBaseline: 80 }] },
+    },
+  );
+  await pressControl('Facilities', 'tab');
 
   expect(
     await screen.findByLabelText(
@@ -108,8 +104,7 @@ test('shows a live busyness reading beside the typical day', async () => {
 });
 
 test('says that an unknown station cannot be found', async () => {
-  const app = await renderWithoutMap();
-  await app.openScreen('Station', { stationId: 'NOWHERE' });
+  await renderScreen('Station', { stationId: 'NOWHERE' });
 
   expect(await screen.findByText("We can't find that station")).toBeTruthy();
 });
@@ -129,7 +124,7 @@ describe('after a cold start with no network', () => {
     await app.setOnline(false);
     await app.restartApp();
 
-    await openPanel(app, GREEN_PARK, 'Access');
+    await app.openScreen('Station', { stationId: GREEN_PARK });
 
     expect(await screen.findByText('A lift is out of service.')).toBeTruthy();
   });
@@ -145,8 +140,7 @@ describe('after a cold start with no network', () => {
 
 describe('the star', () => {
   async function addGreenPark() {
-    const app = await renderWithoutMap({ isOnline: false });
-    await app.openScreen('Station', { stationId: GREEN_PARK });
+    const app = await renderScreen('Station', { stationId: GREEN_PARK }, { isOnline: false });
     fireEvent.press(screen.getByRole('button', { name: 'Add to favourites' }));
     return app;
   }

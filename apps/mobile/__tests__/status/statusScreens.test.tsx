@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressControl } from '../../../../test/support/controls';
 import { refetchQuery } from '../../../../test/support/refetchQuery';
-import { renderApp } from '../../../../test/support/renderApp';
+import { renderApp, renderScreen } from '../../../../test/support/renderApp';
 import { createRequestFault } from '../../../../test/support/requestFaults';
 import { countBrokenLifts } from '../../src/screens/status/statusSections';
 
@@ -18,8 +18,7 @@ function openStatusTab(options = {}) {
 }
 
 async function openLine(lineId, scenario = {}) {
-  const app = await renderApp({ launchUrl: 'alight://journeys', scenario });
-  await app.openScreen('LineStatus', { lineId });
+  await renderScreen('LineStatus', { lineId }, { scenario });
 }
 
 describe('Status tab', () => {
