@@ -53,10 +53,15 @@ function listStationPairs(stationId) {
 }
 
 /** Lists every lift of the step-free results for the station and of their fallbacks. */
-async function listUsedLiftIds(stationId, brokenLiftIds) {
+async function listUsedLiftIds(stationId, brokenLiftIds, modes) {
   const liftIds = [];
   for (const [from, to] of listStationPairs(stationId)) {
-    const { journeys } = await requestJourneys(from, to, STEP_FREE, { brokenLiftIds });
+    const { journeys } = await requestJourneys(
+      from,
+      to,
+      { ...STEP_FREE, modes },
+      { brokenLiftIds },
+    );
     const fallbacks = listRides(...journeys).flatMap(({ liftFallbacks }) => liftFallbacks);
     const onwardRoutes = fallbacks.flatMap(({ onwardRoute }) => onwardRoute ?? []);
     liftIds.push(
@@ -91,8 +96,11 @@ test(
   'no step-free journey takes a lift while that lift is broken',
   async () => {
     const usedLiftIds = [];
+    // Buses use no lift, and searching them would take most of the time.
+    const modes = [...RAIL_MODES, 'walking'];
     for (const { liftId, stationId } of lifts) {
-      if ((await listUsedLiftIds(stationId, [liftId])).includes(liftId)) usedLiftIds.push(liftId);
+      if ((await listUsedLiftIds(stationId, [liftId], modes)).includes(liftId))
+        usedLiftIds.push(liftId);
     }
 
     expect(lifts.length).toBeGreaterThan(500);

@@ -20,7 +20,7 @@ export const geographyViewSchema = z
 export type GeographyView = z.infer<typeof geographyViewSchema>;
 
 /** In drawing order. `parks` and `water` are filled with the nonzero rule; the rest are stroked. */
-export const geographyLayerSchema = z.enum([
+const geographyLayerSchema = z.enum([
   'parks',
   'water',
   'paths',
@@ -28,9 +28,8 @@ export const geographyLayerSchema = z.enum([
   'minorRoads',
   'majorRoads',
 ]);
-export type GeographyLayer = z.infer<typeof geographyLayerSchema>;
 
-export const stationLabelSchema = coordinatesSchema.extend({ id: z.string(), name: z.string() });
+const stationLabelSchema = coordinatesSchema.extend({ id: z.string(), name: z.string() });
 export type StationLabel = z.infer<typeof stationLabelSchema>;
 
 export const geographySchema = z.object({

@@ -16,19 +16,15 @@ import { explainNoJourney } from './explainNoJourney';
 import { findJourneys, type JourneyResults } from './findJourneys';
 import { buildPlanContext, type PlanContext } from './PlanContext';
 
-/** "Earlier" arrives before the first journey with a ride, and "Later" leaves after it. */
+/** "Earlier" arrives before every journey with a ride, and "Later" leaves after them all. */
 function getPaging(journeys: Journey[]): Pick<JourneysResponse, 'earlier' | 'later'> {
-  const journey = journeys.find(({ legs }) => legs.some(isRideLeg));
-  if (!journey) return { earlier: null, later: null };
+  const rideJourneys = journeys.filter(({ legs }) => legs.some(isRideLeg));
+  if (rideJourneys.length === 0) return { earlier: null, later: null };
+  const firstArrivalMs = Math.min(...rideJourneys.map(({ arriveAt }) => getEpochMs(arriveAt)));
+  const lastDepartureMs = Math.max(...rideJourneys.map(({ departAt }) => getEpochMs(departAt)));
   return {
-    earlier: {
-      time: formatLondonIso(getEpochMs(journey.arriveAt) - MS_PER_MINUTE),
-      timeIs: 'arrive',
-    },
-    later: {
-      time: formatLondonIso(getEpochMs(journey.departAt) + MS_PER_MINUTE),
-      timeIs: 'depart',
-    },
+    earlier: { time: formatLondonIso(firstArrivalMs - MS_PER_MINUTE), timeIs: 'arrive' },
+    later: { time: formatLondonIso(lastDepartureMs + MS_PER_MINUTE), timeIs: 'depart' },
   };
 }
 
