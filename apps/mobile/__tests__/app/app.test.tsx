@@ -10,7 +10,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test.each([
   ['alight://station/940GZZLUGPK', 'Green Park'],
-  ['alight://status', 'Status'],
+  ['alight://lines', 'Status'],
 ])('a cold start from %s opens %s', async (url, heading) => {
   getLinkingURL.mockReturnValue(url);
 
@@ -20,7 +20,7 @@ test.each([
 });
 
 test('the launch link does not open again when the app remounts', async () => {
-  getLinkingURL.mockReturnValue('alight://status');
+  getLinkingURL.mockReturnValue('alight://lines');
   const app = await renderApp();
 
   await app.restartApp();
@@ -81,7 +81,7 @@ test('a restart discards the cached response that caused the render error', asyn
 });
 
 test('reports a failed write to storage', async () => {
-  await renderApp({ launchUrl: 'alight://status' });
+  await renderApp({ launchUrl: 'alight://lines' });
   const writeError = new Error('database or disk is full');
   AsyncStorage.setItem.mockRejectedValueOnce(writeError);
 

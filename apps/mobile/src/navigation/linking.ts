@@ -28,7 +28,8 @@ export const linking: LinkingOptions<RootStackParamList> = {
     // After a cold start from a link, Back leads to the tabs.
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Map: '', Plan: 'journeys', Status: 'status', Account: 'account' } },
+      // Metro's dev server reserves the path `status`.
+      Tabs: { screens: { Map: '', Plan: 'journeys', Status: 'lines', Account: 'account' } },
       ...planLinks,
       ...stationLinks,
       ...statusLinks,
