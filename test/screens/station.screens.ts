@@ -66,7 +66,7 @@ test('station with long names', async ({ app, page, transit }) => {
   await app.captureScreen('station-long-names');
 });
 
-test('station with a cancellation, stale or unknown', async ({ app, page, transit }) => {
+test('station with a cancellation, stale or unknown', async ({ app, transit }) => {
   const train = {
     stopId: 'HUBABW',
     lineId: 'elizabeth',

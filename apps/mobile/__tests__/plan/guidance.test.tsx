@@ -1,6 +1,6 @@
 import { formatLondonIso, getEpochMs, MS_PER_MINUTE } from '@alight/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, ScrollView } from 'react-native';
 
 import { FakePushService } from '../../../../dev/mobile/FakePushService';
 import { pressControl } from '../../../../test/support/controls';
@@ -40,6 +40,15 @@ test('starts at the first step of a journey that was left open past its arrival'
   await pressControl('Start');
 
   expect(getStepHeading(/^Take the Victoria line/)).toBeOnTheScreen();
+});
+
+test('scrolls to the top of a new step', async () => {
+  await startGuidance();
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+  await pressControl("I'm on board");
+
+  expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
 });
 
 test('advances by the clock with no signal', async () => {

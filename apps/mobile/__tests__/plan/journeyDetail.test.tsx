@@ -158,6 +158,15 @@ describe('live disruptions', () => {
     expect(screen.getByText('Last updated 09:41')).toBeOnTheScreen();
   });
 
+  test("gives the feed's time, not the request's, when the feed has stopped", async () => {
+    const app = await openGreenParkJourney();
+
+    app.setScenario({ dataAgeSeconds: 3600 });
+    await advanceMinutes(1);
+
+    expect(await screen.findByText(/^Last updated 08:4\d$/)).toBeOnTheScreen();
+  });
+
   test('ignores the failure of a lift that the journey does not use', async () => {
     const app = await openGreenParkJourney();
 

@@ -9,6 +9,7 @@ import {
   motion,
   radius,
   spacing,
+  useIsLargeText,
 } from '../theme';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -31,6 +32,7 @@ export function Toast({
   onDismiss,
 }: ToastContent & { onDismiss: () => void }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
 
   return (
@@ -41,7 +43,7 @@ export function Toast({
       ]}
     >
       <Animated.View entering={FadeIn.duration(motion.shortMs)} style={styles.toast}>
-        {icon && <Icon name={icon} size={18} color="onInverseSurface" />}
+        {icon && !isLargeText && <Icon name={icon} size={18} color="onInverseSurface" />}
         <Text variant="callout" color="onInverseSurface" style={styles.message}>
           {message}
         </Text>
@@ -64,21 +66,28 @@ export function Toast({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   toast: {
     minHeight: MIN_CONTROL_HEIGHT,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 10,
+    columnGap: 10,
     paddingHorizontal: 14,
     borderRadius: radius.card,
     backgroundColor: colors.inverseSurface,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: isLargeText ? '100%' : 0,
+    paddingVertical: spacing.md,
+  },
   action: {
     minHeight: MIN_TOUCH_TARGET,
     minWidth: MIN_TOUCH_TARGET,
+    marginBottom: isLargeText ? spacing.sm : 0,
     alignItems: 'center',
     justifyContent: 'center',
   },

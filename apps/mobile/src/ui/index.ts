@@ -46,6 +46,7 @@ export * from './ToastProvider';
 export * from './useAndroidBack';
 export * from './useListContentStyle';
 export * from './useRefreshControl';
+export * from './useScrollReset';
 export * from './ValueRow';
 export * from './WrapRow';
 export { EqualWidthRow as ButtonRow, EqualWidthRow as TileRow } from './EqualWidthRow';

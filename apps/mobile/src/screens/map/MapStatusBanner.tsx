@@ -1,4 +1,4 @@
-import { useStatusView } from '../../queries/useStatusView';
+import { useStatusView } from '../../components/useStatusView';
 import { shadows } from '../../theme';
 import { Banner, StaleBanner } from '../../ui';
 

@@ -2,7 +2,7 @@ import { getSeverityRule, isDisrupted, type Line } from '@alight/core';
 import { useNavigation } from '@react-navigation/native';
 
 import { formatCount } from '../../components/formatCount';
-import { useStatusView } from '../../queries/useStatusView';
+import { useStatusView } from '../../components/useStatusView';
 import type { ColorName } from '../../theme';
 import { Chip, type IconName } from '../../ui';
 

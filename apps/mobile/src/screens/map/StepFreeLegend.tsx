@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { MapBadgeIcon } from '../../components/schematic-map/MapBadgeIcon';
 import { StepFreeSymbol } from '../../components/StepFreeSymbol';
-import { useStatusView } from '../../queries/useStatusView';
+import { useStatusView } from '../../components/useStatusView';
 import { createThemedStyles, radius, shadows, spacing, typography } from '../../theme';
 import { Text } from '../../ui';
 

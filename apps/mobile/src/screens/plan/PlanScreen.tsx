@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { clearPlannerForm, usePlannerFormStore } from '../../stores/plannerFormStore';
 import { useTravelOptions } from '../../stores/useTravelOptions';
-import { Button, Screen } from '../../ui';
+import { Button, Screen, useScrollReset } from '../../ui';
 import { EndpointsCard } from './form/EndpointsCard';
 import { PlanControls } from './form/PlanControls';
 import { StepFreeModeBanner } from './form/StepFreeModeBanner';
@@ -17,11 +17,14 @@ export function PlanScreen() {
   const when = usePlannerFormStore((state) => state.when);
   const { requestOptions, isCustom, isStepFreeForced } = useTravelOptions();
   const query = from && to ? { from, to, when, options: requestOptions } : undefined;
+  const queryKey = JSON.stringify(query ?? null);
+  const scrollRef = useScrollReset(queryKey);
 
   return (
     <Screen
       variant="tab"
       title="Plan"
+      scrollRef={scrollRef}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
       headerTrailing={
         !isEmpty && (
@@ -39,7 +42,7 @@ export function PlanScreen() {
       <PlanControls />
       {isStepFreeForced && <StepFreeModeBanner />}
       {query ? (
-        <JourneyResults key={JSON.stringify(query)} query={query} isCustom={isCustom} />
+        <JourneyResults key={queryKey} query={query} isCustom={isCustom} />
       ) : (
         <PlanSuggestions />
       )}

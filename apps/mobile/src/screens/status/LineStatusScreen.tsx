@@ -7,8 +7,8 @@ import {
 } from '@alight/core';
 
 import { LiftStatusUnavailableBanner } from '../../components/LiftStatusUnavailableBanner';
+import { useStatusView } from '../../components/useStatusView';
 import type { ScreenProps } from '../../navigation/types';
-import { useStatusView } from '../../queries/useStatusView';
 import { radius } from '../../theme';
 import { Banner, EmptyState, Screen, Section, Skeleton, SkeletonRows, StaleBanner } from '../../ui';
 import { LineStations } from './LineStations';

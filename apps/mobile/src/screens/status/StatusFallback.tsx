@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { RequestErrorState } from '../../components/RequestErrorState';
-import type { StatusView } from '../../queries/useStatusView';
+import type { StatusView } from '../../components/useStatusView';
 import { OfflineState } from '../../ui';
 
 const OFFLINE_MESSAGE = "Status will appear as soon as you're back online.";

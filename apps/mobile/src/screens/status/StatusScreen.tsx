@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useStatusView } from '../../queries/useStatusView';
+import { useStatusView } from '../../components/useStatusView';
 import { MIN_TOUCH_TARGET, radius, spacing, useIsLargeText } from '../../theme';
 import {
   Banner,

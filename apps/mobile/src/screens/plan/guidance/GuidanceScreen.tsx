@@ -17,6 +17,7 @@ import {
   Screen,
   Text,
   useAnnouncement,
+  useScrollReset,
   useToast,
 } from '../../../ui';
 import { BlockedJourneyBanner } from '../journey/BlockedJourneyBanner';
@@ -64,6 +65,8 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
   const steps = listGuidanceSteps(live.journey);
   const stepIndex = getStepIndex(guidance, nowMs);
   const [step, nextStep] = steps.slice(stepIndex);
+  const blockingDisruptions = listBlockingDisruptionsAhead(steps.slice(stepIndex));
+  const scrollRef = useScrollReset(`${stepIndex} ${blockingDisruptions.length}`);
   useAnnouncement(step?.title);
   if (!step) return <NoJourneyScreen title="No journey in progress" />;
 
@@ -71,7 +74,6 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
     .filter(isRideLeg)
     .filter((ride) => ride.liftFallbacks.length > 0);
   const arrivalMs = getArrivalMs(guidance);
-  const blockingDisruptions = listBlockingDisruptionsAhead(steps.slice(stepIndex));
   const advisories = nextStep
     ? listDisruptions([step.leg]).filter(({ isBlocking }) => !isBlocking)
     : [];
@@ -97,6 +99,7 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       title={`To ${planned.to.name}`}
       subtitle={joinDetails([
         formatOtherDay(arrivalMs, nowMs),

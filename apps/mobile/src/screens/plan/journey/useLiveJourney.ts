@@ -1,11 +1,12 @@
 import {
+  getEpochMs,
   isRideLeg,
   LIVE_REFETCH_INTERVAL_MS,
   type Journey,
   type NetworkStatus,
 } from '@alight/core';
 
-import { useStatusView } from '../../../queries/useStatusView';
+import { useStatusView } from '../../../components/useStatusView';
 import type { PlannedJourney } from '../../../stores/plannedJourney';
 import { applyStatus } from './disruptions';
 
@@ -45,7 +46,7 @@ export function useLiveJourney(
     journey: newerStatus
       ? { ...journey, legs: applyStatus(journey.legs, journey.access, newerStatus, overrunMs) }
       : journey,
-    updatedAtMs: Math.max(dataUpdatedAt, plannedAtMs),
+    updatedAtMs: newerStatus ? getEpochMs(newerStatus.updatedAt) : plannedAtMs,
     isOffline,
     isStale: isOffline || (isStale && !isPlanCurrent),
     isLiftStatusAvailable: newerStatus?.isLiftStatusAvailable ?? wasLiftStatusAvailable,

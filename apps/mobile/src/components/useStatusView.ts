@@ -1,9 +1,9 @@
 import { getEpochMs, LIVE_REFETCH_INTERVAL_MS, MS_PER_MINUTE } from '@alight/core';
 
-import { isOfflineError } from '../components/describeError';
-import { useIsOnline } from './useIsOnline';
-import { useNow } from './useNow';
-import { useStatus } from './useStatus';
+import { useIsOnline } from '../queries/useIsOnline';
+import { useNow } from '../queries/useNow';
+import { useStatus } from '../queries/useStatus';
+import { isOfflineError } from './describeError';
 
 /** The feed's cache, the server's and the polling interval add up to two minutes in normal use. */
 const STALE_AGE_MS = 3 * MS_PER_MINUTE;
