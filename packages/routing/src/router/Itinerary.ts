@@ -1,5 +1,11 @@
 import { STREET_MARGIN_SECONDS, type Timetable } from '../timetable';
-import { getEndSeconds, orderByDirection, reverseDirection, type Direction } from './direction';
+import {
+  getEndSeconds,
+  negateSeconds,
+  orderByDirection,
+  reverseDirection,
+  type Direction,
+} from './direction';
 import { findNextRide } from './findNextRide';
 import type { Ride } from './Ride';
 import type { SearchSpace } from './SearchQuery';
@@ -112,5 +118,11 @@ export function scheduleItinerary(
   const earliest = retimeItinerary(timetable, space, itinerary, direction, 0);
   if (!earliest) return undefined;
   const endSeconds = getEndSeconds(earliest, direction);
-  return retimeItinerary(timetable, space, earliest, reverseDirection(direction), -endSeconds);
+  return retimeItinerary(
+    timetable,
+    space,
+    earliest,
+    reverseDirection(direction),
+    negateSeconds(endSeconds),
+  );
 }

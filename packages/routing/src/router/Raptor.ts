@@ -1,19 +1,28 @@
 import type { Timetable } from '../timetable';
+import { LowerBoundSearch, TYPICAL_BOUND_RATIO } from './lowerBounds';
+import { PerimeterSearch } from './PerimeterSearch';
 import { Search } from './Search';
 import { SearchBuffers } from './SearchBuffers';
-import type { Path, SearchQuery, StopLimits } from './SearchQuery';
+import type { BoundedQuery, Path, SearchQuery, StopLimits } from './SearchQuery';
 import { negateTimes } from './StopLabels';
 
-function sortPaths(paths: Path[]): Path[] {
-  return paths.sort((a, b) => a.endSeconds - b.endSeconds);
-}
+/** A search and its perimeter search alternate, after this many boardings each. */
+const BATCH_BOARDING_COUNT = 50;
 
 /** Round-based public transit routing (Delling, Pajor and Werneck), with goal direction. */
 export class Raptor {
   private readonly buffers: SearchBuffers;
+  private readonly perimeterBuffers: SearchBuffers;
+  private readonly lowerBoundSearch: LowerBoundSearch;
 
   constructor(readonly timetable: Timetable) {
     this.buffers = new SearchBuffers(timetable);
+    this.perimeterBuffers = new SearchBuffers(timetable);
+    this.lowerBoundSearch = new LowerBoundSearch(timetable);
+  }
+
+  computeLowerBounds(query: SearchQuery): Int32Array {
+    return this.lowerBoundSearch.computeBounds(query);
   }
 
   /**
@@ -28,12 +37,33 @@ export class Raptor {
       ![...endWalks.keys()].some((stopIndex) => filter.hasLineAt(stopIndex))
     )
       return [];
-    return sortPaths(new Search(this.timetable, this.buffers, query).searchInRounds(maxRideCount));
+    return new Search(this.timetable, this.buffers, query)
+      .searchInRounds(maxRideCount)
+      .sort((a, b) => a.endSeconds - b.endSeconds);
   }
 
-  /** Much faster than `findPaths` while no tight deadline is known, but it does not count rides. */
-  findFastestPath(query: SearchQuery): Path | undefined {
-    return sortPaths(new Search(this.timetable, this.buffers, query).searchBestFirst())[0];
+  /**
+   * Expands labels in the order of their estimated end, which finds a good path early, and goes on
+   * until no label can beat it. Much faster than `findPaths` while no tight deadline is known, but
+   * it does not count rides.
+   */
+  findFastestPath(query: BoundedQuery): Path | undefined {
+    const { timetable, buffers, perimeterBuffers } = this;
+    // With a negative slack, each path must end before the previous one.
+    const search = new Search(timetable, buffers, { ...query, slackSeconds: -1 });
+    search.startBestFirst(TYPICAL_BOUND_RATIO);
+
+    let perimeter: PerimeterSearch | undefined;
+    while (search.expandLabels(BATCH_BOARDING_COUNT)) {
+      const { paths, deadlineSeconds } = search;
+      if (paths.length === 0) continue;
+      if (perimeter?.deadlineSeconds !== deadlineSeconds) {
+        perimeter = new PerimeterSearch(timetable, perimeterBuffers, { ...query, deadlineSeconds });
+        search.perimeter = perimeter;
+      }
+      perimeter.extendSearch(BATCH_BOARDING_COUNT);
+    }
+    return search.paths.at(-1);
   }
 
   /** The limits that the latest search puts on one in the opposite direction. */

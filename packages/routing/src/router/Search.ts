@@ -1,7 +1,6 @@
 import { STREET_MARGIN_SECONDS, type Timetable } from '../timetable';
-import { BucketQueue, getTimeKey } from './BucketQueue';
+import { getTimeKey, type BucketQueue } from './BucketQueue';
 import { getInterval, orderByDirection, reverseDirection, type Direction } from './direction';
-import { TYPICAL_BOUND_RATIO } from './lowerBounds';
 import { buildRide, type Ride } from './Ride';
 import type { SearchBuffers } from './SearchBuffers';
 import { listStartWalks, type Path, type SearchQuery } from './SearchQuery';
@@ -17,12 +16,21 @@ const WALK_COST_FACTOR = 2;
 const READY = 0;
 const ALIGHTED = 1;
 
+export interface DeadlineCheck {
+  /** False only if no path that is at the stop at that search time can meet the deadline. */
+  canMeetDeadline(stopIndex: number, seconds: number): boolean;
+}
+
 /** One run of a query: expanding a `ready` label rides, and expanding an `alighted` label walks. */
 export class Search implements ScanTarget, TransferVisitor {
   readonly ready: StopLabels;
   readonly passingSeconds: Int32Array;
   readonly boardings: Boarding[] = [];
+  readonly paths: Path[] = [];
   firstOpenBoarding = UNREACHABLE;
+  deadlineSeconds: number;
+  /** Prunes labels in addition to the lower bounds. */
+  perimeter?: DeadlineCheck;
   private readonly alighted: StopLabels;
   private readonly endWalkSeconds: Int32Array;
   private readonly lowerBounds: Int32Array;
@@ -31,9 +39,8 @@ export class Search implements ScanTarget, TransferVisitor {
   private readonly direction: Direction;
   private readonly startSeconds: number;
   private readonly scanners: TripScanner[];
-  private readonly queue = new BucketQueue();
-  private readonly paths: Path[] = [];
-  private deadlineSeconds: number;
+  private readonly queue: BucketQueue;
+  private boundRatio = 1;
   private isInRounds = false;
 
   constructor(
@@ -49,6 +56,8 @@ export class Search implements ScanTarget, TransferVisitor {
     this.lowerBounds = query.lowerBounds ?? buffers.zeroBounds;
     this.passingLimits = limits?.passing;
     this.passingSeconds = buffers.passingSeconds.fill(UNREACHABLE);
+    this.queue = buffers.queue;
+    this.queue.clearItems();
     this.ready = buffers.ready;
     this.alighted = buffers.alighted;
     this.ready.resetLabels(limits?.ready);
@@ -77,7 +86,8 @@ export class Search implements ScanTarget, TransferVisitor {
             buffers.resetBoardings(dayIndex),
             this,
           ),
-      );
+      )
+      .filter((scanner) => scanner.hasUsablePattern());
   }
 
   /** Expands all labels with `k` rides before any with more. A round is two queue keys. */
@@ -91,14 +101,19 @@ export class Search implements ScanTarget, TransferVisitor {
     return this.paths;
   }
 
-  /**
-   * Expands labels in the order of their estimated end, which sets a tight deadline early. The
-   * result is exact, because it goes on until no label can meet that deadline.
-   */
-  searchBestFirst(): Path[] {
+  /** Orders the labels by their search time plus `boundRatio` times their lower bound. */
+  startBestFirst(boundRatio: number): void {
+    this.boundRatio = boundRatio;
     this.setStartLabels();
-    while (this.expandNextLabel(UNREACHABLE));
-    return this.paths;
+  }
+
+  /** Expands labels until they have boarded `boardingCount` trips. Returns false if none is left. */
+  expandLabels(boardingCount: number): boolean {
+    const endBoarding = this.boardings.length + boardingCount;
+    while (this.boardings.length < endBoarding) {
+      if (!this.expandNextLabel(UNREACHABLE)) return false;
+    }
+    return true;
   }
 
   canPassStop(stopIndex: number, seconds: number): boolean {
@@ -135,7 +150,11 @@ export class Search implements ScanTarget, TransferVisitor {
   }
 
   private canMeetDeadline(stopIndex: number, seconds: number): boolean {
-    return seconds + this.lowerBounds[stopIndex]! <= this.deadlineSeconds;
+    const { perimeter } = this;
+    return (
+      seconds + this.lowerBounds[stopIndex]! <= this.deadlineSeconds &&
+      (!perimeter || perimeter.canMeetDeadline(stopIndex, seconds))
+    );
   }
 
   private setStartLabels(): void {
@@ -157,9 +176,7 @@ export class Search implements ScanTarget, TransferVisitor {
   private queueLabel(stopIndex: number, labelType: number, seconds: number): void {
     const key = this.isInRounds
       ? this.queue.currentKey + 1
-      : getTimeKey(
-          seconds + this.lowerBounds[stopIndex]! * TYPICAL_BOUND_RATIO - this.startSeconds,
-        );
+      : getTimeKey(seconds + this.lowerBounds[stopIndex]! * this.boundRatio - this.startSeconds);
     this.queue.pushItem(stopIndex * 2 + labelType, key);
   }
 

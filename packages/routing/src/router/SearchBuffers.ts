@@ -1,4 +1,5 @@
 import type { Timetable } from '../timetable';
+import { BucketQueue } from './BucketQueue';
 import { NO_INDEX, StopLabels } from './StopLabels';
 
 /**
@@ -13,6 +14,7 @@ export class SearchBuffers {
   /** By stop: the walk to the far end of the journey. */
   readonly endWalkSeconds: Int32Array;
   readonly zeroBounds: Int32Array;
+  readonly queue = new BucketQueue();
   private readonly boardingsByDay: Int32Array[] = [];
 
   constructor(private readonly timetable: Timetable) {

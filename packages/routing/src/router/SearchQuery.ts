@@ -40,6 +40,10 @@ export interface SearchQuery {
   lowerBounds?: Int32Array;
 }
 
+export interface BoundedQuery extends SearchQuery {
+  lowerBounds: Int32Array;
+}
+
 export interface Path {
   /** In travel order. */
   rides: Ride[];

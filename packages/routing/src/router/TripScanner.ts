@@ -1,5 +1,5 @@
 import type { ServiceDay, Timetable } from '../timetable';
-import type { Direction } from './direction';
+import { applySign, type Direction } from './direction';
 import { findNextTrip } from './findNextTrip';
 import type { DatedTrip } from './Ride';
 import type { ServiceFilter } from './ServiceFilter';
@@ -52,6 +52,10 @@ export class TripScanner {
         this.isPatternUsable[patternIndex] = 1;
       }
     }
+  }
+
+  hasUsablePattern(): boolean {
+    return this.isPatternUsable.includes(1);
   }
 
   /** Rides every pattern from the stop's `ready` label. */
@@ -132,9 +136,10 @@ export class TripScanner {
       callIndex += sign;
       const flags = this.filter.callFlags[callIndex]!;
       const stopIndex = timetable.getCallStopIndex(callIndex);
-      const seconds =
-        sign *
-        (dayStartSeconds + timetable.getTripSeconds(tripIndex, callIndex - firstCall, alightEvent));
+      const seconds = applySign(
+        sign,
+        dayStartSeconds + timetable.getTripSeconds(tripIndex, callIndex - firstCall, alightEvent),
+      );
       if (flags & closedFlag || !target.canPassStop(stopIndex, seconds)) return;
       this.recordPassing(stopIndex, seconds);
       if (flags & alightFlag)
@@ -159,9 +164,9 @@ export class TripScanner {
 
   private getBoardSeconds(tripIndex: number, position: number): number {
     const { sign, boardEvent } = this.direction;
-    return (
-      sign *
-      (this.day.startSeconds + this.timetable.getTripSeconds(tripIndex, position, boardEvent))
+    return applySign(
+      sign,
+      this.day.startSeconds + this.timetable.getTripSeconds(tripIndex, position, boardEvent),
     );
   }
 }

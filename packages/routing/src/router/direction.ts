@@ -42,6 +42,15 @@ export function reverseDirection(direction: Direction): Direction {
   return direction === FORWARD ? BACKWARD : FORWARD;
 }
 
+/** `sign * seconds`, but never -0, which makes V8 recompile the search for floating-point times. */
+export function applySign(sign: Direction['sign'], seconds: number): number {
+  return Math.imul(sign, seconds);
+}
+
+export function negateSeconds(seconds: number): number {
+  return applySign(-1, seconds);
+}
+
 /** Converts between travel order and search order. */
 export function orderByDirection<T>(items: T[], direction: Direction): T[] {
   return direction === FORWARD ? items : [...items].reverse();
@@ -52,7 +61,7 @@ export function getEndSeconds(
   times: { departSeconds: number; arriveSeconds: number },
   { sign }: Direction,
 ): number {
-  return sign > 0 ? times.arriveSeconds : -times.departSeconds;
+  return sign > 0 ? times.arriveSeconds : negateSeconds(times.departSeconds);
 }
 
 /** Converts two search times to an interval in seconds from the reference instant. */
@@ -61,5 +70,7 @@ export function getInterval(
   startSeconds: number,
   endSeconds: number,
 ): [fromSeconds: number, toSeconds: number] {
-  return sign > 0 ? [startSeconds, endSeconds] : [-endSeconds, -startSeconds];
+  return sign > 0
+    ? [startSeconds, endSeconds]
+    : [negateSeconds(endSeconds), negateSeconds(startSeconds)];
 }

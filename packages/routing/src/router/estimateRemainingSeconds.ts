@@ -2,7 +2,7 @@ import type { Timetable } from '../timetable';
 import { getEndSeconds, reverseDirection } from './direction';
 import { TYPICAL_BOUND_RATIO } from './lowerBounds';
 import { listRideCalls } from './Ride';
-import type { Path, SearchQuery } from './SearchQuery';
+import type { BoundedQuery, Path } from './SearchQuery';
 
 /**
  * Scales the lower bounds by the least ratio that the fastest path has to them. They are then
@@ -11,10 +11,8 @@ import type { Path, SearchQuery } from './SearchQuery';
 export function estimateRemainingSeconds(
   timetable: Timetable,
   path: Path,
-  query: SearchQuery,
+  { direction, lowerBounds }: BoundedQuery,
 ): Int32Array {
-  const { direction } = query;
-  const lowerBounds = query.lowerBounds!;
   const ratios = path.rides.map((ride) => {
     const remainingSeconds = path.endSeconds + getEndSeconds(ride, reverseDirection(direction));
     const stopIndex = direction.sign > 0 ? ride.fromStopIndex : ride.toStopIndex;

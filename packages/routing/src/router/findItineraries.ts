@@ -1,7 +1,7 @@
 import { SECONDS_PER_MINUTE, TRANSIT_MODES, type TransitMode } from '@alight/core';
 
 import type { Timetable, TimetableLine } from '../timetable';
-import { getEndSeconds, reverseDirection, type Direction } from './direction';
+import { getEndSeconds, negateSeconds, reverseDirection, type Direction } from './direction';
 import { estimateRemainingSeconds } from './estimateRemainingSeconds';
 import { buildItinerary, scheduleItinerary, type Itinerary } from './Itinerary';
 import type { Raptor } from './Raptor';
@@ -80,7 +80,7 @@ function penalizeWalks(
 ): SearchQuery {
   const space = { ...query.space, transfers: query.space.transfers.raiseRates(rates) };
   const penaltySeconds = buildItinerary(space, fastest.rides).walkSeconds - fastest.walkSeconds;
-  return { ...query, space, startSeconds: -penaltySeconds };
+  return { ...query, space, startSeconds: negateSeconds(penaltySeconds) };
 }
 
 function listVariantQueries(

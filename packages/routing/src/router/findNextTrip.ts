@@ -1,5 +1,5 @@
 import type { ServiceDay, Timetable } from '../timetable';
-import type { Direction } from './direction';
+import { applySign, type Direction } from './direction';
 import type { ServiceFilter } from './ServiceFilter';
 import { NO_INDEX } from './StopLabels';
 
@@ -16,7 +16,7 @@ export function findNextTrip(
   const position = callIndex - timetable.getFirstCall(patternIndex);
   const firstTrip = timetable.getFirstTrip(patternIndex, day.weekdayIndex);
   const endTrip = timetable.getEndTrip(patternIndex, day.weekdayIndex);
-  const serviceSeconds = sign * readySeconds - day.startSeconds;
+  const serviceSeconds = applySign(sign, readySeconds) - day.startSeconds;
 
   let tripIndex =
     sign > 0

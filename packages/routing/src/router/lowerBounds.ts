@@ -19,86 +19,93 @@ const RADIUS_STEP_SECONDS = 256;
 const OVERSHOOT_SECONDS = 300;
 
 /** Dijkstra's algorithm over hops and walks, with no waiting. */
-class LowerBoundSearch {
-  readonly seconds: Int32Array;
-  private readonly queue = new BucketQueue();
+export class LowerBoundSearch {
+  private readonly seconds: Int32Array;
   private readonly isQueued: Uint8Array;
+  private readonly queue = new BucketQueue();
 
-  constructor(
-    stopCount: number,
-    private readonly hops: HopAdjacency,
-    private readonly hopSeconds: Uint16Array,
-    private readonly walks: WalkGraph,
-  ) {
-    this.seconds = new Int32Array(stopCount).fill(NO_SERVICE_SECONDS);
-    this.isQueued = new Uint8Array(stopCount);
+  constructor(private readonly timetable: Timetable) {
+    this.seconds = new Int32Array(timetable.stops.length);
+    this.isQueued = new Uint8Array(timetable.stops.length);
   }
 
-  relaxStop(stopIndex: number, seconds: number): void {
-    if (seconds >= this.seconds[stopIndex]!) return;
+  /** Returns, for each stop, a lower bound on the time from there to the far end of the journey. */
+  computeBounds(query: SearchQuery): Int32Array {
+    const { space, startStopIndex } = query;
+    const { hops } = this.timetable;
+    const direction = reverseDirection(query.direction);
+    const interval = getInterval(query.direction, query.startSeconds, query.deadlineSeconds);
+    const adjacency = direction.sign > 0 ? hops.outgoing : hops.incoming;
+    const hopSeconds = getHopSeconds(hops, space.serviceDays, ...interval);
+    const walks = space.transfers.getMinimumWalks(direction);
+
+    const seconds = this.seconds.fill(NO_SERVICE_SECONDS);
+    this.queue.clearItems();
+    for (const { stopIndex, walkSeconds } of listStartWalks(space, direction)) {
+      if (walkSeconds < NO_SERVICE_SECONDS) this.queueStop(stopIndex, walkSeconds);
+    }
+
+    const startWalks =
+      startStopIndex === undefined
+        ? listStartWalks(space, query.direction)
+        : [{ stopIndex: startStopIndex, walkSeconds: 0 }];
+    let radiusSeconds = 0;
+    const hasPassedStart = () =>
+      startWalks.some(
+        ({ stopIndex, walkSeconds }) =>
+          seconds[stopIndex]! + walkSeconds + OVERSHOOT_SECONDS <= radiusSeconds,
+      );
+    while (!hasPassedStart()) {
+      if (radiusSeconds >= NO_SERVICE_SECONDS)
+        return new Int32Array(seconds.length).fill(UNREACHABLE);
+      radiusSeconds += RADIUS_STEP_SECONDS;
+      this.extendSearch(adjacency, hopSeconds, walks, radiusSeconds);
+    }
+    return this.copyBounds(radiusSeconds);
+  }
+
+  private queueStop(stopIndex: number, seconds: number): void {
     this.seconds[stopIndex] = seconds;
     this.isQueued[stopIndex] = 1;
     this.queue.pushItem(stopIndex, getTimeKey(seconds));
   }
 
   /** Afterwards, every time up to `radiusSeconds` is final. */
-  extendSearch(radiusSeconds: number): void {
-    const { queue, isQueued, hopSeconds } = this;
-    const { firstEntryByStop, hopIndexes, stopIndexes: hopStops } = this.hops;
-    const { firstWalkByStop, walksSeconds, stopIndexes: walkStops } = this.walks;
+  private extendSearch(
+    { firstEntryByStop, hopIndexes, stopIndexes: hopStops }: HopAdjacency,
+    hopSeconds: Uint16Array,
+    { firstWalkByStop, walksSeconds, stopIndexes: walkStops }: WalkGraph,
+    radiusSeconds: number,
+  ): void {
+    const { queue, isQueued, seconds } = this;
     const maxKey = getTimeKey(radiusSeconds);
 
     let stopIndex: number;
     while ((stopIndex = queue.popItem(maxKey)) !== NO_INDEX) {
       if (!isQueued[stopIndex]) continue;
       isQueued[stopIndex] = 0;
-      const seconds = this.seconds[stopIndex]!;
+      const stopSeconds = seconds[stopIndex]!;
       const endEntry = firstEntryByStop[stopIndex + 1]!;
       for (let entry = firstEntryByStop[stopIndex]!; entry < endEntry; entry++) {
-        this.relaxStop(hopStops[entry]!, seconds + hopSeconds[hopIndexes[entry]!]!);
+        const nextStop = hopStops[entry]!;
+        const nextSeconds = stopSeconds + hopSeconds[hopIndexes[entry]!]!;
+        if (nextSeconds < seconds[nextStop]!) this.queueStop(nextStop, nextSeconds);
       }
       const endWalk = firstWalkByStop[stopIndex + 1]!;
       for (let walk = firstWalkByStop[stopIndex]!; walk < endWalk; walk++) {
-        this.relaxStop(walkStops[walk]!, seconds + walksSeconds[walk]!);
+        const nextStop = walkStops[walk]!;
+        const nextSeconds = stopSeconds + walksSeconds[walk]!;
+        if (nextSeconds < seconds[nextStop]!) this.queueStop(nextStop, nextSeconds);
       }
     }
   }
-}
 
-/** Returns, for each stop, a lower bound on the time from there to the far end of the journey. */
-export function computeLowerBounds({ hops, stops }: Timetable, query: SearchQuery): Int32Array {
-  const { space, startStopIndex } = query;
-  const direction = reverseDirection(query.direction);
-  const interval = getInterval(query.direction, query.startSeconds, query.deadlineSeconds);
-  const search = new LowerBoundSearch(
-    stops.length,
-    direction.sign > 0 ? hops.outgoing : hops.incoming,
-    getHopSeconds(hops, space.serviceDays, ...interval),
-    space.transfers.getMinimumWalks(direction),
-  );
-  for (const { stopIndex, walkSeconds } of listStartWalks(space, direction))
-    search.relaxStop(stopIndex, walkSeconds);
-
-  const { seconds } = search;
-  const startWalks =
-    startStopIndex === undefined
-      ? listStartWalks(space, query.direction)
-      : [{ stopIndex: startStopIndex, walkSeconds: 0 }];
-  let radiusSeconds = 0;
-  const hasPassedStart = () =>
-    startWalks.some(
-      ({ stopIndex, walkSeconds }) =>
-        seconds[stopIndex]! + walkSeconds + OVERSHOOT_SECONDS <= radiusSeconds,
-    );
-  while (!hasPassedStart()) {
-    if (radiusSeconds >= NO_SERVICE_SECONDS) return seconds.fill(UNREACHABLE);
-    radiusSeconds += RADIUS_STEP_SECONDS;
-    search.extendSearch(radiusSeconds);
+  private copyBounds(radiusSeconds: number): Int32Array {
+    const bounds = this.seconds.slice();
+    // A bus ride under way has no margin left to pay for the tolerance of its hop times.
+    for (let stopIndex = 0; stopIndex < bounds.length; stopIndex++) {
+      bounds[stopIndex] = Math.min(bounds[stopIndex]!, radiusSeconds) - STREET_MARGIN_SECONDS;
+    }
+    return bounds;
   }
-
-  // A bus ride under way has no margin left to pay for the tolerance of its hop times.
-  for (let stopIndex = 0; stopIndex < seconds.length; stopIndex++) {
-    seconds[stopIndex] = Math.min(seconds[stopIndex]!, radiusSeconds) - STREET_MARGIN_SECONDS;
-  }
-  return seconds;
 }

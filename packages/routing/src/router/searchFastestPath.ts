@@ -1,9 +1,8 @@
 import { SECONDS_PER_DAY } from '@alight/core';
 
 import { BAND_STEP_SECONDS } from '../timetable';
-import { computeLowerBounds } from './lowerBounds';
 import type { Raptor } from './Raptor';
-import type { Path, SearchQuery } from './SearchQuery';
+import type { BoundedQuery, Path, SearchQuery } from './SearchQuery';
 
 /** Nearly every journey fits the first horizon, whose lower bounds are much tighter. */
 const HORIZONS_SECONDS = [BAND_STEP_SECONDS, SECONDS_PER_DAY];
@@ -16,10 +15,10 @@ export function searchFastestPath(
   raptor: Raptor,
   { space, direction, startSeconds = 0, startStopIndex }: FastestPathQuery,
   horizonsSeconds = HORIZONS_SECONDS,
-): { path: Path; query: SearchQuery } | undefined {
+): { path: Path; query: BoundedQuery } | undefined {
   for (const horizonSeconds of horizonsSeconds) {
     const deadlineSeconds = startSeconds + horizonSeconds;
-    const query: SearchQuery = {
+    const horizonQuery: SearchQuery = {
       space,
       direction,
       startSeconds,
@@ -27,7 +26,7 @@ export function searchFastestPath(
       slackSeconds: 0,
       startStopIndex,
     };
-    query.lowerBounds = computeLowerBounds(raptor.timetable, query);
+    const query = { ...horizonQuery, lowerBounds: raptor.computeLowerBounds(horizonQuery) };
     const path = raptor.findFastestPath(query);
     if (path) return { path, query };
   }
