@@ -3,15 +3,9 @@ import { test } from './support/fixtures';
 
 const STATUS_URL = '**/serveTransit/status';
 
-/** Metro answers `/status` itself, so the tab's link cannot start the preview. */
-async function openStatusTab(app) {
-  await app.openApp('journeys');
-  await app.openScreen('Tabs', { screen: 'Status' });
-}
-
 test('status lists', async ({ app, transit }) => {
   transit.setScenario(buildTypicalDayScenario(new Date()));
-  await openStatusTab(app);
+  await app.openApp('lines');
   await app.captureWithText('status-lines', 'Running well');
 
   await app.pressControl(/^Stations/, 'tab');
@@ -27,7 +21,7 @@ test('status lists', async ({ app, transit }) => {
 
 test('line detail', async ({ app, transit }) => {
   transit.setScenario(buildTypicalDayScenario(new Date()));
-  await openStatusTab(app);
+  await app.openApp('lines');
 
   for (const [lineId, text, stateName] of [
     ['district', 'Affected stations', 'part-closed'],
@@ -44,7 +38,7 @@ test('line detail', async ({ app, transit }) => {
 
 test('status with a stale or partial feed', async ({ app, transit }) => {
   transit.setScenario({ dataAgeSeconds: 900 });
-  await openStatusTab(app);
+  await app.openApp('lines');
   await app.captureWithText('status-stale', 'No live information');
 
   await app.pressControl(/^Lifts/, 'tab');
@@ -55,7 +49,7 @@ test('status with a stale or partial feed', async ({ app, transit }) => {
 });
 
 test('status with nothing to list', async ({ app }) => {
-  await openStatusTab(app);
+  await app.openApp('lines');
   await app.pressControl(/^Lifts/, 'tab');
   await app.captureWithText('status-empty', 'No fault reported');
 
@@ -65,7 +59,7 @@ test('status with nothing to list', async ({ app }) => {
 
 test('status while loading', async ({ app }) => {
   await app.suspendRequests(STATUS_URL);
-  await openStatusTab(app);
+  await app.openApp('lines');
   await app.captureWithText('status-loading', 'Checking the lines');
 
   await app.openScreen('LineStatus', { lineId: 'district' });
@@ -74,7 +68,7 @@ test('status while loading', async ({ app }) => {
 
 test('status after an error', async ({ app }) => {
   await app.failRequests(STATUS_URL);
-  await openStatusTab(app);
+  await app.openApp('lines');
   await app.captureWithText('status-error', "Couldn't load status");
 
   await app.openScreen('LineStatus', { lineId: 'district' });

@@ -54,6 +54,18 @@ test.each([
   expect(screen.getByText(expectedSubtitle)).toBeTruthy();
 });
 
+test('reports no lift as working when an outage names none', async () => {
+  const liftOutages = [{ stationId: GREEN_PARK, stationName: 'Green Park', liftIds: [], text: '' }];
+  const wrapApi = (api) => ({
+    ...api,
+    getJson: async (...parameters) => ({ ...(await api.getJson(...parameters)), liftOutages }),
+  });
+  await openAccess(GREEN_PARK, { wrapApi });
+  await screen.findByText(/^Updated \d/);
+
+  expect(screen.queryByText('No fault reported')).toBeNull();
+});
+
 test('reports no lift as working when the feed is old', async () => {
   await openAccess(GREEN_PARK, { scenario: { dataAgeSeconds: 600 } });
 

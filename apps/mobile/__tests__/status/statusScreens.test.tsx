@@ -14,7 +14,7 @@ const PART_CLOSURE = {
 };
 
 function openStatusTab(options = {}) {
-  return renderApp({ launchUrl: 'alight://status', ...options });
+  return renderApp({ launchUrl: 'alight://lines', ...options });
 }
 
 async function openLine(lineId, scenario = {}) {

@@ -85,19 +85,20 @@ function canFaultBeHidden({ liftOutages }: StationInfo, { lineIds }: StationPlat
 
 function LiftList({ info }: { info: StationInfo }) {
   const { lifts, liftOutages, liftStatusUpdatedAt } = info;
-  const shownLifts = liftStatusUpdatedAt ? lifts : lifts.filter(({ hasFault }) => hasFault);
+  // An outage that names no lift can be any of them.
+  const isStatusKnown =
+    liftStatusUpdatedAt !== null && liftOutages.every(({ liftIds }) => liftIds.length > 0);
+  const shownLifts = isStatusKnown ? lifts : lifts.filter(({ hasFault }) => hasFault);
   return (
     <RowGroup>
-      {!liftStatusUpdatedAt && (
+      {!isStatusKnown && (
         <ListRow
           icon="help-circle"
           title="Lift status not available"
           subtitle="Check with station staff if you need a lift."
         />
       )}
-      {liftStatusUpdatedAt && lifts.length === 0 && (
-        <ListRow title="No lifts on step-free routes here" />
-      )}
+      {isStatusKnown && lifts.length === 0 && <ListRow title="No lifts on step-free routes here" />}
       {shownLifts.map(({ id, name, notes, hasFault }) => {
         const outages = liftOutages.filter(({ liftIds }) => liftIds.includes(id));
         const details = [...outages.map(({ text }) => text), ...notes];
