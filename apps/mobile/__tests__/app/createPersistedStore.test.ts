@@ -66,3 +66,13 @@ test('reads the valid fields of a newer format version', async () => {
 
   expect(store.getState()).toEqual({ label: 'Home', stopIds: ['A'] });
 });
+
+test('does not overwrite an entry that it failed to read', async () => {
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('database is locked'));
+  const store = createPersistedStore({ name: 'unread', version: 1, schema, initialState });
+  await store.persist.rehydrate();
+
+  await expect(store.setState({ label: 'Work' })).rejects.toThrow(
+    'must be read before it is written',
+  );
+});

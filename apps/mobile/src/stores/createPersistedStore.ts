@@ -18,14 +18,26 @@ const storedStateSchema = z.record(z.string(), z.unknown()).catch({});
 const persistedStores: { rehydrate(): Promise<void> | void }[] = [];
 const writeErrorStore = createStore<{ error?: unknown }>(() => ({}));
 
+/** A store whose read failed holds its initial state, which must not replace the stored one. */
+const unreadKeys = new Set<string>();
+
 const stateStorage: StateStorage = {
-  getItem: (key) => AsyncStorage.getItem(key),
+  async getItem(key) {
+    unreadKeys.add(key);
+    const json = await AsyncStorage.getItem(key);
+    unreadKeys.delete(key);
+    return json;
+  },
   removeItem: (key) => AsyncStorage.removeItem(key),
-  setItem: (key, json) =>
-    AsyncStorage.setItem(key, json).catch((error: unknown) => {
+  async setItem(key, json) {
+    try {
+      if (unreadKeys.has(key)) throw new Error(`key "${key}" must be read before it is written`);
+      await AsyncStorage.setItem(key, json);
+    } catch (error) {
       writeErrorStore.setState({ error });
       throw error;
-    }),
+    }
+  },
 };
 
 /**
