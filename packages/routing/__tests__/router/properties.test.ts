@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
 import { BACKWARD, searchFastestPath, findItineraries, FORWARD, Raptor } from '../../src/router';
+import { PerimeterSearch } from '../../src/router/PerimeterSearch';
+import { SearchBuffers } from '../../src/router/SearchBuffers';
 import { STREET_MARGIN_SECONDS } from '../../src/timetable';
 import { buildTimetableFromPatterns } from '../timetable/buildTimetable';
 import { buildSpace, findPathCost } from './buildSpace';
@@ -163,6 +165,43 @@ test('arrive-by returns the last departure from which depart-at makes the arriva
 
     expect(findArrivalByBruteForce(testCase, -path.endSeconds)).toBe(arriveSeconds);
     expect(findArrivalByBruteForce(testCase, -path.endSeconds + 1)).toBeGreaterThan(arriveSeconds);
+  });
+});
+
+test('a perimeter search of any extent admits every ride of the fastest path', () => {
+  assertForRandomTimetables((_testCase, { raptor, space }) => {
+    const result = searchFastestPath(raptor, { space, direction: FORWARD });
+    fc.pre(result !== undefined);
+    const { timetable } = raptor;
+    const perimeter = new PerimeterSearch(timetable, new SearchBuffers(timetable), {
+      ...result.query,
+      deadlineSeconds: result.path.endSeconds,
+    });
+
+    for (let boardingCount = 0; boardingCount < 12; boardingCount++) {
+      perimeter.extendSearch(1);
+
+      for (const ride of result.path.rides) {
+        expect(perimeter.canMeetDeadline(ride.fromStopIndex, ride.departSeconds)).toBe(true);
+        expect(perimeter.canMeetDeadline(ride.toStopIndex, ride.arriveSeconds)).toBe(true);
+      }
+    }
+  });
+});
+
+test('lower bounds do not depend on an earlier query to the same destination', () => {
+  assertForRandomTimetables((_testCase, { raptor, space }) => {
+    const query = {
+      space: { ...space, serviceDays: [space.serviceDays[1]] },
+      direction: FORWARD,
+      startSeconds: 0,
+      deadlineSeconds: 7200,
+    };
+    raptor.computeLowerBounds({ ...query, startStopIndex: 0 });
+
+    expect(raptor.computeLowerBounds(query)).toEqual(
+      new Raptor(raptor.timetable).computeLowerBounds(query),
+    );
   });
 });
 

@@ -30,7 +30,8 @@ export class PerimeterSearch implements DeadlineCheck {
   readonly deadlineSeconds: number;
   private readonly lowerBounds: Int32Array;
   private readonly search: Search;
-  /** The queue orders labels by their excess plus this. */
+  private readonly maxExcessSeconds: number;
+  /** The queue orders labels by their excess plus this. A key must not be negative. */
   private readonly offsetSeconds: number;
   private minExcessSeconds = 0;
 
@@ -41,14 +42,16 @@ export class PerimeterSearch implements DeadlineCheck {
   ) {
     this.deadlineSeconds = deadlineSeconds;
     this.lowerBounds = lowerBounds;
-    this.offsetSeconds = deadlineSeconds - startSeconds - MAX_EXCESS_SECONDS;
+    const durationSeconds = deadlineSeconds - startSeconds;
+    this.maxExcessSeconds = Math.min(durationSeconds, MAX_EXCESS_SECONDS);
+    this.offsetSeconds = durationSeconds - this.maxExcessSeconds;
     this.search = new Search(timetable, buffers, {
       space,
       direction: reverseDirection(direction),
       startSeconds: negateSeconds(deadlineSeconds),
       deadlineSeconds: negateSeconds(startSeconds),
       slackSeconds: UNREACHABLE,
-      // These prune exactly the labels with an excess above MAX_EXCESS_SECONDS.
+      // These prune exactly the labels with an excess above maxExcessSeconds.
       lowerBounds: subtractBounds(this.offsetSeconds, lowerBounds),
     });
     this.search.startBestFirst(1);
@@ -57,7 +60,7 @@ export class PerimeterSearch implements DeadlineCheck {
   extendSearch(boardingCount: number): void {
     const excessSeconds = this.search.expandLabels(boardingCount)
       ? getKeySeconds(this.buffers.queue.currentKey) - this.offsetSeconds
-      : MAX_EXCESS_SECONDS;
+      : this.maxExcessSeconds;
     // The hop times of a bus ride can exceed its duration by the margin.
     this.minExcessSeconds = excessSeconds - STREET_MARGIN_SECONDS;
   }

@@ -32,6 +32,7 @@ export class Search implements ScanTarget, TransferVisitor {
   /** Prunes labels in addition to the lower bounds. */
   perimeter?: DeadlineCheck;
   private readonly alighted: StopLabels;
+  private readonly endStopIndexes: number[] = [];
   private readonly endWalkSeconds: Int32Array;
   private readonly lowerBounds: Int32Array;
   private readonly passingLimits?: Int32Array;
@@ -42,6 +43,7 @@ export class Search implements ScanTarget, TransferVisitor {
   private readonly queue: BucketQueue;
   private boundRatio = 1;
   private isInRounds = false;
+  private isLastRound = false;
 
   constructor(
     private readonly timetable: Timetable,
@@ -66,6 +68,7 @@ export class Search implements ScanTarget, TransferVisitor {
     this.endWalkSeconds = buffers.endWalkSeconds.fill(UNREACHABLE);
     for (const { stopIndex, walkSeconds } of listStartWalks(space, reverseDirection(direction))) {
       this.endWalkSeconds[stopIndex] = walkSeconds;
+      this.endStopIndexes.push(stopIndex);
     }
 
     const interval = getInterval(direction, startSeconds, deadlineSeconds);
@@ -87,7 +90,7 @@ export class Search implements ScanTarget, TransferVisitor {
             this,
           ),
       )
-      .filter((scanner) => scanner.hasUsablePattern());
+      .filter((scanner) => scanner.hasRunningPattern());
   }
 
   /** Expands all labels with `k` rides before any with more. A round is two queue keys. */
@@ -96,6 +99,7 @@ export class Search implements ScanTarget, TransferVisitor {
     this.setStartLabels();
     for (let round = 1; round <= maxRideCount; round++) {
       this.firstOpenBoarding = this.boardings.length;
+      if (round === maxRideCount && !this.query.shouldSetAllLabels) this.startLastRound();
       while (this.expandNextLabel(round * 2));
     }
     return this.paths;
@@ -173,6 +177,12 @@ export class Search implements ScanTarget, TransferVisitor {
     }
   }
 
+  /** The last ride must reach a stop at the far end, and no transfer follows it. */
+  private startLastRound(): void {
+    this.isLastRound = true;
+    for (const scanner of this.scanners) scanner.restrictPatterns(this.endStopIndexes);
+  }
+
   private queueLabel(stopIndex: number, labelType: number, seconds: number): void {
     const key = this.isInRounds
       ? this.queue.currentKey + 1
@@ -194,7 +204,8 @@ export class Search implements ScanTarget, TransferVisitor {
       for (const scanner of this.scanners) scanner.scanStop(stopIndex);
     } else {
       this.recordPath(stopIndex);
-      this.transfers.visitTransfers(stopIndex, this.direction, STREET_MARGIN_SECONDS, this);
+      if (!this.isLastRound)
+        this.transfers.visitTransfers(stopIndex, this.direction, STREET_MARGIN_SECONDS, this);
     }
     return true;
   }

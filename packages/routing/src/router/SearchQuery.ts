@@ -36,6 +36,8 @@ export interface SearchQuery {
   startStopIndex?: number;
   /** From a search in the opposite direction over the same space, or over a superset of it. */
   limits?: StopLimits;
+  /** For `buildOppositeLimits`: the last round also sets labels that cannot reach the far end. */
+  shouldSetAllLabels?: boolean;
   /** From `computeLowerBounds`, for an interval that contains this query's. Higher values lose paths. */
   lowerBounds?: Int32Array;
 }
@@ -51,11 +53,13 @@ export interface Path {
   endSeconds: number;
 }
 
+export interface StopWalk {
+  stopIndex: number;
+  walkSeconds: number;
+}
+
 /** Lists the walks at the end of the journey from which a search in `direction` starts. */
-export function listStartWalks(
-  space: SearchSpace,
-  direction: Direction,
-): { stopIndex: number; walkSeconds: number }[] {
+export function listStartWalks(space: SearchSpace, direction: Direction): StopWalk[] {
   const { transfers } = space;
   const walks = direction.sign > 0 ? space.originWalks : space.destinationWalks;
   const stationSeconds = direction.sign > 0 ? transfers.entrySeconds : transfers.exitSeconds;

@@ -24,7 +24,8 @@ export class StationWalks {
   private constructor(
     private readonly timetable: Timetable,
     private readonly platformIndexById: ReadonlyMap<string, number>,
-    readonly walksByPlatform: ReadonlyMap<number, IndexedWalks>,
+    /** `undefined` for a bus stop. */
+    private readonly walksByStop: readonly (IndexedWalks | undefined)[],
   ) {}
 
   static fromAccess(timetable: Timetable, access: WalkSource): StationWalks {
@@ -32,7 +33,11 @@ export class StationWalks {
     timetable.stops.forEach(({ id, stationId }, stopIndex) => {
       if (stationId !== null) platformIndexById.set(id, stopIndex);
     });
-    const emptyWalks = new StationWalks(timetable, platformIndexById, new Map());
+    const emptyWalks = new StationWalks(
+      timetable,
+      platformIndexById,
+      timetable.stops.map(() => undefined),
+    );
     return emptyWalks.replacePlatforms(platformIndexById.values(), access);
   }
 
@@ -43,10 +48,18 @@ export class StationWalks {
     return this.replacePlatforms(platforms, access);
   }
 
+  listPlatformIndexes(): Iterable<number> {
+    return this.platformIndexById.values();
+  }
+
+  findWalks(stopIndex: number): IndexedWalks | undefined {
+    return this.walksByStop[stopIndex];
+  }
+
   listChanges(stopIndex: number, direction: Direction): readonly Change[] {
     const changes =
       direction === FORWARD
-        ? this.walksByPlatform.get(stopIndex)?.changes
+        ? this.findWalks(stopIndex)?.changes
         : this.getIncomingChanges().get(stopIndex);
     return changes ?? NO_CHANGES;
   }
@@ -54,9 +67,10 @@ export class StationWalks {
   private getIncomingChanges(): Map<number, Change[]> {
     if (this.incomingChanges) return this.incomingChanges;
     this.incomingChanges = new Map(
-      [...this.walksByPlatform.keys()].map((stopIndex) => [stopIndex, []]),
+      Array.from(this.listPlatformIndexes(), (stopIndex) => [stopIndex, []]),
     );
-    for (const [fromStopIndex, { changes }] of this.walksByPlatform) {
+    for (const fromStopIndex of this.listPlatformIndexes()) {
+      const { changes } = this.findWalks(fromStopIndex)!;
       for (const { stopIndex, durationSeconds, liftCount } of changes) {
         this.incomingChanges
           .get(stopIndex)
@@ -68,21 +82,20 @@ export class StationWalks {
 
   private replacePlatforms(stopIndexes: Iterable<number>, access: WalkSource): StationWalks {
     const { timetable, platformIndexById } = this;
-    const walksByPlatform = new Map(this.walksByPlatform);
+    const walksByStop = this.walksByStop.slice();
     for (const fromStopIndex of stopIndexes) {
       const walks = access.findWalks(timetable.getStop(fromStopIndex).id);
-      const changes = (walks?.transfers ?? []).flatMap(
-        ({ toStopId, durationSeconds, liftCount }) => {
-          const stopIndex = platformIndexById.get(toStopId);
-          return stopIndex === undefined ? [] : [{ stopIndex, durationSeconds, liftCount }];
-        },
-      );
-      walksByPlatform.set(fromStopIndex, {
+      const changes: Change[] = [];
+      for (const { toStopId, durationSeconds, liftCount } of walks?.transfers ?? []) {
+        const stopIndex = platformIndexById.get(toStopId);
+        if (stopIndex !== undefined) changes.push({ stopIndex, durationSeconds, liftCount });
+      }
+      walksByStop[fromStopIndex] = {
         entry: walks?.entry ?? null,
         exit: walks?.exit ?? null,
         changes,
-      });
+      };
     }
-    return new StationWalks(timetable, platformIndexById, walksByPlatform);
+    return new StationWalks(timetable, platformIndexById, walksByStop);
   }
 }

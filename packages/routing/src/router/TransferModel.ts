@@ -41,11 +41,12 @@ export class TransferModel {
     this.entrySeconds = new Int32Array(stopCount);
     this.exitSeconds = new Int32Array(stopCount);
     this.isPlatform = new Uint8Array(stopCount);
-    stationWalks.walksByPlatform.forEach(({ entry, exit }, stopIndex) => {
+    for (const stopIndex of stationWalks.listPlatformIndexes()) {
+      const { entry, exit } = stationWalks.findWalks(stopIndex)!;
       this.entrySeconds[stopIndex] = entry ? this.getPathSeconds(entry) : UNREACHABLE;
       this.exitSeconds[stopIndex] = exit ? this.getPathSeconds(exit) : UNREACHABLE;
       this.isPlatform[stopIndex] = 1;
-    });
+    }
   }
 
   /** No rate may be lower than this model's. */
@@ -81,7 +82,7 @@ export class TransferModel {
   }
 
   countLifts(stopIndex: number, walk: 'entry' | 'exit'): number {
-    return this.stationWalks.walksByPlatform.get(stopIndex)?.[walk]?.liftCount ?? 0;
+    return this.stationWalks.findWalks(stopIndex)?.[walk]?.liftCount ?? 0;
   }
 
   /** Visits every transfer from the stop, in search order. `marginSeconds` applies by the street. */

@@ -26,10 +26,16 @@ export interface ScanTarget {
   relaxAlighting(stopIndex: number, seconds: number, cost: number, alightCall: number): void;
 }
 
+const UNKNOWN = 0;
+const USABLE = 1;
+const UNUSABLE = 2;
+
 /** Boards and rides the trips of one service day. */
 export class TripScanner {
-  /** 1 for each pattern that the filter allows and that runs during the search. */
-  private readonly isPatternUsable: Uint8Array;
+  /** By pattern: the result of `isPatternUsable`. Most searches meet only a few patterns. */
+  private readonly patternStates: Uint8Array;
+  private readonly minSeconds: number;
+  private readonly maxSeconds: number;
 
   constructor(
     private readonly timetable: Timetable,
@@ -41,37 +47,55 @@ export class TripScanner {
     private readonly boardingByCall: Int32Array,
     private readonly target: ScanTarget,
   ) {
-    const minSeconds = fromSeconds - day.startSeconds;
-    const maxSeconds = toSeconds - day.startSeconds;
-    this.isPatternUsable = new Uint8Array(timetable.patternCount);
-    for (let patternIndex = 0; patternIndex < timetable.patternCount; patternIndex++) {
-      if (
-        timetable.isPatternRunning(patternIndex, day.weekdayIndex, minSeconds, maxSeconds) &&
-        filter.hasLine(timetable.getLineIndex(patternIndex))
-      ) {
-        this.isPatternUsable[patternIndex] = 1;
-      }
-    }
+    this.minSeconds = fromSeconds - day.startSeconds;
+    this.maxSeconds = toSeconds - day.startSeconds;
+    this.patternStates = new Uint8Array(timetable.patternCount);
   }
 
-  hasUsablePattern(): boolean {
-    return this.isPatternUsable.includes(1);
+  hasRunningPattern(): boolean {
+    for (let patternIndex = 0; patternIndex < this.timetable.patternCount; patternIndex++) {
+      if (this.isPatternRunning(patternIndex)) return true;
+    }
+    return false;
+  }
+
+  /** From now on, only the patterns that call at one of the stops are boarded. */
+  restrictPatterns(stopIndexes: readonly number[]): void {
+    const { timetable, patternStates } = this;
+    patternStates.fill(UNUSABLE);
+    for (const stopIndex of stopIndexes) {
+      for (const callIndex of timetable.listStopCalls(stopIndex))
+        patternStates[timetable.getCallPatternIndex(callIndex)] = UNKNOWN;
+    }
   }
 
   /** Rides every pattern from the stop's `ready` label. */
   scanStop(stopIndex: number): void {
-    const { timetable, filter, isPatternUsable } = this;
-    const callCount = timetable.countStopCalls(stopIndex);
-    for (let position = 0; position < callCount; position++) {
-      const callIndex = timetable.getStopCall(stopIndex, position);
-      const patternIndex = timetable.getCallPatternIndex(callIndex);
-      if (
-        isPatternUsable[patternIndex] &&
-        filter.callFlags[callIndex]! & this.direction.boardFlag
-      ) {
+    const { timetable, filter } = this;
+    const endEntry = timetable.getFirstStopEntry(stopIndex + 1);
+    for (let entry = timetable.getFirstStopEntry(stopIndex); entry < endEntry; entry++) {
+      const patternIndex = timetable.getEntryPatternIndex(entry);
+      if (!this.isPatternUsable(patternIndex)) continue;
+      const callIndex = timetable.getEntryCall(entry);
+      if (filter.callFlags[callIndex]! & this.direction.boardFlag)
         this.boardPattern(stopIndex, patternIndex, callIndex);
-      }
     }
+  }
+
+  private isPatternRunning(patternIndex: number): boolean {
+    const { timetable, day, minSeconds, maxSeconds } = this;
+    return timetable.isPatternRunning(patternIndex, day.weekdayIndex, minSeconds, maxSeconds);
+  }
+
+  /** The filter allows the pattern, and it runs during the search. */
+  private isPatternUsable(patternIndex: number): boolean {
+    const { patternStates } = this;
+    if (patternStates[patternIndex] === UNKNOWN) {
+      const hasLine = this.filter.hasLine(this.timetable.getLineIndex(patternIndex));
+      patternStates[patternIndex] =
+        hasLine && this.isPatternRunning(patternIndex) ? USABLE : UNUSABLE;
+    }
+    return patternStates[patternIndex] === USABLE;
   }
 
   private boardPattern(stopIndex: number, patternIndex: number, callIndex: number): void {

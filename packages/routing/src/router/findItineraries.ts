@@ -149,6 +149,7 @@ export function findItineraries(
     ...result.query,
     deadlineSeconds,
     slackSeconds: SLACK_SECONDS,
+    shouldSetAllLabels: true,
     lowerBounds: estimates,
   });
   const inward = searchItineraries({
@@ -157,6 +158,7 @@ export function findItineraries(
     startSeconds: -deadlineSeconds,
     deadlineSeconds: 0,
     slackSeconds: UNREACHABLE,
+    shouldSetAllLabels: true,
     limits: raptor.buildOppositeLimits(),
   });
   const limits = raptor.buildOppositeLimits();

@@ -7,7 +7,7 @@ import {
 } from '../timetable';
 import { BucketQueue, getTimeKey } from './BucketQueue';
 import { getInterval, reverseDirection } from './direction';
-import { listStartWalks, type SearchQuery } from './SearchQuery';
+import { listStartWalks, type SearchQuery, type StopWalk } from './SearchQuery';
 import { NO_INDEX, UNREACHABLE } from './StopLabels';
 import type { WalkGraph } from './walkGraph';
 
@@ -18,11 +18,44 @@ const RADIUS_STEP_SECONDS = 256;
 /** The search continues this far past the start, so that the stops behind it have bounds too. */
 const OVERSHOOT_SECONDS = 300;
 
-/** Dijkstra's algorithm over hops and walks, with no waiting. */
+/** Everything that the times of a `LowerBoundSearch` depend on. */
+interface BoundGraph {
+  hops: HopAdjacency;
+  hopSeconds: Uint16Array;
+  walks: WalkGraph;
+  endWalks: StopWalk[];
+}
+
+function buildBoundGraph({ hops }: Timetable, query: SearchQuery): BoundGraph {
+  const { space } = query;
+  const direction = reverseDirection(query.direction);
+  const interval = getInterval(query.direction, query.startSeconds, query.deadlineSeconds);
+  return {
+    hops: direction.sign > 0 ? hops.outgoing : hops.incoming,
+    hopSeconds: getHopSeconds(hops, space.serviceDays, ...interval),
+    walks: space.transfers.getMinimumWalks(direction),
+    endWalks: listStartWalks(space, direction),
+  };
+}
+
+/** Each direction has its own `walks`, so `hops` needs no comparison. */
+function isSameGraph(first: BoundGraph, second: BoundGraph): boolean {
+  return (
+    first.hopSeconds === second.hopSeconds &&
+    first.walks === second.walks &&
+    JSON.stringify(first.endWalks) === JSON.stringify(second.endWalks)
+  );
+}
+
+/**
+ * Dijkstra's algorithm over hops and walks, with no waiting. The searches of one request mostly
+ * share their far end, so it resumes the previous run if the graph is the same.
+ */
 export class LowerBoundSearch {
   private readonly seconds: Int32Array;
   private readonly isQueued: Uint8Array;
   private readonly queue = new BucketQueue();
+  private graph?: BoundGraph;
 
   constructor(private readonly timetable: Timetable) {
     this.seconds = new Int32Array(timetable.stops.length);
@@ -32,18 +65,9 @@ export class LowerBoundSearch {
   /** Returns, for each stop, a lower bound on the time from there to the far end of the journey. */
   computeBounds(query: SearchQuery): Int32Array {
     const { space, startStopIndex } = query;
-    const { hops } = this.timetable;
-    const direction = reverseDirection(query.direction);
-    const interval = getInterval(query.direction, query.startSeconds, query.deadlineSeconds);
-    const adjacency = direction.sign > 0 ? hops.outgoing : hops.incoming;
-    const hopSeconds = getHopSeconds(hops, space.serviceDays, ...interval);
-    const walks = space.transfers.getMinimumWalks(direction);
-
-    const seconds = this.seconds.fill(NO_SERVICE_SECONDS);
-    this.queue.clearItems();
-    for (const { stopIndex, walkSeconds } of listStartWalks(space, direction)) {
-      if (walkSeconds < NO_SERVICE_SECONDS) this.queueStop(stopIndex, walkSeconds);
-    }
+    const { seconds } = this;
+    const graph = buildBoundGraph(this.timetable, query);
+    if (!this.graph || !isSameGraph(this.graph, graph)) this.startSearch(graph);
 
     const startWalks =
       startStopIndex === undefined
@@ -59,9 +83,18 @@ export class LowerBoundSearch {
       if (radiusSeconds >= NO_SERVICE_SECONDS)
         return new Int32Array(seconds.length).fill(UNREACHABLE);
       radiusSeconds += RADIUS_STEP_SECONDS;
-      this.extendSearch(adjacency, hopSeconds, walks, radiusSeconds);
+      this.extendSearch(graph, radiusSeconds);
     }
     return this.copyBounds(radiusSeconds);
+  }
+
+  private startSearch(graph: BoundGraph): void {
+    this.graph = graph;
+    this.seconds.fill(NO_SERVICE_SECONDS);
+    this.queue.clearItems();
+    for (const { stopIndex, walkSeconds } of graph.endWalks) {
+      if (walkSeconds < NO_SERVICE_SECONDS) this.queueStop(stopIndex, walkSeconds);
+    }
   }
 
   private queueStop(stopIndex: number, seconds: number): void {
@@ -71,12 +104,9 @@ export class LowerBoundSearch {
   }
 
   /** Afterwards, every time up to `radiusSeconds` is final. */
-  private extendSearch(
-    { firstEntryByStop, hopIndexes, stopIndexes: hopStops }: HopAdjacency,
-    hopSeconds: Uint16Array,
-    { firstWalkByStop, walksSeconds, stopIndexes: walkStops }: WalkGraph,
-    radiusSeconds: number,
-  ): void {
+  private extendSearch({ hops, hopSeconds, walks }: BoundGraph, radiusSeconds: number): void {
+    const { firstEntryByStop, hopIndexes, stopIndexes: hopStops } = hops;
+    const { firstWalkByStop, walksSeconds, stopIndexes: walkStops } = walks;
     const { queue, isQueued, seconds } = this;
     const maxKey = getTimeKey(radiusSeconds);
 

@@ -8,7 +8,7 @@ import {
 
 import { createStationAccess } from './createStationAccess';
 import { listInterchangeNotes } from './interchangeNotes';
-import { computeCostMatrix } from './pathCosts';
+import { computeCostMatrix, createCostMatrixCache } from './pathCosts';
 import type { StationAccess } from './StationAccess';
 import type { PackedStations, PlatformRecord, StationRecord } from './stationRecord';
 
@@ -26,6 +26,8 @@ export class StationNetwork {
   private readonly stationsByNaptanId = new Map<string, StationRecord>();
   private readonly stationsByStopId = new Map<string, StationRecord>();
   private readonly liftsById = new Map<string, Lift & { stationId: string }>();
+  /** The costs of stations that have broken lifts. */
+  private readonly costCache = createCostMatrixCache();
 
   constructor({ stations }: PackedStations) {
     this.stations = stations;
@@ -73,7 +75,7 @@ export class StationNetwork {
   /** A lift fault never stops a traveller who has no access option, so `unrestricted` ignores it. */
   getAccess(profile: PathProfile, brokenLiftIds: Iterable<string> = []): StationAccess {
     const excludedLiftIds = new Set(profile === 'unrestricted' ? [] : brokenLiftIds);
-    return createStationAccess(this.stationsByStopId, profile, excludedLiftIds);
+    return createStationAccess(this.stationsByStopId, profile, excludedLiftIds, this.costCache);
   }
 
   getBoarding(stopId: string, lineId: string): BoardingAccess {

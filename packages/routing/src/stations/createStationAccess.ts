@@ -1,7 +1,7 @@
 import { SECONDS_PER_DAY, type Lift, type PathProfile } from '@alight/core';
 
 import { describePath } from './describePath';
-import { computeCostMatrix, findPathCost } from './pathCosts';
+import { findPathCost, type CostMatrixCache } from './pathCosts';
 import type { PathEnds, PlatformWalks, StationAccess, StationPath } from './StationAccess';
 import { getPlatformNode, listUsableEdges, searchStationPaths, STREET_NODE } from './stationGraph';
 import type { CostMatrix, StationRecord } from './stationRecord';
@@ -10,15 +10,14 @@ export function createStationAccess(
   stationsByStopId: ReadonlyMap<string, StationRecord>,
   profile: PathProfile,
   brokenLiftIds: ReadonlySet<string>,
+  costCache: CostMatrixCache,
 ): StationAccess {
-  const recomputedCosts = new Map<StationRecord, CostMatrix>();
-
   function getCosts(station: StationRecord): CostMatrix {
-    if (!station.lifts.some(({ id }) => brokenLiftIds.has(id))) return station.costs[profile];
-    const costs =
-      recomputedCosts.get(station) ?? computeCostMatrix(station.layout, { profile, brokenLiftIds });
-    recomputedCosts.set(station, costs);
-    return costs;
+    const liftIds = station.lifts.map(({ id }) => id).filter((id) => brokenLiftIds.has(id));
+    if (liftIds.length === 0) return station.costs[profile];
+    return costCache.memo([station.id, profile, ...liftIds].join(' '), {
+      context: { layout: station.layout, profile, brokenLiftIds },
+    });
   }
 
   function listIndoorLinks(station: StationRecord, stopId?: string): PlatformWalks['transfers'] {

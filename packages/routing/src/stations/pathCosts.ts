@@ -1,4 +1,5 @@
 import type { PathProfile } from '@alight/core';
+import { LRUCache } from 'lru-cache';
 
 import type { PathCost } from './StationAccess';
 import {
@@ -12,6 +13,13 @@ import type { CostMatrix, StationLayout } from './stationRecord';
 
 const NO_PATH = 0xffff;
 const MIN_CHANGE_SECONDS = 60;
+const MAX_CACHED_MATRIX_COUNT = 2000;
+
+export type CostMatrixCache = LRUCache<
+  string,
+  CostMatrix,
+  PathConstraints & { layout: StationLayout }
+>;
 
 export function computeCostMatrix(layout: StationLayout, constraints: PathConstraints): CostMatrix {
   const nodeCount = layout.stopIds.length + 1;
@@ -31,6 +39,13 @@ export function computeCostMatrix(layout: StationLayout, constraints: PathConstr
     }
   }
   return { durationsSeconds, liftCounts };
+}
+
+export function createCostMatrixCache(): CostMatrixCache {
+  return new LRUCache({
+    max: MAX_CACHED_MATRIX_COUNT,
+    memoMethod: (_key, _staleMatrix, { context }) => computeCostMatrix(context.layout, context),
+  });
 }
 
 export function findPathCost(

@@ -24,6 +24,8 @@ export class Timetable {
   /** The latest arrival of any trip, in seconds from the start of its service date. */
   readonly lastArrivalSeconds: number;
   readonly hops: HopData;
+  /** Parallel to `stopCallIndexes`, so that the scan of a stop reads adjacent memory. */
+  private readonly entryPatternIndexes: Uint32Array;
   private readonly stopIndexesBySiteId = new Map<string, number[]>();
 
   constructor(private readonly data: TimetableData) {
@@ -34,6 +36,9 @@ export class Timetable {
     this.hops = data.hops;
     this.callCount = data.callFlags.length;
     this.patternCount = data.patternLineIndexes.length;
+    this.entryPatternIndexes = data.stopCallIndexes.map((callIndex) =>
+      this.getCallPatternIndex(callIndex),
+    );
     data.stops.forEach((stop, stopIndex) => {
       const siteId = getSiteId(stop);
       this.stopIndexesBySiteId.set(siteId, [...this.listStopIndexes(siteId), stopIndex]);
@@ -63,13 +68,17 @@ export class Timetable {
     return stopCallIndexes.subarray(firstCallByStop[stopIndex], firstCallByStop[stopIndex + 1]);
   }
 
-  /** With `getStopCall`, iterates `listStopCalls` without allocating a view. */
-  countStopCalls(stopIndex: number): number {
-    return this.data.firstCallByStop[stopIndex + 1]! - this.data.firstCallByStop[stopIndex]!;
+  /** The entries from this one up to the next stop's are `listStopCalls`, with no view allocated. */
+  getFirstStopEntry(stopIndex: number): number {
+    return this.data.firstCallByStop[stopIndex]!;
   }
 
-  getStopCall(stopIndex: number, position: number): number {
-    return this.data.stopCallIndexes[this.data.firstCallByStop[stopIndex]! + position]!;
+  getEntryCall(entry: number): number {
+    return this.data.stopCallIndexes[entry]!;
+  }
+
+  getEntryPatternIndex(entry: number): number {
+    return this.entryPatternIndexes[entry]!;
   }
 
   getLineIndex(patternIndex: number): number {

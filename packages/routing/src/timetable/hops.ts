@@ -53,9 +53,13 @@ export function getHopSeconds(
       if (bandSeconds) bands.push(bandSeconds);
     }
   }
-  if (bands.length === 0)
-    return new Uint16Array(hops.incoming.hopIndexes.length).fill(NO_SERVICE_SECONDS);
-  return bands.reduce((first, second) =>
-    first.map((seconds, hopIndex) => Math.min(seconds, second[hopIndex]!)),
-  );
+  if (bands.length === 1) return bands[0]!;
+
+  const seconds = new Uint16Array(hops.incoming.hopIndexes.length).fill(NO_SERVICE_SECONDS);
+  for (const bandSeconds of bands) {
+    for (let hopIndex = 0; hopIndex < seconds.length; hopIndex++) {
+      seconds[hopIndex] = Math.min(seconds[hopIndex]!, bandSeconds[hopIndex]!);
+    }
+  }
+  return seconds;
 }
