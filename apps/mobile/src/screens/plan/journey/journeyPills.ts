@@ -18,7 +18,7 @@ const MAX_LABEL_COUNT = 2;
 const LABEL_PILLS: Record<JourneyLabel, JourneyPill> = {
   fastest: { label: 'Fastest', tone: 'success' },
   cheapest: { label: 'Cheapest', tone: 'success' },
-  avoidsDisruption: { label: 'Avoids disruption', tone: 'success' },
+  avoidsDisruption: { label: 'Avoids major disruption', tone: 'success' },
   fewestLifts: { label: 'Fewest lifts' },
   fewestChanges: { label: 'Fewest changes' },
   leastWalking: { label: 'Least walking' },
