@@ -241,3 +241,14 @@ describe('lift fallbacks', () => {
     expect([legs[0].fromId, legs.at(-1).toId]).toEqual([GREEN_PARK, WEMBLEY_PARK]);
   });
 });
+
+test('a lift fault is flagged on a path whose lifts are not listed', async () => {
+  const scenario = { brokenLiftIds: ['910GRDNGSTN-Lift-1'] };
+
+  const { journeys } = await requestJourneys('910GRDNGSTN', BRIXTON, STEP_FREE, scenario);
+
+  expect(listRides(journeys[0])[0]).toMatchObject({
+    entryPath: { lifts: [] },
+    disruptions: [{ title: 'Lift out at Reading', isBlocking: false }],
+  });
+});

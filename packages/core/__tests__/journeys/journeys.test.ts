@@ -33,7 +33,7 @@ describe('listLegDisruptions', () => {
     stops: [{ id: 'A' }, { id: 'B' }, { id: 'C' }],
     entryPath: null,
     changePath: null,
-    exitPath: { lifts: [{ id: 'C-1' }] },
+    exitPath: { lifts: [{ id: 'C-1' }], notes: [] },
     disruptions: [plannedDisruption],
   };
 

@@ -10,7 +10,7 @@ import {
   type StationNotice,
 } from '../live';
 import type { AccessOption } from '../stations';
-import { listStationPaths, type LegDisruption, type RouteRide } from './leg';
+import { listStationPaths, UNLISTED_LIFTS_NOTE, type LegDisruption, type RouteRide } from './leg';
 
 /** The part of `NetworkStatus` that can affect a journey. */
 export interface DisruptionSource extends Pick<NetworkStatus, 'stationNotices' | 'liftOutages'> {
@@ -79,20 +79,25 @@ function listLiftDisruptions(
   access: readonly AccessOption[],
   source: DisruptionSource,
 ): LegDisruption[] {
-  const lifts = listStationPaths(ride).flatMap((path) => path.lifts);
-  // An outage that names no lift can be any lift of its station.
-  const isAffected = ({ stationId, liftIds }: LiftOutage) =>
-    liftIds.length > 0
-      ? lifts.some(({ id }) => liftIds.includes(id))
-      : lifts.length > 0 && [ride.fromId, ride.toId].includes(stationId);
-  return source.liftOutages.filter(isAffected).map(({ stationId, stationName, liftIds, text }) => ({
-    kind: 'lift',
-    title: `Lift out at ${stationName}`,
-    text,
-    isBlocking: access.length > 0 && liftIds.length > 0,
-    severity: null,
-    stationId,
-  }));
+  const paths = listStationPaths(ride);
+  const lifts = paths.flatMap((path) => path.lifts);
+  const hasUnlistedLifts = paths.some(({ notes }) => notes.includes(UNLISTED_LIFTS_NOTE));
+  const isOnPath = ({ liftIds }: LiftOutage) => lifts.some(({ id }) => liftIds.includes(id));
+  // Unless both the path and the outage name their lifts, they can concern the same one.
+  const canBeOnPath = ({ stationId, liftIds }: LiftOutage) =>
+    [ride.fromId, ride.toId].includes(stationId) &&
+    (hasUnlistedLifts || (liftIds.length === 0 && lifts.length > 0));
+
+  return source.liftOutages
+    .filter((outage) => isOnPath(outage) || canBeOnPath(outage))
+    .map((outage) => ({
+      kind: 'lift',
+      title: `Lift out at ${outage.stationName}`,
+      text: outage.text,
+      isBlocking: access.length > 0 && isOnPath(outage),
+      severity: null,
+      stationId: outage.stationId,
+    }));
 }
 
 /** Lists what affects the ride at its own times, for a traveller with the `access` options. */

@@ -20,6 +20,9 @@ export const legDisruptionSchema = z.object({
 });
 export type LegDisruption = z.infer<typeof legDisruptionSchema>;
 
+/** The note on a path that can have lifts that are not in its `lifts`. */
+export const UNLISTED_LIFTS_NOTE = 'Lift status not available';
+
 /** A walk inside a station. */
 export const legStationPathSchema = z.object({
   durationMin: z.int(),
@@ -28,7 +31,7 @@ export const legStationPathSchema = z.object({
   /** Flights of stairs and escalators. `null` is unknown. */
   stairCount: z.int().nullable(),
   escalatorCount: z.int().nullable(),
-  /** In the user's words, such as "Lift status not available". */
+  /** In the user's words. */
   notes: z.array(z.string()),
 });
 export type LegStationPath = z.infer<typeof legStationPathSchema>;

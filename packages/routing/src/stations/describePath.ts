@@ -1,4 +1,4 @@
-import type { PathProfile } from '@alight/core';
+import { UNLISTED_LIFTS_NOTE, type PathProfile } from '@alight/core';
 
 import { isViaStreet } from './pathCosts';
 import type { PathCost, StationPath } from './StationAccess';
@@ -18,7 +18,7 @@ export function describePath(
 
   const notes: string[] = [];
   if (profile !== 'unrestricted') {
-    if (countEdges('declaredStepFree', 'unlistedLift') > 0) notes.push('Lift status not available');
+    if (countEdges('declaredStepFree', 'unlistedLift') > 0) notes.push(UNLISTED_LIFTS_NOTE);
     if (countEdges('assumedStairs') > 0) notes.push('May have stairs');
     if (isViaStreet(path) && countEdges(...UNSURVEYED_TYPES) === 0) {
       notes.push('This change may go outside the station');
