@@ -155,6 +155,36 @@ describe('results', () => {
     expect((await listJourneyLabels())[0]).toMatch(/Victoria line/);
   });
 
+  test('names a closure as the cause', async () => {
+    await renderPlan({ scenario: { closedStationIds: ['910GRDNGSTN'] } });
+
+    await fillPlan('Reading', 'Brixton');
+
+    expect(await screen.findByText('Closures block this journey')).toBeOnTheScreen();
+  });
+
+  test('names a lift fault as the cause', async () => {
+    await renderPlan({ scenario: { brokenLiftIds: ['910GMDNHEAD-Lift-1', '910GMDNHEAD-Lift-2'] } });
+
+    await fillPlan('Maidenhead', 'Brixton', STEP_FREE);
+
+    expect(await screen.findByText('A lift is out of service')).toBeOnTheScreen();
+  });
+
+  test('offers a larger gap or step when the limits exclude every platform', async () => {
+    await renderPlan();
+    await fillPlan('Epping', 'Brixton', {
+      access: ['stepFreeVehicle'],
+      maxGapMm: 10,
+      maxStepMm: 10,
+      avoidStaffRamp: true,
+    });
+
+    await pressControl('Allow a larger gap or step');
+
+    expect((await listJourneyLabels())[0]).toMatch(/Central line/);
+  });
+
   test('offers another date on Christmas Day', async () => {
     await renderPlan();
     await fillPlan('Brixton', 'Wembley Park', {
