@@ -19,6 +19,7 @@ export {
   listSearchWords,
   NATIONAL_RAIL_LINE_ID,
   projectCoordinates,
+  projectLatLon,
   RAIL_LINES,
   SECONDS_PER_HOUR,
   SECONDS_PER_MINUTE,

@@ -3,6 +3,7 @@ import {
   METERS_PER_DEGREE_LAT,
   METERS_PER_DEGREE_LON,
   type Coordinates,
+  type LatLon,
 } from '../geo';
 
 /** Metres east (`x`) and south (`y`) of the north-west corner of `LONDON_BOUNDS`. */
@@ -23,4 +24,8 @@ export function unprojectPoint({ x, y }: ProjectedPoint): Coordinates {
     lat: LONDON_BOUNDS.maxLat - y / METERS_PER_DEGREE_LAT,
     lon: LONDON_BOUNDS.minLon + x / METERS_PER_DEGREE_LON,
   };
+}
+
+export function projectLatLon([lat, lon]: LatLon): ProjectedPoint {
+  return projectCoordinates({ lat, lon });
 }

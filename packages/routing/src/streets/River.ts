@@ -1,6 +1,5 @@
-import type { LatLon, ProjectedPoint } from '@alight/core';
+import { projectLatLon, type LatLon, type ProjectedPoint } from '@alight/core';
 
-import { projectLatLon } from './geometry';
 import { buildPolylinesData, getBoundingBox, Polylines, type PolylinesData } from './Polylines';
 
 /** A ray of this length ends on land, wherever in the network it starts. */

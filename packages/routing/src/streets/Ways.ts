@@ -1,6 +1,5 @@
-import type { LatLon } from '@alight/core';
+import { projectLatLon, type LatLon } from '@alight/core';
 
-import { projectLatLon } from './geometry';
 import { buildPolylinesData, Polylines, type PolylinesData } from './Polylines';
 
 export const WAY_CLASSES = [

@@ -1,8 +1,4 @@
-import { projectCoordinates, unprojectPoint, type LatLon, type ProjectedPoint } from '@alight/core';
-
-export function projectLatLon([lat, lon]: LatLon): ProjectedPoint {
-  return projectCoordinates({ lat, lon });
-}
+import { unprojectPoint, type LatLon, type ProjectedPoint } from '@alight/core';
 
 /** Rounds to five decimals, which is about one metre. */
 export function unprojectToLatLon(point: ProjectedPoint): LatLon {

@@ -1,4 +1,4 @@
-import { projectCoordinates, type LatLon } from '@alight/core';
+import { projectCoordinates, projectLatLon, type LatLon } from '@alight/core';
 import { memo, useMemo, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,7 +13,6 @@ import { createSquare, getCenter, type Point, type Rect } from '../pan-zoom/geom
 import type { MapFrame } from '../pan-zoom/mapFrame';
 import { PanZoomView, type PanZoomHandle } from '../pan-zoom/PanZoomView';
 import { SelectionMarker } from '../pan-zoom/SelectionMarker';
-import { projectLatLon } from './geographicRoute';
 import { GeographyLayers } from './GeographyLayers';
 import { RouteDrawing } from './RouteDrawing';
 import { placeRouteLabels } from './routeLabels';

@@ -1,12 +1,7 @@
-import { isRideLeg, projectCoordinates, type LatLon, type RouteLeg } from '@alight/core';
+import { isRideLeg, projectCoordinates, projectLatLon, type RouteLeg } from '@alight/core';
 
-import type { Point } from '../pan-zoom/geometry';
 import { formatPolylinePath } from '../pan-zoom/svgPaths';
 import type { RouteShape, RouteStop, RouteStroke } from './routeShape';
-
-export function projectLatLon([lat, lon]: LatLon): Point {
-  return projectCoordinates({ lat, lon });
-}
 
 function createStroke(leg: RouteLeg): RouteStroke {
   const points = leg.path.map(projectLatLon);
