@@ -42,13 +42,11 @@ export async function packPlaces({
   const places = await readTable(inputDirectory, placesTable);
   const streets = await readTable(inputDirectory, streetsTable);
   const postcodes = await readTable(inputDirectory, postcodesTable);
+  const entries = [...places.map(createPlaceEntry), ...streets.map(createStreetEntry)];
   return {
-    busStops: {
-      ids: busStops.map(({ id }) => id),
-      nameIndex: buildNameIndex(busStops.map(createBusStopEntry)),
-    },
-    places: buildGazetteer(places.map(createPlaceEntry)),
-    streets: buildGazetteer(streets.map(createStreetEntry)),
+    nameIndex: buildNameIndex([...entries, ...busStops.map(createBusStopEntry)]),
+    gazetteer: buildGazetteer(entries, places.length),
+    busStopIds: busStops.map(({ id }) => id),
     postcodes: buildNamedPoints(
       postcodes.sort((first, second) => (first.name < second.name ? -1 : 1)),
     ),
@@ -88,7 +86,7 @@ function getCentralImportance(point: PointRow): number {
   );
 }
 
-function buildGazetteer(entries: GazetteerEntry[]): GazetteerData {
+function buildGazetteer(entries: GazetteerEntry[], placeCount: number): GazetteerData {
   const descriptions = [...new Set(entries.map(({ description }) => description))];
   const indexesByDescription = new Map(
     descriptions.map((description, index) => [description, index]),
@@ -99,6 +97,6 @@ function buildGazetteer(entries: GazetteerEntry[]): GazetteerData {
     descriptionIndexes: Uint16Array.from(entries, ({ description }) =>
       indexesByDescription.get(description)!,
     ),
-    nameIndex: buildNameIndex(entries),
+    placeCount,
   };
 }

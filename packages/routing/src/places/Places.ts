@@ -1,32 +1,40 @@
-import { NameIndex, type Location } from '@alight/core';
+import { createNamedLocation, NameIndex, type Location } from '@alight/core';
 
-import { Gazetteer, type LocationMatch } from './Gazetteer';
-import type { PlacesData } from './placesData';
+import { getPointCoordinates, type PlacesData } from './placesData';
 import { searchPostcodes } from './searchPostcodes';
 
-/** The packed search indexes: every type of location but stations. */
+type PlaceMatch = { score: number } & ({ location: Location } | { siteId: string });
+
+/** The packed search index: every type of location but stations. */
 export class Places {
-  private readonly gazetteers: Gazetteer[];
-  private readonly busStopIndex: NameIndex;
+  private readonly nameIndex: NameIndex;
 
   constructor(private readonly data: PlacesData) {
-    this.gazetteers = [new Gazetteer('place', data.places), new Gazetteer('street', data.streets)];
-    this.busStopIndex = new NameIndex(data.busStops.nameIndex);
+    this.nameIndex = new NameIndex(data.nameIndex);
   }
 
-  /** Up to `limit` places and `limit` streets, in no order. */
-  listMatches(query: string, limit: number): LocationMatch[] {
-    return this.gazetteers.flatMap((gazetteer) => gazetteer.listMatches(query, limit));
-  }
-
-  /** By name, letter or five-digit code. */
-  listBusStopMatches(query: string, limit: number): { siteId: string; score: number }[] {
-    return this.busStopIndex
-      .listMatches(query, limit)
-      .map(({ entryIndex, score }) => ({ siteId: this.data.busStops.ids[entryIndex]!, score }));
+  /** Places, streets and bus stops, highest score first. */
+  listMatches(query: string, limit: number): PlaceMatch[] {
+    const { gazetteer, busStopIds } = this.data;
+    return this.nameIndex.listMatches(query, limit).map(({ entryIndex, score }) => {
+      const busStopIndex = entryIndex - gazetteer.names.length;
+      return busStopIndex >= 0
+        ? { score, siteId: busStopIds[busStopIndex]! }
+        : { score, location: this.getLocation(entryIndex) };
+    });
   }
 
   listPostcodes(query: string, limit: number): Location[] {
     return searchPostcodes(this.data.postcodes, query, limit);
+  }
+
+  private getLocation(entryIndex: number): Location {
+    const { gazetteer } = this.data;
+    return createNamedLocation({
+      type: entryIndex < gazetteer.placeCount ? 'place' : 'street',
+      name: gazetteer.names[entryIndex]!,
+      description: gazetteer.descriptions[gazetteer.descriptionIndexes[entryIndex]!]!,
+      ...getPointCoordinates(gazetteer, entryIndex),
+    });
   }
 }

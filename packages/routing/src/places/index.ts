@@ -1,3 +1,2 @@
-export type { LocationMatch } from './Gazetteer';
 export * from './Places';
 export * from './placesData';

@@ -7,19 +7,20 @@ export interface NamedPoints {
   lons: Float32Array;
 }
 
-/** Places or streets, with their search index. */
+/** Places, then streets. */
 export interface GazetteerData extends NamedPoints {
+  placeCount: number;
   /** The distinct descriptions; `descriptionIndexes` refers to them by entry index. */
   descriptions: string[];
   descriptionIndexes: Uint16Array;
-  nameIndex: NameIndexData;
 }
 
 export interface PlacesData {
-  /** `ids` is by entry index; the timetable has the rest of each stop. */
-  busStops: { ids: string[]; nameIndex: NameIndexData };
-  places: GazetteerData;
-  streets: GazetteerData;
+  /** Its entries are the gazetteer's, then the bus stops. */
+  nameIndex: NameIndexData;
+  gazetteer: GazetteerData;
+  /** The timetable has the rest of each stop. */
+  busStopIds: string[];
   /** Districts ("SW1A"), sectors ("SW1A 1") and units ("SW1A 1AA"), sorted. */
   postcodes: NamedPoints;
 }

@@ -37,13 +37,11 @@ export class LocationSearch {
     const stationMatches = this.stationIndex
       .listMatches(query, MAX_SEARCH_RESULT_COUNT)
       .map(({ entryIndex, score }) => ({ siteId: this.stationIds[entryIndex]!, score }));
-    const siteMatches = [
-      ...stationMatches,
-      ...places.listBusStopMatches(query, MAX_SEARCH_RESULT_COUNT),
-    ].map(({ siteId, score }) => ({ location: findSiteLocation(this.network, siteId)!, score }));
-    return [...siteMatches, ...places.listMatches(query, MAX_SEARCH_RESULT_COUNT)]
+    return [...stationMatches, ...places.listMatches(query, MAX_SEARCH_RESULT_COUNT)]
       .sort((first, second) => second.score - first.score)
       .slice(0, MAX_SEARCH_RESULT_COUNT)
-      .map(({ location }) => location);
+      .map((match) =>
+        'location' in match ? match.location : findSiteLocation(this.network, match.siteId)!,
+      );
   }
 }
