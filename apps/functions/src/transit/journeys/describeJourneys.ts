@@ -15,7 +15,7 @@ import { isStairFree } from '@alight/routing';
 
 import { describeRouteRide, listOnwardWalkLegs, listOriginWalkLegs } from './describeLegs';
 import { describeTimes } from './describeTimes';
-import { buildFallbackSpace, listLiftFallbacks } from './liftFallbacks';
+import { createFallbackSearch, listLiftFallbacks } from './liftFallbacks';
 import type { PlanContext } from './PlanContext';
 import type { TransitResult } from './searchTransit';
 
@@ -81,8 +81,8 @@ export function describeJourneys(
   { candidates, space }: TransitResult,
 ): Journey[] {
   const { network, request, profile } = context;
-  const fallbackSpace =
-    profile === 'stepFree' ? buildFallbackSpace(context, space, candidates) : undefined;
+  const fallbackSearch =
+    profile === 'stepFree' ? createFallbackSearch(context, space, candidates) : undefined;
   const hasUnreliableResult = candidates.some(({ isUnreliable }) => isUnreliable);
   const reliableAlternative =
     hasUnreliableResult && candidates.find(({ isUnreliable }) => !isUnreliable);
@@ -93,8 +93,8 @@ export function describeJourneys(
       ...candidate.rides.flatMap((_ride, rideIndex) => [
         {
           ...describeRouteRide(context, space, candidate, rideIndex),
-          liftFallbacks: fallbackSpace
-            ? listLiftFallbacks(context, fallbackSpace, candidate, rideIndex)
+          liftFallbacks: fallbackSearch
+            ? listLiftFallbacks(context, fallbackSearch, candidate, rideIndex)
             : [],
         },
         ...listOnwardWalkLegs(context, space, candidate, rideIndex),

@@ -23,19 +23,36 @@ const HORIZON_SECONDS = 3 * SECONDS_PER_HOUR;
 /** Every further ride is another chance to be stranded, so it must save this much. */
 const RIDE_PENALTY_SECONDS = 6 * SECONDS_PER_MINUTE;
 
+/** The network of a request if further lifts fail. */
+interface Outage {
+  context: PlanContext;
+  space: SearchSpace;
+  /** The onward paths, by the stop index and time at which they start. */
+  pathsByStart: Map<string, Path | undefined>;
+}
+
+/** Shared by the journeys of one request, which often depend on the same lifts and trains. */
+interface FallbackSearch {
+  space: SearchSpace;
+  outagesByLiftIds: Map<string, Outage>;
+}
+
 /** A fallback's times are uncertain, so it avoids every closure that it could meet. */
-export function buildFallbackSpace(
+export function createFallbackSearch(
   context: PlanContext,
   space: SearchSpace,
   itineraries: Itinerary[],
-): SearchSpace {
+): FallbackSearch {
   const closures = listClosures(context).filter((closure) =>
     itineraries.some(({ departSeconds, arriveSeconds }) =>
       isClosureInForce(context, closure, departSeconds, arriveSeconds + SECONDS_PER_HOUR),
     ),
   );
   const filter = applyClosures(space.filter, closures);
-  return removeLifts(context, { ...space, filter }, context.brokenLiftIds, context.stationAccess);
+  return {
+    space: removeLifts(context, { ...space, filter }, context.brokenLiftIds, context.stationAccess),
+    outagesByLiftIds: new Map(),
+  };
 }
 
 function assumeBroken(context: PlanContext, lifts: Lift[]): PlanContext {
@@ -77,22 +94,40 @@ function findOnwardPath(
     .sort((a, b) => getCost(a) - getCost(b))[0];
 }
 
-function findOnwardRoute(
+function getOutage(
   plannedContext: PlanContext,
-  plannedSpace: SearchSpace,
+  { space, outagesByLiftIds }: FallbackSearch,
+  lifts: Lift[],
+): Outage {
+  const liftIds = lifts.map(({ id }) => id);
+  const key = JSON.stringify(liftIds);
+  let outage = outagesByLiftIds.get(key);
+  if (!outage) {
+    const context = assumeBroken(plannedContext, lifts);
+    outage = {
+      context,
+      space: removeLifts(context, space, liftIds, context.stationAccess),
+      pathsByStart: new Map(),
+    };
+    outagesByLiftIds.set(key, outage);
+  }
+  return outage;
+}
+
+function getOnwardPath({ context, space, pathsByStart }: Outage, ride: Ride): Path | undefined {
+  const key = `${ride.toStopIndex}:${ride.arriveSeconds}`;
+  if (!pathsByStart.has(key)) pathsByStart.set(key, findOnwardPath(context, space, ride));
+  return pathsByStart.get(key);
+}
+
+function findOnwardRoute(
+  outage: Outage,
   itinerary: Itinerary,
   ride: Ride,
-  lifts: Lift[],
 ): LiftFallback['onwardRoute'] {
-  const context = assumeBroken(plannedContext, lifts);
-  const space = removeLifts(
-    context,
-    plannedSpace,
-    lifts.map(({ id }) => id),
-    context.stationAccess,
-  );
+  const { context, space } = outage;
   const delayedRide = { ...ride, arriveSeconds: ride.arriveSeconds + DISCOVERY_SECONDS };
-  const path = findOnwardPath(context, space, delayedRide);
+  const path = getOnwardPath(outage, delayedRide);
   if (!path) return null;
 
   const rides = [delayedRide, ...path.rides];
@@ -115,7 +150,7 @@ function findOnwardRoute(
 /** Says what to do if a lift of the change or exit after the ride is out. */
 export function listLiftFallbacks(
   context: PlanContext,
-  fallbackSpace: SearchSpace,
+  search: FallbackSearch,
   itinerary: Itinerary,
   rideIndex: number,
 ): LiftFallback[] {
@@ -130,7 +165,7 @@ export function listLiftFallbacks(
     if (otherPath)
       fallbacks.push({
         lifts: [lift],
-        otherPath: describeStationPath(fallbackSpace, otherPath),
+        otherPath: describeStationPath(search.space, otherPath),
         onwardRoute: null,
       });
     else essentialLifts.push(lift);
@@ -141,11 +176,9 @@ export function listLiftFallbacks(
     lifts,
     otherPath: null,
     onwardRoute: findOnwardRoute(
-      context,
-      fallbackSpace,
+      getOutage(context, search, lifts),
       itinerary,
       itinerary.rides[rideIndex]!,
-      lifts,
     ),
   });
   // One route that needs none of the lifts serves whichever of them fails.
