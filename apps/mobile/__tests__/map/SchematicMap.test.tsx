@@ -19,6 +19,7 @@ import {
 import { CAMERA_VIEW_SCALE } from '../../src/components/pan-zoom/camera';
 import { findLayoutStation, LAYOUT_LINES } from '../../src/components/schematic-map/layout';
 import { SchematicMap } from '../../src/components/schematic-map/SchematicMap';
+import { scheduleUpdate, suspendUpdates } from '../../src/queries/updateQueue';
 import { ThemeProvider } from '../../src/theme';
 
 const VIEWPORT = { width: 390, height: 844 };
@@ -132,6 +133,27 @@ test('does not render during a pan and a pinch', async () => {
 
   expect(getScreenCamera().scale).toBeCloseTo(1.8);
   expect(onRender).not.toHaveBeenCalled();
+});
+
+test('defers an update during a pan', async () => {
+  const applyUpdate = jest.fn();
+  await renderMap();
+  await startGesture('map-pan', [{ translationX: 0, translationY: 0 }]);
+
+  scheduleUpdate(applyUpdate);
+
+  expect(applyUpdate).not.toHaveBeenCalled();
+});
+
+test('applies a deferred update when the pan ends', async () => {
+  const applyUpdate = jest.fn();
+  await renderMap();
+  suspendUpdates();
+  scheduleUpdate(applyUpdate);
+
+  await panMap({ translationX: 10 });
+
+  expect(applyUpdate).toHaveBeenCalledTimes(1);
 });
 
 test('every gesture callback is a worklet', async () => {

@@ -1,8 +1,9 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { resumeUpdates, suspendUpdates } from '../../queries/updateQueue';
 import { motion, useReduceMotion } from '../../theme';
 import { panCamera, convertToMapPoint, zoomCamera, type CameraLimits } from './camera';
 import type { Point } from './geometry';
@@ -26,6 +27,9 @@ export function usePanZoomGesture(
   const activeGestureCount = useSharedValue(0);
   const isMotionReduced = useReduceMotion();
 
+  // A map that unmounts during a gesture receives no end event.
+  useEffect(() => resumeUpdates, []);
+
   return useMemo(() => {
     const { getCamera, setCamera, animateCamera, stopAnimation, requestRedraw } = controller;
     const { isMovedByUser } = controller.sharedValues;
@@ -34,6 +38,7 @@ export function usePanZoomGesture(
       'worklet';
       activeGestureCount.set(activeGestureCount.get() + 1);
       isMovedByUser.set(true);
+      scheduleOnRN(suspendUpdates);
     };
 
     // Pan and pinch end in either order; only the last to end redraws.
@@ -41,6 +46,7 @@ export function usePanZoomGesture(
       'worklet';
       activeGestureCount.set(activeGestureCount.get() - 1);
       if (activeGestureCount.get() > 0) return;
+      scheduleOnRN(resumeUpdates);
       // Without its animation, momentum would be a jump.
       if (isMotionReduced || Math.hypot(velocityX, velocityY) < MIN_MOMENTUM_POINTS_PER_SECOND) {
         requestRedraw(getCamera());
