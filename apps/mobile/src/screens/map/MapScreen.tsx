@@ -37,7 +37,7 @@ export function MapScreen() {
   const changeNearbyExpansion = useCallback(
     (isExpanded: boolean) => {
       setIsNearbyExpanded(isExpanded);
-      if (!isExpanded) clearFocus();
+      if (!isExpanded) clearFocus('nearby');
     },
     [clearFocus],
   );
@@ -49,7 +49,7 @@ export function MapScreen() {
       } else if (target) {
         setIsNearbyExpanded(false);
         setPreviewStationId(target.id);
-        focusStation(target.id);
+        focusStation(target.id, 'preview');
       } else {
         previewSheetRef.current?.close();
         changeNearbyExpansion(false);
@@ -60,12 +60,12 @@ export function MapScreen() {
 
   const closePreview = useCallback(() => {
     setPreviewStationId(undefined);
-    clearFocus();
+    clearFocus('preview');
     moveAccessibilityFocus(searchBarRef);
   }, [clearFocus]);
 
   function showNearby(nearestStationId: string) {
-    focusStation(nearestStationId);
+    focusStation(nearestStationId, 'nearby');
     setIsNearbyExpanded(true);
   }
 

@@ -8,9 +8,13 @@ import type { CameraFocus } from '../../components/pan-zoom/camera';
 import { findLayoutStation } from '../../components/schematic-map/layout';
 import { FULL_DETAIL_SCALE } from '../../components/schematic-map/schematicMetrics';
 
+type SheetName = 'nearby' | 'preview';
+
 interface FocusState {
   focus: CameraFocus | null;
   stationId?: string;
+  /** Only this sheet clears the focus: the other can report its collapse after it is replaced. */
+  sheetName?: SheetName;
 }
 
 const WEST_END = { x: 132, y: 120 };
@@ -33,14 +37,15 @@ export function useMapFocus() {
   const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
 
   const focusStation = useCallback(
-    (id: string) => {
+    (id: string, sheetName: SheetName) => {
       const point = findLayoutStation(id)?.position;
-      setFocusState({ stationId: id, focus: point ? { point, minScale } : null });
+      setFocusState({ stationId: id, sheetName, focus: point ? { point, minScale } : null });
     },
     [minScale],
   );
   const clearFocus = useCallback(
-    () => setFocusState((state) => (state.stationId === undefined ? state : { focus: null })),
+    (sheetName: SheetName) =>
+      setFocusState((state) => (state.sheetName === sheetName ? { focus: null } : state)),
     [],
   );
 
