@@ -46,7 +46,7 @@ export function JourneySteps({ planned }: { planned: PlannedJourney }) {
       {journey.isAdjustedForAccess && (
         <AdjustmentBanners
           adjustments={planned.adjustments}
-          message="This route avoids that station."
+          message="You won't get on or off there."
         />
       )}
       <OutdatedTimesBanner planned={planned} />

@@ -43,7 +43,10 @@ export function JourneyCard({
   const { journey, when, plannedAtMs } = planned;
   const headway = formatHeadway(findLeastFrequentRide(journey));
   const pills = listJourneyPills(journey);
-  const details = [formatChanges(journey) ?? formatStreetDistance(journey), formatFare(journey)];
+  const details = [
+    formatChanges(journey) ?? formatStreetDistance(journey),
+    formatFare(journey) ?? 'Fare not known',
+  ];
   // A chosen date is already shown on the form.
   const day = when ? undefined : formatOtherDay(journey.departAt, plannedAtMs);
   const accessibilityLabel = joinSpokenParts([

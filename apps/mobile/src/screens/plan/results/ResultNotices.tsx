@@ -8,8 +8,6 @@ import { needsLiftStatus } from '../journey/disruptions';
 export function ResultNotices({ response }: { response: JourneysResponse }) {
   const { journeys, adjustments, isBankHoliday, liftStatusUpdatedAt } = response;
   const hasJourneys = journeys.length > 0;
-  const avoidanceMessage =
-    journeys.length === 1 ? 'This route avoids that station.' : 'These routes avoid that station.';
   return (
     <>
       {journeys.some(needsLiftStatus) && liftStatusUpdatedAt === null && (
@@ -17,7 +15,7 @@ export function ResultNotices({ response }: { response: JourneysResponse }) {
       )}
       <AdjustmentBanners
         adjustments={adjustments}
-        message={hasJourneys ? avoidanceMessage : undefined}
+        message={hasJourneys ? "You won't get on or off there." : undefined}
       />
       {hasJourneys && isBankHoliday && (
         <Banner
