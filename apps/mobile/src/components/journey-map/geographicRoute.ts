@@ -1,4 +1,4 @@
-import { isRideLeg, projectCoordinates, projectLatLon, type RouteLeg } from '@alight/core';
+import { isRideLeg, projectLatLon, type RouteLeg } from '@alight/core';
 
 import { formatPolylinePath } from '../pan-zoom/svgPaths';
 import type { RouteShape, RouteStop, RouteStroke } from './routeShape';
