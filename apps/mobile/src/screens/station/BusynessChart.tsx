@@ -23,8 +23,6 @@ export function BusynessChart({
   const currentHour =
     busynessUpdatedAt && Math.floor(getLondonClockSeconds(busynessUpdatedAt) / SECONDS_PER_HOUR);
   const peakPercent = Math.max(...percents);
-  // 100% is the baseline, so the bars of a day that is quiet throughout stay short.
-  const axisMaxPercent = Math.max(peakPercent, 100);
   const summary = `${describeBusyness(station)}Busiest around ${formatHour(percents.indexOf(peakPercent))}.`;
 
   return (
@@ -41,7 +39,7 @@ export function BusynessChart({
               style={[
                 styles.bar,
                 hour === currentHour && styles.currentBar,
-                { height: Math.max(MIN_BAR_HEIGHT, (percent / axisMaxPercent) * CHART_HEIGHT) },
+                { height: Math.max(MIN_BAR_HEIGHT, (percent / peakPercent) * CHART_HEIGHT) },
               ]}
             />
           </View>
