@@ -11,7 +11,12 @@ export type RequestOptions = Pick<AxiosRequestConfig, 'params' | 'headers' | 'si
 /** Calls the functions. `path` starts with the function's name: `/serveTransit/status`. */
 export interface ApiClient {
   getJson<T>(path: string, schema: z.ZodType<T>, options?: RequestOptions): Promise<T>;
-  postJson<T>(path: string, body: unknown, schema: z.ZodType<T>, options?: RequestOptions): Promise<T>;
+  postJson<T>(
+    path: string,
+    body: unknown,
+    schema: z.ZodType<T>,
+    options?: RequestOptions,
+  ): Promise<T>;
 }
 
 export interface ApiClientOptions {
@@ -20,8 +25,17 @@ export interface ApiClientOptions {
   headers?: Record<string, string>;
 }
 
-export function createApiClient({ baseUrl, timeoutMs = DEFAULT_TIMEOUT_MS, headers }: ApiClientOptions): ApiClient {
-  const http = create({ baseURL: baseUrl, timeout: timeoutMs, headers, transitional: { clarifyTimeoutError: true } });
+export function createApiClient({
+  baseUrl,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+  headers,
+}: ApiClientOptions): ApiClient {
+  const http = create({
+    baseURL: baseUrl,
+    timeout: timeoutMs,
+    headers,
+    transitional: { clarifyTimeoutError: true },
+  });
 
   async function sendRequest<T>(config: AxiosRequestConfig, schema: z.ZodType<T>): Promise<T> {
     try {
@@ -34,7 +48,8 @@ export function createApiClient({ baseUrl, timeoutMs = DEFAULT_TIMEOUT_MS, heade
 
   return {
     getJson: (url, schema, options) => sendRequest({ ...options, method: 'GET', url }, schema),
-    postJson: (url, data, schema, options) => sendRequest({ ...options, method: 'POST', url, data }, schema),
+    postJson: (url, data, schema, options) =>
+      sendRequest({ ...options, method: 'POST', url, data }, schema),
   };
 }
 
