@@ -1,7 +1,7 @@
 import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { context, type BuildContext } from 'esbuild';
+import { context, stop, type BuildContext } from 'esbuild';
 
 import functionsPackage from '../../apps/functions/package.json';
 import { ROOT_DIRECTORY } from './paths';
@@ -63,6 +63,8 @@ export async function bundleFunctions(
     format: 'cjs',
     external: Object.keys(RUNTIME_DEPENDENCIES),
   });
+  // esbuild's service process reports a deadlock if its parent exits with a context still open.
+  process.once('exit', () => void stop());
   await buildContext.rebuild();
   return buildContext;
 }
