@@ -19,6 +19,7 @@ const INPUTS_BY_ROUTE = {
   'GET /stations/:stationId': { stationId: '940GZZLUGPK' },
   'GET /stops/:stopId': { stopId: '490000093PB' },
   'GET /stops/:stopId/arrivals': { stopId: '940GZZLUGPK' },
+  'GET /lines': { lineIds: '73' },
   'GET /locations?query': { query: 'green park' },
   'GET /locations?lat': { lat: 51.5, lon: -0.14 },
   'GET /geography': {

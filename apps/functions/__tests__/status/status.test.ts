@@ -88,3 +88,32 @@ test('a stale lift feed does not explain a notice of no step-free access', () =>
 
   expect(stationNotices).toEqual([notice]);
 });
+
+describe('GET /lines', () => {
+  const scenario = { lineStatuses: [{ lineId: 'n29', severity: 0, reason: 'Diverted.' }] };
+
+  async function fetchLines(lineIds) {
+    return (await requestTransit('/lines', { scenario }).query({ lineIds }).expect(200)).body.lines;
+  }
+
+  test('gives the status of each requested bus route', async () => {
+    expect(await fetchLines('73,n29')).toMatchObject([
+      { id: '73', statusText: 'Good' },
+      { id: 'n29', reason: 'Diverted.' },
+    ]);
+  });
+
+  test('ignores case and spaces in an id', async () => {
+    expect(await fetchLines('73, N29')).toEqual(await fetchLines('73,n29'));
+  });
+
+  test('reports an unknown line as unavailable', async () => {
+    expect(await fetchLines('monorail')).toMatchObject([{ severity: null }]);
+  });
+
+  test('rejects more than 20 ids', async () => {
+    const { body } = await requestTransit(`/lines?lineIds=${Array(21).fill('73')}`).expect(400);
+
+    expect(body.error.message).toMatch(/^lineIds:.*20/);
+  });
+});

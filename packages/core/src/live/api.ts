@@ -1,7 +1,12 @@
+import { z } from 'zod';
+
 import type { ApiClient } from '../http';
 import { getEpochMs } from '../time';
 import { arrivalsResponseSchema, type ArrivalsResponse } from './arrival';
+import { lineSchema, type Line } from './lineStatus';
 import { networkStatusSchema, type NetworkStatus } from './networkStatus';
+
+const linesResponseSchema = z.object({ lines: z.array(lineSchema) });
 
 export interface ArrivalsSnapshot extends ArrivalsResponse {
   /** Added to the device's clock, it gives the server's. */
@@ -10,6 +15,19 @@ export interface ArrivalsSnapshot extends ArrivalsResponse {
 
 export function fetchStatus(api: ApiClient, signal?: AbortSignal): Promise<NetworkStatus> {
   return api.getJson('/serveTransit/status', networkStatusSchema, { signal });
+}
+
+/** Unlike `fetchStatus`, this covers bus routes. */
+export async function fetchLines(
+  api: ApiClient,
+  lineIds: string[],
+  signal?: AbortSignal,
+): Promise<Line[]> {
+  const { lines } = await api.getJson('/serveTransit/lines', linesResponseSchema, {
+    params: { lineIds: lineIds.join(',') },
+    signal,
+  });
+  return lines;
 }
 
 export async function fetchArrivals(
