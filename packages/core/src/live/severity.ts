@@ -38,6 +38,7 @@ export interface SeverityRule {
 }
 
 const SPECIAL_SERVICE_SEVERITY = 0;
+const SEVERE_DELAYS_SEVERITY = 6;
 const MINOR_DELAYS_SEVERITY = 9;
 const DIVERTED_SEVERITY = 15;
 
@@ -74,6 +75,14 @@ export function getSeverityLabel(
 ): string {
   if (severity === MINOR_DELAYS_SEVERITY) return 'Minor delays';
   return getSeverityRule(severity, mode).label ?? (feedText || 'Service change');
+}
+
+/** A status as a sentence names it: the label "Severe" alone is too short for one. */
+export function describeLineStatus(status: {
+  severity: number | null;
+  statusText: string;
+}): string {
+  return status.severity === SEVERE_DELAYS_SEVERITY ? 'Severe delays' : status.statusText;
 }
 
 /** False for Good, for an unavailable status, and for a line outside its operating hours. */
