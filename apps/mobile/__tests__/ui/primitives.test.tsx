@@ -1,9 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
-import { Appearance, Dimensions, Modal } from 'react-native';
+import { AccessibilityInfo, Appearance, Dimensions, Modal } from 'react-native';
+import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 
 import { listAnnouncements } from '../../../../test/support/announcements';
-import { ThemeProvider, useIsLargeText } from '../../src/theme';
+import { ThemeProvider, useIsLargeText, useReduceMotion } from '../../src/theme';
 import {
   Button,
   ListRow,
@@ -56,6 +57,28 @@ test.each([
   render(<ThemeProvider appearance={appearance} textScale={1} />);
 
   expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
+});
+
+test('follows a change of Reduce Motion while the app runs', () => {
+  // Reanimated warns that its launch setting is overridden.
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const { result } = renderHook(useReduceMotion, createProviders());
+  const [, notifyChange] = AccessibilityInfo.addEventListener.mock.lastCall;
+
+  act(() => notifyChange(true));
+
+  expect(result.current).toBe(true);
+  expect(screen.UNSAFE_getByType(ReducedMotionConfig).props.mode).toBe(ReduceMotion.Always);
+});
+
+test.each([
+  ['Heathrow Terminals 2 & 3', 'Heathrow Terminals 2_&_3'],
+  ['Platform 1 · Every 2 min', 'Platform_1_· Every 2_min'],
+  ['£2 more', '£2 more'],
+])('"%s" has no-break spaces at the underscores of "%s"', (text, expectedText) => {
+  render(<Text>{text}</Text>, createProviders());
+
+  expect(screen.getByText(text).props.children).toBe(expectedText.replaceAll('_', '\u00A0'));
 });
 
 describe('a pull to refresh whose request stays pending', () => {

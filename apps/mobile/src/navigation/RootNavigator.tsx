@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 
-import { useTheme } from '../theme';
+import { useReduceMotion, useTheme } from '../theme';
 import { accountScreens } from './accountScreens';
 import { linking } from './linking';
 import { mapScreens } from './mapScreens';
@@ -14,6 +15,8 @@ import { Tabs } from './Tabs';
 
 export function RootNavigator() {
   const { colors, isDark } = useTheme();
+  const barStyle = isDark ? 'light' : 'dark';
+  const animation = useReduceMotion() ? 'none' : 'default';
   const navigationTheme: Theme = {
     dark: isDark,
     fonts: DefaultTheme.fonts,
@@ -29,8 +32,9 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme} linking={linking}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <StatusBar style={barStyle} />
+      <NavigationBar style={barStyle} />
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {mapScreens}
         {planScreens}

@@ -29,10 +29,10 @@ export const darkColors: Colors = {
   primaryContainer: '#1B2348',
   background: '#0B0B0F',
   surface: '#16171C',
-  surfaceVariant: '#1C1D23',
+  surfaceVariant: '#24262E',
   textPrimary: '#F5F5F7',
   textSecondary: '#A1A7B3',
-  outline: '#2A2C34',
+  outline: '#30333C',
   outlineStrong: '#666B78',
   success: '#86EFAC',
   successContainer: '#0F2E1B',
@@ -53,7 +53,7 @@ export const cardGradients = {
   teal: ['#0F766E', '#0B4A45'],
   plum: ['#7E2A9E', '#46165E'],
   azure: ['#0369A1', '#0B3F61'],
-  graphite: ['#33353F', '#111113'],
+  graphite: ['#3A3C47', '#1C1D23'],
   grey: ['#666B78', '#464A54'],
 } as const;
 

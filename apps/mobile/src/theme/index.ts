@@ -1,8 +1,7 @@
-export { useReducedMotion as useReduceMotion } from 'react-native-reanimated';
-
 export * from './colors';
 export * from './contrast';
 export * from './createThemedStyles';
 export * from './lineColors';
+export * from './MotionProvider';
 export * from './ThemeProvider';
 export * from './tokens';

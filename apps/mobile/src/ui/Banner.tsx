@@ -6,6 +6,7 @@ import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { WrapRow } from './WrapRow';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'info',
@@ -36,28 +37,32 @@ export function Banner({
   isAnnounced = false,
   style,
 }: BannerProps) {
-  const { tones, fontScale } = useTheme();
+  const { tones, fontScale, isLargeText } = useTheme();
   const { foreground, background } = tones[tone];
   const accessibilityLabel = [title, message, action?.label].filter(Boolean).join(' ');
   useAnnouncement(isAnnounced ? accessibilityLabel : undefined);
 
+  const titleSeparator = isLargeText && title?.endsWith('.') ? '\n' : ' ';
   const bannerStyle = [styles.banner, { backgroundColor: background }, style];
   const content = (
     <>
-      <View style={[styles.icon, { height: typography.callout.lineHeight * fontScale }]}>
-        <Icon name={icon} size={18} color={foreground} />
-      </View>
-      <Text variant="callout" style={[styles.text, { color: foreground }]}>
-        {title ? <Text variant="label">{title}</Text> : null}
-        {title && message ? ' ' : null}
-        {message ? <Text>{message}</Text> : null}
-        {action && ' '}
+      {!isLargeText && (
+        <View style={[styles.icon, { height: typography.callout.lineHeight * fontScale }]}>
+          <Icon name={icon} size={18} color={foreground} />
+        </View>
+      )}
+      <WrapRow gap={spacing.xs} style={styles.content}>
+        <Text variant="callout" style={[styles.text, { color: foreground }]}>
+          {title ? <Text variant="label">{title}</Text> : null}
+          {title && message ? titleSeparator : null}
+          {message ? <Text>{message}</Text> : null}
+        </Text>
         {action && (
-          <Text variant="label" style={styles.actionLabel}>
+          <Text variant="label" style={[styles.actionLabel, { color: foreground }]}>
             {action.label}
           </Text>
         )}
-      </Text>
+      </WrapRow>
     </>
   );
 
@@ -86,6 +91,7 @@ const styles = StyleSheet.create({
   },
   pressable: { minHeight: MIN_TOUCH_TARGET, paddingVertical: spacing.md },
   icon: { justifyContent: 'center' },
-  text: { flex: 1 },
-  actionLabel: { textDecorationLine: 'underline' },
+  content: { flex: 1, justifyContent: 'space-between', columnGap: spacing.md },
+  text: { flexShrink: 1 },
+  actionLabel: { flexShrink: 1, textDecorationLine: 'underline' },
 });

@@ -41,21 +41,21 @@ export function ConfirmDialog({
             {title}
           </Text>
           <Text color="textSecondary">{message}</Text>
+          <View style={styles.buttons}>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'destructive' : 'primary'}
+              isLoading={isLoading}
+              onPress={onConfirm}
+            />
+            <Button
+              label={cancelLabel}
+              variant="secondary"
+              isDisabled={isLoading}
+              onPress={onCancel}
+            />
+          </View>
         </ScrollView>
-        <View style={styles.buttons}>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'destructive' : 'primary'}
-            isLoading={isLoading}
-            onPress={onConfirm}
-          />
-          <Button
-            label={cancelLabel}
-            variant="secondary"
-            isDisabled={isLoading}
-            onPress={onCancel}
-          />
-        </View>
       </View>
     </Overlay>
   );
@@ -73,6 +73,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.sm, padding: 20, paddingBottom: spacing.md },
-  buttons: { gap: spacing.sm, padding: 20, paddingTop: spacing.sm },
+  content: { gap: spacing.sm, padding: 20 },
+  buttons: { gap: spacing.sm, paddingTop: spacing.md },
 }));

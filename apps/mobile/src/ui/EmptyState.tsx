@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, useIsLargeText, type Tone } from '../theme';
+import { spacing, useTheme, type Tone } from '../theme';
 import { Button, type Action } from './Button';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
+
+const MAX_MESSAGE_WIDTH = 272;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -26,17 +28,24 @@ export function EmptyState({
   secondaryAction,
   isCompact = false,
 }: EmptyStateProps) {
-  const isSmall = useIsLargeText() || isCompact;
+  const { fontScale, isLargeText, isNarrow } = useTheme();
+  const isSmall = isLargeText || isCompact;
+  const regularIconSize = isNarrow ? 72 : 96;
 
   return (
-    <View style={[styles.container, isSmall ? styles.small : styles.regular]}>
-      <IconCircle icon={icon} tone={tone} size={isSmall ? 56 : 96} />
+    <View style={[styles.container, isSmall || isNarrow ? styles.small : styles.regular]}>
+      <IconCircle icon={icon} tone={tone} size={isSmall ? 56 : regularIconSize} />
       <View style={styles.text}>
         <Text role="heading" variant={isSmall ? 'rowTitle' : 'title'} align="center">
           {title}
         </Text>
         {message ? (
-          <Text variant={isSmall ? 'callout' : 'body'} color="textSecondary" align="center">
+          <Text
+            variant={isSmall ? 'callout' : 'body'}
+            color="textSecondary"
+            align="center"
+            style={[styles.message, { maxWidth: MAX_MESSAGE_WIDTH * fontScale }]}
+          >
             {message}
           </Text>
         ) : null}
@@ -67,7 +76,8 @@ const styles = StyleSheet.create({
   regular: { gap: 20, paddingTop: 64, paddingBottom: spacing.lg, paddingHorizontal: spacing.lg },
   small: { gap: spacing.md, paddingVertical: spacing.lg },
   text: { alignSelf: 'stretch', gap: 6 },
-  actions: { gap: spacing.xs, maxWidth: '100%' },
+  message: { width: '100%', alignSelf: 'center' },
+  actions: { marginTop: spacing.xs, gap: spacing.xs, maxWidth: '100%' },
   wideActions: { width: 264, marginTop: spacing.sm },
   fullActions: { alignSelf: 'stretch', marginTop: spacing.sm },
   button: { paddingHorizontal: spacing.xl },

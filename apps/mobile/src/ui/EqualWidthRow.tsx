@@ -4,11 +4,17 @@ import { View } from 'react-native';
 import { createThemedStyles, spacing } from '../theme';
 
 /** Gives its children equal widths, and stacks them at large text sizes. */
-export function EqualWidthRow({ children }: { children: ReactNode }) {
+export function EqualWidthRow({
+  children,
+  gap = spacing.sm,
+}: {
+  children: ReactNode;
+  gap?: number;
+}) {
   const styles = useStyles();
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { gap }]}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child) => (
@@ -21,6 +27,6 @@ export function EqualWidthRow({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createThemedStyles(({ isLargeText }) => ({
-  row: { flexDirection: isLargeText ? 'column' : 'row', gap: spacing.sm },
+  row: { flexDirection: isLargeText ? 'column' : 'row' },
   cell: isLargeText ? {} : { flex: 1 },
 }));

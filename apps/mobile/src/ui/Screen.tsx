@@ -10,6 +10,8 @@ import { useRefreshControl } from './useRefreshControl';
 
 export interface ScreenProps extends Omit<ScreenHeaderProps, 'trailing'> {
   children: ReactNode;
+  /** False when `footer` has the button that leaves the screen. */
+  hasHeader?: boolean;
   headerTrailing?: ReactNode;
   /** Pinned above the bottom inset and the keyboard. */
   footer?: ReactNode;
@@ -22,6 +24,7 @@ export interface ScreenProps extends Omit<ScreenHeaderProps, 'trailing'> {
 
 export function Screen({
   children,
+  hasHeader = true,
   headerTrailing,
   footer,
   onRefresh,
@@ -36,7 +39,7 @@ export function Screen({
   // At large text sizes a pinned header would cover most of a small screen.
   const isHeaderScrolled = useIsLargeText() && isScrollable;
 
-  const header = <ScreenHeader {...headerProps} trailing={headerTrailing} />;
+  const header = hasHeader && <ScreenHeader {...headerProps} trailing={headerTrailing} />;
 
   // Android's edge-to-edge mode does not resize the window, so both platforms need `padding`.
   return (

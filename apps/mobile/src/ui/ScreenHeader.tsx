@@ -5,6 +5,9 @@ import { MIN_TOUCH_TARGET, spacing, useIsLargeText } from '../theme';
 import { BackButton } from './BackButton';
 import { Text } from './Text';
 
+/** A title of this length fits between two buttons on a 320 pt screen, at any text size. */
+const MAX_INLINE_TITLE_LENGTH = 7;
+
 export interface ScreenHeaderProps {
   /** Omitted only by a screen that renders its own heading. */
   title?: string;
@@ -13,38 +16,49 @@ export interface ScreenHeaderProps {
   trailing?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, variant = 'pushed', trailing }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title = '',
+  subtitle,
+  variant = 'pushed',
+  trailing,
+}: ScreenHeaderProps) {
+  const isLargeText = useIsLargeText();
   const isPushed = variant === 'pushed';
-  const isStacked = useIsLargeText() && isPushed;
+  const isTitleStacked =
+    isLargeText && isPushed && Boolean(trailing) && title.length > MAX_INLINE_TITLE_LENGTH;
 
-  const heading = title ? (
-    <View>
-      <Text role="heading" variant={isPushed ? 'title' : 'largeTitle'}>
-        {title}
-      </Text>
-      {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-    </View>
+  const titleText = title ? (
+    <Text role="heading" variant={isPushed ? 'title' : 'largeTitle'}>
+      {title}
+    </Text>
   ) : null;
+  const subtitleText = subtitle ? <Text variant="caption">{subtitle}</Text> : null;
 
   return (
     <View style={styles.header}>
-      <View style={styles.row}>
+      <View style={[styles.row, isLargeText && styles.wrappingRow]}>
         {isPushed && <BackButton />}
-        <View style={styles.heading}>{!isStacked && heading}</View>
+        <View style={isLargeText ? styles.wrappingHeading : styles.heading}>
+          {!isTitleStacked && titleText}
+          {!isLargeText && subtitleText}
+        </View>
         {trailing}
       </View>
-      {isStacked && heading}
+      {isTitleStacked && titleText}
+      {isLargeText && subtitleText}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
   row: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   heading: { flex: 1 },
+  wrappingRow: { flexWrap: 'wrap', rowGap: spacing.xs },
+  wrappingHeading: { flexGrow: 1, flexShrink: 1 },
 });

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { spacing } from '../theme';
+import { spacing, useReduceMotion } from '../theme';
 
 const PULSE_DURATION_MS = 800;
 const MIN_OPACITY = 0.55;
@@ -24,13 +24,14 @@ export function SkeletonGroup({
   accessibilityLabel = 'Loading',
   style,
 }: SkeletonGroupProps) {
+  const isMotionReduced = useReduceMotion();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
     const fade = withTiming(MIN_OPACITY, { duration: PULSE_DURATION_MS });
-    opacity.set(withRepeat(fade, INFINITE_REPEAT_COUNT, true));
-  }, [opacity]);
+    opacity.set(isMotionReduced ? 1 : withRepeat(fade, INFINITE_REPEAT_COUNT, true));
+  }, [opacity, isMotionReduced]);
 
   return (
     <Animated.View

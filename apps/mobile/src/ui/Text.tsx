@@ -6,6 +6,7 @@ import {
 } from 'react-native';
 
 import { maxFontScales, typography, useTheme, type ColorName, type TextVariant } from '../theme';
+import { insertNoBreakSpaces } from './insertNoBreakSpaces';
 
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
@@ -19,7 +20,15 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** A nested `Text` inherits the `variant` and `color` that it does not set. */
-export function Text({ variant, color, align, isTabular, style, ...textProps }: TextProps) {
+export function Text({
+  variant,
+  color,
+  align,
+  isTabular,
+  style,
+  children,
+  ...textProps
+}: TextProps) {
   const { colors, textScale } = useTheme();
   const isNested = use(IsNestedContext);
 
@@ -39,7 +48,9 @@ export function Text({ variant, color, align, isTabular, style, ...textProps }: 
           (isTabular ?? variant === 'figure') && TABULAR_STYLE,
           style,
         ]}
-      />
+      >
+        {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
+      </NativeText>
     </IsNestedContext>
   );
 }

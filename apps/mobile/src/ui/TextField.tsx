@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, MIN_CONTROL_HEIGHT, radius } from '../theme';
+import { createThemedStyles, MIN_CONTROL_HEIGHT, radius, spacing } from '../theme';
 import { useAnnouncement } from './announcements';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -83,7 +83,7 @@ export function TextField({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  field: { gap: 6 },
+  field: { gap: 6, paddingTop: spacing.xs },
   box: {
     minHeight: MIN_CONTROL_HEIGHT,
     flexDirection: 'row',

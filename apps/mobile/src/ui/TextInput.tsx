@@ -28,7 +28,7 @@ export function TextInput({ style, ...inputProps }: TextInputProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, textScale }) => ({
+const useStyles = createThemedStyles(({ colors, fontScale, textScale }) => ({
   input: {
     flex: 1,
     minWidth: 0,
@@ -40,5 +40,5 @@ const useStyles = createThemedStyles(({ colors, textScale }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  multiline: { minHeight: 112 * fontScale, textAlignVertical: 'top' },
 }));

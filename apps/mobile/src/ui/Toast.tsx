@@ -66,13 +66,20 @@ export function Toast({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
-  container: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+const useStyles = createThemedStyles(({ colors, fontScale, isLargeText }) => ({
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    // The footer grows with its button's label.
+    marginBottom: spacing.lg * (fontScale - 1),
+  },
   toast: {
     minHeight: MIN_CONTROL_HEIGHT,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: 10,
     paddingHorizontal: 14,
     borderRadius: radius.card,

@@ -5,7 +5,8 @@ import { announceMessage } from './announcements';
 import { Toast, type ToastContent } from './Toast';
 
 const TOAST_DURATION_MS = 5_000;
-const ACTION_TOAST_DURATION_MS = 10_000;
+const LONG_TOAST_DURATION_MS = 10_000;
+const MAX_SHORT_MESSAGE_LENGTH = 60;
 
 interface ToastControls {
   /** Replaces the visible toast, if any, and announces `content.message`. */
@@ -25,7 +26,8 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     // An open keyboard would cover the toast.
     Keyboard.dismiss();
     announceMessage(toast.message);
-    const durationMs = toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const isLong = toast.action !== undefined || toast.message.length > MAX_SHORT_MESSAGE_LENGTH;
+    const durationMs = isLong ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS;
     const timeoutId = setTimeout(() => setToast(undefined), durationMs);
     return () => clearTimeout(timeoutId);
   }, [toast]);

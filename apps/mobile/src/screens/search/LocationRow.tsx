@@ -5,6 +5,7 @@ import { STEP_FREE_LABELS } from '../../components/station/stationLabels';
 import { findStation } from '../../data/stations';
 import { useTravelOptions } from '../../stores/useTravelOptions';
 import type { Tone } from '../../theme';
+import { useIsLargeText } from '../../theme';
 import { IconCircle, ListRow, Pill, type IconName } from '../../ui';
 
 export const LEADING_ICON_SIZE = 36;
@@ -21,6 +22,7 @@ const LOCATION_TYPES: Record<LocationType, { name: string; icon: IconName; tone?
 export function LocationRow({ location, onPress }: { location: Location; onPress: () => void }) {
   const { id, name, type, description } = location;
   const { name: typeName, icon, tone = 'neutral' } = LOCATION_TYPES[type];
+  const isLargeText = useIsLargeText();
   const { requestOptions } = useTravelOptions();
   const station = isStepFreeRequired(requestOptions.access) ? findStation(id) : undefined;
   // `full` has no label: the bundled level ignores lift faults, so it must not read as good news.
@@ -30,7 +32,7 @@ export function LocationRow({ location, onPress }: { location: Location; onPress
   return (
     <ListRow
       testID="location-row"
-      leading={<IconCircle icon={icon} tone={tone} size={LEADING_ICON_SIZE} />}
+      leading={!isLargeText && <IconCircle icon={icon} tone={tone} size={LEADING_ICON_SIZE} />}
       title={name}
       subtitle={description}
       accessibilityLabel={joinSpokenParts([name, typeName, description, warning])}

@@ -2,7 +2,7 @@ import type { Location } from '@alight/core';
 
 import { setLastOpenedJourney } from '../../stores/savedJourneysStore';
 import { clearRecentLocations, useSavedLocationsStore } from '../../stores/savedLocationsStore';
-import { Button, EmptyState, RowGroup, Section } from '../../ui';
+import { EmptyState, HeaderButton, RowGroup, Section } from '../../ui';
 import { LocationRow } from './LocationRow';
 
 /** The last opened journey names the same locations, so it is cleared with them. */
@@ -19,7 +19,7 @@ export function RecentSearches({ onSelect }: { onSelect: (location: Location) =>
         isCompact
         icon="search"
         title="Search all of London"
-        message="Stations, places, streets, postcodes, and bus stops by name or five-digit code."
+        message="Find a station, place, street or postcode, or a bus stop by its name or code."
       />
     );
   }
@@ -28,8 +28,7 @@ export function RecentSearches({ onSelect }: { onSelect: (location: Location) =>
     <Section
       title="Recent"
       trailing={
-        <Button
-          variant="text"
+        <HeaderButton
           label="Clear"
           accessibilityLabel="Clear recent searches"
           onPress={clearHistory}

@@ -12,7 +12,7 @@ import {
   SkeletonRows,
   useAnnouncement,
 } from '../../ui';
-import { LocationRow } from './LocationRow';
+import { LEADING_ICON_SIZE, LocationRow } from './LocationRow';
 
 export function SearchResults({
   query,
@@ -26,7 +26,14 @@ export function SearchResults({
   useAnnouncement(isSearching ? undefined : formatCount(locations.length, 'result'));
 
   if (locations.length === 0) {
-    if (isSearching) return <SkeletonRows rowCount={4} accessibilityLabel="Searching" />;
+    if (isSearching)
+      return (
+        <SkeletonRows
+          iconSize={LEADING_ICON_SIZE}
+          hasTrailing={false}
+          accessibilityLabel="Searching"
+        />
+      );
     if (isOffline)
       return (
         <OfflineState
