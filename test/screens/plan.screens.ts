@@ -51,7 +51,7 @@ test('plan form', async ({ app, page }) => {
   await page.getByRole('textbox').first().fill('85');
   await page.getByRole('textbox').last().fill('900');
   await app.pressControl('Save limits');
-  await app.captureScreen('travel-options-limits');
+  await app.captureScreen('travel-options-limits', page.getByText('Largest step (mm)'));
   await page.getByRole('textbox').last().fill('50');
   await app.pressControl('Save limits');
   await app.captureScreen('travel-options');
@@ -96,6 +96,7 @@ test('result states', async ({ app, page }) => {
   await app.pressControl('Swap from and to');
   await expect(getFirstResult(page)).toBeVisible();
   await app.captureScreen('plan-results');
+  await app.captureScreen('plan-results-end', page.getByRole('button', { name: 'Earlier' }));
 
   await app.failRequests(JOURNEYS_URL);
   await app.refetchQueries();
@@ -106,7 +107,7 @@ test('result states', async ({ app, page }) => {
   for (const mode of ['Tube', 'Bus', 'Elizabeth line', 'National Rail'])
     await app.pressControl(mode, 'checkbox');
   await app.pressControl('Show journeys');
-  await app.captureWithText('plan-empty', 'No journey by these modes');
+  await app.captureWithText('plan-empty', 'No journey on your chosen transport');
 });
 
 test('step-free journey', async ({ app, page, transit }) => {
@@ -123,6 +124,8 @@ test('step-free journey', async ({ app, page, transit }) => {
   await app.captureScreen('journey-detail-step-free');
   await app.pressControl('Show all steps');
   await app.captureScreen('journey-detail-expanded');
+  await app.pressControl(/^\d+ stops/);
+  await app.captureScreen('journey-detail-stops', page.getByRole('button', { expanded: true }));
 
   await app.pressControl(/^If a lift is out/);
   await app.captureWithText('lift-fallback', /^Without Lift/);
@@ -165,12 +168,17 @@ test('saved journeys', async ({ app, page, transit }) => {
   await getFirstResult(page).click();
   await app.captureScreen('journey-detail');
   await app.pressControl('Save');
+  await expect(page.getByText('You can open it with no signal')).toBeHidden();
   await app.pressControl('Back');
   await app.pressControl(/Bus /);
   await app.captureScreen('journey-detail-bus');
   await app.pressControl('Back');
   await app.pressControl('Clear journey');
   await app.captureWithText('plan-filled', 'from Work');
+
+  await app.pressControl('Where to?');
+  await app.captureScreen('search-recent');
+  await app.pressControl('Back');
 
   await app.setOnline(false);
   await planJourney(app, page, 'Stratford', 'Vauxhall');

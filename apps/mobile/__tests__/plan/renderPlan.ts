@@ -1,7 +1,12 @@
 import { MS_PER_MINUTE } from '@alight/core';
 import { waitFor } from '@testing-library/react-native';
 
-import { fillPlan, openJourney, STEP_FREE } from '../../../../test/support/planDriver';
+import {
+  fillPlan,
+  listJourneyLabels,
+  openJourney,
+  STEP_FREE,
+} from '../../../../test/support/planDriver';
 import { advanceClock, installPollingClock } from '../../../../test/support/pollingClock';
 import { renderApp } from '../../../../test/support/renderApp';
 
@@ -34,4 +39,9 @@ export async function openGreenParkJourney(options = {}) {
 export function advanceMinutes(minuteCount) {
   jest.setSystemTime(Math.round(Date.now() + (minuteCount - 1) * MS_PER_MINUTE));
   return advanceClock(MS_PER_MINUTE);
+}
+
+export async function getFirstDepartureTime() {
+  const [label] = await listJourneyLabels();
+  return /leave about (\d\d:\d\d)/.exec(label)[1];
 }

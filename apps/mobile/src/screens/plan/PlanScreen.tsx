@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { clearPlannerForm, usePlannerFormStore } from '../../stores/plannerFormStore';
 import { useTravelOptions } from '../../stores/useTravelOptions';
-import { Button, Screen, useScrollReset } from '../../ui';
+import { HeaderButton, Screen, useScrollReset } from '../../ui';
 import { EndpointsCard } from './form/EndpointsCard';
 import { PlanControls } from './form/PlanControls';
 import { StepFreeModeBanner } from './form/StepFreeModeBanner';
@@ -28,8 +28,7 @@ export function PlanScreen() {
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
       headerTrailing={
         !isEmpty && (
-          <Button
-            variant="text"
+          <HeaderButton
             label="Clear"
             accessibilityLabel="Clear journey"
             onPress={clearPlannerForm}

@@ -7,7 +7,6 @@ import {
 } from '@alight/core';
 
 import { LIFT_ICON } from '../../../components/accessIcons';
-import { formatQuantity } from '../../../components/formatQuantity';
 import { Banner, Card } from '../../../ui';
 import { applyStatus, listBlockingDisruptions } from '../journey/disruptions';
 import { describePath, type PathKind, type StepNote } from '../timeline/accessNotes';
@@ -25,7 +24,7 @@ function describeStart(
   { startPath, legs: [firstLeg] }: NonNullable<LiftFallback['onwardRoute']>,
   needs: AccessNeeds,
 ): StepNote {
-  if (!startPath) return { icon: 'map-pin', text: 'Use the platform where you got off' };
+  if (!startPath) return { icon: 'map-pin', text: 'Stay on the same platform' };
   const isChange =
     firstLeg && isRideLeg(firstLeg) && firstLeg.mode !== 'bus' && !firstLeg.entryPath;
   return describePath(startPath, isChange ? 'change' : 'exit', needs);
@@ -95,11 +94,7 @@ export function FallbackRoute({
           tone="primary"
           icon="corner-up-right"
           title="Take this step-free route from the platform."
-          message={
-            delayMin > 0
-              ? `It adds about ${formatQuantity(delayMin, 'min')}.`
-              : 'It takes no longer.'
-          }
+          message={delayMin > 0 ? `It adds about ${delayMin} min.` : 'It takes no longer.'}
         />
       )}
       <Card>

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { useIsJourneyGuided } from '../../../stores/guidanceStore';
 import type { PlannedJourney } from '../../../stores/plannedJourney';
 import {
@@ -9,18 +7,15 @@ import {
   useIsJourneySaved,
 } from '../../../stores/savedJourneysStore';
 import { useToast } from '../../../ui';
-import { useGuidanceActions } from '../guidance/useGuidanceActions';
 import { listBlockingDisruptions } from '../journey/disruptions';
-import { FooterActions } from '../journey/FooterActions';
+import { FooterActions, type SecondaryAction } from '../journey/FooterActions';
 import { useLiveJourney } from '../journey/useLiveJourney';
+import { useOpenJourney } from '../journey/useOpenJourney';
+import { useOpenGuidance } from './useOpenGuidance';
+import { useReplacements } from './useReplacements';
 
-export function JourneyActions({ planned }: { planned: PlannedJourney }) {
-  const navigation = useNavigation();
+function useSaveAction(planned: PlannedJourney): SecondaryAction {
   const { showToast } = useToast();
-  const { startGuidance } = useGuidanceActions();
-  const isSaved = useIsJourneySaved(planned);
-  const isGuided = useIsJourneyGuided(planned);
-  const isBlocked = listBlockingDisruptions(useLiveJourney(planned).journey.legs).length > 0;
 
   function addToSaved() {
     const message = saveJourney(planned)
@@ -34,28 +29,47 @@ export function JourneyActions({ planned }: { planned: PlannedJourney }) {
     showToast({ message: 'Removed from saved journeys' });
   }
 
-  function openGuidance() {
-    if (!isGuided) startGuidance(planned);
-    navigation.navigate('Guidance', undefined, { pop: true });
-  }
+  return useIsJourneySaved(planned)
+    ? {
+        icon: 'check',
+        label: 'Saved',
+        accessibilityHint: 'Removes it from saved journeys',
+        onPress: removeFromSaved,
+      }
+    : { icon: 'bookmark', label: 'Save', onPress: addToSaved };
+}
+
+export function JourneyActions({ planned }: { planned: PlannedJourney }) {
+  const saveAction = useSaveAction(planned);
+  const openGuidance = useOpenGuidance(planned);
+  const isGuided = useIsJourneyGuided(planned);
+  const blockingCount = listBlockingDisruptions(useLiveJourney(planned).journey.legs).length;
+
+  // The key discards a replacement that was planned before a further disruption.
+  if (blockingCount > 0 && !isGuided)
+    return <BlockedJourneyActions key={blockingCount} planned={planned} />;
+  return (
+    <FooterActions
+      primary={{ icon: 'navigation', label: isGuided ? 'Resume' : 'Start', onPress: openGuidance }}
+      secondary={saveAction}
+    />
+  );
+}
+
+function BlockedJourneyActions({ planned }: { planned: PlannedJourney }) {
+  const saveAction = useSaveAction(planned);
+  const openJourney = useOpenJourney();
+  const { replacements, openPlanner } = useReplacements(planned);
+  const replacement = replacements?.[0];
 
   return (
     <FooterActions
       primary={
-        isBlocked && !isGuided
-          ? { variant: 'secondary', label: 'Start anyway', onPress: openGuidance }
-          : { icon: 'navigation', label: isGuided ? 'Resume' : 'Start', onPress: openGuidance }
+        replacement
+          ? { label: 'Switch route', onPress: () => openJourney(replacement) }
+          : { label: 'Plan again', onPress: openPlanner }
       }
-      secondary={
-        isSaved
-          ? {
-              icon: 'check',
-              label: 'Saved',
-              accessibilityHint: 'Removes it from saved journeys',
-              onPress: removeFromSaved,
-            }
-          : { icon: 'bookmark', label: 'Save', onPress: addToSaved }
-      }
+      secondary={saveAction}
     />
   );
 }

@@ -6,7 +6,7 @@ import { JourneyMap } from '../../../components/journey-map/JourneyMap';
 import type { PlannedJourney } from '../../../stores/plannedJourney';
 import { useSavedJourneysStore } from '../../../stores/savedJourneysStore';
 import { createThemedStyles, MIN_TOUCH_TARGET, spacing, useIsLargeText } from '../../../theme';
-import { BackButton, IconButton, ScreenFooter, Sheet, useToast } from '../../../ui';
+import { BackButton, IconButton, ScreenFooter, Sheet, SheetBackdrop, useToast } from '../../../ui';
 import { NoJourneyScreen } from '../journey/NoJourneyScreen';
 import { JourneyActions } from './JourneyActions';
 import { JourneySteps } from './JourneySteps';
@@ -78,6 +78,7 @@ function JourneyDetail({ planned }: { planned: PlannedJourney }) {
           />
         </View>
         <Sheet
+          backdropComponent={SheetBackdrop}
           enableDynamicSizing={false}
           index={isExpanded ? EXPANDED_INDEX : 0}
           onChange={handleSheetChange}
@@ -100,6 +101,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   mapArea: { flex: 1, overflow: 'hidden' },
   toolbar: {
     position: 'absolute',
+    zIndex: 1,
     left: spacing.lg,
     right: spacing.lg,
     flexDirection: 'row',

@@ -3,9 +3,10 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { useIsJourneyGuided } from '../../../stores/guidanceStore';
 import type { PlannedJourney } from '../../../stores/plannedJourney';
 import { spacing } from '../../../theme';
-import { SectionHeading } from '../../../ui';
+import { HeaderButton, SectionHeading } from '../../../ui';
 import { AdjustmentBanners } from '../journey/AdjustmentBanners';
 import { BlockedJourneyBanner } from '../journey/BlockedJourneyBanner';
 import { DataFreshnessBanners } from '../journey/DataFreshnessBanners';
@@ -16,10 +17,13 @@ import { TimelineLink } from '../timeline/TimelineLink';
 import { JourneySummary } from './JourneySummary';
 import { OutdatedTimesBanner } from './OutdatedTimesBanner';
 import { ReplacementJourney } from './ReplacementJourney';
+import { useOpenGuidance } from './useOpenGuidance';
 
 /** The content of Journey detail's sheet. */
 export function JourneySteps({ planned }: { planned: PlannedJourney }) {
   const navigation = useNavigation();
+  const openGuidance = useOpenGuidance(planned);
+  const isGuided = useIsJourneyGuided(planned);
   const live = useLiveJourney(planned);
   const { journey } = live;
   const blockingDisruptions = listBlockingDisruptions(journey.legs);
@@ -46,14 +50,17 @@ export function JourneySteps({ planned }: { planned: PlannedJourney }) {
       {journey.isAdjustedForAccess && (
         <AdjustmentBanners
           adjustments={planned.adjustments}
-          message="You won't get on or off there."
+          message="This journey uses other stations."
         />
       )}
       <OutdatedTimesBanner planned={planned} />
       {blockingDisruptions.length > 0 && (
         <>
           <ReplacementJourney planned={planned} />
-          <SectionHeading title="Your original journey" />
+          <SectionHeading
+            title="Your original journey"
+            trailing={!isGuided && <HeaderButton label="Start anyway" onPress={openGuidance} />}
+          />
         </>
       )}
       <JourneyTimeline

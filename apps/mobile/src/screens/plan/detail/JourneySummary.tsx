@@ -5,10 +5,11 @@ import { formatCount } from '../../../components/formatCount';
 import { joinDetails } from '../../../components/joinParts';
 import { useNow } from '../../../queries/useNow';
 import { spacing } from '../../../theme';
-import { Pill, Text, WrapRow } from '../../../ui';
+import { Text, WrapRow } from '../../../ui';
 import { listBlockingDisruptions } from '../journey/disruptions';
-import { ADJUSTED_PILL, findAccessPill } from '../journey/journeyPills';
+import { listAccessPills } from '../journey/journeyPills';
 import { formatArrival, formatFare, formatOtherDay } from '../journey/journeyText';
+import { PillRow } from '../journey/PillRow';
 
 export function JourneySummary({
   journey,
@@ -19,11 +20,12 @@ export function JourneySummary({
 }) {
   const nowMs = useNow(MS_PER_MINUTE);
   const { durationMin, access, liftCount } = journey;
-  const accessPill = findAccessPill(journey);
   const isBlocked = listBlockingDisruptions(journey.legs).length > 0;
+  const pills = isBlocked ? [] : listAccessPills(journey);
+
   return (
     <View style={styles.summary}>
-      <WrapRow style={styles.titleRow}>
+      <WrapRow gap={0} style={styles.titleRow}>
         <Text
           role="heading"
           variant="figure"
@@ -31,14 +33,8 @@ export function JourneySummary({
         >
           {durationMin} min
         </Text>
-        {!isBlocked && (
-          <WrapRow gap={6} style={styles.pills}>
-            {accessPill && <Pill {...accessPill} />}
-            {journey.isAdjustedForAccess && <Pill {...ADJUSTED_PILL} />}
-          </WrapRow>
-        )}
+        <Text variant="rowTitle" style={styles.destination}>{`to ${destinationName}`}</Text>
       </WrapRow>
-      <Text variant="bodyStrong">To {destinationName}</Text>
       <Text variant="caption">
         {joinDetails([
           formatOtherDay(journey.departAt, nowMs),
@@ -47,12 +43,14 @@ export function JourneySummary({
           access.length > 0 && liftCount > 0 && formatCount(liftCount, 'lift'),
         ])}
       </Text>
+      <PillRow pills={pills} style={styles.pills} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xxs },
-  titleRow: { justifyContent: 'space-between' },
-  pills: { maxWidth: '100%' },
+  titleRow: { alignItems: 'baseline', columnGap: 6 },
+  destination: { flexShrink: 1 },
+  pills: { marginTop: 6 },
 });

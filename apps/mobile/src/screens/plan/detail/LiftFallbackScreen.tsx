@@ -38,7 +38,7 @@ export function LiftFallbackScreen({ route }: ScreenProps<'LiftFallback'>) {
         </Section>
       )}
       {fallback && (
-        <Section variant="rowTitle" title={`Without ${formatLiftNames(fallback)}`}>
+        <Section title={`Without ${formatLiftNames(fallback)}`}>
           <FallbackRoute
             fallback={fallback}
             pathKind={ride.changePath ? 'change' : 'exit'}

@@ -11,7 +11,8 @@ import {
   usePlannerFormStore,
 } from '../../../stores/plannerFormStore';
 import { useTravelOptions } from '../../../stores/useTravelOptions';
-import { Button, Chip, WrapRow } from '../../../ui';
+import { spacing, useTheme } from '../../../theme';
+import { Chip, HeaderButton, WrapRow } from '../../../ui';
 import { formatOtherDay } from '../journey/journeyText';
 import { JourneyTimeSheet } from './JourneyTimeSheet';
 
@@ -25,28 +26,30 @@ export function PlanControls() {
   const navigation = useNavigation();
   const when = usePlannerFormStore((state) => state.when);
   const { isCustom } = useTravelOptions();
+  const { isNarrow } = useTheme();
   const nowMs = useNow(MS_PER_MINUTE);
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
 
   return (
     <WrapRow>
       <Chip
-        icon="clock"
+        icon={isNarrow ? undefined : 'clock'}
         label={formatWhen(when, nowMs)}
         accessibilityHint="Changes when you travel"
         onPress={() => setIsTimeSheetOpen(true)}
+        style={isNarrow && styles.narrowChip}
       />
       <WrapRow style={styles.options}>
         <Chip
-          icon="sliders"
+          icon={isNarrow ? undefined : 'sliders'}
           label={isCustom ? 'Customised' : 'Options'}
           variant={isCustom ? 'tinted' : 'filled'}
           accessibilityHint="Opens travel options"
           onPress={() => navigation.navigate('TravelOptions')}
+          style={isNarrow && styles.narrowChip}
         />
         {isCustom && (
-          <Button
-            variant="text"
+          <HeaderButton
             label="Reset"
             accessibilityHint="Restores your default travel options"
             onPress={resetTravelOptions}
@@ -65,5 +68,6 @@ export function PlanControls() {
 }
 
 const styles = StyleSheet.create({
+  narrowChip: { paddingHorizontal: spacing.md },
   options: { flexGrow: 1, maxWidth: '100%', justifyContent: 'space-between' },
 });

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { joinSpokenParts } from '../../../components/joinParts';
 import { useNow } from '../../../queries/useNow';
 import { useGuidanceStore, type Guidance } from '../../../stores/guidanceStore';
-import { createThemedStyles, radius, spacing } from '../../../theme';
+import { createThemedStyles, radius, spacing, useIsLargeText } from '../../../theme';
 import { Icon, Pressable, Text } from '../../../ui';
 import { formatBlockingCauses } from '../journey/disruptions';
 import { useLiveJourney } from '../journey/useLiveJourney';
@@ -29,6 +29,7 @@ export function ActiveGuidanceCard() {
 
 function GuidanceCard({ guidance, nowMs }: { guidance: Guidance; nowMs: number }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { journey } = useLiveJourney(guidance.planned, getOverrunMs(guidance, nowMs));
   const remainingSteps = listGuidanceSteps(journey).slice(getStepIndex(guidance, nowMs));
@@ -41,7 +42,7 @@ function GuidanceCard({ guidance, nowMs }: { guidance: Guidance; nowMs: number }
       onPress={() => navigation.navigate('Guidance')}
       style={[styles.card, warning !== '' && styles.blockedCard]}
     >
-      <Icon name={warning ? 'alert-triangle' : 'navigation'} color="onPrimary" />
+      {!isLargeText && <Icon name={warning ? 'alert-triangle' : 'navigation'} color="onPrimary" />}
       <View style={styles.text}>
         <Text variant="caption" color="onPrimary">
           {heading}

@@ -1,21 +1,17 @@
-import { formatLondonTime, isRideLeg, MS_PER_SECOND, type RideLeg } from '@alight/core';
+import { isRideLeg, MS_PER_SECOND, type RideLeg } from '@alight/core';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 
 import { LIFT_ICON } from '../../../components/accessIcons';
 import { joinDetails } from '../../../components/joinParts';
 import { useNow } from '../../../queries/useNow';
 import { useGuidanceStore, type Guidance } from '../../../stores/guidanceStore';
-import { spacing } from '../../../theme';
 import {
   Banner,
-  Button,
-  Card,
+  HeaderButton,
   ListRow,
   ProgressBar,
   RowGroup,
   Screen,
-  Text,
   useAnnouncement,
   useScrollReset,
   useToast,
@@ -24,7 +20,7 @@ import { BlockedJourneyBanner } from '../journey/BlockedJourneyBanner';
 import { DataFreshnessBanners } from '../journey/DataFreshnessBanners';
 import { listDisruptions } from '../journey/disruptions';
 import { FooterActions } from '../journey/FooterActions';
-import { formatOtherDay } from '../journey/journeyText';
+import { formatClockTime, formatOtherDay } from '../journey/journeyText';
 import { NoJourneyScreen } from '../journey/NoJourneyScreen';
 import { useLiveJourney } from '../journey/useLiveJourney';
 import { useOpenJourney } from '../journey/useOpenJourney';
@@ -39,6 +35,7 @@ import {
   selectPreviousStep,
 } from './guidanceProgress';
 import { listGuidanceSteps } from './guidanceSteps';
+import { StepCard } from './StepCard';
 import { StepDetails } from './StepDetails';
 import { useGuidanceActions } from './useGuidanceActions';
 
@@ -100,19 +97,11 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
   return (
     <Screen
       scrollRef={scrollRef}
-      title={`To ${planned.to.name}`}
-      subtitle={joinDetails([
-        formatOtherDay(arrivalMs, nowMs),
-        `Arrive about ${formatLondonTime(arrivalMs)}`,
-      ])}
+      title={`Arrive ${formatClockTime(arrivalMs, planned.journey.isApproximate)}`}
+      subtitle={joinDetails([formatOtherDay(arrivalMs, nowMs), `To ${planned.to.name}`])}
       headerTrailing={
         nextStep && (
-          <Button
-            variant="text"
-            label="End"
-            accessibilityLabel="End journey"
-            onPress={endGuidance}
-          />
+          <HeaderButton label="End" accessibilityLabel="End journey" onPress={endGuidance} />
         )
       }
       footer={
@@ -143,31 +132,22 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
         />
       )}
       {isPaused && <Banner icon="pause" title="Paused on this step" message="until you move on." />}
-      <Card style={styles.currentStep}>
-        <Text
-          variant="overline"
-          color="primary"
-        >{`Now · step ${stepIndex + 1} of ${steps.length}`}</Text>
-        <Text role="heading" variant="title">
-          {step.title}
-        </Text>
+      <StepCard
+        step={step}
+        nextStep={nextStep}
+        caption={`Step ${stepIndex + 1} of ${steps.length}`}
+      >
         <StepDetails
           step={step}
           needs={planned.options}
           isApproximate={planned.journey.isApproximate}
           planTimeMs={nowMs - delayMs}
         />
-      </Card>
+      </StepCard>
       <DataFreshnessBanners live={live} />
       {advisories.map((disruption, disruptionIndex) => (
         <DisruptionBanner key={disruptionIndex} disruption={disruption} />
       ))}
-      {nextStep && (
-        <Card accessibilityLabel={`Then: ${nextStep.title}`} style={styles.nextStep}>
-          <Text variant="overline">Then</Text>
-          <Text variant="rowTitle">{nextStep.title}</Text>
-        </Card>
-      )}
       <RowGroup>
         {/* The clock moves on while a broken lift holds the traveller, so no step hides these. */}
         {ridesWithFallbacks.map((ride) => (
@@ -184,8 +164,3 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  currentStep: { gap: spacing.md },
-  nextStep: { gap: spacing.xs },
-});

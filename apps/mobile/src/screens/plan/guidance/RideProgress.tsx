@@ -1,4 +1,4 @@
-import { getEpochMs, getLineInfo, type RideLeg } from '@alight/core';
+import { getEpochMs, type RideLeg } from '@alight/core';
 import { View } from 'react-native';
 
 import { createThemedStyles, getLineStrokeColor, radius, spacing, useTheme } from '../../../theme';
@@ -14,7 +14,7 @@ export function listRemainingStops({ stops }: RideLeg, planTimeMs: number): Ride
 
 export function RideProgress({ lineId, stops }: Pick<RideLeg, 'lineId' | 'stops'>) {
   const styles = useStyles();
-  const color = getLineStrokeColor(lineId, getLineInfo(lineId).colour, useTheme().isDark);
+  const color = getLineStrokeColor(lineId, useTheme().isDark);
   return (
     <View accessible accessibilityLabel={`Calling at ${stops.map((stop) => stop.name).join(', ')}`}>
       {stops.map(({ id, name, at }, stopIndex) => {

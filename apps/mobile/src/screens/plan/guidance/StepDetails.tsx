@@ -1,7 +1,6 @@
 import { formatDistance, getEpochMs, MS_PER_MINUTE, type AccessNeeds } from '@alight/core';
 
 import { formatCount } from '../../../components/formatCount';
-import { formatQuantity } from '../../../components/formatQuantity';
 import { joinDetails } from '../../../components/joinParts';
 import { LineBadge } from '../../../components/LineBadge';
 import { Text, WrapRow } from '../../../ui';
@@ -30,7 +29,7 @@ export function StepDetails({
     case 'walk':
       return (
         <>
-          <Text color="textSecondary">{`${formatDistance(leg.distanceMeters)} · ${formatQuantity(leg.durationMin, 'min')}`}</Text>
+          <Text color="textSecondary">{`${formatDistance(leg.distanceMeters)} · ${leg.durationMin} min`}</Text>
           <WalkingDirections size="large" steps={leg.steps} />
         </>
       );
@@ -60,7 +59,7 @@ export function StepDetails({
             <LineBadge lineId={leg.lineId} />
             <Text color="textSecondary">
               {remainingMin > 0
-                ? `${formatCount(stops.length, 'stop')} to go · about ${formatQuantity(remainingMin, 'min')}`
+                ? `${formatCount(stops.length, 'stop')} to go · about ${remainingMin} min`
                 : 'Running later than planned'}
             </Text>
           </WrapRow>

@@ -3,6 +3,8 @@ import type { AccessAdjustment } from '@alight/core';
 import { LIFT_ICON } from '../../../components/accessIcons';
 import { Banner } from '../../../ui';
 
+const PARTIAL_MESSAGE = 'We avoid the platforms that may need it.';
+
 function formatAdjustment({ stationName, lifts }: AccessAdjustment): string {
   if (lifts.length === 0) return `No step-free access at ${stationName}.`;
   const liftNames = lifts.map((lift) => lift.name).join(', ');
@@ -22,7 +24,7 @@ export function AdjustmentBanners({
       tone="warning"
       icon={LIFT_ICON}
       title={formatAdjustment(adjustment)}
-      message={message}
+      message={adjustment.isPartial ? PARTIAL_MESSAGE : message}
     />
   ));
 }

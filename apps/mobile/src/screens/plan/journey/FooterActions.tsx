@@ -3,9 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, useIsLargeText } from '../../../theme';
 import { Button, IconButton, type Action, type IconName } from '../../../ui';
 
+export interface SecondaryAction extends Action {
+  icon: IconName;
+  accessibilityHint?: string;
+  isDisabled?: boolean;
+}
+
 interface FooterActionsProps {
-  primary: Action & { icon?: IconName; variant?: 'primary' | 'secondary' };
-  secondary: Action & { icon: IconName; accessibilityHint?: string; isDisabled?: boolean };
+  primary: Action & { icon?: IconName };
+  secondary: SecondaryAction;
 }
 
 /** At large text sizes `secondary` shrinks to its icon: stacked buttons would hide the steps. */

@@ -5,7 +5,7 @@ import { formatCount } from '../../../components/formatCount';
 import { joinDetails, joinSpokenParts } from '../../../components/joinParts';
 import type { PlannedJourney } from '../../../stores/plannedJourney';
 import { createThemedStyles, spacing } from '../../../theme';
-import { Card, Figure, Pill, Text, WrapRow } from '../../../ui';
+import { Card, Figure, Text, WrapRow } from '../../../ui';
 import { listJourneyPills } from './journeyPills';
 import {
   describeLegs,
@@ -17,6 +17,7 @@ import {
   formatTimeRange,
 } from './journeyText';
 import { LegBadges } from './LegBadges';
+import { PillRow } from './PillRow';
 
 function formatStreetDistance({ legs }: Journey): string {
   return formatDistance(
@@ -84,13 +85,7 @@ export function JourneyCard({
           {joinDetails(details)}
         </Text>
       </WrapRow>
-      {pills.length > 0 && (
-        <WrapRow gap={6}>
-          {pills.map((pill) => (
-            <Pill key={pill.label} {...pill} />
-          ))}
-        </WrapRow>
-      )}
+      <PillRow pills={pills} />
     </Card>
   );
 }
@@ -99,11 +94,12 @@ const useStyles = createThemedStyles(({ isLargeText }) => ({
   card: { paddingVertical: 14 },
   summary: {
     flexDirection: isLargeText ? 'column-reverse' : 'row',
-    alignItems: isLargeText ? 'stretch' : 'center',
+    alignItems: isLargeText ? 'stretch' : 'flex-start',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  duration: { flexShrink: 0, alignSelf: 'flex-start' },
-  times: { columnGap: 6 },
+  // The margin centres the figure on the first row of badges.
+  duration: { flexShrink: 0, marginTop: -3 },
+  times: { columnGap: 6, alignItems: 'baseline' },
   headway: { flexGrow: 1 },
 }));

@@ -6,14 +6,22 @@ import { ModeIcon } from '../../../components/ModeIcon';
 import { spacing } from '../../../theme';
 import { Icon, Text, WrapRow } from '../../../ui';
 
+/** A shorter walk has no badge, which keeps most journeys on one line. */
+const MIN_BADGE_WALK_MIN = 3;
+
 /** Decorative: the enclosing card speaks `describeLegs(legs)`. */
 export function LegBadges({ legs }: { legs: RouteLeg[] }) {
+  const isSingleLeg = legs.length === 1;
+  const visibleLegs = legs.filter(
+    (leg) => isSingleLeg || leg.mode !== 'walking' || leg.durationMin >= MIN_BADGE_WALK_MIN,
+  );
+
   return (
     <WrapRow gap={spacing.xs} style={styles.row}>
-      {legs.map((leg, legIndex) => (
+      {visibleLegs.map((leg, legIndex) => (
         <View key={legIndex} style={styles.leg}>
-          <LegBadge leg={leg} isWholeJourney={legs.length === 1} />
-          {legIndex < legs.length - 1 && (
+          <LegBadge leg={leg} isWholeJourney={isSingleLeg} />
+          {legIndex < visibleLegs.length - 1 && (
             <Icon name="chevron-right" size={14} color="textSecondary" />
           )}
         </View>

@@ -11,9 +11,10 @@ export interface JourneyPill {
   icon?: IconName;
 }
 
-export const ADJUSTED_PILL: JourneyPill = { label: 'Adjusted for access', tone: 'warning' };
+const ADJUSTED_PILL: JourneyPill = { label: 'Adjusted for access', tone: 'warning' };
 
 const MAX_LABEL_COUNT = 2;
+const MAX_PILL_COUNT = 4;
 
 const LABEL_PILLS: Record<JourneyLabel, JourneyPill> = {
   fastest: { label: 'Fastest', tone: 'success' },
@@ -58,13 +59,19 @@ export function findDisruptionPill(disruptions: LegDisruption[]): JourneyPill | 
   return worst && { label: formatDisruptionLabel(worst), ...getDisruptionAppearance(worst) };
 }
 
+export function listAccessPills(journey: Journey): JourneyPill[] {
+  return [findAccessPill(journey), journey.isAdjustedForAccess ? ADJUSTED_PILL : undefined].filter(
+    (pill) => pill !== undefined,
+  );
+}
+
 /** Access first, then warnings, then what the journey is best at. */
 export function listJourneyPills(journey: Journey): JourneyPill[] {
   return [
-    findAccessPill(journey),
-
-    journey.isAdjustedForAccess ? ADJUSTED_PILL : undefined,
+    ...listAccessPills(journey),
     findDisruptionPill(listDisruptions(journey.legs)),
     ...journey.labels.slice(0, MAX_LABEL_COUNT).map((label) => LABEL_PILLS[label]),
-  ].filter((pill) => pill !== undefined);
+  ]
+    .filter((pill) => pill !== undefined)
+    .slice(0, MAX_PILL_COUNT);
 }

@@ -14,7 +14,6 @@ import {
 } from '@alight/core';
 
 import { formatCount } from '../../../components/formatCount';
-import { formatQuantity } from '../../../components/formatQuantity';
 import type { JourneyQuery, PlannedJourney } from '../../../stores/plannedJourney';
 
 export function formatClockTime(instant: Instant, isApproximate: boolean): string {
@@ -81,7 +80,7 @@ export function formatJourneyTitle(planned: PlannedJourney): string {
 }
 
 export function formatRideLength({ stops, durationMin }: RouteRide): string {
-  return `${formatCount(stops.length - 1, 'stop')} · ${formatQuantity(durationMin, 'min')}`;
+  return `${formatCount(stops.length - 1, 'stop')} · ${durationMin} min`;
 }
 
 /** "Take the Victoria line towards Brixton", "Take Bus 73 towards Oxford Circus". */
@@ -91,7 +90,7 @@ export function formatRideInstruction({ lineId, mode, towards }: RouteRide): str
 }
 
 export function formatHeadway(ride: RouteRide | undefined): string | undefined {
-  return ride?.headwayMin ? `Every ${formatQuantity(ride.headwayMin, 'min')}` : undefined;
+  return ride?.headwayMin ? `Every ${ride.headwayMin} min` : undefined;
 }
 
 /** Where and when a ride leaves: ["Northbound Platform 3", "Departs 09:47"]. */

@@ -9,9 +9,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { formatQuantity } from '../../../components/formatQuantity';
 import { joinDetails } from '../../../components/joinParts';
-import { Button, FormTextField, ListRow, ModalSheet, Text } from '../../../ui';
+import { Banner, Button, FormTextField, ListRow, ModalSheet } from '../../../ui';
 
 type BoardingLimits = Pick<TravelOptions, 'maxGapMm' | 'maxStepMm'>;
 
@@ -21,18 +20,15 @@ const limitTextSchema = z
   .regex(/^(\d+\s*(mm)?)?$/i, 'Enter a whole number of millimetres.')
   .transform((text) => (text === '' ? undefined : parseInt(text, 10)))
   .pipe(
-    z
-      .number()
-      .max(MAX_PERSONAL_LIMIT_MM, `Enter ${formatQuantity(MAX_PERSONAL_LIMIT_MM, 'mm')} or less.`)
-      .optional(),
+    z.number().max(MAX_PERSONAL_LIMIT_MM, `Enter ${MAX_PERSONAL_LIMIT_MM} mm or less.`).optional(),
   );
 
 const limitsFormSchema = z.object({ maxGapMm: limitTextSchema, maxStepMm: limitTextSchema });
 
 function formatLimits({ maxGapMm, maxStepMm }: BoardingLimits): string {
   const limits = joinDetails([
-    maxGapMm !== undefined && `${formatQuantity(maxGapMm, 'mm')} gap`,
-    maxStepMm !== undefined && `${formatQuantity(maxStepMm, 'mm')} step`,
+    maxGapMm !== undefined && `${maxGapMm} mm gap`,
+    maxStepMm !== undefined && `${maxStepMm} mm step`,
   ]);
   return limits || 'No limit';
 }
@@ -69,16 +65,12 @@ export function BoardingLimitsRow({ limits, onChange }: BoardingLimitsRowProps) 
         onClose={() => setIsSheetOpen(false)}
         footer={<Button label="Save limits" onPress={submitLimits} />}
       >
-        <Text color="textSecondary">
-          The most you can manage between the platform and the train. Where it is larger, we only
-          plan a journey if there is a ramp.
-        </Text>
         <FormTextField
           control={control}
           name="maxGapMm"
           label="Largest gap (mm)"
           placeholder="No limit"
-          hint={`Level boarding is up to ${formatQuantity(LEVEL_GAP_MM, 'mm')}.`}
+          hint={`Level boarding is up to ${LEVEL_GAP_MM} mm.`}
           keyboardType="number-pad"
           returnKeyType="next"
           submitBehavior="submit"
@@ -89,11 +81,12 @@ export function BoardingLimitsRow({ limits, onChange }: BoardingLimitsRowProps) 
           name="maxStepMm"
           label="Largest step (mm)"
           placeholder="No limit"
-          hint={`Level boarding is up to ${formatQuantity(LEVEL_STEP_MM, 'mm')}.`}
+          hint={`Level boarding is up to ${LEVEL_STEP_MM} mm.`}
           keyboardType="number-pad"
           returnKeyType="done"
           onSubmitEditing={() => submitLimits()}
         />
+        <Banner message="These are between the platform and the train. Where one is larger, we only plan a journey if there is a ramp." />
       </ModalSheet>
     </>
   );

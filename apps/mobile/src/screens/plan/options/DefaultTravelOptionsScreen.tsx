@@ -1,7 +1,7 @@
 import { DEFAULT_TRAVEL_OPTIONS, isCustomOptions } from '@alight/core';
 
 import { setDefaultOptions, useTravelDefaultsStore } from '../../../stores/travelDefaultsStore';
-import { Button, Screen, Text, useToast } from '../../../ui';
+import { HeaderButton, Screen, Text, useToast } from '../../../ui';
 import { TravelOptionsForm } from './TravelOptionsForm';
 
 export function DefaultTravelOptionsScreen() {
@@ -21,13 +21,11 @@ export function DefaultTravelOptionsScreen() {
       title="Default options"
       headerTrailing={
         isCustomOptions(defaultOptions, DEFAULT_TRAVEL_OPTIONS) && (
-          <Button variant="text" label="Reset" onPress={resetDefaults} />
+          <HeaderButton label="Reset" onPress={resetDefaults} />
         )
       }
     >
-      <Text color="textSecondary">
-        Every journey starts with these options. Changes are saved on this phone as you make them.
-      </Text>
+      <Text color="textSecondary">Every journey starts with these options.</Text>
       <TravelOptionsForm options={defaultOptions} onChange={setDefaultOptions} />
     </Screen>
   );

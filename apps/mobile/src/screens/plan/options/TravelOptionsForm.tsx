@@ -101,7 +101,7 @@ export function TravelOptionsForm({ options, onChange }: TravelOptionsFormProps)
             title="No staff ramp"
             subtitle={
               hasBoardingNeed
-                ? 'Only where you can get on and off unaided'
+                ? 'Get on and off without help'
                 : 'Applies once you choose step-free to vehicle, or a largest gap or step'
             }
             value={options.avoidStaffRamp}

@@ -5,7 +5,7 @@ import { resetTravelOptions, updatePlannerForm } from '../../../stores/plannerFo
 import { setStepFreeMode } from '../../../stores/stepFreeModeStore';
 import { setDefaultOptions } from '../../../stores/travelDefaultsStore';
 import { useTravelOptions } from '../../../stores/useTravelOptions';
-import { Button, ListRow, RowGroup, Screen, Section, useToast } from '../../../ui';
+import { Button, HeaderButton, ListRow, RowGroup, Screen, Section, useToast } from '../../../ui';
 import { StepFreeModeBanner } from '../form/StepFreeModeBanner';
 import { useEndpoints } from '../form/useEndpoints';
 import { TravelOptionsForm } from './TravelOptionsForm';
@@ -34,9 +34,7 @@ export function TravelOptionsScreen({ navigation }: ScreenProps<'TravelOptions'>
   return (
     <Screen
       title="Travel options"
-      headerTrailing={
-        isCustom && <Button variant="text" label="Reset" onPress={resetTravelOptions} />
-      }
+      headerTrailing={isCustom && <HeaderButton label="Reset" onPress={resetTravelOptions} />}
       footer={<Button label={from && to ? 'Show journeys' : 'Done'} onPress={navigation.goBack} />}
     >
       {isStepFreeForced && <StepFreeModeBanner />}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { formatCount } from '../../../components/formatCount';
 import { listPlannedJourneys, type JourneyQuery } from '../../../stores/plannedJourney';
 import { updatePlannerForm } from '../../../stores/plannerFormStore';
-import { ButtonRow, Chip, Text, useAnnouncement } from '../../../ui';
+import { Chip, EqualWidthRow, Text, useAnnouncement } from '../../../ui';
 import { JourneyCard } from '../journey/JourneyCard';
 import { useOpenJourney } from '../journey/useOpenJourney';
 
@@ -45,7 +45,7 @@ export function JourneyList({ query, response, plannedAtMs }: JourneyListProps) 
         <JourneyCard key={journeyIndex} planned={planned} onPress={() => openJourney(planned)} />
       ))}
       {earlier && later && (
-        <ButtonRow>
+        <EqualWidthRow>
           <Chip
             icon="chevron-up"
             label="Earlier"
@@ -56,7 +56,7 @@ export function JourneyList({ query, response, plannedAtMs }: JourneyListProps) 
             label="Later"
             onPress={() => updatePlannerForm({ when: later })}
           />
-        </ButtonRow>
+        </EqualWidthRow>
       )}
       <Text variant="caption" align="center">
         {formatFootnote(response)}

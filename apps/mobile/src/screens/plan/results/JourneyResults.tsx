@@ -46,7 +46,11 @@ export function JourneyResults({ query, isCustom }: JourneyResultsProps) {
     return (
       <>
         {(isOffline || isOld || error) && (
-          <StaleBanner updatedAt={dataUpdatedAt} isOffline={isOffline} />
+          <StaleBanner
+            updatedAt={dataUpdatedAt}
+            isOffline={isOffline}
+            action={isOnline && error ? { label: 'Try again', onPress: refetch } : undefined}
+          />
         )}
         <ResultNotices response={response} />
         {response.journeys.length > 0 ? (

@@ -29,8 +29,8 @@ const EXPLANATIONS: Record<NoJourneyReason, { icon: IconName; title: string; mes
   },
   modes: {
     icon: 'sliders',
-    title: 'No journey by these modes',
-    message: 'There is one if you allow more ways to travel.',
+    title: 'No journey on your chosen transport',
+    message: 'There is one if you use other transport too.',
   },
   boardingLimits: {
     icon: STEP_FREE_ICON,
@@ -74,7 +74,7 @@ function formatOptionsSuggestion(current: TravelOptions, suggested: TravelOption
     return 'Plan without access options';
   if (isCustomOptions({ ...suggested, modes: current.modes }, current))
     return 'Allow a larger gap or step';
-  return 'Include more modes';
+  return 'Use all transport';
 }
 
 interface NoJourneysProps {

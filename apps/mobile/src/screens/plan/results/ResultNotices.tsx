@@ -15,7 +15,7 @@ export function ResultNotices({ response }: { response: JourneysResponse }) {
       )}
       <AdjustmentBanners
         adjustments={adjustments}
-        message={hasJourneys ? "You won't get on or off there." : undefined}
+        message={hasJourneys ? 'These journeys use other stations.' : undefined}
       />
       {hasJourneys && isBankHoliday && (
         <Banner

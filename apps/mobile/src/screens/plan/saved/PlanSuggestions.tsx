@@ -2,7 +2,8 @@ import { useCurrentLocation } from '../../../queries/useCurrentLocation';
 import { useIsOnline } from '../../../queries/useIsOnline';
 import { updatePlannerForm } from '../../../stores/plannerFormStore';
 import { useSavedLocationsStore } from '../../../stores/savedLocationsStore';
-import { Banner, ListRow, RowGroup, Section, TileRow } from '../../../ui';
+import { spacing } from '../../../theme';
+import { Banner, EqualWidthRow, ListRow, RowGroup, Section } from '../../../ui';
 import { CurrentLocationRow } from '../../search/CurrentLocationRow';
 import { useEndpoints } from '../form/useEndpoints';
 import { SavedJourneys } from './SavedJourneys';
@@ -38,10 +39,10 @@ export function PlanSuggestions() {
         </RowGroup>
       )}
       {missingField === 'to' && (
-        <TileRow>
+        <EqualWidthRow gap={spacing.md}>
           <ShortcutTile kind="home" />
           <ShortcutTile kind="work" />
-        </TileRow>
+        </EqualWidthRow>
       )}
       <SavedJourneys />
       {recentLocations.length > 0 && (

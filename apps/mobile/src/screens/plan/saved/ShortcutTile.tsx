@@ -10,6 +10,7 @@ import { buildJourneyRequest } from '../../../stores/plannedJourney';
 import { updatePlannerForm } from '../../../stores/plannerFormStore';
 import { useSavedLocationsStore, type ShortcutKind } from '../../../stores/savedLocationsStore';
 import { useTravelOptions } from '../../../stores/useTravelOptions';
+import { useTheme } from '../../../theme';
 import { Card, Figure, IconCircle, Skeleton, Text } from '../../../ui';
 import { useEndpoints } from '../form/useEndpoints';
 
@@ -17,6 +18,7 @@ import { useEndpoints } from '../form/useEndpoints';
 export function ShortcutTile({ kind }: { kind: ShortcutKind }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const { isNarrow } = useTheme();
   const otherKind = kind === 'home' ? 'work' : 'home';
   const to = useSavedLocationsStore((state) => state[kind]);
   const otherLocation = useSavedLocationsStore((state) => state[otherKind]);
@@ -47,7 +49,12 @@ export function ShortcutTile({ kind }: { kind: ShortcutKind }) {
       style={styles.tile}
     >
       <View style={styles.header}>
-        <IconCircle icon={icon} tone={to ? 'primary' : 'neutral'} size={40} shape="square" />
+        <IconCircle
+          icon={icon}
+          tone={to ? 'primary' : 'neutral'}
+          size={isNarrow ? 32 : 40}
+          shape="square"
+        />
         {isLoading && <Skeleton width={52} height={20} />}
         {durationMin !== undefined && (
           <View style={styles.duration}>
@@ -67,7 +74,7 @@ export function ShortcutTile({ kind }: { kind: ShortcutKind }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, padding: 14 },
+  tile: { flexGrow: 1, paddingVertical: 14 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,11 +6,12 @@ import { joinSpokenParts } from '../../../components/joinParts';
 import { useNow } from '../../../queries/useNow';
 import type { PlannedJourney } from '../../../stores/plannedJourney';
 import { spacing } from '../../../theme';
-import { Card, Icon, Pill, Text, WrapRow } from '../../../ui';
+import { Card, Icon, Text, WrapRow } from '../../../ui';
 import { listBlockingDisruptions, listDisruptions, needsLiftStatus } from '../journey/disruptions';
 import { findAccessPill, findDisruptionPill, type JourneyPill } from '../journey/journeyPills';
 import { describeLegs, formatJourneyTitle } from '../journey/journeyText';
 import { LegBadges } from '../journey/LegBadges';
+import { PillRow } from '../journey/PillRow';
 import { retimePastJourney } from '../journey/retimeJourney';
 import { useLiveJourney, type LiveJourney } from '../journey/useLiveJourney';
 import { useOpenJourney } from '../journey/useOpenJourney';
@@ -27,9 +28,11 @@ export function StoredJourneyCard({ stored }: { stored: PlannedJourney }) {
   const planned = retimePastJourney(stored, useNow(MS_PER_MINUTE));
   const live = useLiveJourney(planned);
   const { journey } = live;
-  const pill = findDisruptionPill(listDisruptions(journey.legs)) ?? findUnknownStatusPill(live);
   const isBlocked = listBlockingDisruptions(journey.legs).length > 0;
-  const accessPill = isBlocked ? undefined : findAccessPill(journey);
+  const pills = [
+    isBlocked ? undefined : findAccessPill(journey),
+    findDisruptionPill(listDisruptions(journey.legs)) ?? findUnknownStatusPill(live),
+  ].filter((pill) => pill !== undefined);
   const title = formatJourneyTitle(planned);
 
   return (
@@ -37,8 +40,7 @@ export function StoredJourneyCard({ stored }: { stored: PlannedJourney }) {
       accessibilityLabel={joinSpokenParts([
         title,
         describeLegs(journey.legs),
-        accessPill?.label,
-        pill?.label,
+        ...pills.map((pill) => pill.label),
       ])}
       onPress={() => openJourney(planned)}
       style={styles.card}
@@ -51,10 +53,7 @@ export function StoredJourneyCard({ stored }: { stored: PlannedJourney }) {
       </View>
       <WrapRow style={styles.legsRow}>
         <LegBadges legs={journey.legs} />
-        <WrapRow gap={6} style={styles.pills}>
-          {accessPill && <Pill {...accessPill} />}
-          {pill && <Pill {...pill} />}
-        </WrapRow>
+        <PillRow pills={pills} style={styles.pills} />
       </WrapRow>
     </Card>
   );

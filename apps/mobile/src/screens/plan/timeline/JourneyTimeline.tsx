@@ -1,4 +1,4 @@
-import { getLineInfo, isRideLeg, type AccessNeeds, type RouteLeg } from '@alight/core';
+import { isRideLeg, type AccessNeeds, type RouteLeg } from '@alight/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -32,7 +32,7 @@ export function JourneyTimeline<TimelineLeg extends RouteLeg>({
 
   function getTrack(leg: RouteLeg) {
     if (!isRideLeg(leg)) return 'dotted';
-    return { color: getLineStrokeColor(leg.lineId, getLineInfo(leg.lineId).colour, isDark) };
+    return { color: getLineStrokeColor(leg.lineId, isDark) };
   }
 
   function renderOnwardPath(leg: RouteLeg) {

@@ -1,9 +1,9 @@
 import { formatLineName, type RouteRide } from '@alight/core';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { joinDetails, joinSpokenParts } from '../../../components/joinParts';
 import { LineBadge } from '../../../components/LineBadge';
-import { spacing } from '../../../theme';
+import { createThemedStyles, spacing } from '../../../theme';
 import { Text, WrapRow } from '../../../ui';
 import { listDepartureDetails } from '../journey/journeyText';
 
@@ -11,6 +11,8 @@ export function RideHeading({ ride, isApproximate }: { ride: RouteRide; isApprox
   const { lineId, towards } = ride;
   const direction = `towards ${towards}`;
   const details = listDepartureDetails(ride, isApproximate);
+  const styles = useStyles();
+
   return (
     <View
       accessible
@@ -26,8 +28,9 @@ export function RideHeading({ ride, isApproximate }: { ride: RouteRide; isApprox
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ fontScale }) => ({
   heading: { gap: spacing.xs },
-  line: { columnGap: spacing.sm },
-  direction: { flexShrink: 1 },
-});
+  line: { alignItems: 'flex-start', columnGap: spacing.sm },
+  // It wraps beside the badge while its longest word fits there.
+  direction: { flexGrow: 1, flexShrink: 1, flexBasis: 116 * fontScale },
+}));

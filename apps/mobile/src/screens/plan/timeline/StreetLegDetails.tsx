@@ -1,7 +1,6 @@
 import { formatDistance, MODE_NAMES, type StreetLeg } from '@alight/core';
 import { useState } from 'react';
 
-import { formatQuantity } from '../../../components/formatQuantity';
 import { MODE_ICONS } from '../../../components/ModeIcon';
 import { NoteRow } from './NoteRow';
 import { TimelineLink } from './TimelineLink';
@@ -15,7 +14,7 @@ export function StreetLegDetails({
   isInitiallyExpanded: boolean;
 }) {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
-  const summary = `${MODE_NAMES[leg.mode]} ${formatDistance(leg.distanceMeters)} · ${formatQuantity(leg.durationMin, 'min')}`;
+  const summary = `${MODE_NAMES[leg.mode]} ${formatDistance(leg.distanceMeters)} · ${leg.durationMin} min`;
   if (leg.steps.length === 0)
     return <NoteRow note={{ icon: MODE_ICONS[leg.mode], text: summary }} />;
 

@@ -2,15 +2,14 @@ import {
   canBoardWithoutRamp,
   type AccessNeeds,
   type BoardingAccess,
+  type BoardingMethod,
   type LegStationPath,
   type RouteRide,
 } from '@alight/core';
 
 import { LIFT_ICON, STEP_FREE_ICON } from '../../../components/accessIcons';
 import { formatCount } from '../../../components/formatCount';
-import { formatQuantity } from '../../../components/formatQuantity';
 import { joinDetails, joinSpokenParts } from '../../../components/joinParts';
-import { BOARDING_LABELS } from '../../../components/station/stationLabels';
 import type { IconName } from '../../../ui';
 
 /** One fact about a step of a journey. */
@@ -21,6 +20,12 @@ export interface StepNote {
 }
 
 export type PathKind = 'entry' | 'change' | 'exit';
+
+const BOARDING_PHRASES: Record<BoardingMethod, string> = {
+  level: 'level access',
+  manualRamp: 'by ramp',
+  staffAssist: 'with staff help',
+};
 
 function hasAccessNeeds({ access, maxGapMm, maxStepMm }: AccessNeeds): boolean {
   return access.length > 0 || maxGapMm !== undefined || maxStepMm !== undefined;
@@ -46,7 +51,7 @@ function listLiftDetails({ lifts, notes }: LegStationPath): string[] {
 
 export function describePath(path: LegStationPath, kind: PathKind, needs: AccessNeeds): StepNote {
   const subject = { entry: 'To the platform', change: 'Change', exit: 'To the street' }[kind];
-  const duration = `about ${formatQuantity(Math.max(1, path.durationMin), 'min')}`;
+  const duration = `about ${Math.max(1, path.durationMin)} min`;
   if (!hasAccessNeeds(needs)) return { icon: 'walk', text: `${subject}: ${duration}` };
   return {
     icon: path.lifts.length > 0 ? LIFT_ICON : 'walk',
@@ -64,21 +69,21 @@ export function findOnwardPathNote(ride: RouteRide, needs: AccessNeeds): StepNot
 function formatMeasurements({ gapMm, stepMm }: BoardingAccess): string {
   if (gapMm === null && stepMm === null) return 'Gap and step: Not measured';
   return joinDetails([
-    gapMm === null ? 'Gap: Not measured' : `Gap up to ${formatQuantity(gapMm, 'mm')}`,
-    stepMm === null ? 'Step: Not measured' : `Step up to ${formatQuantity(stepMm, 'mm')}`,
+    gapMm === null ? 'Gap: Not measured' : `Gap up to ${gapMm} mm`,
+    stepMm === null ? 'Step: Not measured' : `Step up to ${stepMm} mm`,
   ]);
 }
 
 function describeCrossing(subject: string, platform: BoardingAccess, needs: AccessNeeds): StepNote {
   const { boarding, levelAccessLocation, notes } = platform;
   const isRampNeeded = boarding.includes('manualRamp') && !canBoardWithoutRamp(platform, needs);
-  const methods = boarding.map((method) => BOARDING_LABELS[method].toLowerCase()).join(' or ');
+  const methods = boarding.map((method) => BOARDING_PHRASES[method]).join(' or ');
   return {
     icon: STEP_FREE_ICON,
     text: `${subject}: ${isRampNeeded ? 'ask staff for the ramp before you board' : methods || 'no level access or ramp listed'}`,
     details: [
       formatMeasurements(platform),
-      ...(levelAccessLocation ? [`Where to board: ${levelAccessLocation}`] : []),
+      ...(levelAccessLocation ? [`Where to board – ${levelAccessLocation}`] : []),
       ...notes,
     ],
   };
@@ -90,6 +95,8 @@ export function listBoardingNotes(
   needs: AccessNeeds,
 ): StepNote[] {
   if (!hasAccessNeeds(needs)) return [];
+  if (boarding && JSON.stringify(boarding) === JSON.stringify(alighting))
+    return [describeCrossing('Getting on and off', boarding, needs)];
   return [
     boarding && describeCrossing('Getting on', boarding, needs),
     alighting && describeCrossing(`Getting off at ${toName}`, alighting, needs),
