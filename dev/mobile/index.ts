@@ -41,7 +41,7 @@ const services: Services = {
   location: new ExpoLocationService(),
   push: new FakePushService(),
   queryClient: createQueryClient(),
-  supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
+  supportEmail: 'support@example.com',
 };
 
 exposePreviewControls(services);

@@ -4,7 +4,7 @@ const buildSettingsSchema = z.object({
   EXPO_PUBLIC_FUNCTIONS_URL: z.url().transform((url) => url.replace(/\/$/, '')),
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: z.string().min(1),
   EXPO_PUBLIC_FIREBASE_API_KEY: z.string().min(1),
-  EXPO_PUBLIC_SUPPORT_EMAIL: z.email().optional(),
+  EXPO_PUBLIC_SUPPORT_EMAIL: z.email(),
 });
 
 /** Throws an error that names each missing or invalid setting. */
@@ -14,6 +14,6 @@ export function getBuildSettings() {
     EXPO_PUBLIC_FUNCTIONS_URL: process.env.EXPO_PUBLIC_FUNCTIONS_URL,
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
     EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
-    EXPO_PUBLIC_SUPPORT_EMAIL: process.env.EXPO_PUBLIC_SUPPORT_EMAIL || undefined,
+    EXPO_PUBLIC_SUPPORT_EMAIL: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
   });
 }

@@ -21,7 +21,7 @@ export interface Services {
   location: LocationService;
   push: PushService;
   queryClient: QueryClient;
-  supportEmail?: string;
+  supportEmail: string;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -20,7 +20,7 @@ const QUESTIONS: Topic[] = [
   {
     title: 'Why is my card blocked?',
     paragraphs: [
-      'The transport operator has blocked it, and only they can unblock it. Its balance and Travelcards stay on it, and a payment that was in progress is refunded.',
+      'The transport operator has blocked it. E-mail us its last four digits and we will look into it. Its balance and Travelcards stay on it, and a payment that was in progress is refunded.',
     ],
   },
   {
@@ -52,16 +52,14 @@ export function SupportScreen() {
 
   return (
     <Screen title="Help and support">
-      {supportEmail ? (
-        <RowGroup>
-          <ListRow
-            icon="mail"
-            title="E-mail support"
-            subtitle={supportEmail}
-            onPress={openEmailApp}
-          />
-        </RowGroup>
-      ) : null}
+      <RowGroup>
+        <ListRow
+          icon="mail"
+          title="E-mail support"
+          subtitle={supportEmail}
+          onPress={openEmailApp}
+        />
+      </RowGroup>
       <Section title="Common questions">
         <TopicList topics={QUESTIONS} />
       </Section>
