@@ -1,50 +1,41 @@
+import { DateTimeChip } from '@alight/mobile/src/services/DateTimeChip';
 import type {
   DateTimeInputProps,
   DateTimePickerService,
 } from '@alight/mobile/src/services/DateTimePickerService';
-import { MIN_TOUCH_TARGET, radius, spacing, typography, useTheme } from '@alight/mobile/src/theme';
-import { useState, type ChangeEvent } from 'react';
+import { useRef } from 'react';
+import { View } from 'react-native';
 
+/** The input only opens the picker: it would show its value in the format of the browser's locale. */
 function BrowserDateTimeInput({
-  label,
-  mode,
-  value,
   minimumDate,
   maximumDate,
   onChange,
+  ...chipProps
 }: DateTimeInputProps) {
-  const { colors, isDark, fontScale } = useTheme();
-  // The input passes through invalid values while a segment is being typed.
-  const [invalidValue, setInvalidValue] = useState<string>();
-
-  function handleChange({ target }: ChangeEvent<HTMLInputElement>) {
-    setInvalidValue(target.validity.valid ? undefined : target.value);
-    if (target.validity.valid) onChange(target.value);
-  }
-
+  const inputRef = useRef<HTMLInputElement>(null);
   return (
-    <input
-      type={mode}
-      aria-label={label}
-      required
-      value={invalidValue ?? value}
-      min={minimumDate}
-      max={maximumDate}
-      onChange={handleChange}
-      onBlur={() => setInvalidValue(undefined)}
-      style={{
-        minHeight: MIN_TOUCH_TARGET,
-        maxWidth: '100%',
-        boxSizing: 'border-box',
-        padding: `0 ${spacing.lg}px`,
-        border: 'none',
-        borderRadius: radius.full,
-        background: colors.surfaceVariant,
-        color: colors.textPrimary,
-        colorScheme: isDark ? 'dark' : 'light',
-        font: `600 ${typography.label.fontSize * fontScale}px system-ui`,
-      }}
-    />
+    <View>
+      <DateTimeChip {...chipProps} onPress={() => inputRef.current?.showPicker()} />
+      <input
+        ref={inputRef}
+        aria-hidden
+        required
+        tabIndex={-1}
+        type={chipProps.mode}
+        value={chipProps.value}
+        min={minimumDate}
+        max={maximumDate}
+        onChange={({ target }) => target.validity.valid && onChange(target.value)}
+        style={{
+          position: 'absolute',
+          bottom: 0,
+          width: '100%',
+          opacity: 0,
+          pointerEvents: 'none',
+        }}
+      />
+    </View>
   );
 }
 

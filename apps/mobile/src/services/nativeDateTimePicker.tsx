@@ -1,9 +1,9 @@
-import { formatDay, formatLondonTime, getLondonDate } from '@alight/core';
+import { formatLondonTime, getLondonDate } from '@alight/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
 
 import { useTheme } from '../theme';
-import { Chip } from '../ui';
+import { DateTimeChip } from './DateTimeChip';
 import type { DateTimeInputProps, DateTimePickerService } from './DateTimePickerService';
 
 /** Any date on which London time equals UTC and the clocks do not change. */
@@ -42,13 +42,9 @@ function IosDateTimeInput(props: DateTimeInputProps) {
 }
 
 function AndroidDateTimeInput(props: DateTimeInputProps) {
-  const isDate = props.mode === 'date';
-  const valueText = isDate ? formatDay(props.value) : props.value;
   return (
-    <Chip
-      icon={isDate ? 'calendar' : 'clock'}
-      label={valueText}
-      accessibilityLabel={`${props.label}, ${valueText}`}
+    <DateTimeChip
+      {...props}
       onPress={() => DateTimePickerAndroid.open({ ...getPickerProps(props), is24Hour: true })}
     />
   );
