@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 
 const TIME = '2027-01-13T09:00:00Z';
-const SHUTTLE_ROUTE = { from: '940GZZDLSTL', to: '51.48900,0.01500', time: TIME };
+const SHUTTLE_ROUTE = { from: '940GZZDLSTL', to: '910GWCOMBEP', time: TIME };
 const CENTRAL_ROUTE = { from: 'HUBBRX', to: '940GZZLUAGL', time: TIME };
 
 test('cycle route', async ({ app, page, transit }) => {

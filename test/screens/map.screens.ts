@@ -76,6 +76,9 @@ test('map without status', async ({ app }) => {
   await app.failRequests('**/serveTransit/status');
   await app.openApp();
   await app.captureWithText('map-error', 'Status unavailable');
+
+  await app.pressControl('Step-free', 'switch');
+  await app.captureWithText('map-step-free-error', 'Lift status not available');
 });
 
 test('map zoom', async ({ app, page, transit }) => {
@@ -146,6 +149,15 @@ test('map nearby and favourites', async ({ app, page, context }) => {
   await app.captureScreen('map-favourites');
   await app.setOnline(false);
   await app.captureScreen('map-favourites-offline');
+});
+
+test('map nearby without a result', async ({ app, page, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation(LEICESTER_SQUARE);
+  await app.failRequests('**/serveTransit/locations*');
+  await app.openApp();
+  await page.getByRole('button', { name: /^Departures/ }).click();
+  await app.captureWithText('map-nearby-error', "Couldn't load nearby stops");
 });
 
 test('station list', async ({ app, page }) => {

@@ -7,11 +7,8 @@ const DETAIL_URL = '**/serveTransit/stations/*';
 
 test.beforeEach(({ transit }) => transit.setNow('2027-01-12T09:41:00Z'));
 
-function scrollToHeading(page, name) {
-  return page
-    .getByRole('heading', { name })
-    .first()
-    .evaluate((element) => element.scrollIntoView());
+function getHeading(page, name) {
+  return page.getByRole('heading', { name }).first();
 }
 
 test('station arrivals', async ({ app, page, transit }) => {
@@ -24,14 +21,13 @@ test('station arrivals', async ({ app, page, transit }) => {
   await app.openScreen('Station', { stationId: GREEN_PARK });
   await expect(page.getByText('Live', { exact: true })).toBeVisible();
   await app.captureScreen('station-arrivals');
-  await scrollToHeading(page, 'Bus stops outside');
-  await app.captureScreen('station-bus-stops');
+  await app.captureScreen('station-bus-stops', getHeading(page, 'Bus stops outside'));
 
   transit.setScenario({
     lineStatuses: [{ lineId: 'central', severity: 6, reason: 'Signal failure at Leytonstone.' }],
   });
   await app.openScreen('Station', { stationId: 'HUBSRA' });
-  await app.captureWithText('station-hub', 'Central line: Severe.');
+  await app.captureWithText('station-hub', 'Central line: Severe delays.');
 
   await app.openScreen('Station', { stationId: '910GSURBITN' });
   await expect(page.getByRole('heading', { name: 'Platform 1' })).toBeVisible();
@@ -61,9 +57,7 @@ test('station with long names', async ({ app, page, transit }) => {
   });
   await app.openApp('station/HUBHX5');
   await expect(page.getByLabel(`Piccadilly line to ${destination}, 12 minutes`)).toBeVisible();
-  await page.mouse.move(200, 500);
-  await page.mouse.wheel(0, 520);
-  await app.captureScreen('station-long-names');
+  await app.captureScreen('station-long-names', page.getByText('Live', { exact: true }));
 });
 
 test('station with a cancellation, stale or unknown', async ({ app, transit }) => {
@@ -98,10 +92,8 @@ test('station access', async ({ app, page, transit }) => {
   await app.captureScreen('station-facilities');
   await app.pressControl('Access', 'tab');
   await app.captureScreen('station-lift-fault');
-  await scrollToHeading(page, 'Platform 4');
-  await app.captureScreen('station-platforms');
-  await scrollToHeading(page, 'Lifts');
-  await app.captureScreen('station-lifts');
+  await app.captureScreen('station-platforms', getHeading(page, 'Platforms'));
+  await app.captureScreen('station-lifts', getHeading(page, 'Lifts'));
 
   await app.failRequests(DETAIL_URL);
   await app.openScreen('Station', { stationId: 'HUBWAT' });
@@ -118,6 +110,10 @@ test('bus stop', async ({ app, page }) => {
   await app.openApp(`stop/${PICCADILLY_STOP}`);
   await expect(page.getByText('Live', { exact: true })).toBeVisible();
   await app.captureScreen('bus-stop');
+
+  await app.pressControl('Bus 14', 'radio');
+  await app.captureScreen('bus-stop-one-route');
+  await app.pressControl('All', 'radio');
 
   await app.failRequests(ARRIVALS_URL);
   await app.refetchQueries();

@@ -73,4 +73,11 @@ test('status after an error', async ({ app }) => {
 
   await app.openScreen('LineStatus', { lineId: 'district' });
   await app.captureWithText('line-error', "Couldn't load status");
+
+  await app.openScreen('LineStatus', { lineId: 'unknown' });
+  await app.captureWithText('line-not-found', 'Line not found');
+
+  await app.pressControl('See all lines');
+  await app.setOnline(false);
+  await app.captureWithText('status-offline-first-use', 'Status will appear');
 });

@@ -4,7 +4,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
-const LAYOUT_DELAY_MS = 600;
+const LAYOUT_POLL_INTERVAL_MS = 300;
 const GAP_PIXELS = 24;
 
 const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
@@ -30,17 +30,53 @@ async function applyVariant(page, devTools, { viewport, insets, colorScheme, tex
   await page.evaluate((scale) => globalThis.alight.setTextScale(scale), textScale);
 }
 
-async function saveScreenshot(page, variant, screenName) {
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+function getControlPositions(page) {
+  return page.evaluate(() =>
+    [...document.querySelectorAll('[role=button]')]
+      .map((control) => control.getBoundingClientRect().top)
+      .join(),
+  );
+}
+
+/** Sheets animate to their new size after a change of variant. */
+async function waitForStableLayout(page) {
+  let previousPositions;
+  let positions;
+  do {
+    await page.waitForTimeout(LAYOUT_POLL_INTERVAL_MS);
+    previousPositions = positions;
+    positions = await getControlPositions(page);
+  } while (positions !== previousPositions);
+}
+
+/** Runs in the page. `scrollIntoView` would also scroll a sheet's clipped container. */
+function scrollToTop(element) {
+  const marginPixels = 12;
+  let scrollView = element.parentElement;
+  while (!['auto', 'scroll'].includes(getComputedStyle(scrollView).overflowY))
+    scrollView = scrollView.parentElement;
+  scrollView.scrollTop +=
+    element.getBoundingClientRect().top - scrollView.getBoundingClientRect().top - marginPixels;
+}
+
+async function saveScreenshot(page, variant, screenName, anchor) {
+  await waitForStableLayout(page);
+  if (anchor) {
+    await anchor.evaluate(scrollToTop);
+    await waitForStableLayout(page);
+  }
   return page.screenshot({ path: path.join(OUTPUT_DIRECTORY, variant.name, `${screenName}.png`) });
 }
 
-/** Saves each variant, and all of them side by side as `screenshots/<screenName>.png`. */
-export async function captureScreen(page, devTools, screenName) {
-  const images = [await saveScreenshot(page, DEFAULT_VARIANT, screenName)];
+/**
+ * Saves each variant, and all of them side by side as `screenshots/<screenName>.png`. Each variant
+ * scrolls the locator `anchor` to the top.
+ */
+export async function captureScreen(page, devTools, screenName, anchor = undefined) {
+  const images = [await saveScreenshot(page, DEFAULT_VARIANT, screenName, anchor)];
   for (const variant of OTHER_VARIANTS) {
     await applyVariant(page, devTools, variant);
-    images.push(await saveScreenshot(page, variant, screenName));
+    images.push(await saveScreenshot(page, variant, screenName, anchor));
   }
   await applyVariant(page, devTools, DEFAULT_VARIANT);
 

@@ -33,7 +33,8 @@ function createAppDriver(page, devTools) {
         (route) => globalThis.alight.navigation.navigate(...route),
         [routeName, params],
       ),
-    captureScreen: (screenName) => captureScreen(page, devTools, screenName),
+    captureScreen: (screenName, anchor = undefined) =>
+      captureScreen(page, devTools, screenName, anchor),
     /** Screens below the top one stay in the document, so only a visible match counts. */
     async captureWithText(screenName, text) {
       await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
