@@ -4,8 +4,10 @@ import { FakeLocationService } from '../../../../test/fakes/FakeLocationService'
 import { pressControl } from '../../../../test/support/controls';
 import { findMapElement, tapStation } from '../../../../test/support/mapGestures';
 import { renderApp } from '../../../../test/support/renderApp';
+import { createRequestFault } from '../../../../test/support/requestFaults';
 import { getTestNetwork } from '../../../../test/support/transitServer';
 import { navigationRef } from '../../src/navigation/navigationRef';
+import { setTextScale } from '../../src/stores/appearanceStore';
 import { addFavourite } from '../../src/stores/favouritesStore';
 import { usePlannerFormStore } from '../../src/stores/plannerFormStore';
 import { setStepFreeMode } from '../../src/stores/stepFreeModeStore';
@@ -59,6 +61,16 @@ describe('step-free mode', () => {
     );
   });
 
+  test('at 200% text, a chip opens the legend', async () => {
+    setStepFreeMode(true);
+    setTextScale(2);
+    await renderApp();
+
+    await pressControl('Show the map key');
+
+    expect(screen.getByText('Some platforms')).toBeOnTheScreen();
+  });
+
   test('says when lift status is unavailable', async () => {
     setStepFreeMode(true);
 
@@ -75,6 +87,18 @@ describe('the station preview', () => {
     await tapStation(GREEN_PARK_ID);
 
     expect(await screen.findByLabelText('Victoria line to Brixton, 3 minutes')).toBeOnTheScreen();
+  });
+
+  test('loads the departures again after a failure', async () => {
+    const fault = createRequestFault({ isActive: true, pathPattern: /arrivals$/ });
+    await renderApp({ scenario: { arrivals: GREEN_PARK_ARRIVALS }, wrapApi: fault.wrapApi });
+    await tapStation(GREEN_PARK_ID);
+    await screen.findByText("Couldn't load departures");
+    fault.isActive = false;
+
+    await pressControl(/Try again$/);
+
+    expect(await screen.findByText('Brixton')).toBeOnTheScreen();
   });
 
   test('plans a journey to the station', async () => {
@@ -106,7 +130,7 @@ describe('the station preview', () => {
 });
 
 describe('status', () => {
-  test('the chip counts the disrupted lines and opens Status', async () => {
+  test('the chip with the count of disrupted lines opens Status', async () => {
     await renderApp({
       scenario: {
         lineStatuses: [
@@ -119,6 +143,16 @@ describe('status', () => {
     await pressControl('2 lines disrupted');
 
     await expectRoute({ name: 'Status' });
+  });
+
+  test('at 200% text, the chip is shortened but spoken in full', async () => {
+    setTextScale(2);
+
+    await renderApp({ scenario: { lineStatuses: [{ lineId: 'central', severity: 6 }] } });
+
+    expect(await screen.findByRole('button', { name: '1 line disrupted' })).toHaveTextContent(
+      /1 line$/,
+    );
   });
 
   test('the chip does not read as good when the feed fails', async () => {
@@ -135,7 +169,7 @@ describe('status', () => {
     );
   });
 
-  test("a closed section of the feed's is drawn as closed", async () => {
+  test('a section that the feed closes is drawn as closed', async () => {
     await renderApp({
       scenario: {
         lineStatuses: [{ lineId: 'district', severity: 5, section: ['940GZZLUTNG', 'HUBRMD'] }],
@@ -236,7 +270,7 @@ describe('favourites', () => {
     expect(await screen.findByText('No favourites yet')).toBeOnTheScreen();
   });
 
-  test('a row speaks its departures and opens its station', async () => {
+  test('a row of departures opens its station', async () => {
     addGreenPark();
     await renderApp({ scenario: { arrivals: GREEN_PARK_ARRIVALS } });
     await pressControl(/^Departures/);

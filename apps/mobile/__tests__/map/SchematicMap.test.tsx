@@ -33,10 +33,10 @@ const DEFAULT_PROPS = {
 
 beforeAll(() => Dimensions.set({ window: { ...VIEWPORT, scale: 3, fontScale: 1 } }));
 
-function TestMap({ onRender = () => {}, ...props }) {
+function TestMap({ onRender = () => {}, textScale = 1, ...props }) {
   return (
     <GestureHandlerRootView>
-      <ThemeProvider appearance="light" textScale={1}>
+      <ThemeProvider appearance="light" textScale={textScale}>
         <Profiler id="map" onRender={onRender}>
           <SchematicMap {...DEFAULT_PROPS} {...props} />
         </Profiler>
@@ -174,6 +174,29 @@ test('labels the new area after a pan', async () => {
   await panMap({ translationX: -1200 });
 
   expect(listLabelledStationIds()).toContain('HUBCAW');
+});
+
+test('a resize centres the focus between the new insets without an animation', async () => {
+  await renderMap();
+
+  act(() => {
+    screen.rerender(<TestMap insets={{ top: 0, bottom: 200 }} />);
+    fireEvent(screen.getByRole('image'), 'layout', {
+      nativeEvent: { layout: { width: 390, height: 700 } },
+    });
+  });
+  await waitForFrames();
+
+  expect(getScreenPoint(GREEN_PARK.position).y).toBeCloseTo(250);
+});
+
+test('a larger text size enlarges the map with its labels', async () => {
+  await renderMap();
+
+  screen.rerender(<TestMap textScale={1.5} />);
+  await waitForFrames();
+
+  expect(getScreenCamera().scale).toBeCloseTo(0.9 * 1.5);
 });
 
 test('a fling continues beyond the release point', async () => {

@@ -72,7 +72,7 @@ test("selects the route's next bus when the first is too close", async () => {
 
   expect(
     await screen.findByText("We'll alert you 3 min before the E3 arrives at 09:50."),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
 });
 
 test('schedules nothing when every bus is too close', async () => {
@@ -80,7 +80,7 @@ test('schedules nothing when every bus is too close', async () => {
 
   fireEvent.press(screen.getByRole('button', SET_BUTTON));
 
-  expect(await screen.findByText("That's too soon for an alert 3 min before.")).toBeTruthy();
+  expect(await screen.findByText("That's too soon for an alert 3 min before.")).toBeOnTheScreen();
   expect(push.calls).toEqual([]);
 });
 
@@ -90,7 +90,7 @@ test('explains a refused permission', async () => {
 
   fireEvent.press(screen.getByRole('button', SET_BUTTON));
 
-  expect(await screen.findByText('Notifications are off')).toBeTruthy();
+  expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
   expect(push.listScheduledAlerts()).toEqual([]);
 });
 
@@ -100,7 +100,7 @@ test('leaves the bell off when scheduling fails', async () => {
 
   fireEvent.press(screen.getByRole('button', SET_BUTTON));
 
-  expect(await screen.findByText("Couldn't change the alert. Please try again.")).toBeTruthy();
+  expect(await screen.findByText("Couldn't change the alert. Please try again.")).toBeOnTheScreen();
   expect(screen.queryByRole('button', CANCEL_BUTTON)).toBeNull();
 });
 
@@ -158,7 +158,7 @@ test('does not schedule an alert again once it has fired', async () => {
 
   await advanceClock(90_000);
 
-  expect(await screen.findByRole('button', SET_BUTTON)).toBeTruthy();
+  expect(await screen.findByRole('button', SET_BUTTON)).toBeOnTheScreen();
   expect(push.calls).toEqual([]);
 });
 
@@ -198,7 +198,7 @@ test('opens its stop when tapped', async () => {
 
   await act(async () => push.tapAlert(push.listScheduledAlerts()[0]));
 
-  expect(await screen.findByRole('heading', { name: 'Acton Town Station' })).toBeTruthy();
+  expect(await screen.findByRole('heading', { name: 'Acton Town Station' })).toBeOnTheScreen();
 });
 
 test('opens its station when the tap starts the app', async () => {
@@ -206,5 +206,5 @@ test('opens its station when the tap starts the app', async () => {
 
   await renderApp({ services: { push } });
 
-  expect(await screen.findByRole('heading', { name: 'Green Park' })).toBeTruthy();
+  expect(await screen.findByRole('heading', { name: 'Green Park' })).toBeOnTheScreen();
 });

@@ -41,8 +41,14 @@ describe('Station', () => {
   test('lists an arrival under its platform', async () => {
     await openGreenPark();
 
-    expect(await screen.findByRole('heading', { name: BRIXTON_TRAIN.platform })).toBeTruthy();
-    expect(screen.getByLabelText('Victoria line to Brixton, 5 minutes')).toBeTruthy();
+    expect(await screen.findByRole('heading', { name: BRIXTON_TRAIN.platform })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Victoria line to Brixton, 5 minutes')).toBeOnTheScreen();
+  });
+
+  test('describes a severe status as delays', async () => {
+    await openGreenPark({ scenario: { lineStatuses: [{ lineId: 'victoria', severity: 6 }] } });
+
+    expect(await screen.findByText('Victoria line: Severe delays.')).toBeOnTheScreen();
   });
 
   test('counts down offline and shows the time of the data', async () => {
@@ -52,8 +58,8 @@ describe('Station', () => {
     await app.setOnline(false);
     await advanceClock(180_000);
 
-    expect(screen.getByLabelText('Victoria line to Brixton, 2 minutes')).toBeTruthy();
-    expect(screen.getByLabelText("You're offline. Last updated 09:41")).toBeTruthy();
+    expect(screen.getByLabelText('Victoria line to Brixton, 2 minutes')).toBeOnTheScreen();
+    expect(screen.getByLabelText("You're offline. Last updated 09:41")).toBeOnTheScreen();
     expect(screen.queryByText('Live')).toBeNull();
   });
 
@@ -65,8 +71,8 @@ describe('Station', () => {
     fault.isActive = true;
     await advanceClock(30_000);
 
-    expect(await screen.findByText('Last updated 09:41')).toBeTruthy();
-    expect(screen.getByText('Brixton')).toBeTruthy();
+    expect(await screen.findByText('Last updated 09:41')).toBeOnTheScreen();
+    expect(screen.getByText('Brixton')).toBeOnTheScreen();
   });
 
   test('recovers at the next poll after a request times out', async () => {
@@ -77,7 +83,7 @@ describe('Station', () => {
     fault.isActive = false;
     await advanceClock(30_000);
 
-    expect(await screen.findByText('Brixton')).toBeTruthy();
+    expect(await screen.findByText('Brixton')).toBeOnTheScreen();
   });
 
   test('does not poll while another screen covers it', async () => {
@@ -96,7 +102,7 @@ describe('Station', () => {
 
     expect(
       await screen.findByLabelText(/^No service right now. The next departure is at about 05:\d\d/),
-    ).toBeTruthy();
+    ).toBeOnTheScreen();
   });
 
   test('shows a headway, and no countdown, for an approximate timetable', async () => {
@@ -104,7 +110,7 @@ describe('Station', () => {
 
     expect(
       await screen.findByLabelText(/^Jubilee line to Stratford, every \d+ minutes, scheduled$/),
-    ).toBeTruthy();
+    ).toBeOnTheScreen();
   });
 
   test('shows no countdown for an approximate time that has no headway', () => {
@@ -125,7 +131,7 @@ describe('Station', () => {
     while (column.type !== 'View') column = column.parent;
 
     expect(name.props.numberOfLines).toBeUndefined();
-    expect(within(column).getByText('5 min')).toBeTruthy();
+    expect(within(column).getByText('5 min')).toBeOnTheScreen();
   });
 });
 
@@ -150,8 +156,8 @@ describe('Bus stop', () => {
   test('shows its letter and direction', async () => {
     await openBusStop();
 
-    expect(await screen.findByText('Towards Northfields')).toBeTruthy();
-    expect(screen.getByLabelText('Stop R')).toBeTruthy();
+    expect(await screen.findByText('Towards Northfields')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Stop R')).toBeOnTheScreen();
   });
 
   test('speaks the route, the destination and the minutes as one label', async () => {
@@ -166,7 +172,7 @@ describe('Bus stop', () => {
   test("gives a route's later buses in its row", async () => {
     await openBusStop();
 
-    expect(await screen.findByText('Then 11 min')).toBeTruthy();
+    expect(await screen.findByText('Then 11 min')).toBeOnTheScreen();
   });
 
   test('lists each bus of the selected route and no other', async () => {
@@ -187,13 +193,13 @@ describe('Bus stop', () => {
     jest.setSystemTime(Date.now() + 3 * MS_PER_HOUR);
     await advanceClock(5_000);
 
-    expect(screen.getByText('Whitehall')).toBeTruthy();
+    expect(screen.getByText('Whitehall')).toBeOnTheScreen();
     expect(screen.queryByText('No service right now.')).toBeNull();
   });
 
   test('says that an unknown stop cannot be found', async () => {
     await openBusStop('NOWHERE');
 
-    expect(await screen.findByText("We can't find that bus stop")).toBeTruthy();
+    expect(await screen.findByText("We can't find that bus stop")).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { pressControl } from '../../../../test/support/controls';
 import { refetchQuery } from '../../../../test/support/refetchQuery';
@@ -20,7 +21,7 @@ test('names a broken lift and the line that it cuts off', async () => {
     await screen.findByLabelText(
       'Lift 2 is out of service. No step-free access to the Jubilee line.',
     ),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
   expect(screen.getAllByText('No step-free access now')).toHaveLength(2);
 });
 
@@ -40,8 +41,8 @@ test('withdraws every platform under a notice of no step-free access', async () 
 test('says "No fault reported" with a time', async () => {
   await openAccess(GREEN_PARK, { now: '2027-01-12T09:41:00Z' });
 
-  expect(await screen.findByLabelText('Lift 1, No fault reported')).toBeTruthy();
-  expect(screen.getByText('Updated 09:41')).toBeTruthy();
+  expect(await screen.findByLabelText('Lift 1, No fault reported')).toBeOnTheScreen();
+  expect(screen.getByText('Updated 09:41')).toBeOnTheScreen();
 });
 
 test.each([
@@ -51,7 +52,7 @@ test.each([
   await openAccess(GREEN_PARK, { scenario });
   await screen.findByLabelText('Lift 1, No fault reported');
 
-  expect(screen.getByText(expectedSubtitle)).toBeTruthy();
+  expect(screen.getByText(expectedSubtitle)).toBeOnTheScreen();
 });
 
 test('reports no lift as working when an outage names none', async () => {
@@ -69,7 +70,7 @@ test('reports no lift as working when an outage names none', async () => {
 test('reports no lift as working when the feed is old', async () => {
   await openAccess(GREEN_PARK, { scenario: { dataAgeSeconds: 600 } });
 
-  expect(await screen.findByText('Lift status not available')).toBeTruthy();
+  expect(await screen.findByText('Lift status not available')).toBeOnTheScreen();
   expect(screen.queryByText('No fault reported')).toBeNull();
 });
 
@@ -80,14 +81,14 @@ test("warns of a fault that is newer than the station's detail", async () => {
   app.setScenario(JUBILEE_LIFT_FAULT);
   await refetchQuery(app, 'status');
 
-  expect(await screen.findByText('A lift is out of service.')).toBeTruthy();
+  expect(await screen.findByText('A lift is out of service.')).toBeOnTheScreen();
   expect(screen.queryByText('No fault reported')).toBeNull();
 });
 
 test('reads "Not measured" for a missing gap and step', async () => {
   await openAccess('910GSURBITN', { isOnline: false });
 
-  expect(screen.getByLabelText('Gap and step, Not measured')).toBeTruthy();
+  expect(screen.getByLabelText('Gap and step, Not measured')).toBeOnTheScreen();
 });
 
 test('opens the nearest step-free station from one that is not step-free', async () => {
@@ -95,7 +96,7 @@ test('opens the nearest step-free station from one that is not step-free', async
 
   fireEvent.press(await screen.findByRole('button', { name: /^Bond Street/ }));
 
-  expect(await screen.findByRole('heading', { name: 'Bond Street' })).toBeTruthy();
+  expect(await screen.findByRole('heading', { name: 'Bond Street' })).toBeOnTheScreen();
 });
 
 test('shows a live busyness reading beside the typical day', async () => {
@@ -112,22 +113,59 @@ test('shows a live busyness reading beside the typical day', async () => {
     await screen.findByLabelText(
       /^Typical crowds today. Live at \d\d:\d\d: very busy. Busiest around/,
     ),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
+});
+
+test("draws a quiet day's bars inside the quiet band", async () => {
+  await renderScreen('Station', { stationId: '910GACTNCTL' }, { now: '2027-01-12T17:30:00Z' });
+  await pressControl('Facilities', 'tab');
+  await screen.findByText(/^Usually quiet now/);
+
+  const heights = screen
+    .getAllByTestId('busyness-bar')
+    .map(({ props }) => StyleSheet.flatten(props.style).height);
+
+  const quietBand = StyleSheet.flatten(screen.getByTestId('quiet-band').props.style);
+  expect(Math.max(...heights)).toBeLessThan(quietBand.height);
+});
+
+describe('a closed station', () => {
+  function openClosedStation(text) {
+    const notices = [{ stationId: GREEN_PARK, text, effect: 'closed' }];
+    return openAccess(GREEN_PARK, { scenario: { notices } });
+  }
+
+  test.each([
+    ['Green Park Station: Closed after a power failure.', 'Closed after a power failure.'],
+    ['Trains are not stopping.', 'Station closed. Trains are not stopping.'],
+  ])('states its closure once for the notice "%s"', async (text, expectedLabel) => {
+    await openClosedStation(text);
+
+    expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  test('has no current busyness', async () => {
+    await openClosedStation('Trains are not stopping.');
+
+    await pressControl('Facilities', 'tab');
+
+    expect(await screen.findByText(/^Busiest around/)).toBeOnTheScreen();
+  });
 });
 
 test('says that an unknown station cannot be found', async () => {
   await renderScreen('Station', { stationId: 'NOWHERE' });
 
-  expect(await screen.findByText("We can't find that station")).toBeTruthy();
+  expect(await screen.findByText("We can't find that station")).toBeOnTheScreen();
 });
 
 describe('after a cold start with no network', () => {
   test('shows facilities and platform access', async () => {
     await openAccess(GREEN_PARK, { isOnline: false });
 
-    expect(screen.getByLabelText('Wi-Fi, Available')).toBeTruthy();
+    expect(screen.getByLabelText('Wi-Fi, Available')).toBeOnTheScreen();
     expect(screen.getAllByLabelText('Gap, 85 mm')).toHaveLength(6);
-    expect(screen.getByText('Victoria to Jubilee')).toBeTruthy();
+    expect(screen.getByText('Victoria to Jubilee')).toBeOnTheScreen();
   });
 
   test('still warns of the last known lift fault', async () => {
@@ -138,7 +176,7 @@ describe('after a cold start with no network', () => {
 
     await app.openScreen('Station', { stationId: GREEN_PARK });
 
-    expect(await screen.findByText('A lift is out of service.')).toBeTruthy();
+    expect(await screen.findByText('A lift is out of service.')).toBeOnTheScreen();
   });
 
   test('loads lift status on reconnection', async () => {
@@ -146,11 +184,11 @@ describe('after a cold start with no network', () => {
 
     await app.setOnline(true);
 
-    expect(await screen.findByLabelText('Lift 1, No fault reported')).toBeTruthy();
+    expect(await screen.findByLabelText('Lift 1, No fault reported')).toBeOnTheScreen();
   });
 });
 
-describe('the star', () => {
+describe('the favourite button', () => {
   async function addGreenPark() {
     const app = await renderScreen('Station', { stationId: GREEN_PARK }, { isOnline: false });
     fireEvent.press(screen.getByRole('button', { name: 'Add to favourites' }));
@@ -163,7 +201,7 @@ describe('the star', () => {
     await app.restartApp();
     await app.openScreen('Station', { stationId: GREEN_PARK });
 
-    expect(screen.getByRole('button', { name: 'Remove from favourites' })).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Remove from favourites' })).toBeOnTheScreen();
   });
 
   test('removes a favourite', async () => {
@@ -171,6 +209,6 @@ describe('the star', () => {
 
     fireEvent.press(screen.getByRole('button', { name: 'Remove from favourites' }));
 
-    expect(screen.getByRole('button', { name: 'Add to favourites' })).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Add to favourites' })).toBeOnTheScreen();
   });
 });

@@ -75,7 +75,7 @@ describe('Status tab', () => {
     expect(screen.getByLabelText(/^You're offline\. Last updated \d\d:\d\d/)).toBeOnTheScreen();
   });
 
-  test('an empty lift list is not good news offline', async () => {
+  test('an empty lift list reads as unavailable offline', async () => {
     const app = await openStatusTab();
     await pressControl('Lifts', 'tab');
 
@@ -161,6 +161,13 @@ describe('line detail', () => {
     await openLine('jubilee', { failingResources: ['liftOutages'] });
 
     expect(await screen.findByText('Lift status is unavailable.')).toBeOnTheScreen();
+  });
+
+  test('has one warning when line and lift status are both unavailable', async () => {
+    await openLine('jubilee', { failingResources: ['lineStatuses', 'liftOutages'] });
+
+    expect(await screen.findByText(/delays, closures or lift faults/)).toBeOnTheScreen();
+    expect(screen.queryByText('Lift status is unavailable.')).toBeNull();
   });
 
   test("marks step-free access by the line's own platforms", async () => {

@@ -1,7 +1,8 @@
-import layout from '../../../../data/layout.json';
+import { RAIL_LINES } from '@alight/core';
+
 import { brandColors, cardGradients, darkColors, lightColors } from '../../src/theme/colors';
-import { getContrastingTextColor, getContrastRatio } from '../../src/theme/contrast';
-import { getLineStrokeColor } from '../../src/theme/lineColors';
+import { getContrastRatio } from '../../src/theme/contrast';
+import { getLineBadgeColors, getLineStrokeColor } from '../../src/theme/lineColors';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_GRAPHIC_CONTRAST = 3;
@@ -12,6 +13,7 @@ const TEXT_PAIRS = [
   ...TEXT_COLORS.flatMap((textColor) => SURFACES.map((surface) => [textColor, surface])),
   ...['primary', 'success', 'warning', 'error'].map((tone) => [tone, `${tone}Container`]),
   ['onPrimary', 'primary'],
+  ['onPrimary', 'success'],
   ['onPrimary', 'error'],
   ['onInverseSurface', 'inverseSurface'],
 ];
@@ -44,18 +46,20 @@ test.each(Object.values(cardGradients).flat())('card text on %s reaches 4.5:1', 
   expect(getContrastRatio(brandColors.foreground, color)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
 });
 
-test.each(layout.lines)('badge text on the $id line reaches 4.5:1', ({ color }) => {
-  expect(getContrastRatio(getContrastingTextColor(color), color)).toBeGreaterThanOrEqual(
-    MIN_TEXT_CONTRAST,
-  );
+test.each(RAIL_LINES)('badge text on the $id line reaches 4.5:1', ({ id }) => {
+  const { foreground, background } = getLineBadgeColors(id);
+
+  expect(getContrastRatio(foreground, background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+});
+
+test.each(['bakerloo', 'windrush'])('the %s badge has white text', (lineId) => {
+  expect(getLineBadgeColors(lineId).foreground).toBe('#FFFFFF');
 });
 
 test.each(['northern', 'piccadilly', 'metropolitan'])(
   'the %s line reaches 3:1 in the dark theme',
   (lineId) => {
-    const { color } = layout.lines.find(({ id }) => id === lineId);
-
-    const strokeColor = getLineStrokeColor(lineId, color, true);
+    const strokeColor = getLineStrokeColor(lineId, true);
 
     expect(getContrastRatio(strokeColor, darkColors.background)).toBeGreaterThanOrEqual(
       MIN_GRAPHIC_CONTRAST,

@@ -1,27 +1,31 @@
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import type { DateTimeInputProps } from '../services/DateTimePickerService';
 import { useServices } from '../services/Services';
-import { spacing } from '../theme';
-import { Text, WrapRow } from '../ui';
+import { createThemedStyles, spacing } from '../theme';
+import { Text } from '../ui';
 
 /** A labelled date or time input, laid out as a row of a `RowGroup`. */
 export function DateTimeField(inputProps: DateTimeInputProps) {
   const { dateTimePicker } = useServices();
+  const styles = useStyles();
   return (
-    <WrapRow style={styles.row}>
+    <View style={styles.row}>
       <Text variant="rowTitle">{inputProps.label}</Text>
       <dateTimePicker.Input {...inputProps} />
-    </WrapRow>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ isLargeText }) => ({
   row: {
     minHeight: 60,
+    flexDirection: isLargeText ? 'column' : 'row',
+    alignItems: isLargeText ? 'flex-start' : 'center',
     justifyContent: 'space-between',
-    alignContent: 'center',
+    gap: spacing.sm,
     paddingLeft: spacing.lg,
-    padding: spacing.sm,
+    paddingRight: spacing.sm,
+    paddingVertical: isLargeText ? spacing.md : spacing.sm,
   },
-});
+}));

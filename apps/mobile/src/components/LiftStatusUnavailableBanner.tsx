@@ -1,5 +1,5 @@
-import { LIFT_ICON } from './accessIcons';
 import { Banner } from '../ui';
+import { LIFT_ICON } from './accessIcons';
 
 export function LiftStatusUnavailableBanner() {
   return (

@@ -1,39 +1,31 @@
 import { formatLineName, getLineInfo } from '@alight/core';
 import { View } from 'react-native';
 
-import {
-  createThemedStyles,
-  getContrastingTextColor,
-  getLineStrokeColor,
-  radius,
-  spacing,
-  useTheme,
-} from '../theme';
+import { createThemedStyles, getLineBadgeColors, radius, spacing, useTheme } from '../theme';
 import { Text } from '../ui';
 import { ModeIcon } from './ModeIcon';
 
 export function LineBadge({ lineId }: { lineId: string }) {
   const styles = useStyles();
   const { isDark } = useTheme();
-  const { name, mode, colour } = getLineInfo(lineId);
-  const textColor = getContrastingTextColor(colour);
+  const { name, mode } = getLineInfo(lineId);
+  const { background, foreground, isOutlinedInDark } = getLineBadgeColors(lineId);
   // Bus routes share one colour, as do National Rail operators.
   const hasModeIcon = mode === 'bus' || mode === 'national-rail';
-  const hasLowContrast = getLineStrokeColor(lineId, colour, isDark) !== colour;
 
   return (
     <View
       style={[
         styles.badge,
-        { backgroundColor: colour, borderColor: colour },
-        hasLowContrast && styles.outlined,
+        { backgroundColor: background, borderColor: background },
+        isDark && isOutlinedInDark && styles.outlined,
       ]}
     >
-      {hasModeIcon && <ModeIcon mode={mode} size={13} color={textColor} />}
+      {hasModeIcon && <ModeIcon mode={mode} size={13} color={foreground} />}
       <Text
         variant="badge"
         accessibilityLabel={formatLineName(lineId)}
-        style={[styles.name, { color: textColor }]}
+        style={[styles.name, { color: foreground }]}
       >
         {name}
       </Text>

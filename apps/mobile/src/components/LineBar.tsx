@@ -1,11 +1,10 @@
-import { getLineInfo } from '@alight/core';
 import { StyleSheet, View } from 'react-native';
 
 import { getLineStrokeColor, radius, useTheme } from '../theme';
 
 /** A row's leading stroke in its line's colour. */
 export function LineBar({ lineId }: { lineId: string }) {
-  const backgroundColor = getLineStrokeColor(lineId, getLineInfo(lineId).colour, useTheme().isDark);
+  const backgroundColor = getLineStrokeColor(lineId, useTheme().isDark);
   return <View style={[styles.bar, { backgroundColor }]} />;
 }
 

@@ -9,3 +9,8 @@ export function joinDetails(parts: Part[]): string {
 export function joinSpokenParts(parts: Part[]): string {
   return parts.filter(Boolean).join(', ');
 }
+
+/** Like `joinSpokenParts`, for parts that contain commas. */
+export function joinSpokenSentences(parts: Part[]): string {
+  return parts.filter(Boolean).join('. ');
+}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { spacing, useTheme } from '../../theme';
 import { Text } from '../../ui';
 import { MapLabels } from '../map-labels/MapLabels';
-import { useMinLabelFontSize } from '../map-labels/useMinLabelFontSize';
+import { useMinLabelFontSize } from '../map-labels/mapFontScale';
 import { useMapColors } from '../mapColors';
 import type { MapInsets } from '../pan-zoom/camera';
 import { FrameSvg } from '../pan-zoom/FrameSvg';

@@ -3,7 +3,7 @@ import { Rect } from 'react-native-svg';
 
 import { useTheme } from '../../theme';
 import { MapLabels } from '../map-labels/MapLabels';
-import { useMinLabelFontSize } from '../map-labels/useMinLabelFontSize';
+import { useMinLabelFontSize } from '../map-labels/mapFontScale';
 import type { MapInsets } from '../pan-zoom/camera';
 import { FrameSvg } from '../pan-zoom/FrameSvg';
 import { expandRect } from '../pan-zoom/geometry';

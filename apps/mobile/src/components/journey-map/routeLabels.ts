@@ -1,14 +1,21 @@
 import {
-  isClearOf,
+  LABEL_LINE_HEIGHT_RATIO,
   listLabelAlternatives,
   placeLabels,
-  sortByObstruction,
   type MapLabel,
 } from '../map-labels/labelPlacement';
 import type { MapInsets } from '../pan-zoom/camera';
-import { containsPoint, createSquare, getDistance, samplePolyline } from '../pan-zoom/geometry';
+import {
+  containsPoint,
+  containsRect,
+  expandRect,
+  getDistance,
+  intersectsEdge,
+  intersectsRect,
+  listEdges,
+} from '../pan-zoom/geometry';
 import { projectToFrame, type MapFrame } from '../pan-zoom/mapFrame';
-import type { RouteShape, RouteStop } from './routeShape';
+import { listLegEndsByPriority, type RouteShape, type RouteStop } from './routeShape';
 
 interface RouteLabelOptions {
   frame: MapFrame;
@@ -20,9 +27,45 @@ interface RouteLabelOptions {
   secondarySpacing: number;
 }
 
-const LEG_END = { offset: 13, spacing: 28, fontSizeIncrease: 2 };
-const SECONDARY_OFFSET = 8;
-const ROUTE_SAMPLE = { interval: 8, size: 8 };
+const LABEL_METRICS = {
+  strong: { offset: 13, fontSizeIncrease: 2 },
+  muted: { offset: 8, fontSizeIncrease: 0 },
+};
+const LEG_END_SPACING = 28;
+const ROUTE_CLEARANCE = 4;
+const LABEL_GAP = 2;
+// An upper estimate for bold system fonts, as a ratio of the font size.
+const CHARACTER_WIDTH_RATIO = 0.6;
+const MAX_LINE_LENGTH = 14;
+const OFF_SCREEN_COST = 1000;
+
+/** Breaks a long name at the space nearest its middle. */
+function wrapName(name: string): string[] {
+  const spaceIndexes = [...name.matchAll(/ /g)].map(({ index }) => index);
+  const getImbalance = (index: number) => Math.abs(index - name.length / 2);
+  const [breakIndex] = spaceIndexes.sort(
+    (first, second) => getImbalance(first) - getImbalance(second),
+  );
+  if (name.length <= MAX_LINE_LENGTH || breakIndex === undefined) return [name];
+  return [name.slice(0, breakIndex), name.slice(breakIndex + 1)];
+}
+
+function listStopLabels(
+  { id, name, point }: RouteStop,
+  emphasis: keyof typeof LABEL_METRICS,
+  minFontSize: number,
+): MapLabel[] {
+  const { offset, fontSizeIncrease } = LABEL_METRICS[emphasis];
+  const fontSize = minFontSize + fontSizeIncrease;
+  const lines = wrapName(name);
+  const box = {
+    ...point,
+    width: Math.max(...lines.map(({ length }) => length)) * fontSize * CHARACTER_WIDTH_RATIO,
+    height: lines.length * fontSize * LABEL_LINE_HEIGHT_RATIO,
+  };
+  const label: MapLabel = { id, lines, fontSize, emphasis, box, textAlign: 'left', hasHalo: true };
+  return listLabelAlternatives(label, point, offset);
+}
 
 /** Selects stops with distinct names, at least `spacing` from each other and `labelledStops`. */
 function selectSpacedStops(stops: RouteStop[], spacing: number, labelledStops: RouteStop[] = []) {
@@ -36,50 +79,52 @@ function selectSpacedStops(stops: RouteStop[], spacing: number, labelledStops: R
   return selectedStops.slice(labelledStops.length);
 }
 
+function sortByCost(labels: MapLabel[], getCost: (label: MapLabel) => number): MapLabel[] {
+  return labels
+    .map((label) => ({ label, cost: getCost(label) }))
+    .sort((first, second) => first.cost - second.cost)
+    .map(({ label }) => label);
+}
+
 export function placeRouteLabels(route: RouteShape, options: RouteLabelOptions): MapLabel[] {
   const { frame, insets, minFontSize, secondaryStops, secondarySpacing } = options;
-  const { region, scale, viewportRect } = frame;
+  const { region, viewportRect } = frame;
   const projectStops = (stops: RouteStop[]) =>
     stops
       .filter(({ point }) => containsPoint(region, point))
       .map((stop) => ({ ...stop, point: projectToFrame(stop.point, frame) }));
 
-  const routeBoxes = route.strokes
-    .flatMap(({ points }) => samplePolyline(points, ROUTE_SAMPLE.interval / scale))
-    .filter((point) => containsPoint(region, point))
-    .map((point) => createSquare(projectToFrame(point, frame), ROUTE_SAMPLE.size));
+  const routeEdges = route.strokes.flatMap(({ points }) =>
+    listEdges(points.map((point) => projectToFrame(point, frame))),
+  );
   const visibleRect = {
     ...viewportRect,
     y: viewportRect.y + insets.top,
     height: viewportRect.height - insets.top - insets.bottom,
   };
+  const isVisible = ({ box }: MapLabel) => containsRect(visibleRect, box);
+  const clippingRect = expandRect(viewportRect, 2 * LABEL_METRICS.muted.offset);
+  const isClipped = (label: MapLabel) =>
+    !isVisible(label) && intersectsRect(clippingRect, label.box);
 
-  // The destination moves to the front, so that it and the origin have priority over transfers.
-  const legEnds = selectSpacedStops(
-    projectStops([...route.legEnds.slice(-1), ...route.legEnds]),
-    LEG_END.spacing,
-  );
+  function countCoveredEdges({ box }: MapLabel): number {
+    const paddedBox = expandRect(box, ROUTE_CLEARANCE);
+    return routeEdges.filter((edge) => intersectsEdge(paddedBox, edge)).length;
+  }
+
+  const isClear = (label: MapLabel) => !isClipped(label) && countCoveredEdges(label) === 0;
+  const getCost = (label: MapLabel) =>
+    countCoveredEdges(label) + (isVisible(label) ? 0 : OFF_SCREEN_COST);
+
+  const endpointNames = [route.legEnds[0]?.name, route.legEnds.at(-1)?.name];
+  const legEnds = selectSpacedStops(projectStops(listLegEndsByPriority(route)), LEG_END_SPACING);
   const legEndCandidates = legEnds.map((stop) => {
-    const fontSize = minFontSize + LEG_END.fontSizeIncrease;
-    const alternatives = listLabelAlternatives({
-      ...stop,
-      fontSize,
-      offset: LEG_END.offset,
-      emphasis: 'strong',
-    });
-    return sortByObstruction(alternatives, routeBoxes, visibleRect);
+    const labels = listStopLabels(stop, 'strong', minFontSize);
+    return endpointNames.includes(stop.name) ? sortByCost(labels, getCost) : labels.filter(isClear);
   });
-  const secondaryCandidates = selectSpacedStops(
-    projectStops(secondaryStops),
-    secondarySpacing,
-    legEnds,
-  ).map((stop) =>
-    listLabelAlternatives({
-      ...stop,
-      fontSize: minFontSize,
-      offset: SECONDARY_OFFSET,
-      emphasis: 'muted',
-    }).filter(({ box }) => isClearOf(box, routeBoxes)),
+  const spacedStops = selectSpacedStops(projectStops(secondaryStops), secondarySpacing, legEnds);
+  const secondaryCandidates = spacedStops.map((stop) =>
+    listStopLabels(stop, 'muted', minFontSize).filter(isClear),
   );
-  return placeLabels([...legEndCandidates, ...secondaryCandidates]);
+  return placeLabels([...legEndCandidates, ...secondaryCandidates], LABEL_GAP);
 }

@@ -6,8 +6,8 @@ import { LABEL_LINE_HEIGHT_RATIO, type MapLabel } from './labelPlacement';
 
 interface MapLabelsProps {
   labels: MapLabel[];
-  /** Set where labels can cross lines: a `#RRGGBB` colour, drawn translucent behind the text. */
-  haloColor?: string;
+  /** A `#RRGGBB` colour, drawn translucent behind each label that has a halo. */
+  haloColor: string;
 }
 
 const HALO_ALPHA = 'D9';
@@ -37,13 +37,18 @@ function getLabelStyle({ box, lines, fontSize, textAlign }: MapLabel): TextStyle
  */
 export const MapLabels = memo(function MapLabels({ labels, haloColor }: MapLabelsProps) {
   const styles = useStyles();
-  const haloStyle = haloColor !== undefined && { backgroundColor: haloColor + HALO_ALPHA };
+  const haloStyle = { backgroundColor: haloColor + HALO_ALPHA };
   return labels.map((label) => (
     <Text
       key={label.id}
       testID={`map-label-${label.id}`}
       allowFontScaling={false}
-      style={[styles.label, styles[label.emphasis], haloStyle, getLabelStyle(label)]}
+      style={[
+        styles.label,
+        styles[label.emphasis],
+        label.hasHalo && haloStyle,
+        getLabelStyle(label),
+      ]}
     >
       {label.lines.join('\n')}
     </Text>

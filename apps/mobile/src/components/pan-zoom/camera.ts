@@ -108,18 +108,33 @@ export function zoomCamera(
   return clampCamera(alignCamera(convertToMapPoint(focalPoint, camera), focalPoint, scale), limits);
 }
 
+function getVisibleRect({ viewport, insets }: CameraLimits): Rect {
+  const height = viewport.height - insets.top - insets.bottom;
+  return { x: 0, y: insets.top, width: viewport.width, height };
+}
+
+/** Keeps the map point at the centre of the view, and the scale's ratio to `maxScale`. */
+export function convertCamera(
+  camera: Camera,
+  fromLimits: CameraLimits,
+  toLimits: CameraLimits,
+): Camera {
+  const mapPoint = convertToMapPoint(getCenter(getVisibleRect(fromLimits)), camera);
+  const scale = camera.scale * (toLimits.maxScale / fromLimits.maxScale);
+  return clampCamera(alignCamera(mapPoint, getCenter(getVisibleRect(toLimits)), scale), toLimits);
+}
+
 export function getFocusCamera(focus: CameraFocus, limits: CameraLimits, currentScale = 0): Camera {
-  const { viewport, insets } = limits;
-  const visibleHeight = viewport.height - insets.top - insets.bottom;
-  const screenCenter = { x: viewport.width / 2, y: insets.top + visibleHeight / 2 };
+  const visibleRect = getVisibleRect(limits);
+  const screenCenter = getCenter(visibleRect);
   if ('point' in focus) {
     const scale = Math.max(currentScale, focus.minScale);
     return clampCamera(alignCamera(focus.point, screenCenter, scale), limits);
   }
   const scale = Math.min(
     focus.maxScale,
-    Math.max(MIN_FIT_LENGTH, viewport.width - 2 * FIT_PADDING.horizontal) / focus.bounds.width,
-    Math.max(MIN_FIT_LENGTH, visibleHeight - 2 * FIT_PADDING.vertical) / focus.bounds.height,
+    Math.max(MIN_FIT_LENGTH, visibleRect.width - 2 * FIT_PADDING.horizontal) / focus.bounds.width,
+    Math.max(MIN_FIT_LENGTH, visibleRect.height - 2 * FIT_PADDING.vertical) / focus.bounds.height,
   );
   return clampCamera(alignCamera(getCenter(focus.bounds), screenCenter, scale), limits);
 }

@@ -10,6 +10,11 @@ export interface Size {
 
 export type Rect = Point & Size;
 
+export interface Edge {
+  start: Point;
+  end: Point;
+}
+
 export function getDistance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
@@ -18,14 +23,21 @@ export function interpolatePoint(from: Point, to: Point, fraction: number): Poin
   return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
 }
 
-/** `points` must not be empty. */
-export function getNearestPoint(points: readonly Point[], target: Point): Point {
-  return points.reduce((nearest, point) =>
-    getDistance(point, target) < getDistance(nearest, target) ? point : nearest,
+/** `items` must not be empty. Of equal items, returns the first. */
+export function getNearest<Item>(
+  items: readonly Item[],
+  measureDistance: (item: Item) => number,
+): Item {
+  return items.reduce((nearest, item) =>
+    measureDistance(item) < measureDistance(nearest) ? item : nearest,
   );
 }
 
-export function getNearestPointOnSegment(point: Point, start: Point, end: Point): Point {
+export function getNearestPoint(points: readonly Point[], target: Point): Point {
+  return getNearest(points, (point) => getDistance(point, target));
+}
+
+export function getNearestPointOnEdge({ start, end }: Edge, point: Point): Point {
   const deltaX = end.x - start.x;
   const deltaY = end.y - start.y;
   const squaredLength = deltaX * deltaX + deltaY * deltaY;
@@ -34,19 +46,12 @@ export function getNearestPointOnSegment(point: Point, start: Point, end: Point)
   return interpolatePoint(start, end, Math.min(1, Math.max(0, fraction)));
 }
 
-/** Returns points at every `interval` along `polyline`, starting with its first. */
-export function samplePolyline(polyline: readonly Point[], interval: number): Point[] {
-  const samples: Point[] = [];
-  let offset = 0;
-  polyline.forEach((start, index) => {
-    const end = polyline[index + 1] ?? start;
-    const length = getDistance(start, end);
-    for (; offset < length; offset += interval) {
-      samples.push(interpolatePoint(start, end, offset / length));
-    }
-    offset -= length;
-  });
-  return samples;
+export function listEdges(polyline: readonly Point[]): Edge[] {
+  return polyline.slice(1).map((end, index) => ({ start: polyline[index] ?? end, end }));
+}
+
+export function getMidpoint({ start, end }: Edge): Point {
+  return interpolatePoint(start, end, 0.5);
 }
 
 export function getCenter(rect: Rect): Point {
@@ -95,4 +100,14 @@ export function intersectsRect(first: Rect, second: Rect): boolean {
     first.y < second.y + second.height &&
     second.y < first.y + first.height
   );
+}
+
+export function intersectsEdge({ x, y, width, height }: Rect, { start, end }: Edge): boolean {
+  if (Math.max(start.x, end.x) < x || Math.min(start.x, end.x) > x + width) return false;
+  if (Math.max(start.y, end.y) < y || Math.min(start.y, end.y) > y + height) return false;
+
+  // The edge's normal is the only other axis that can separate the two.
+  const normal = { x: end.y - start.y, y: start.x - end.x };
+  const centerOffset = (x + width / 2 - start.x) * normal.x + (y + height / 2 - start.y) * normal.y;
+  return 2 * Math.abs(centerOffset) <= width * Math.abs(normal.x) + height * Math.abs(normal.y);
 }

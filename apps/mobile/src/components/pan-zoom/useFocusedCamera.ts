@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Dimensions, type LayoutChangeEvent } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { motion } from '../../theme';
-import { getFocusCamera, panCamera, type CameraFocus, type CameraLimits } from './camera';
+import { convertCamera, getFocusCamera, type CameraFocus, type CameraLimits } from './camera';
 import type { Size } from './geometry';
 import { useCamera } from './useCamera';
 
@@ -37,24 +37,30 @@ export function useFocusedCamera(
 
   const handleFocusChange = useEffectEvent(resetCamera);
   useEffect(() => handleFocusChange(), [focus]);
-  useEffect(() => {
-    if (!isMovedByUser.get()) handleFocusChange();
-  }, [isMovedByUser, limits]);
+
+  // A parent can derive its insets from the same layout pass, so a resize applies after both commit.
+  const previousLimitsRef = useRef(limits);
+  const handleLimitsChange = useEffectEvent(() => {
+    const previousLimits = previousLimitsRef.current;
+    previousLimitsRef.current = limits;
+    const isFollowingFocus = focus !== null && !isMovedByUser.get();
+    const isResized = viewport !== previousLimits.viewport || maxScale !== previousLimits.maxScale;
+    if (isResized) {
+      const camera = convertCamera(controller.getCamera(), previousLimits, limits);
+      controller.replaceCamera(
+        isFollowingFocus ? getFocusCamera(focus, limits, camera.scale) : camera,
+      );
+    } else if (isFollowingFocus) {
+      resetCamera();
+    }
+  });
+  useLayoutEffect(() => handleLimitsChange(), [limits]);
 
   function measureViewport({ nativeEvent }: LayoutChangeEvent) {
     const { width, height } = nativeEvent.layout;
-    const centerOffset = { x: (width - viewport.width) / 2, y: (height - viewport.height) / 2 };
     const isHidden = width === 0 || height === 0;
-    if (isHidden || (centerOffset.x === 0 && centerOffset.y === 0)) return;
-
-    const nextLimits = { ...limits, viewport: { width, height } };
-    const camera = controller.getCamera();
-    setViewport(nextLimits.viewport);
-    controller.replaceCamera(
-      focus && !isMovedByUser.get()
-        ? getFocusCamera(focus, nextLimits, camera.scale)
-        : panCamera(camera, centerOffset, nextLimits),
-    );
+    const isUnchanged = width === viewport.width && height === viewport.height;
+    if (!isHidden && !isUnchanged) setViewport({ width, height });
   }
 
   return { controller, limits, drawnCamera, resetCamera, measureViewport };

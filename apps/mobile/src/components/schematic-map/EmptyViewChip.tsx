@@ -1,8 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { FontScaleLimit, spacing } from '../../theme';
 import { Chip } from '../../ui';
-import { containsPoint, expandRect, getCenter, getDistance } from '../pan-zoom/geometry';
+import { MAX_MAP_FONT_SCALE } from '../map-labels/mapFontScale';
+import {
+  containsPoint,
+  expandRect,
+  getCenter,
+  getDistance,
+  getNearest,
+} from '../pan-zoom/geometry';
 import { getViewportRegion, type MapFrame } from '../pan-zoom/mapFrame';
 import type { LayoutStation } from './layout';
 
@@ -25,14 +32,17 @@ export function EmptyViewChip({ frame, stations, onPress }: EmptyViewChipProps) 
   if (stations.some(({ position }) => containsPoint(region, position))) return null;
 
   const center = getCenter(region);
-  const { id, name } = stations.reduce((closest, station) =>
-    getDistance(station.position, center) < getDistance(closest.position, center)
-      ? station
-      : closest,
-  );
+  const { id, name } = getNearest(stations, ({ position }) => getDistance(position, center));
   return (
     <View style={styles.overlay}>
-      <Chip variant="floating" icon="map-pin" label={`Show ${name}`} onPress={() => onPress(id)} />
+      <FontScaleLimit maxFontScale={MAX_MAP_FONT_SCALE}>
+        <Chip
+          variant="floating"
+          icon="map-pin"
+          label={`Show ${name}`}
+          onPress={() => onPress(id)}
+        />
+      </FontScaleLimit>
     </View>
   );
 }

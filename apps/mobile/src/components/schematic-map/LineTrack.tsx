@@ -1,4 +1,3 @@
-import { getLineInfo } from '@alight/core';
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
 
@@ -25,7 +24,7 @@ export const LineTrack = memo(function LineTrack({
   magnification,
 }: LineTrackProps) {
   const { colors, isDark } = useTheme();
-  const color = getLineStrokeColor(line.id, getLineInfo(line.id).colour, isDark);
+  const color = getLineStrokeColor(line.id, isDark);
   // A magnified casing would erase the neighbouring line, and a magnified stripe would blur.
   const isDetailed = magnification === 1 && openPath !== '';
   return (

@@ -2,17 +2,18 @@ import { memo, useImperativeHandle, useMemo, type Ref } from 'react';
 
 import { useTheme } from '../../theme';
 import { MapLabels } from '../map-labels/MapLabels';
-import { useMinLabelFontSize } from '../map-labels/useMinLabelFontSize';
+import { useMinLabelFontSize } from '../map-labels/mapFontScale';
 import type { Point } from '../pan-zoom/geometry';
 import type { MapFrame } from '../pan-zoom/mapFrame';
 import { SelectionMarker } from '../pan-zoom/SelectionMarker';
 import { placeBadges, type MapTarget } from './badgePlacement';
 import { findTapTarget } from './hitTest';
-import { LAYOUT_STYLE, type LayoutStation } from './layout';
+import type { LayoutStation } from './layout';
 import { MapBadges } from './MapBadges';
 import type { LineDisruption, StationBadgeKind } from './mapStatus';
+import { getLabelledMarkerPoint } from './markerGeometry';
 import { getMarkerRadius } from './schematicMetrics';
-import { getLabelledMarkerPoint, placeStationLabels } from './stationLabels';
+import { placeStationLabels } from './stationLabels';
 
 export interface NetworkAnnotationsHandle {
   findTarget(mapPoint: Point): MapTarget | undefined;
@@ -54,7 +55,6 @@ export const NetworkAnnotations = memo(function NetworkAnnotations({
   }));
 
   const selectedStation = stations.find(({ id }) => id === selectedStationId);
-  const areLabelsEnlarged = minFontSize > LAYOUT_STYLE.fontSize * frame.scale;
   return (
     <>
       {selectedStation && (
@@ -64,7 +64,7 @@ export const NetworkAnnotations = memo(function NetworkAnnotations({
           radius={getMarkerRadius(selectedStation, frame.scale, true) * frame.scale}
         />
       )}
-      <MapLabels labels={labels} haloColor={areLabelsEnlarged ? colors.background : undefined} />
+      <MapLabels labels={labels} haloColor={colors.background} />
       <MapBadges badges={badges} />
     </>
   );

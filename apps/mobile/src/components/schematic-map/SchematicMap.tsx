@@ -2,6 +2,7 @@ import type { NetworkStatus } from '@alight/core';
 import { memo, useCallback, useMemo, useRef } from 'react';
 
 import { useTheme } from '../../theme';
+import { useMapFontScale } from '../map-labels/mapFontScale';
 import type { CameraFocus, MapInsets } from '../pan-zoom/camera';
 import { expandRect, type Point } from '../pan-zoom/geometry';
 import { PanZoomView } from '../pan-zoom/PanZoomView';
@@ -41,6 +42,8 @@ export const SchematicMap = memo(function SchematicMap({
   onTap,
 }: SchematicMapProps) {
   const { colors } = useTheme();
+  // Larger labels need proportionally more room between stations.
+  const fontScale = useMapFontScale();
   const annotationsRef = useRef<NetworkAnnotationsHandle>(null);
   const stations = useMemo(() => listVisibleStations(isStepFreeMode), [isStepFreeMode]);
   const { lineDisruptions, closedSegments, stationBadgeKinds } = useMapStatus(
@@ -59,8 +62,8 @@ export const SchematicMap = memo(function SchematicMap({
       accessibilityLabel={`Line map of ${stations.length} ${stationKind}. The Stations A to Z button lists them.`}
       backgroundColor={colors.background}
       bounds={BOUNDS}
-      minScale={MIN_SCALE}
-      maxScale={MAX_SCHEMATIC_SCALE}
+      minScale={MIN_SCALE * fontScale}
+      maxScale={MAX_SCHEMATIC_SCALE * fontScale}
       insets={insets}
       focus={focus}
       onTap={handleTap}

@@ -1,4 +1,3 @@
-import { getLineInfo } from '@alight/core';
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
 
@@ -28,7 +27,7 @@ export const StationMarkers = memo(function StationMarkers({
 
   function getRingColor({ isInterchange, lineIds: [lineId] }: LayoutStation): string {
     if (isInterchange || lineId === undefined) return colors.textPrimary;
-    return getLineStrokeColor(lineId, getLineInfo(lineId).colour, isDark);
+    return getLineStrokeColor(lineId, isDark);
   }
 
   return (

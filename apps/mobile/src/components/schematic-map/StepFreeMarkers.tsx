@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 
 import { useTheme } from '../../theme';
-import { interpolatePoint } from '../pan-zoom/geometry';
+import { getMidpoint } from '../pan-zoom/geometry';
 import { formatPolylinePath } from '../pan-zoom/svgPaths';
 import type { MarkerShape } from './layout';
 import { MarkerShapes } from './MarkerShapes';
@@ -23,9 +23,7 @@ export function StepFreeMarkers({ level, markers, hasSymbol }: StepFreeMarkersPr
   const { colors } = useTheme();
   const symbolPath = markers
     .flatMap(({ shapes }) => shapes)
-    .map(
-      ({ start, end }) => formatPolylinePath([interpolatePoint(start, end, 0.5)]) + WHEELCHAIR_PATH,
-    )
+    .map((shape) => formatPolylinePath([getMidpoint(shape)]) + WHEELCHAIR_PATH)
     .join('');
   return (
     <>

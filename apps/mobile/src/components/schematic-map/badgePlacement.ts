@@ -7,21 +7,22 @@ import {
   createSquare,
   expandRect,
   getDistance,
+  getMidpoint,
   getNearestPoint,
-  interpolatePoint,
+  listEdges,
   type Point,
   type Rect,
 } from '../pan-zoom/geometry';
 import { projectToFrame, type MapFrame } from '../pan-zoom/mapFrame';
-import type { LayoutSegment, LayoutStation } from './layout';
+import type { LayoutStation } from './layout';
 import type { LineDisruption, StationBadgeKind } from './mapStatus';
+import { getLabelledMarkerPoint, listMarkerBoxes } from './markerGeometry';
 import {
   FULL_DETAIL_SCALE,
   getMarkerRadius,
   isProminentAtScale,
   MIN_SYMBOL_SCALE,
 } from './schematicMetrics';
-import { getLabelledMarkerPoint, listMarkerBoxes } from './stationLabels';
 
 export type MapTarget = { type: 'station' | 'line'; id: string };
 
@@ -88,10 +89,6 @@ function placeStationBadges(options: BadgeOptions): MapBadge[] {
   });
 }
 
-function listStraightMidpoints({ points }: LayoutSegment): Point[] {
-  return points.slice(1).map((end, index) => interpolatePoint(points[index] ?? end, end, 0.5));
-}
-
 /** The candidate nearest the centre of each grid cell, unless another cell's is too close to it. */
 function selectGridPoints(candidates: Point[], scale: number): Point[] {
   const cellSize = LINE_BADGE_CELL_POINTS / scale;
@@ -120,7 +117,7 @@ function placeLineBadges(
   const getBox = (point: Point) =>
     createSquare(projectToFrame(point, frame), getBadgeSize('line', frame));
   const candidates = segments
-    .flatMap(listStraightMidpoints)
+    .flatMap(({ points }) => listEdges(points).map(getMidpoint))
     .filter((point) => containsPoint(frame.region, point) && isClearOf(getBox(point), obstacles));
   const points = selectGridPoints(candidates, frame.scale);
 

@@ -3,7 +3,7 @@ import { getCenter, getDistance, type Point, type Rect } from '../pan-zoom/geome
 import { projectToFrame, type MapFrame } from '../pan-zoom/mapFrame';
 import type { MapBadge, MapTarget } from './badgePlacement';
 import type { LayoutStation } from './layout';
-import { getNearestMarkerPoint } from './stationLabels';
+import { getNearestMarkerPoint } from './markerGeometry';
 
 // Half of a 44 pt touch target.
 const TAP_RADIUS_POINTS = 22;

@@ -1,12 +1,9 @@
 import layoutJson from '../../../../../data/layout.json';
 import type { MapLabel } from '../map-labels/labelPlacement';
-import type { Point, Rect } from '../pan-zoom/geometry';
+import type { Edge, Point, Rect } from '../pan-zoom/geometry';
 
 /** A capsule around the line from `start` to `end`; a circle if they are equal. */
-export interface MarkerShape {
-  start: Point;
-  end: Point;
-}
+export type MarkerShape = Edge;
 
 export interface LayoutStation {
   id: string;

@@ -1,4 +1,4 @@
-import { getDistance } from '../pan-zoom/geometry';
+import { getDistance, getNearest } from '../pan-zoom/geometry';
 import type { LayoutLine, LayoutSegment } from './layout';
 
 function findOtherEnd(segment: LayoutSegment, stationId: string): string | undefined {
@@ -32,9 +32,10 @@ function selectConnectedTrack(line: LayoutLine, segment: LayoutSegment, section:
         .flatMap((other) => (other === segment ? [] : other.points))
         .flatMap((otherPoint) => points.map((point) => getDistance(point, otherPoint))),
     );
-  return line.segments
-    .filter((track) => findOtherEnd(track, segment.fromStationId) === segment.toStationId)
-    .reduce((best, track) => (getGap(track) < getGap(best) ? track : best));
+  const tracks = line.segments.filter(
+    (track) => findOtherEnd(track, segment.fromStationId) === segment.toStationId,
+  );
+  return getNearest(tracks, getGap);
 }
 
 /**

@@ -1,18 +1,24 @@
-import { isClearOf, placeLabels, type MapLabel } from '../map-labels/labelPlacement';
+import {
+  isClearOf,
+  listLabelAlternatives,
+  placeLabels,
+  type MapLabel,
+} from '../map-labels/labelPlacement';
 import {
   containsPoint,
-  createSquare,
+  expandRect,
   getCenter,
   getDistance,
-  getNearestPoint,
-  getNearestPointOnSegment,
   interpolatePoint,
-  type Point,
+  intersectsEdge,
+  listEdges,
+  type Edge,
   type Rect,
 } from '../pan-zoom/geometry';
 import { projectToFrame, type MapFrame } from '../pan-zoom/mapFrame';
-import { LAYOUT_STYLE, type LayoutStation } from './layout';
-import { getMarkerRadius, isProminentAtScale } from './schematicMetrics';
+import { LAYOUT_LINES, LAYOUT_STYLE, listDrawnSegments, type LayoutStation } from './layout';
+import { getLabelledMarkerPoint, getNearestMarkerPoint, listMarkerBoxes } from './markerGeometry';
+import { getMagnification, getMarkerRadius, isProminentAtScale } from './schematicMetrics';
 
 interface LabelOptions {
   frame: MapFrame;
@@ -21,28 +27,29 @@ interface LabelOptions {
   selectedStationId?: string;
 }
 
-const MAX_LABEL_FONT_SIZE = 19;
+/** In points from the frame's top left. */
+interface Obstacles {
+  trackEdges: Edge[];
+  markers: { stationId: string; boxes: Rect[] }[];
+}
+
+const TRACK_EDGES = LAYOUT_LINES.flatMap(listDrawnSegments).flatMap(({ points }) =>
+  listEdges(points),
+);
+// Zooming in enlarges a label up to this multiple of `minFontSize`.
+const MAX_FONT_SIZE_RATIO = 1.75;
+// An enlarged label keeps this multiple of its font size from other labels and stations.
+const GAP_RATIO = 0.4;
+const MARKER_GAP_POINTS = 3;
+// A hub orients the reader, so it is named even where its label must cross a line.
+const MIN_HUB_LINE_COUNT = 4;
 const ANCHOR_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 // A label whose middle is within this many map units of its marker's is level with the marker.
 const LEVEL_TOLERANCE = 4;
 
 function getLabelFontSize(scale: number, minFontSize: number): number {
-  return Math.max(minFontSize, Math.min(MAX_LABEL_FONT_SIZE, LAYOUT_STYLE.fontSize * scale));
-}
-
-/** The point on the centre line of the station's marker that is nearest to `point`. */
-export function getNearestMarkerPoint({ shapes }: LayoutStation, point: Point): Point {
-  return getNearestPoint(
-    shapes.map(({ start, end }) => getNearestPointOnSegment(point, start, end)),
-    point,
-  );
-}
-
-/** The centre of the part of the marker that is beside the station's name. */
-export function getLabelledMarkerPoint(station: LayoutStation): Point {
-  const labelCenter = getCenter(station.label.box);
-  const shapeCenters = station.shapes.map(({ start, end }) => interpolatePoint(start, end, 0.5));
-  return getNearestPoint(shapeCenters, labelCenter);
+  const maxFontSize = minFontSize * MAX_FONT_SIZE_RATIO;
+  return Math.max(minFontSize, Math.min(maxFontSize, LAYOUT_STYLE.fontSize * scale));
 }
 
 /** Resizes the layout's label about its edge nearest the marker, so that it grows outwards. */
@@ -71,34 +78,87 @@ function createStationLabel(station: LayoutStation, options: LabelOptions): MapL
     fontSize,
     textAlign,
     emphasis: isSelected ? 'strong' : 'normal',
+    hasHalo: false,
     box: { x: anchor.x - width * fractionX, y: anchor.y - height * fractionY, width, height },
   };
 }
 
-/** Squares inside the marker's round ends: a corner label may enter the square around them. */
-export function listMarkerBoxes(station: LayoutStation, frame: MapFrame): Rect[] {
-  return station.shapes
-    .flatMap(({ start, end }) => (getDistance(start, end) === 0 ? [start] : [start, end]))
-    .map((point) => createSquare(projectToFrame(point, frame), station.radius * frame.scale));
+function isHub({ label, lineIds }: LayoutStation): boolean {
+  return label.priority === 1 && lineIds.length >= MIN_HUB_LINE_COUNT;
+}
+
+function getObstacles(stations: LayoutStation[], frame: MapFrame): Obstacles {
+  return {
+    trackEdges: TRACK_EDGES.filter((edge) => intersectsEdge(frame.region, edge)).map(
+      ({ start, end }) => ({
+        start: projectToFrame(start, frame),
+        end: projectToFrame(end, frame),
+      }),
+    ),
+    markers: stations.map((station) => ({
+      stationId: station.id,
+      boxes: listMarkerBoxes(station, frame),
+    })),
+  };
+}
+
+/** The positions at which an enlarged label covers no track, the layout's own first. */
+function listClearLabels(
+  station: LayoutStation,
+  options: LabelOptions,
+  { trackEdges, markers }: Obstacles,
+): MapLabel[] {
+  const { frame, isStepFreeMode } = options;
+  const label = createStationLabel(station, options);
+  const point = projectToFrame(getLabelledMarkerPoint(station), frame);
+  const offset =
+    getMarkerRadius(station, frame.scale, isStepFreeMode) * frame.scale + MARKER_GAP_POINTS;
+
+  const searchRect = expandRect(
+    label.box,
+    label.box.width + 4 * offset,
+    label.box.height + 4 * offset,
+  );
+  const nearbyEdges = trackEdges.filter((edge) => intersectsEdge(searchRect, edge));
+  const nearbyMarkerBoxes = markers
+    .filter(({ stationId, boxes }) => stationId !== station.id && !isClearOf(searchRect, boxes))
+    .flatMap(({ boxes }) => boxes);
+
+  const trackRadius = (LAYOUT_STYLE.lineWidth / 2) * frame.scale * getMagnification(frame.scale);
+  return [label, ...listLabelAlternatives(label, point, offset)].filter(({ box, fontSize }) => {
+    const paddedBox = expandRect(box, trackRadius);
+    return (
+      !nearbyEdges.some((edge) => intersectsEdge(paddedBox, edge)) &&
+      isClearOf(expandRect(box, fontSize * GAP_RATIO, 0), nearbyMarkerBoxes)
+    );
+  });
 }
 
 /**
- * `stations` must be ordered most important first. No label covers another or a prominent marker.
+ * `stations` must be ordered most important first. The layout has room for every label at its own
+ * size. A label that `minFontSize` enlarges moves to where it fits. If it fits nowhere, it is omitted,
+ * except for a hub and the selected station.
  */
 export function placeStationLabels(stations: LayoutStation[], options: LabelOptions): MapLabel[] {
-  const { frame, selectedStationId } = options;
+  const { frame, minFontSize, selectedStationId } = options;
   const stationsInFrame = stations.filter(({ position }) => containsPoint(frame.region, position));
+  if (minFontSize <= LAYOUT_STYLE.fontSize * frame.scale)
+    return stationsInFrame.map((station) => createStationLabel(station, options));
+
   const prominentStations = stationsInFrame.filter((station) =>
     isProminentAtScale(station, frame.scale),
   );
-  const markerBoxes = prominentStations.flatMap((station) => listMarkerBoxes(station, frame));
-
-  const selectedLabels = stationsInFrame
-    .filter(({ id }) => id === selectedStationId)
-    .map((station) => createStationLabel(station, options));
-  const otherLabels = prominentStations
-    .filter(({ id }) => id !== selectedStationId)
-    .map((station) => createStationLabel(station, options))
-    .filter(({ box }) => isClearOf(box, markerBoxes));
-  return placeLabels([...selectedLabels, ...otherLabels].map((label) => [label]));
+  const obstacles = getObstacles(prominentStations, frame);
+  const isSelected = ({ id }: LayoutStation) => id === selectedStationId;
+  const candidates = [
+    ...stationsInFrame.filter(isSelected),
+    ...prominentStations.filter((station) => !isSelected(station)),
+  ].map((station) => {
+    const clearLabels = listClearLabels(station, options, obstacles);
+    const isRequired = isSelected(station) || isHub(station);
+    return isRequired
+      ? [...clearLabels, { ...createStationLabel(station, options), hasHalo: true }]
+      : clearLabels;
+  });
+  return placeLabels(candidates, minFontSize * GAP_RATIO);
 }

@@ -4,6 +4,7 @@ import {
   listNearestStepFreeStations,
   MAX_STATUS_AGE_MS,
   MS_PER_MINUTE,
+  type Busyness,
   type NetworkStatus,
   type Platform,
   type Station,
@@ -50,6 +51,12 @@ export function useStationInfo(station: StationSummary) {
   }, [detail, dataUpdatedAt, station, status, isStatusNewer, nowMs]);
 
   return { info, query };
+}
+
+/** A closed station's typical busyness does not apply. */
+export function getBusyness({ station, notices }: StationInfo): Busyness {
+  const isClosed = notices.some(({ effect }) => effect === 'closed');
+  return isClosed ? 'unknown' : (station.busyness ?? 'unknown');
 }
 
 export function countAccessFaults({ liftOutages, notices }: StationInfo): number {

@@ -1,5 +1,5 @@
 import { useFavouritesStore } from '../../stores/favouritesStore';
-import { IconCircle, ListRow, RowGroup, Section } from '../../ui';
+import { ListRow, RowGroup, Section } from '../../ui';
 import { StopRow } from './StopRow';
 
 export function FavouritesSection({ isVisible }: { isVisible: boolean }) {
@@ -17,7 +17,7 @@ export function FavouritesSection({ isVisible }: { isVisible: boolean }) {
   );
 }
 
-/** The first-use state, which stands below the nearby stops. */
+/** The first-use state, rendered below the nearby stops. */
 export function FavouritesHint() {
   const hasFavourites = useFavouritesStore((state) => state.favourites.length > 0);
   if (hasFavourites) return null;
@@ -26,7 +26,8 @@ export function FavouritesHint() {
     <Section title="Favourites">
       <RowGroup>
         <ListRow
-          leading={<IconCircle icon="star" tone="primary" />}
+          icon="star"
+          iconColor="textSecondary"
           title="No favourites yet"
           subtitle="Tap the star on a station or bus stop to see its departures here."
         />

@@ -1,6 +1,7 @@
 import { getDistanceMeters, type Coordinates } from '@alight/core';
 import { ActivityIndicator, Linking, View } from 'react-native';
 
+import { getNearest } from '../../components/pan-zoom/geometry';
 import { listVisibleStations } from '../../components/schematic-map/visibleStations';
 import { findStation } from '../../data/stations';
 import { useCurrentLocation } from '../../queries/useCurrentLocation';
@@ -9,11 +10,8 @@ import { createThemedStyles, MIN_CONTROL_HEIGHT, radius, shadows, useTheme } fro
 import { IconButton, useToast } from '../../ui';
 
 function getNearestStationId(origin: Coordinates, isStepFreeMode: boolean): string {
-  return listVisibleStations(isStepFreeMode)
-    .flatMap(({ id }) => findStation(id) ?? [])
-    .reduce((nearest, station) =>
-      getDistanceMeters(origin, station) < getDistanceMeters(origin, nearest) ? station : nearest,
-    ).id;
+  const stations = listVisibleStations(isStepFreeMode).flatMap(({ id }) => findStation(id) ?? []);
+  return getNearest(stations, (station) => getDistanceMeters(origin, station)).id;
 }
 
 /** `onLocate` receives the visible map station that is nearest to the phone. */
@@ -63,7 +61,7 @@ export function LocateButton({ onLocate }: { onLocate: (stationId: string) => vo
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  button: { alignSelf: 'flex-end', width: MIN_CONTROL_HEIGHT, height: MIN_CONTROL_HEIGHT },
+  button: { marginLeft: 'auto', width: MIN_CONTROL_HEIGHT, height: MIN_CONTROL_HEIGHT },
   progress: {
     justifyContent: 'center',
     borderRadius: radius.full,

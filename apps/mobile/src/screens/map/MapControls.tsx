@@ -3,6 +3,7 @@ import type { Ref } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { STEP_FREE_ICON } from '../../components/accessIcons';
 import { HiddenHeading } from '../../components/HiddenHeading';
 import { setStepFreeMode, useStepFreeModeStore } from '../../stores/stepFreeModeStore';
 import {
@@ -11,18 +12,23 @@ import {
   radius,
   shadows,
   spacing,
-  useIsLargeText,
+  useTheme,
 } from '../../theme';
-import { Chip, ChipScroller, Icon, IconButton, Pressable, Text } from '../../ui';
+import { Chip, Icon, IconButton, Pressable, Text, WrapRow } from '../../ui';
 import { MapStatusBanner } from './MapStatusBanner';
 import { StatusChip } from './StatusChip';
 
+interface MapControlsProps {
+  searchBarRef: Ref<View>;
+  isSheetOpen: boolean;
+}
+
 /** The search bar, chips and banner that float over the top of the map. */
-export function MapControls({ searchBarRef }: { searchBarRef: Ref<View> }) {
+export function MapControls({ searchBarRef, isSheetOpen }: MapControlsProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  const isLargeText = useIsLargeText();
+  const { isLargeText, isNarrow } = useTheme();
   const isStepFreeMode = useStepFreeModeStore((state) => state.isStepFreeMode);
 
   return (
@@ -49,19 +55,24 @@ export function MapControls({ searchBarRef }: { searchBarRef: Ref<View> }) {
           style={styles.listButton}
         />
       </View>
-      <ChipScroller alwaysBounceHorizontal={false} contentContainerStyle={styles.chips}>
-        <Chip
-          label="Step-free"
-          icon="wheelchair-accessibility"
-          variant="floating"
-          role="switch"
-          accessibilityHint="Shows only step-free stations, and plans step-free journeys"
-          isSelected={isStepFreeMode}
-          onPress={() => setStepFreeMode(!isStepFreeMode)}
-        />
-        <StatusChip />
-      </ChipScroller>
-      <MapStatusBanner />
+      {/* On a small screen, the chips would fill the part of the map that an open sheet leaves. */}
+      {!(isNarrow && isSheetOpen) && (
+        <>
+          <WrapRow style={styles.chips}>
+            <Chip
+              label="Step-free"
+              icon={STEP_FREE_ICON}
+              variant="floating"
+              role="switch"
+              accessibilityHint="Shows only step-free stations, and plans step-free journeys"
+              isSelected={isStepFreeMode}
+              onPress={() => setStepFreeMode(!isStepFreeMode)}
+            />
+            <StatusChip />
+          </WrapRow>
+          <MapStatusBanner isStepFreeMode={isStepFreeMode} />
+        </>
+      )}
     </View>
   );
 }
@@ -71,6 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
+    gap: spacing.sm,
     pointerEvents: 'box-none',
   },
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
@@ -89,11 +101,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   searchText: { flex: 1 },
   listButton: { width: MIN_CONTROL_HEIGHT, height: MIN_CONTROL_HEIGHT },
-  // A scroll view clips its content, so the padding makes room for the chips' shadows.
-  chips: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-  },
+  chips: { pointerEvents: 'box-none' },
 }));

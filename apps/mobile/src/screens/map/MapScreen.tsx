@@ -3,11 +3,12 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_MAP_FONT_SCALE } from '../../components/map-labels/mapFontScale';
 import type { MapTarget } from '../../components/schematic-map/badgePlacement';
 import { SchematicMap } from '../../components/schematic-map/SchematicMap';
 import { useStatus } from '../../queries/useStatus';
 import { useStepFreeModeStore } from '../../stores/stepFreeModeStore';
-import { spacing } from '../../theme';
+import { FontScaleLimit, spacing } from '../../theme';
 import { moveAccessibilityFocus } from '../../ui';
 import { ActiveGuidanceCard } from '../plan/guidance/ActiveGuidanceCard';
 import { LocateButton } from './LocateButton';
@@ -23,10 +24,12 @@ export function MapScreen() {
   const navigation = useNavigation();
   const { data: status } = useStatus();
   const isStepFreeMode = useStepFreeModeStore((state) => state.isStepFreeMode);
-  const { focus, insets, focusedStationId, focusStation, clearFocus } = useMapFocus();
+  const { focus, insets, focusedStationId, focusStation, clearFocus, setPreviewHeight } =
+    useMapFocus();
   const [previewStationId, setPreviewStationId] = useState<string>();
   const [collapsedSheetHeight, setCollapsedSheetHeight] = useState(INITIAL_COLLAPSED_SHEET_HEIGHT);
   const [isNearbyExpanded, setIsNearbyExpanded] = useState(false);
+  const isPreviewOpen = previewStationId !== undefined;
   const previewSheetRef = useRef<BottomSheet>(null);
   const searchBarRef = useRef<View>(null);
 
@@ -79,30 +82,35 @@ export function MapScreen() {
         insets={insets}
         onTap={handleMapTap}
       />
-      <MapControls searchBarRef={searchBarRef} />
-      {previewStationId === undefined ? (
-        <>
+      <FontScaleLimit maxFontScale={MAX_MAP_FONT_SCALE}>
+        <MapControls searchBarRef={searchBarRef} isSheetOpen={isPreviewOpen || isNearbyExpanded} />
+        {!isPreviewOpen && (
           <View
             aria-hidden={isNearbyExpanded}
             style={[styles.bottomControls, { bottom: collapsedSheetHeight }]}
           >
-            <LocateButton onLocate={showNearby} />
-            {isStepFreeMode && <StepFreeLegend />}
+            <View style={styles.legendRow}>
+              {isStepFreeMode && <StepFreeLegend />}
+              <LocateButton onLocate={showNearby} />
+            </View>
             <ActiveGuidanceCard />
           </View>
-          <NearbySheet
-            isExpanded={isNearbyExpanded}
-            onExpansionChange={changeNearbyExpansion}
-            collapsedHeight={collapsedSheetHeight}
-            onCollapsedHeightChange={setCollapsedSheetHeight}
-          />
-        </>
-      ) : (
+        )}
+      </FontScaleLimit>
+      {isPreviewOpen ? (
         <StationPreviewSheet
           key={visitCount}
           sheetRef={previewSheetRef}
           stationId={previewStationId}
+          onHeightChange={setPreviewHeight}
           onClose={closePreview}
+        />
+      ) : (
+        <NearbySheet
+          isExpanded={isNearbyExpanded}
+          onExpansionChange={changeNearbyExpansion}
+          collapsedHeight={collapsedSheetHeight}
+          onCollapsedHeightChange={setCollapsedSheetHeight}
         />
       )}
     </View>
@@ -117,6 +125,14 @@ const styles = StyleSheet.create({
     right: spacing.lg,
     gap: spacing.md,
     paddingBottom: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  // The locate button moves above a legend that fills the row.
+  legendRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'flex-start',
+    gap: spacing.md,
     pointerEvents: 'box-none',
   },
 });

@@ -1,9 +1,10 @@
+import { LIFT_ICON } from '../../components/accessIcons';
 import { useStatusView } from '../../components/useStatusView';
 import { shadows } from '../../theme';
 import { Banner, StaleBanner } from '../../ui';
 
-/** Says how old the status on the map is, when it cannot be refreshed. */
-export function MapStatusBanner() {
+/** Says when the status on the map is old or incomplete. */
+export function MapStatusBanner({ isStepFreeMode }: { isStepFreeMode: boolean }) {
   const { status, isStale, isOffline } = useStatusView();
 
   if (status && isStale) {
@@ -11,12 +12,23 @@ export function MapStatusBanner() {
       <StaleBanner updatedAt={status.updatedAt} isOffline={isOffline} style={shadows.floating} />
     );
   }
-  if (!isOffline) return null;
+  if (isOffline) {
+    return (
+      <Banner
+        icon="wifi-off"
+        title="You're offline."
+        message="The map has no live status."
+        style={shadows.floating}
+      />
+    );
+  }
+  const isLiftStatusUnknown = isStale || status?.isLiftStatusAvailable === false;
+  if (!isStepFreeMode || !isLiftStatusUnknown) return null;
   return (
     <Banner
-      icon="wifi-off"
-      title="You're offline."
-      message="The map has no live status."
+      tone="warning"
+      icon={LIFT_ICON}
+      title="Lift status not available"
       style={shadows.floating}
     />
   );

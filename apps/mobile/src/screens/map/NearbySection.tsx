@@ -3,7 +3,7 @@ import type { Coordinates } from '@alight/core';
 import { RequestErrorState } from '../../components/RequestErrorState';
 import { useCurrentLocation } from '../../queries/useCurrentLocation';
 import { useNearbyLocations } from '../../queries/useNearbyLocations';
-import { EmptyState, OfflineState, RowGroup, Section, SkeletonRows } from '../../ui';
+import { EmptyState, ListRow, OfflineState, RowGroup, Section, SkeletonRows } from '../../ui';
 import { StopRow } from './StopRow';
 
 const SKELETON_ROW_COUNT = 3;
@@ -60,13 +60,15 @@ export function NearbySection({ isVisible }: { isVisible: boolean }) {
       return <NearbyStops origin={result.location} isVisible={isVisible} />;
     if (result.status === 'undetermined') {
       return (
-        <EmptyState
-          isCompact
-          icon="crosshair"
-          title="See what's leaving near you"
-          message="Live times for the closest stations and bus stops."
-          action={{ label: 'Use my location', onPress: requestLocation }}
-        />
+        <RowGroup>
+          <ListRow
+            icon="crosshair"
+            iconColor="primary"
+            title="Use my location"
+            subtitle="See live times for the closest stations and bus stops."
+            onPress={requestLocation}
+          />
+        </RowGroup>
       );
     }
     return (

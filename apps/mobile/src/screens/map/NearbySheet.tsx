@@ -1,6 +1,6 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useCallback, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { spacing, useIsLargeText } from '../../theme';
 import { Sheet, SHEET_HANDLE_HEIGHT } from '../../ui';
@@ -29,6 +29,11 @@ export function NearbySheet({
   );
   const collapseSheet = useCallback(() => onExpansionChange(false), [onExpansionChange]);
 
+  function measureHeader({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const isHidden = layout.height === 0;
+    if (!isExpanded && !isHidden) onCollapsedHeightChange(SHEET_HANDLE_HEIGHT + layout.height);
+  }
+
   return (
     <Sheet
       index={Number(isExpanded)}
@@ -37,11 +42,7 @@ export function NearbySheet({
       onChange={(index) => onExpansionChange(index > 0)}
       onBackPress={isExpanded ? collapseSheet : undefined}
     >
-      <View
-        onLayout={({ nativeEvent }) => {
-          if (!isExpanded) onCollapsedHeightChange(SHEET_HANDLE_HEIGHT + nativeEvent.layout.height);
-        }}
-      >
+      <View onLayout={measureHeader}>
         <NearbySheetHeader isExpanded={isExpanded} onPress={() => onExpansionChange(!isExpanded)} />
       </View>
       {/* A native scroll view ignores `aria-hidden`. */}

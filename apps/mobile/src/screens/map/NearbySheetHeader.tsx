@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { listReachableArrivals } from '../../components/arrivals/arrivalGroups';
 import { describeArrival } from '../../components/arrivals/arrivalText';
 import { ArrivalTime } from '../../components/arrivals/ArrivalTime';
+import { joinSpokenSentences } from '../../components/joinParts';
 import { LineBadge } from '../../components/LineBadge';
 import { useArrivals } from '../../queries/useArrivals';
 import { useCurrentLocation } from '../../queries/useCurrentLocation';
@@ -36,9 +37,12 @@ function FeaturedStop({ ref, stop, onPress }: FeaturedStopProps) {
   return (
     <Pressable
       ref={ref}
-      accessibilityLabel={[TITLE, overline, stop.name, arrival && describeArrival(arrival)]
-        .filter(Boolean)
-        .join('. ')}
+      accessibilityLabel={joinSpokenSentences([
+        TITLE,
+        overline,
+        stop.name,
+        arrival && describeArrival(arrival),
+      ])}
       aria-expanded={false}
       onPress={onPress}
       style={styles.header}

@@ -1,34 +1,40 @@
+import { formatStationZones } from '@alight/core';
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type RefObject } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { NextDepartures } from '../../components/arrivals/NextDepartures';
 import { PlanActions } from '../../components/PlanActions';
-import { StationPills } from '../../components/station/StationPills';
 import { findStation } from '../../data/stations';
-import { spacing, useIsLargeText } from '../../theme';
-import { IconButton, Sheet, Text, useAccessibilityFocus } from '../../ui';
+import { spacing, useTheme } from '../../theme';
+import { IconButton, Sheet, SHEET_HANDLE_HEIGHT, Text, useAccessibilityFocus } from '../../ui';
+import { NextDepartures } from './NextDepartures';
+import { StationPills } from './StationPills';
 import { StationWarning } from './StationWarning';
 
 interface StationPreviewSheetProps {
   sheetRef: RefObject<BottomSheet | null>;
   stationId: string;
+  onHeightChange: (height: number) => void;
   onClose: () => void;
 }
 
 // The library adds the content's own height as snap point 0.
 const EXPANDED_SNAP_POINTS = ['100%'];
 const EXPANDED_INDEX = 1;
-const MAX_HEIGHT_RATIO = 0.72;
-const SHORT_WINDOW_HEIGHT = 700;
+const MAX_HEIGHT_RATIO = 0.66;
 
 /** A station's next departures. Dragging the sheet up opens the Station screen. */
-export function StationPreviewSheet({ sheetRef, stationId, onClose }: StationPreviewSheetProps) {
+export function StationPreviewSheet({
+  sheetRef,
+  stationId,
+  onHeightChange,
+  onClose,
+}: StationPreviewSheetProps) {
   const navigation = useNavigation();
-  const { height: windowHeight } = useWindowDimensions();
-  const isLargeText = useIsLargeText();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const { isLargeText, isNarrow } = useTheme();
   // The sheet mounts off screen, where a screen reader cannot focus it.
   const [isOnScreen, setIsOnScreen] = useState(false);
   const titleRef = useAccessibilityFocus(isOnScreen ? stationId : undefined);
@@ -36,6 +42,7 @@ export function StationPreviewSheet({ sheetRef, stationId, onClose }: StationPre
   const station = findStation(stationId);
   if (!station) return null;
 
+  const zonesLabel = formatStationZones(station.zones);
   const openStation = () => navigation.navigate('Station', { stationId });
 
   function handleSnap(index: number) {
@@ -46,9 +53,9 @@ export function StationPreviewSheet({ sheetRef, stationId, onClose }: StationPre
   return (
     <Sheet
       ref={sheetRef}
-      // Content scrolls only at the highest snap point, and large text needs to scroll.
-      snapPoints={isLargeText ? undefined : EXPANDED_SNAP_POINTS}
-      maxDynamicContentSize={windowHeight * MAX_HEIGHT_RATIO}
+      // Content scrolls only at the highest snap point, and a small screen needs to scroll.
+      snapPoints={isNarrow ? undefined : EXPANDED_SNAP_POINTS}
+      maxDynamicContentSize={maxHeight}
       enablePanDownToClose
       onChange={handleSnap}
       onClose={onClose}
@@ -56,6 +63,9 @@ export function StationPreviewSheet({ sheetRef, stationId, onClose }: StationPre
     >
       <BottomSheetScrollView
         contentContainerStyle={styles.content}
+        onContentSizeChange={(_width, height) =>
+          onHeightChange(Math.min(maxHeight, SHEET_HANDLE_HEIGHT + height))
+        }
         onAccessibilityEscape={closeSheet}
       >
         <View style={styles.header}>
@@ -63,23 +73,23 @@ export function StationPreviewSheet({ sheetRef, stationId, onClose }: StationPre
             ref={titleRef}
             accessible
             role="heading"
-            style={[styles.title, isLargeText && styles.wideTitle]}
+            style={isLargeText ? styles.wrappingTitle : styles.title}
           >
             <Text variant="title">{station.name}</Text>
+            {zonesLabel ? <Text variant="caption">{zonesLabel}</Text> : null}
           </View>
-          <IconButton icon="x" accessibilityLabel="Close" onPress={closeSheet} />
-          <IconButton
-            icon="chevron-right"
-            accessibilityLabel="Station details"
-            onPress={openStation}
-          />
+          <View style={styles.buttons}>
+            <IconButton icon="x" accessibilityLabel="Close" onPress={closeSheet} />
+            <IconButton
+              icon="chevron-right"
+              accessibilityLabel="Station details"
+              onPress={openStation}
+            />
+          </View>
         </View>
-        <StationPills stationId={stationId} />
+        <StationPills station={station} />
         <StationWarning stationId={stationId} onPress={openStation} />
-        <NextDepartures
-          stopId={stationId}
-          rowCount={isLargeText || windowHeight < SHORT_WINDOW_HEIGHT ? 2 : 3}
-        />
+        <NextDepartures stationId={stationId} rowCount={isNarrow ? 2 : 3} />
         <PlanActions location={station} />
       </BottomSheetScrollView>
     </Sheet>
@@ -95,6 +105,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  title: { flexGrow: 1, flexBasis: 0 },
-  wideTitle: { flexBasis: '100%' },
+  title: { flex: 1 },
+  // A long name takes its own line, below the buttons.
+  wrappingTitle: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -1,3 +1,4 @@
+import { LIFT_ICON } from '../../components/accessIcons';
 import {
   getStationBadgeKinds,
   type StationBadgeKind,
@@ -9,7 +10,7 @@ export const STATION_WARNINGS = {
   closed: { tone: 'error', icon: 'x-circle', title: 'Station closed' },
   liftFault: {
     tone: 'warning',
-    icon: 'elevator-passenger-outline',
+    icon: LIFT_ICON,
     title: 'Step-free access affected',
   },
   information: { tone: 'neutral', icon: 'info', title: 'Station notice' },

@@ -1,71 +1,71 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MapBadgeIcon } from '../../components/schematic-map/MapBadgeIcon';
-import { StepFreeSymbol } from '../../components/StepFreeSymbol';
-import { useStatusView } from '../../components/useStatusView';
-import { createThemedStyles, radius, shadows, spacing, typography } from '../../theme';
-import { Text } from '../../ui';
-
-const BADGE_SIZE = 22;
-// Any larger and the legend would cover the map that it explains.
-const MAX_FONT_SCALE = 1.3;
+import { StepFreeSymbol, useStepFreeSymbolSize } from '../../components/StepFreeSymbol';
+import { createThemedStyles, radius, shadows, spacing, useTheme } from '../../theme';
+import { Chip, Text } from '../../ui';
 
 function LegendItem({ symbol, label }: { symbol: ReactNode; label: string }) {
   const styles = useStyles();
   return (
     <View style={styles.item}>
       {symbol}
-      <Text variant="badge" allowFontScaling={false} style={styles.label}>
+      <Text variant="badge" style={styles.label}>
         {label}
       </Text>
     </View>
   );
 }
 
-export function StepFreeLegend() {
+function LegendCard() {
   const styles = useStyles();
-  const { status, isStale } = useStatusView();
-  const isLiftStatusUnknown = isStale || status?.isLiftStatusAvailable === false;
-  const liftDescription = isLiftStatusUnknown
-    ? 'Lift status not available'
-    : 'An amber warning marks a lift fault';
-
+  const symbolSize = useStepFreeSymbolSize();
   return (
     <View
       accessible
-      accessibilityLabel={`Map key. A solid symbol: all platforms are step-free. A hollow symbol: some are. ${liftDescription}.`}
-      style={styles.legend}
+      accessibilityLabel="Map key. A solid symbol: all platforms are step-free. A hollow symbol: some are. An amber warning marks a lift fault."
+      style={styles.card}
     >
       <LegendItem symbol={<StepFreeSymbol level="full" />} label="All platforms" />
       <LegendItem symbol={<StepFreeSymbol level="partial" />} label="Some platforms" />
-      <LegendItem symbol={<MapBadgeIcon kind="liftFault" size={BADGE_SIZE} />} label="Lift out" />
-      {isLiftStatusUnknown && (
-        <LegendItem
-          symbol={<MapBadgeIcon kind="unavailable" size={BADGE_SIZE} />}
-          label={liftDescription}
-        />
-      )}
+      <LegendItem symbol={<MapBadgeIcon kind="liftFault" size={symbolSize} />} label="Lift out" />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, fontScale }) => ({
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.lg,
-    rowGap: spacing.xs,
+/** Where its items do not fit one row, the legend would hide much of the map, so a chip opens it. */
+export function StepFreeLegend() {
+  const styles = useStyles();
+  const { isNarrow } = useTheme();
+  const [isOpen, setIsOpen] = useState(false);
+  if (!isNarrow) return <LegendCard />;
+
+  return (
+    <View style={styles.disclosure}>
+      {isOpen && <LegendCard />}
+      <Chip
+        variant="floating"
+        icon={isOpen ? 'x' : 'info'}
+        label="Key"
+        accessibilityLabel={isOpen ? 'Hide the map key' : 'Show the map key'}
+        onPress={() => setIsOpen(!isOpen)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, isNarrow }) => ({
+  disclosure: { alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
+  card: {
+    ...(!isNarrow && { width: '100%', flexDirection: 'row', flexWrap: 'wrap' }),
+    justifyContent: 'space-between',
+    gap: spacing.xs,
     padding: spacing.md,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
-  item: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
-  label: {
-    flexShrink: 1,
-    fontWeight: '600',
-    fontSize: typography.badge.fontSize * Math.min(fontScale, MAX_FONT_SCALE),
-    lineHeight: BADGE_SIZE,
-  },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { fontWeight: '600' },
 }));

@@ -1,15 +1,16 @@
 import { formatLondonTime, type Arrival, type Location } from '@alight/core';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { listReachableArrivals } from '../../components/arrivals/arrivalGroups';
 import { describeArrival } from '../../components/arrivals/arrivalText';
 import { ArrivalTime } from '../../components/arrivals/ArrivalTime';
-import { joinDetails } from '../../components/joinParts';
+import { joinDetails, joinSpokenSentences } from '../../components/joinParts';
 import { LineBadge } from '../../components/LineBadge';
 import { useArrivals, type ArrivalsState } from '../../queries/useArrivals';
-import { createThemedStyles, spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { ListRow, Pill, Skeleton, Text, WrapRow, type ListRowProps } from '../../ui';
+import { findNoDeparturesNote } from './findNoDeparturesNote';
 import { useStopWarnings } from './useStopWarnings';
 
 export type ListedStop = Pick<Location, 'id' | 'type' | 'name' | 'description'> & {
@@ -18,35 +19,43 @@ export type ListedStop = Pick<Location, 'id' | 'type' | 'name' | 'description'> 
 
 const DEPARTURE_COUNT = 2;
 
-function findArrivalsNote({ query, arrivals, updatedAt, isStale, isOnline }: ArrivalsState) {
-  if (arrivals.length > 0)
-    return isStale && updatedAt ? `Last updated ${formatLondonTime(updatedAt)}` : undefined;
-  if (!isOnline) return "No departure times while you're offline";
-  if (query.isError) return "Couldn't load departures";
-  return query.isPending || isStale ? undefined : 'No departures';
+function findArrivalsNote(state: ArrivalsState): string | undefined {
+  const { arrivals, updatedAt, isStale } = state;
+  if (arrivals.length === 0) return findNoDeparturesNote(state)?.message;
+  return isStale && updatedAt ? `Last updated ${formatLondonTime(updatedAt)}` : undefined;
 }
 
 function DepartureLine({ arrival }: { arrival: Arrival }) {
-  const styles = useStyles();
-  return (
+  const isLargeText = useIsLargeText();
+  const destination = (
+    <Text variant="callout" style={!isLargeText && styles.destination}>
+      {arrival.destination}
+      {!arrival.isLive && (
+        <Text variant="caption" color="textSecondary">
+          {' Scheduled'}
+        </Text>
+      )}
+    </Text>
+  );
+
+  return isLargeText ? (
+    <View style={styles.stackedDeparture}>
+      <WrapRow style={styles.badgeAndTime}>
+        <LineBadge lineId={arrival.lineId} />
+        <ArrivalTime arrival={arrival} />
+      </WrapRow>
+      {destination}
+    </View>
+  ) : (
     <View style={styles.departure}>
       <LineBadge lineId={arrival.lineId} />
-      <Text variant="callout" style={styles.destination}>
-        {arrival.destination}
-        {!arrival.isLive && (
-          <Text variant="caption" color="textSecondary">
-            {' '}
-            Scheduled
-          </Text>
-        )}
-      </Text>
+      {destination}
       <ArrivalTime arrival={arrival} />
     </View>
   );
 }
 
 function DeparturesSkeleton() {
-  const styles = useStyles();
   return Array.from({ length: DEPARTURE_COUNT }, (_, index) => (
     <View key={index} style={styles.departure}>
       <Skeleton width="100%" height={16} />
@@ -69,12 +78,8 @@ function DeparturesRow({ stop, ...rowProps }: ListRowProps & { stop: ListedStop 
   ];
 
   return (
-    <ListRow {...rowProps} accessibilityLabel={phrases.filter(Boolean).join('. ')}>
-      {warning && (
-        <WrapRow>
-          <Pill tone={warning.tone} icon={warning.icon} label={warning.title} />
-        </WrapRow>
-      )}
+    <ListRow {...rowProps} accessibilityLabel={joinSpokenSentences(phrases)}>
+      {warning && <Pill tone={warning.tone} icon={warning.icon} label={warning.title} />}
       {arrivals.length === 0 && !note && <DeparturesSkeleton />}
       {arrivals.map((arrival, index) => (
         <DepartureLine key={index} arrival={arrival} />
@@ -104,9 +109,9 @@ export function StopRow({ stop, isVisible }: { stop: ListedStop; isVisible: bool
   return <ListRow {...rowProps} />;
 }
 
-const useStyles = createThemedStyles(({ isLargeText }) => ({
-  departure: isLargeText
-    ? { alignItems: 'flex-start', paddingTop: spacing.xs }
-    : { minHeight: 26, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  destination: isLargeText ? {} : { flex: 1 },
-}));
+const styles = StyleSheet.create({
+  departure: { minHeight: 26, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  destination: { flex: 1 },
+  stackedDeparture: { gap: spacing.xxs, paddingTop: spacing.sm },
+  badgeAndTime: { justifyContent: 'space-between' },
+});

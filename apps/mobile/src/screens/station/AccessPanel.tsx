@@ -1,6 +1,5 @@
 import {
   formatDistance,
-  formatLondonTime,
   getLineInfo,
   isStepFreeAccessSuspended,
   MODE_NAMES,
@@ -10,12 +9,14 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import { STEP_FREE_ICON } from '../../components/accessIcons';
+import { formatUpdateTime } from '../../components/formatUpdateTime';
 import {
   countAccessFaults,
   type StationInfo,
   type StationPlatform,
 } from '../../components/station/useStationInfo';
-import { ListRow, Pill, RowGroup, Section, SkeletonRows, Text } from '../../ui';
+import { ListRow, RowGroup, Section, SkeletonRows, Text } from '../../ui';
+import { LiftList } from './LiftList';
 import { PlatformCard } from './PlatformCard';
 import { mergeEqualPlatforms } from './platformGroups';
 
@@ -56,10 +57,9 @@ export const AccessPanel = memo(function AccessPanel({
         title="Lifts"
         trailing={
           info.liftStatusUpdatedAt && (
-            <Text
-              variant="caption"
-              isTabular
-            >{`Updated ${formatLondonTime(info.liftStatusUpdatedAt)}`}</Text>
+            <Text variant="caption" isTabular>
+              {formatUpdateTime(info.liftStatusUpdatedAt)}
+            </Text>
           )
         }
       >
@@ -81,49 +81,6 @@ export const AccessPanel = memo(function AccessPanel({
 /** Many National Rail platforms have no surveyed path, so any broken lift could be on theirs. */
 function canFaultBeHidden({ liftOutages }: StationInfo, { lineIds }: StationPlatform): boolean {
   return liftOutages.length > 0 && lineIds.every((lineId) => lineId === NATIONAL_RAIL_LINE_ID);
-}
-
-function LiftList({ info }: { info: StationInfo }) {
-  const { lifts, liftOutages, liftStatusUpdatedAt } = info;
-  // An outage that names no lift can be any of them.
-  const isStatusKnown =
-    liftStatusUpdatedAt !== null && liftOutages.every(({ liftIds }) => liftIds.length > 0);
-  const shownLifts = isStatusKnown ? lifts : lifts.filter(({ hasFault }) => hasFault);
-  return (
-    <RowGroup>
-      {!isStatusKnown && (
-        <ListRow
-          icon="help-circle"
-          title="Lift status not available"
-          subtitle="Check with station staff if you need a lift."
-        />
-      )}
-      {isStatusKnown && lifts.length === 0 && <ListRow title="No lifts on step-free routes here" />}
-      {shownLifts.map(({ id, name, notes, hasFault }) => {
-        const outages = liftOutages.filter(({ liftIds }) => liftIds.includes(id));
-        const details = [...outages.map(({ text }) => text), ...notes];
-        const statusLabel = hasFault ? 'Out of service' : 'No fault reported';
-        const pill = (
-          <Pill
-            tone={hasFault ? 'error' : 'success'}
-            icon={hasFault ? 'alert-triangle' : 'check'}
-            label={statusLabel}
-          />
-        );
-        return (
-          <ListRow
-            key={id}
-            title={name}
-            subtitle={details.join(' ')}
-            trailing={details.length === 0 && pill}
-            accessibilityLabel={[name, statusLabel, ...details].join(', ')}
-          >
-            {details.length > 0 && pill}
-          </ListRow>
-        );
-      })}
-    </RowGroup>
-  );
 }
 
 function InterchangeNotes({ notes, isCurrent }: { notes: string[]; isCurrent: boolean }) {

@@ -1,6 +1,7 @@
 import { formatArrivalName, type Arrival } from '@alight/core';
-import { Linking } from 'react-native';
+import { Linking, View } from 'react-native';
 
+import { MIN_TOUCH_TARGET, spacing, useIsLargeText } from '../../theme';
 import { ConfirmDialog, IconButton, playHaptic } from '../../ui';
 import { useToggleAlert, type AlertStop } from './useToggleAlert';
 
@@ -15,6 +16,13 @@ export function AlertBell({
     stop,
     arrivals,
   );
+  const isLargeText = useIsLargeText();
+
+  // An approximate time can have no alert. The spacer aligns it with the times of the other rows.
+  if (arrivals[0].isApproximate) {
+    const hasBellColumn = !isLargeText && stop.arrivals.some(({ isApproximate }) => !isApproximate);
+    return <View style={{ width: hasBellColumn ? MIN_TOUCH_TARGET : spacing.md }} />;
+  }
 
   return (
     <>
@@ -33,7 +41,7 @@ export function AlertBell({
         <ConfirmDialog
           isVisible
           title="Notifications are off"
-          message="Alerts need them. Allow them in your phone's settings, then tap the bell again."
+          message="Allow notifications in your phone's settings, then tap the bell again."
           confirmLabel="Open settings"
           cancelLabel="Not now"
           onConfirm={() => {

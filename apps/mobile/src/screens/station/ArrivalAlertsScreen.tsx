@@ -23,13 +23,13 @@ import {
   Text,
   useToast,
 } from '../../ui';
+import { ALERT_FAILURE_MESSAGE } from './useToggleAlert';
 
 export function ArrivalAlertsScreen({ navigation }: ScreenProps<'ArrivalAlerts'>) {
   const { push } = useServices();
   const { showToast } = useToast();
   const { leadMin, alerts } = useArrivalAlertsStore();
-  const reportFailure = () =>
-    showToast({ message: "Couldn't change the alert. Please try again." });
+  const reportFailure = () => showToast({ message: ALERT_FAILURE_MESSAGE });
 
   function openStop({ lineId, stopId }: ArrivalAlert) {
     if (isRailLine(lineId)) navigation.navigate('Station', { stationId: stopId });

@@ -1,4 +1,5 @@
 import {
+  describeLineStatus,
   formatLineName,
   formatLondonTime,
   getSeverityRule,
@@ -10,6 +11,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ArrivalSourcePill } from '../../components/arrivals/ArrivalSourcePill';
 import { getArrivalTimeText } from '../../components/arrivals/arrivalText';
+import { formatUpdateTime } from '../../components/formatUpdateTime';
+import { SEVERITY_ICONS } from '../../components/severityIcons';
 import type { ArrivalsState } from '../../queries/useArrivals';
 import { Banner, StaleBanner, Text, WrapRow } from '../../ui';
 
@@ -67,7 +70,9 @@ function SourceLine({
   return (
     <WrapRow>
       <ArrivalSourcePill isLive={isLive} />
-      <Text variant="caption" isTabular>{`Updated ${formatLondonTime(updatedAt)}`}</Text>
+      <Text variant="caption" isTabular>
+        {formatUpdateTime(updatedAt)}
+      </Text>
     </WrapRow>
   );
 }
@@ -75,6 +80,7 @@ function SourceLine({
 /** A bus route has no status screen, so its reason is given here. */
 function LineBanner({ line }: { line: Line }) {
   const navigation = useNavigation();
+  const { tone, level } = getSeverityRule(line.severity, line.mode);
   const detailProps = isRailLine(line.id)
     ? {
         action: {
@@ -85,8 +91,9 @@ function LineBanner({ line }: { line: Line }) {
     : { message: line.reason };
   return (
     <Banner
-      tone={getSeverityRule(line.severity, line.mode).tone}
-      title={`${formatLineName(line.id)}: ${line.statusText}.`}
+      tone={tone}
+      icon={SEVERITY_ICONS[level]}
+      title={`${formatLineName(line.id)}: ${describeLineStatus(line)}.`}
       {...detailProps}
     />
   );

@@ -7,7 +7,6 @@ import {
   removeRepeatedHeadways,
   type ArrivalGroup,
 } from '../../components/arrivals/arrivalGroups';
-import { ArrivalsPlaceholder } from '../../components/arrivals/ArrivalsPlaceholder';
 import { FavouriteButton } from '../../components/FavouriteButton';
 import { joinDetails } from '../../components/joinParts';
 import { PlanActions } from '../../components/PlanActions';
@@ -17,6 +16,7 @@ import { useBusStop } from '../../queries/useBusStop';
 import { useFavouritesStore, type Favourite } from '../../stores/favouritesStore';
 import { MIN_TOUCH_TARGET, radius, spacing } from '../../theme';
 import { RowGroupItem, Skeleton, Text } from '../../ui';
+import { ArrivalsFallback } from './ArrivalsFallback';
 import { ArrivalsSummary } from './ArrivalsSummary';
 import { LineFilter } from './LineFilter';
 import { RouteArrivals } from './RouteArrivals';
@@ -65,13 +65,15 @@ function BusStopContent({ stopId }: { stopId: string }) {
               </Text>
             </View>
           )}
-          {stop && stop.lineIds.length > 1 && (
-            <LineFilter
-              lineIds={stop.lineIds}
-              selectedLineId={selectedLineId}
-              onChange={setSelectedLineId}
-            />
-          )}
+          {stop &&
+            stop.lineIds.length > 1 &&
+            (state.arrivals.length > 0 || state.query.isLoading) && (
+              <LineFilter
+                lineIds={stop.lineIds}
+                selectedLineId={selectedLineId}
+                onChange={setSelectedLineId}
+              />
+            )}
           <ArrivalsSummary state={state} />
         </>
       }
@@ -83,7 +85,7 @@ function BusStopContent({ stopId }: { stopId: string }) {
           </RowGroupItem>
         </View>
       )}
-      afterList={groups.length === 0 && <ArrivalsPlaceholder state={state} rowCount={4} />}
+      afterList={groups.length === 0 && <ArrivalsFallback state={state} rowCount={4} />}
     />
   );
 }

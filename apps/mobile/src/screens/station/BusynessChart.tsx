@@ -1,29 +1,33 @@
-import { formatLondonTime, getLondonClockSeconds, SECONDS_PER_HOUR } from '@alight/core';
+import {
+  BUSY_PERCENT,
+  formatLondonTime,
+  getLondonClockSeconds,
+  SECONDS_PER_HOUR,
+} from '@alight/core';
 import { View } from 'react-native';
 
 import { BUSYNESS_LABELS } from '../../components/station/stationLabels';
-import type { StationInfo } from '../../components/station/useStationInfo';
-import { createThemedStyles, spacing, useIsLargeText } from '../../theme';
+import { getBusyness, type StationInfo } from '../../components/station/useStationInfo';
+import { createThemedStyles, radius, spacing, useTheme } from '../../theme';
 import { Card, Text } from '../../ui';
 
-const CHART_HEIGHT = 72;
-const MIN_BAR_HEIGHT = 3;
+const CHART_HEIGHT = 104;
+// The axis always extends this far, so that a quiet hour never has a bar of full height.
+const MIN_AXIS_PERCENT = 1.6 * BUSY_PERCENT;
 
-/** `percents` has a value for each hour of today. */
-export function BusynessChart({
-  percents,
-  station,
-}: {
-  percents: number[];
-  station: StationInfo['station'];
-}) {
+/** Today's typical busyness by hour, over a band that marks the busy range. */
+export function BusynessChart({ info }: { info: StationInfo }) {
   const styles = useStyles();
-  const labelledHours = useIsLargeText() ? [0, 12] : [0, 6, 12, 18];
-  const { busynessUpdatedAt } = station;
+  const { fontScale, isLargeText } = useTheme();
+  const labelledHours = isLargeText ? [0, 12] : [0, 6, 12, 18];
+  const { busynessUpdatedAt } = info.station;
+  const percents = info.typicalBusyness;
   const currentHour =
     busynessUpdatedAt && Math.floor(getLondonClockSeconds(busynessUpdatedAt) / SECONDS_PER_HOUR);
   const peakPercent = Math.max(...percents);
-  const summary = `${describeBusyness(station)}Busiest around ${formatHour(percents.indexOf(peakPercent))}.`;
+  const getHeight = (percent: number) =>
+    (percent / Math.max(peakPercent, MIN_AXIS_PERCENT)) * CHART_HEIGHT * fontScale;
+  const summary = `${describeBusyness(info)}Busiest around ${formatHour(percents.indexOf(peakPercent))}.`;
 
   return (
     <Card accessibilityLabel={`Typical crowds today. ${summary}`}>
@@ -32,14 +36,27 @@ export function BusynessChart({
         <Text variant="caption">{summary}</Text>
       </View>
       <View style={styles.bars}>
+        <View style={styles.bands}>
+          <View style={styles.busyBand}>
+            <Text variant="caption" style={styles.bandLabel}>
+              {BUSYNESS_LABELS.busy}
+            </Text>
+          </View>
+          <View testID="quiet-band" style={{ height: getHeight(BUSY_PERCENT) }}>
+            <Text variant="caption" style={styles.bandLabel}>
+              {BUSYNESS_LABELS.quiet}
+            </Text>
+          </View>
+        </View>
         {percents.map((percent, hour) => (
           <View key={hour} style={styles.column}>
             {hour === currentHour && <View style={styles.currentMarker} />}
             <View
+              testID="busyness-bar"
               style={[
                 styles.bar,
                 hour === currentHour && styles.currentBar,
-                { height: Math.max(MIN_BAR_HEIGHT, (percent / peakPercent) * CHART_HEIGHT) },
+                { height: getHeight(percent) },
               ]}
             />
           </View>
@@ -56,11 +73,9 @@ export function BusynessChart({
   );
 }
 
-function describeBusyness({
-  busyness = 'unknown',
-  isBusynessLive,
-  busynessUpdatedAt,
-}: StationInfo['station']): string {
+function describeBusyness(info: StationInfo): string {
+  const { isBusynessLive, busynessUpdatedAt } = info.station;
+  const busyness = getBusyness(info);
   if (busyness === 'unknown' || !busynessUpdatedAt) return '';
   const label = BUSYNESS_LABELS[busyness].toLowerCase();
   return isBusynessLive
@@ -72,10 +87,23 @@ function formatHour(hour: number): string {
   return `${String(hour).padStart(2, '0')}:00`;
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  bars: { height: CHART_HEIGHT + spacing.md, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
+const useStyles = createThemedStyles(({ colors, fontScale }) => ({
+  bars: {
+    height: CHART_HEIGHT * fontScale + spacing.md,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 3,
+  },
+  bands: { position: 'absolute', inset: 0 },
+  busyBand: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    borderRadius: radius.badge,
+    backgroundColor: colors.surfaceVariant,
+  },
+  bandLabel: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   column: { flex: 1, gap: spacing.xs },
-  bar: { borderRadius: 3, backgroundColor: colors.outlineStrong, opacity: 0.55 },
+  bar: { minHeight: 3, borderRadius: 3, backgroundColor: colors.outlineStrong, opacity: 0.55 },
   currentBar: { backgroundColor: colors.primary, opacity: 1 },
   currentMarker: {
     alignSelf: 'center',

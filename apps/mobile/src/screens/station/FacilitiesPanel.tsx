@@ -27,9 +27,7 @@ export function FacilitiesPanel({ info, isLoading }: { info: StationInfo; isLoad
           <Skeleton height={190} radius={radius.card} />
         </SkeletonGroup>
       )}
-      {typicalBusyness.some(Boolean) && (
-        <BusynessChart percents={typicalBusyness} station={station} />
-      )}
+      {typicalBusyness.some(Boolean) && <BusynessChart info={info} />}
       <RowGroup>
         <ListRow
           icon="human-male-female"

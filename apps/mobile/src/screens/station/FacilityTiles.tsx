@@ -1,19 +1,14 @@
 import { BUSYNESS_LABELS } from '../../components/station/stationLabels';
-import type { StationInfo } from '../../components/station/useStationInfo';
-import { FigureTile, TileRow } from '../../ui';
+import { getBusyness, type StationInfo } from '../../components/station/useStationInfo';
+import { FigureTile, EqualWidthRow } from '../../ui';
 
-export function FacilityTiles({
-  info: { station, toiletFeatures },
-  isLoading,
-}: {
-  info: StationInfo;
-  isLoading: boolean;
-}) {
-  const { busyness = 'unknown', isBusynessLive } = station;
+export function FacilityTiles({ info, isLoading }: { info: StationInfo; isLoading: boolean }) {
+  const { station, toiletFeatures } = info;
+  const busyness = getBusyness(info);
   const toiletsLabel = toiletFeatures.includes('accessible') ? 'Accessible' : 'Available';
 
   return (
-    <TileRow>
+    <EqualWidthRow>
       {busyness === 'unknown' ? (
         <FigureTile
           icon="users"
@@ -24,7 +19,7 @@ export function FacilityTiles({
         <FigureTile
           icon="users"
           value={BUSYNESS_LABELS[busyness]}
-          label={isBusynessLive ? 'Live now' : 'Usually now'}
+          label={station.isBusynessLive ? 'Live now' : 'Usually now'}
         />
       )}
       <FigureTile
@@ -37,6 +32,6 @@ export function FacilityTiles({
         value="Wi-Fi"
         label={station.wifi ? 'Available' : 'None'}
       />
-    </TileRow>
+    </EqualWidthRow>
   );
 }

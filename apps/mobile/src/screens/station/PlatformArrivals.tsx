@@ -42,7 +42,7 @@ export function PlatformArrivals({
             stop.isLive && !arrival.isLive && 'Scheduled',
           ])}
           trailing={<ArrivalTime arrival={arrival} />}
-          action={!arrival.isApproximate && <AlertBell stop={stop} arrivals={[arrival]} />}
+          action={<AlertBell stop={stop} arrivals={[arrival]} />}
           accessibilityLabel={describeArrival(arrival)}
         />
       ))}

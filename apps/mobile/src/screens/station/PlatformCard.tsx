@@ -5,7 +5,7 @@ import { STEP_FREE_ICON } from '../../components/accessIcons';
 import { LineBadge } from '../../components/LineBadge';
 import type { StationPlatform } from '../../components/station/useStationInfo';
 import { spacing } from '../../theme';
-import { Card, FigureTile, Pill, Text, TileRow, WrapRow } from '../../ui';
+import { Card, FigureTile, Pill, Text, EqualWidthRow, WrapRow } from '../../ui';
 import { formatBoarding, formatMeasurement } from './accessText';
 
 interface PlatformCardProps {
@@ -36,14 +36,14 @@ export function PlatformCard(props: PlatformCardProps) {
         </WrapRow>
       </View>
       <StreetAccessPill {...props} />
-      <TileRow>
+      <EqualWidthRow>
         <FigureTile label={isMeasured ? 'Gap' : 'Gap and step'} value={formatMeasurement(gapMm)} />
         {isMeasured && <FigureTile label="Step" value={formatMeasurement(stepMm)} />}
         <FigureTile
           label="Boarding"
           value={isMeasured && boarding.length === 0 ? 'Not level' : formatBoarding(boarding)}
         />
-      </TileRow>
+      </EqualWidthRow>
       {levelAccessLocation ? (
         <Text variant="callout">{`Level boarding: ${levelAccessLocation}.`}</Text>
       ) : null}

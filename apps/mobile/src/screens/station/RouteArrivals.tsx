@@ -3,11 +3,11 @@ import { formatArrivalName, getCountdown, type Arrival } from '@alight/core';
 import type { ArrivalGroup } from '../../components/arrivals/arrivalGroups';
 import { describeArrival } from '../../components/arrivals/arrivalText';
 import { ArrivalTime } from '../../components/arrivals/ArrivalTime';
-import { RouteBadge } from '../../components/arrivals/RouteBadge';
 import { joinDetails } from '../../components/joinParts';
 import { useIsLargeText } from '../../theme';
 import { ListRow, Text } from '../../ui';
 import { AlertBell } from './AlertBell';
+import { RouteBadge } from './RouteBadge';
 import type { AlertStop } from './useToggleAlert';
 
 const MAX_LATER_COUNT = 2;
@@ -31,7 +31,7 @@ export function RouteArrivals({
     laterText && `Then ${laterText} min`,
   ]);
   const rowProps = {
-    action: !next.isApproximate && <AlertBell stop={stop} arrivals={arrivals} />,
+    action: <AlertBell stop={stop} arrivals={arrivals} />,
     accessibilityLabel: describeArrival(next) + (laterText && `, then ${laterText} minutes`),
   };
 

@@ -2,7 +2,6 @@ import { formatStationZones, type StationSummary } from '@alight/core';
 import { useState } from 'react';
 
 import { groupByPlatform } from '../../components/arrivals/arrivalGroups';
-import { ArrivalsPlaceholder } from '../../components/arrivals/ArrivalsPlaceholder';
 import { FavouriteButton } from '../../components/FavouriteButton';
 import { joinDetails } from '../../components/joinParts';
 import { LineBadge } from '../../components/LineBadge';
@@ -12,9 +11,10 @@ import { countAccessFaults, useStationInfo } from '../../components/station/useS
 import { findStation } from '../../data/stations';
 import type { ScreenProps } from '../../navigation/types';
 import { useArrivals } from '../../queries/useArrivals';
-import { useIsLargeText } from '../../theme';
-import { Button, SegmentedControl, WrapRow } from '../../ui';
+import { useTheme } from '../../theme';
+import { Button, Section, SegmentedControl, WrapRow } from '../../ui';
 import { AccessPanel } from './AccessPanel';
+import { ArrivalsFallback } from './ArrivalsFallback';
 import { ArrivalsSummary } from './ArrivalsSummary';
 import { BusStopsOutside } from './BusStopsOutside';
 import { DetailFreshness } from './DetailFreshness';
@@ -49,7 +49,7 @@ function StationContent({ station }: { station: StationSummary }) {
   const { id, name, lineIds } = station;
   const { info, query } = useStationInfo(station);
   const state = useArrivals(id);
-  const isLargeText = useIsLargeText();
+  const { isLargeText, isNarrow } = useTheme();
   const [panel, setPanel] = useState<Panel>('arrivals');
   const [selectedLineId, setSelectedLineId] = useState<string>();
   const [maxRowCount, setMaxRowCount] = useState(COLLAPSED_ROW_COUNT);
@@ -63,6 +63,14 @@ function StationContent({ station }: { station: StationSummary }) {
     state.arrivals.filter(({ lineId }) => !selectedLineId || lineId === selectedLineId),
   );
   const alertStop = { ...state, name };
+  // At large text sizes, a hub's badges would fill the first screen, so they follow the departures.
+  const lineBadges = (
+    <WrapRow gap={6}>
+      {lineIds.map((lineId) => (
+        <LineBadge key={lineId} lineId={lineId} />
+      ))}
+    </WrapRow>
+  );
 
   return (
     <StopLayout
@@ -77,13 +85,9 @@ function StationContent({ station }: { station: StationSummary }) {
       onRefresh={() => Promise.all([state.query.refetch(), query.refetch()])}
       beforeList={
         <>
-          <WrapRow gap={6}>
-            {lineIds.map((lineId) => (
-              <LineBadge key={lineId} lineId={lineId} />
-            ))}
-          </WrapRow>
-          {/* Stacked, the tiles would fill the screen, and the Facilities panel repeats them. */}
-          {!isLargeText && <FacilityTiles info={info} isLoading={query.isLoading} />}
+          {!isLargeText && lineBadges}
+          {/* On a small screen the tiles would displace the departures. Facilities repeats them. */}
+          {!isNarrow && <FacilityTiles info={info} isLoading={query.isLoading} />}
           <SegmentedControl
             role="tab"
             accessibilityLabel="Station information"
@@ -120,7 +124,7 @@ function StationContent({ station }: { station: StationSummary }) {
         <>
           {panel === 'arrivals' && (
             <>
-              {groups.length === 0 && <ArrivalsPlaceholder state={state} rowCount={5} />}
+              {groups.length === 0 && <ArrivalsFallback state={state} rowCount={5} />}
               {groups.some(({ arrivals }) => arrivals.length > maxRowCount) && (
                 <Button
                   variant="text"
@@ -128,6 +132,7 @@ function StationContent({ station }: { station: StationSummary }) {
                   onPress={() => setMaxRowCount(Infinity)}
                 />
               )}
+              {isLargeText && <Section title="Lines">{lineBadges}</Section>}
               <BusStopsOutside busStops={info.busStops} />
             </>
           )}

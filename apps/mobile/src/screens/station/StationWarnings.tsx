@@ -1,16 +1,24 @@
-import { isStepFreeAccessSuspended, type NoticeEffect } from '@alight/core';
+import { isStepFreeAccessSuspended, type NoticeEffect, type StationNotice } from '@alight/core';
 
 import { LIFT_ICON } from '../../components/accessIcons';
+import { removeSubjectPrefix } from '../../components/removeSubjectPrefix';
 import type { StationInfo } from '../../components/station/useStationInfo';
 import { Banner, type BannerProps } from '../../ui';
 import { describeBrokenLifts, describeCutOffPlatforms } from './accessText';
 
 const NOTICE_BANNERS: Record<NoticeEffect, BannerProps> = {
-  closed: { tone: 'error', icon: 'slash', title: 'Station closed.' },
-  noStepFreeAccess: { tone: 'warning', title: 'No step-free access.' },
+  closed: { tone: 'error', icon: 'x-circle' },
+  noStepFreeAccess: { tone: 'warning' },
   liftOutage: { tone: 'warning', icon: LIFT_ICON },
   information: {},
 };
+
+/** States the notice's effect, unless its own text does. */
+function findNoticeTitle({ effect, text }: StationNotice): string | undefined {
+  if (effect === 'closed' && !/closed/i.test(text)) return 'Station closed.';
+  if (effect === 'noStepFreeAccess' && !/step.free/i.test(text)) return 'No step-free access.';
+  return undefined;
+}
 
 interface StationWarningsProps {
   info: StationInfo;
@@ -19,12 +27,15 @@ interface StationWarningsProps {
 }
 
 export function StationWarnings({ info, onShowAccess }: StationWarningsProps) {
-  const { liftOutages, platforms, nearestStepFreeStations } = info;
+  const { station, liftOutages, platforms, nearestStepFreeStations } = info;
   // A `liftOutage` notice repeats the outage's own text.
   const notices = info.notices.filter(
     ({ effect }) => effect !== 'liftOutage' || liftOutages.length === 0,
   );
-  const outageText = liftOutages.map(({ text }) => text).join(' ');
+  const outageText = liftOutages
+    .map(({ text }) => removeSubjectPrefix(text, station.name))
+    .join(' ');
+  const isUsuallyStepFree = platforms.some(({ isStepFree }) => isStepFree);
   const action = onShowAccess && {
     label: nearestStepFreeStations.length > 0 ? 'Nearest step-free stations' : 'Details',
     onPress: onShowAccess,
@@ -36,8 +47,9 @@ export function StationWarnings({ info, onShowAccess }: StationWarningsProps) {
         <Banner
           key={index}
           {...NOTICE_BANNERS[notice.effect]}
-          message={notice.text}
-          action={isStepFreeAccessSuspended(notice) ? action : undefined}
+          title={findNoticeTitle(notice)}
+          message={removeSubjectPrefix(notice.text, station.name)}
+          action={isUsuallyStepFree && isStepFreeAccessSuspended(notice) ? action : undefined}
         />
       ))}
       {liftOutages.length > 0 && (

@@ -19,6 +19,8 @@ import {
 } from '../../stores/arrivalAlertsStore';
 import { useToast } from '../../ui';
 
+export const ALERT_FAILURE_MESSAGE = "Couldn't change the alert. Please try again.";
+
 /** The stop at which an alert is set, with all of its departures. */
 export type AlertStop = ArrivalsState & { name: string };
 
@@ -74,7 +76,7 @@ export function useToggleAlert(stop: AlertStop, rowArrivals: Arrival[]) {
 
   const mutation = useMutation({
     mutationFn: () => (activeAlert ? cancelAlert(activeAlert.id) : setAlert()),
-    onError: () => showToast({ message: "Couldn't change the alert. Please try again." }),
+    onError: () => showToast({ message: ALERT_FAILURE_MESSAGE }),
   });
 
   return {

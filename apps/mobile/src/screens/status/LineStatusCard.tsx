@@ -1,12 +1,13 @@
 import type { LineInfo, LineStatus } from '@alight/core';
 import { Linking, StyleSheet, View } from 'react-native';
 
+import { joinSpokenSentences } from '../../components/joinParts';
+import { removeSubjectPrefix } from '../../components/removeSubjectPrefix';
 import { StatusPill } from '../../components/StatusPill';
 import { spacing } from '../../theme';
 import { ListRow, RowGroup, RowGroupHeader, Text, useToast } from '../../ui';
 import { listDistinctSections } from './lineBranches';
 import { LineStrip, type LineStripProps } from './LineStrip';
-import { removeSubjectPrefix } from './statusText';
 
 interface LineStatusCardProps extends Pick<LineStripProps, 'findPill'> {
   line: LineInfo;
@@ -24,14 +25,14 @@ export function LineStatusCard({ line, status, periodText, findPill }: LineStatu
     sections.length > 0 ? sections : status.affectedStationIds.map((stationId) => [stationId]);
 
   function openDetails(url: string) {
-    Linking.openURL(url).catch(() => showToast({ message: "Couldn't open the operator's page" }));
+    Linking.openURL(url).catch(() => showToast({ message: "Couldn't open the operator's page." }));
   }
 
   return (
     <RowGroup>
       <View
         accessible
-        accessibilityLabel={[status.statusText, periodText, reason].filter(Boolean).join('. ')}
+        accessibilityLabel={joinSpokenSentences([status.statusText, periodText, reason])}
         style={styles.summary}
       >
         <StatusPill {...status} mode={line.mode} />

@@ -1,22 +1,16 @@
-import {
-  formatLineName,
-  formatLondonTime,
-  isRailLine,
-  type Line,
-  type NetworkStatus,
-} from '@alight/core';
+import { formatLineName, isRailLine, type Line, type NetworkStatus } from '@alight/core';
 
+import { formatUpdateTime } from '../../components/formatUpdateTime';
 import { LiftStatusUnavailableBanner } from '../../components/LiftStatusUnavailableBanner';
 import { useStatusView } from '../../components/useStatusView';
 import type { ScreenProps } from '../../navigation/types';
 import { radius } from '../../theme';
 import { Banner, EmptyState, Screen, Section, Skeleton, SkeletonRows, StaleBanner } from '../../ui';
+import { formatNextPeriod } from './formatNextPeriod';
 import { LineStations } from './LineStations';
 import { LineStatusCard } from './LineStatusCard';
 import { findStationPill } from './stationPills';
 import { StatusFallback } from './StatusFallback';
-import { STATUS_TABS } from './statusTabs';
-import { formatNextPeriod } from './statusText';
 
 export function LineStatusScreen({ route, navigation }: ScreenProps<'LineStatus'>) {
   const { lineId } = route.params;
@@ -52,7 +46,7 @@ export function LineStatusScreen({ route, navigation }: ScreenProps<'LineStatus'
   return (
     <Screen
       title={formatLineName(lineId)}
-      subtitle={isCurrent ? `Updated ${formatLondonTime(status.updatedAt)}` : undefined}
+      subtitle={isCurrent ? formatUpdateTime(status.updatedAt) : undefined}
       onRefresh={refreshStatus}
     >
       {isStale && <StaleBanner updatedAt={status.updatedAt} isOffline={isOffline} />}
@@ -70,6 +64,10 @@ interface LineDetailProps {
 
 function LineDetail({ line, status, nowMs, isStale }: LineDetailProps) {
   const findPill = (stationId: string) => findStationPill(status, stationId, nowMs);
+  const isLiftStatusUnknown = !status.isLiftStatusAvailable && line.mode !== 'national-rail';
+  const unknownProblems = isLiftStatusUnknown
+    ? 'delays, closures or lift faults'
+    : 'delays or closures';
 
   return (
     <>
@@ -77,11 +75,12 @@ function LineDetail({ line, status, nowMs, isStale }: LineDetailProps) {
         <Banner
           tone="warning"
           title={`${line.statusText}.`}
-          message={STATUS_TABS.lines.unavailable.message}
+          message={`There may be ${unknownProblems} that we can't see.`}
         />
       )}
       {line.severity !== null && line.statuses.length === 0 && (
         <Banner
+          icon="check-circle"
           tone={isStale ? 'neutral' : 'success'}
           title={isStale ? 'Good service at the last update.' : 'Good service.'}
           message={isStale ? undefined : 'No delays reported.'}
@@ -103,9 +102,7 @@ function LineDetail({ line, status, nowMs, isStale }: LineDetailProps) {
           ))}
         </Section>
       )}
-      {!status.isLiftStatusAvailable && line.mode !== 'national-rail' && (
-        <LiftStatusUnavailableBanner />
-      )}
+      {isLiftStatusUnknown && line.severity !== null && <LiftStatusUnavailableBanner />}
       <LineStations line={line} findPill={findPill} />
     </>
   );
@@ -115,7 +112,12 @@ function LineSkeleton() {
   return (
     <>
       <Skeleton height={88} radius={radius.card} />
-      <SkeletonRows rowCount={8} accessibilityLabel="Loading status" />
+      <SkeletonRows
+        rowCount={8}
+        iconSize={16}
+        hasTrailing={false}
+        accessibilityLabel="Loading status"
+      />
     </>
   );
 }

@@ -24,7 +24,7 @@ export interface LineStripProps {
 }
 
 export function LineStrip({ line, stationIds, statuses, findPill }: LineStripProps) {
-  const lineColor = getLineStrokeColor(line.id, line.colour, useTheme().isDark);
+  const lineColor = getLineStrokeColor(line.id, useTheme().isDark);
   const neighbours = buildNeighbours(line.id);
   const stations = stationIds.flatMap((stationId) => findStation(stationId) ?? []);
 

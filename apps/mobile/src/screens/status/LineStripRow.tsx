@@ -1,11 +1,19 @@
 import type { StationSummary, StepFreeLevel } from '@alight/core';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
+import { DottedTrack } from '../../components/DottedTrack';
 import { joinSpokenParts } from '../../components/joinParts';
 import { STEP_FREE_LABELS } from '../../components/station/stationLabels';
 import { StepFreeSymbol } from '../../components/StepFreeSymbol';
-import { createThemedStyles, MIN_TOUCH_TARGET, radius, spacing, useTheme } from '../../theme';
+import {
+  createThemedStyles,
+  MIN_TOUCH_TARGET,
+  radius,
+  spacing,
+  typography,
+  useTheme,
+} from '../../theme';
 import { Pill, Pressable, Text } from '../../ui';
 import type { PillContent } from './stationPills';
 
@@ -54,11 +62,11 @@ export function LineStripRow({
       style={styles.row}
     >
       <View style={styles.trackColumn}>
-        <Track state={trackAbove} color={lineColor} />
+        <Track state={trackAbove} color={lineColor} style={styles.trackAbove} />
         <View
           style={[styles.marker, { borderColor: hasService ? lineColor : colors.outlineStrong }]}
         />
-        <Track state={trackBelow} color={lineColor} />
+        <Track state={trackBelow} color={lineColor} style={styles.trackBelow} />
       </View>
       <View style={styles.content}>
         <Text
@@ -76,21 +84,15 @@ export function LineStripRow({
 }
 
 /** Half of the track between two stations. Closed track is dotted. */
-function Track({ state, color }: { state: TrackState; color: string }) {
-  const styles = useStyles();
+function Track({ state, color, style }: { state: TrackState; color: string; style: ViewStyle }) {
   return (
-    <View style={[styles.track, state === 'open' && { backgroundColor: color }]}>
-      {state === 'closed' && (
-        <>
-          <View style={styles.dot} />
-          <View style={styles.dot} />
-        </>
-      )}
+    <View style={[style, state === 'open' && { backgroundColor: color }]}>
+      {state === 'closed' && <DottedTrack />}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
+const useStyles = createThemedStyles(({ colors, fontScale, isLargeText }) => ({
   row: {
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
@@ -99,8 +101,14 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
     paddingHorizontal: spacing.lg,
   },
   trackColumn: { alignSelf: 'stretch', alignItems: 'center' },
-  track: { flex: 1, width: TRACK_WIDTH, alignItems: 'center', justifyContent: 'space-around' },
-  dot: { width: 4, height: 4, borderRadius: radius.full, backgroundColor: colors.outlineStrong },
+  // Where the content stacks, the marker is level with the first line of the name.
+  trackAbove: isLargeText
+    ? {
+        width: TRACK_WIDTH,
+        height: spacing.sm + (typography.bodyStrong.lineHeight * fontScale - MARKER_SIZE) / 2,
+      }
+    : { width: TRACK_WIDTH, flex: 1 },
+  trackBelow: { width: TRACK_WIDTH, flex: 1 },
   // The negative margin hides the track's square ends under the ring.
   marker: {
     zIndex: 1,

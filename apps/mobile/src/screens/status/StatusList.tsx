@@ -12,8 +12,8 @@ type ListItem = { key: string } & (
   | { type: 'entry'; entry: StatusEntry; isFirst: boolean; isLast: boolean }
 );
 
-/** By default FlashList keeps its rows in place, which would insert a new disruption out of view. */
-const SCROLL_ANCHORING = { disabled: true };
+/** By default FlashList anchors its visible rows, which would insert a new disruption out of view. */
+const NO_SCROLL_ANCHOR = { disabled: true };
 
 interface StatusListProps {
   sections: StatusSection[];
@@ -31,7 +31,7 @@ export function StatusList({ sections, header, emptyState, onRefresh }: StatusLi
       getItemType={({ type }) => type}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={useListContentStyle()}
       refreshControl={useRefreshControl(onRefresh)}
     />

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { joinSpokenSentences } from '../../components/joinParts';
 import { LineBar } from '../../components/LineBar';
-import { MIN_CONTROL_HEIGHT, spacing } from '../../theme';
-import { Pill, Pressable, Text, WrapRow } from '../../ui';
+import { TitleWithPill } from '../../components/TitleWithPill';
+import { MIN_CONTROL_HEIGHT, spacing, useTheme } from '../../theme';
+import { Pill, Pressable, Text } from '../../ui';
 import type { StatusEntry } from './statusSections';
 
 /** A line's reason can run to a paragraph, which its own screen shows in full. */
@@ -12,11 +14,12 @@ const MAX_REASON_LINE_COUNT = 4;
 export function StatusRow({ subject, title, spokenTitle = title, pill, details }: StatusEntry) {
   const navigation = useNavigation();
   const isLine = 'lineId' in subject;
+  const maxLineCount = Math.ceil(MAX_REASON_LINE_COUNT * useTheme().fontScale);
 
   return (
     <Pressable
       feedback="highlight"
-      accessibilityLabel={[`${spokenTitle}, ${pill.label}`, ...details].join('. ')}
+      accessibilityLabel={joinSpokenSentences([`${spokenTitle}, ${pill.label}`, ...details])}
       onPress={() =>
         isLine
           ? navigation.navigate('LineStatus', subject)
@@ -26,14 +29,9 @@ export function StatusRow({ subject, title, spokenTitle = title, pill, details }
     >
       {isLine && <LineBar lineId={subject.lineId} />}
       <View style={styles.content}>
-        <WrapRow gap={spacing.xs} style={styles.heading}>
-          <Text variant="rowTitle" style={styles.title}>
-            {title}
-          </Text>
-          <Pill {...pill} />
-        </WrapRow>
+        <TitleWithPill title={title} pill={<Pill {...pill} />} />
         {details.length > 0 && (
-          <Text variant="caption" numberOfLines={isLine ? MAX_REASON_LINE_COUNT : undefined}>
+          <Text variant="caption" numberOfLines={isLine ? maxLineCount : undefined}>
             {details.join('\n')}
           </Text>
         )}
@@ -50,7 +48,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  content: { flex: 1, gap: spacing.xxs, justifyContent: 'center' },
-  heading: { justifyContent: 'space-between' },
-  title: { flexShrink: 1 },
+  content: { flex: 1, gap: spacing.xs, justifyContent: 'center' },
 });

@@ -34,7 +34,7 @@ export function StatusScreen() {
   const tab = STATUS_TABS[tabName];
   const sections = tab.listSections(status, nowMs, isStale);
   const isAvailable = tab.isAvailable(status);
-  // An empty list is good news only while it is current.
+  // An empty list means that there is no problem only while its data is current.
   const isCurrent = isAvailable && !isStale;
   const summary = isStale ? undefined : formatTabSummary(tabName, status, nowMs);
 

@@ -1,6 +1,6 @@
 import type { LineStatus } from '@alight/core';
 
-import { findLayoutLine } from '../../components/schematic-map/layout';
+import { findLayoutLine, listDrawnSegments } from '../../components/schematic-map/layout';
 
 type Neighbours = Map<string, Set<string>>;
 
@@ -9,9 +9,8 @@ export function buildNeighbours(lineId: string): Neighbours {
   const neighbours: Neighbours = new Map();
   const addNeighbour = (fromId: string, toId: string) =>
     neighbours.set(fromId, new Set(neighbours.get(fromId)).add(toId));
-  for (const { fromStationId, toStationId, isHighlightOnly } of findLayoutLine(lineId)?.segments ??
-    []) {
-    if (isHighlightOnly) continue;
+  const line = findLayoutLine(lineId);
+  for (const { fromStationId, toStationId } of line ? listDrawnSegments(line) : []) {
     addNeighbour(fromStationId, toStationId);
     addNeighbour(toStationId, fromStationId);
   }
@@ -23,17 +22,11 @@ export function buildNeighbours(lineId: string): Neighbours {
 export function listLineBranches(lineId: string): string[][] {
   const neighbours = buildNeighbours(lineId);
   const branches: string[][] = [];
-  for (
-    let branch = getLongestRoute(neighbours);
-    branch.length > 1;
-    branch = getLongestRoute(neighbours)
-  ) {
+  let branch = getLongestRoute(neighbours);
+  while (branch.length > 1) {
     branches.push(branch);
-    branch.reduce((previousId, stationId) => {
-      neighbours.get(previousId)?.delete(stationId);
-      neighbours.get(stationId)?.delete(previousId);
-      return stationId;
-    });
+    removeRoute(neighbours, branch);
+    branch = getLongestRoute(neighbours);
   }
   return branches;
 }
@@ -47,6 +40,15 @@ export function listDistinctSections({ affectedSections }: LineStatus): string[]
         .slice(0, index)
         .some((longer) => section.every((stationId) => longer.includes(stationId))),
   );
+}
+
+function removeRoute(neighbours: Neighbours, route: string[]): void {
+  route.forEach((stationId, index) => {
+    const nextId = route[index + 1];
+    if (nextId === undefined) return;
+    neighbours.get(stationId)?.delete(nextId);
+    neighbours.get(nextId)?.delete(stationId);
+  });
 }
 
 function getLongestRoute(neighbours: Neighbours): string[] {

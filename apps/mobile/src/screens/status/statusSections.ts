@@ -11,7 +11,9 @@ import {
   type StationNotice,
 } from '@alight/core';
 
+import { removeSubjectPrefix } from '../../components/removeSubjectPrefix';
 import { SEVERITY_ICONS } from '../../components/severityIcons';
+import { formatNextPeriod } from './formatNextPeriod';
 import {
   CLOSED_PILL,
   LIFT_OUT_PILL,
@@ -19,7 +21,6 @@ import {
   NO_STEP_FREE_PILL,
   type PillContent,
 } from './stationPills';
-import { formatNextPeriod, removeSubjectPrefix } from './statusText';
 
 export interface StatusEntry {
   subject: { lineId: string } | { stationId: string };

@@ -1,7 +1,8 @@
-import { formatLondonTime, type Instant, type NetworkStatus } from '@alight/core';
+import type { Instant, NetworkStatus } from '@alight/core';
 
 import { LIFT_ICON } from '../../components/accessIcons';
 import { formatCount } from '../../components/formatCount';
+import { formatUpdateTime } from '../../components/formatUpdateTime';
 import type { IconName } from '../../ui';
 import {
   countAffectedStations,
@@ -100,6 +101,6 @@ export function formatTabSummary(
 
   const count = countProblems(status, now);
   const updatedAt = (tabName === 'lifts' && status.liftStatusUpdatedAt) || status.updatedAt;
-  const updateText = `Updated ${formatLondonTime(updatedAt)}`;
+  const updateText = formatUpdateTime(updatedAt);
   return count === 0 ? updateText : `${formatCount(count, noun)} ${problem} · ${updateText}`;
 }

@@ -1,25 +1,23 @@
-import { formatStationZones, isStepFreeAccessSuspended, type StationSummary } from '@alight/core';
+import { isStepFreeAccessSuspended, type StationSummary } from '@alight/core';
 
-import { findStation } from '../../data/stations';
+import { LIFT_ICON, STEP_FREE_ICON } from '../../components/accessIcons';
+import { ArrivalSourcePill } from '../../components/arrivals/ArrivalSourcePill';
+import { LineBadge } from '../../components/LineBadge';
+import { BUSYNESS_LABELS, getStepFreeLabel } from '../../components/station/stationLabels';
+import {
+  getBusyness,
+  useStationInfo,
+  type StationInfo,
+} from '../../components/station/useStationInfo';
 import { useArrivals } from '../../queries/useArrivals';
 import { Pill, WrapRow } from '../../ui';
-import { LIFT_ICON, STEP_FREE_ICON } from '../accessIcons';
-import { ArrivalSourcePill } from '../arrivals/ArrivalSourcePill';
-import { LineBadge } from '../LineBadge';
-import { BUSYNESS_LABELS, getStepFreeLabel } from './stationLabels';
-import { useStationInfo, type StationInfo } from './useStationInfo';
 
-export function StationPills({ stationId }: { stationId: string }) {
-  const station = findStation(stationId);
-  return station ? <PillRow station={station} /> : null;
-}
-
-function PillRow({ station }: { station: StationSummary }) {
+export function StationPills({ station }: { station: StationSummary }) {
   const { info, query } = useStationInfo(station);
   const { arrivals, isLive, isStale, query: arrivalsQuery } = useArrivals(station.id);
-  const { busyness = 'unknown', isBusynessLive } = info.station;
+  const { isBusynessLive } = info.station;
+  const busyness = getBusyness(info);
   const busynessLabel = BUSYNESS_LABELS[busyness];
-  const zonesLabel = formatStationZones(station.zones);
   const isLiftStatusUnknown =
     station.stepFreeLevel !== 'none' && !info.liftStatusUpdatedAt && !query.isLoading;
 
@@ -40,7 +38,6 @@ function PillRow({ station }: { station: StationSummary }) {
           label={isBusynessLive ? `${busynessLabel} now` : `Usually ${busynessLabel.toLowerCase()}`}
         />
       )}
-      {zonesLabel ? <Pill label={zonesLabel} /> : null}
     </WrapRow>
   );
 }

@@ -1,15 +1,9 @@
+import { RequestErrorState } from '../../components/RequestErrorState';
 import type { ArrivalsState } from '../../queries/useArrivals';
 import { EmptyState, OfflineState, SkeletonRows } from '../../ui';
-import { RequestErrorState } from '../RequestErrorState';
 
-/** What stands where a list of departures has no rows. */
-export function ArrivalsPlaceholder({
-  state,
-  rowCount,
-}: {
-  state: ArrivalsState;
-  rowCount: number;
-}) {
+/** The loading, error, offline and empty states of a list of departures. */
+export function ArrivalsFallback({ state, rowCount }: { state: ArrivalsState; rowCount: number }) {
   const { query, isOnline, isStale } = state;
   const refetchArrivals = () => void query.refetch();
   const offlineMessage = "Departures will appear when you're back online.";

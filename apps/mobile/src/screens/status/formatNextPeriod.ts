@@ -7,13 +7,6 @@ import {
   type ValidityPeriod,
 } from '@alight/core';
 
-/** The feed starts its text with the subject, which the row or the screen already names. */
-export function removeSubjectPrefix(text: string, subjectName: string): string {
-  const [, prefix = '', remainder = ''] = /^([^:.,]{1,45}?) ?: (.+)$/.exec(text) ?? [];
-  const getFirstWord = (words: string) => words.toLowerCase().split(' ')[0];
-  return getFirstWord(prefix) === getFirstWord(subjectName) ? remainder : text;
-}
-
 /** "Sat 16 Jan 04:30 to Mon 18 Jan 01:29", for the first of `periods` that has not ended. */
 export function formatNextPeriod(periods: ValidityPeriod[], now: Instant): string | undefined {
   const period = periods.find((candidate) => !hasPeriodEnded(candidate, now));

@@ -7,11 +7,12 @@ import { Text } from '../../ui';
 /** A bus route's number, at one width so that a column of destinations aligns. */
 export function RouteBadge({ lineId, isRunning = true }: { lineId: string; isRunning?: boolean }) {
   const { colors } = useTheme();
-  const colour = isRunning ? getLineInfo(lineId).colour : colors.surfaceVariant;
+  const { name, colour } = getLineInfo(lineId);
+  const backgroundColor = isRunning ? colour : colors.surfaceVariant;
   return (
-    <View style={[styles.badge, { backgroundColor: colour }]}>
-      <Text variant="bodyStrong" style={{ color: getContrastingTextColor(colour) }}>
-        {lineId.toUpperCase()}
+    <View style={[styles.badge, { backgroundColor }]}>
+      <Text variant="bodyStrong" style={{ color: getContrastingTextColor(backgroundColor) }}>
+        {name}
       </Text>
     </View>
   );
