@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { findMapElement } from '../../../../test/support/mapGestures';
 import { renderApp } from '../../../../test/support/renderApp';
+import { setTextScale } from '../../src/stores/appearanceStore';
 
 const WEEKDAY_MORNING = '2027-01-13T09:00:00Z';
 const COMMENT_LABEL = 'Comment (optional)';
@@ -54,6 +55,18 @@ describe('the route', () => {
     await waitFor(() => expect(findMapElement('map-selection')).toBeDefined());
   });
 
+  test.each([1, 2])(
+    'repeats a tapped step in a banner at a text scale of %d',
+    async (textScale) => {
+      setTextScale(textScale);
+      await openCycleRoute(GREEN_PARK_TO_ANGEL);
+
+      fireEvent.press(await screen.findByText(/^Head /));
+
+      expect(screen.getAllByText(/^Head /)).toHaveLength(2);
+    },
+  );
+
   test('draws a shuttle leg dotted', async () => {
     await openCycleRoute({ from: '940GZZDLRVC', to: '940GZZLUNGW' });
 
@@ -86,7 +99,7 @@ describe('feedback', () => {
 
     fireEvent.press(screen.getByRole('button', { name: 'Send feedback' }));
 
-    expect(await screen.findByText('Choose a rating from 1 to 5.')).toBeOnTheScreen();
+    expect(await screen.findByText('Choose a rating first.')).toBeOnTheScreen();
   });
 
   test('with a comment of 501 characters is not sent', async () => {

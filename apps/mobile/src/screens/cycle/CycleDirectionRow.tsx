@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
+import { joinSpokenParts } from '../../components/joinParts';
 import { useTheme } from '../../theme';
 import { ListRow, Pill } from '../../ui';
 import type { CycleDirection } from './cycleDirections';
@@ -7,15 +9,17 @@ import type { CycleDirection } from './cycleDirections';
 interface CycleDirectionRowProps {
   direction: CycleDirection;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (direction: CycleDirection) => void;
 }
 
-export function CycleDirectionRow({
-  direction: { icon, title, subtitle, warning },
+/** Memoised: the list renders every mounted row again with each batch that it adds. */
+export const CycleDirectionRow = memo(function CycleDirectionRow({
+  direction,
   isSelected,
-  onPress,
+  onSelect,
 }: CycleDirectionRowProps) {
   const { colors } = useTheme();
+  const { icon, title, subtitle, warning } = direction;
   return (
     <View style={isSelected && { backgroundColor: colors.primaryContainer }}>
       <ListRow
@@ -26,10 +30,10 @@ export function CycleDirectionRow({
           warning !== undefined && <Pill tone="warning" icon="alert-triangle" label={warning} />
         }
         hasChevron={false}
-        accessibilityLabel={[title, subtitle, warning].filter(Boolean).join(', ')}
+        accessibilityLabel={joinSpokenParts([title, subtitle, warning])}
         accessibilityHint="Shows this step on the map"
-        onPress={onPress}
+        onPress={() => onSelect(direction)}
       />
     </View>
   );
-}
+});

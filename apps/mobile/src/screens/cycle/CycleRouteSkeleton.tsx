@@ -31,7 +31,12 @@ export function CycleRouteSkeleton() {
       <View style={[styles.sheet, { height }]}>
         <Skeleton width="100%" height={MIN_TOUCH_TARGET} radius={radius.full} />
         <Skeleton width="100%" height={TILE_HEIGHT} radius={radius.card} />
-        <SkeletonRows rowCount={4} accessibilityLabel="Finding cycle routes" />
+        <SkeletonRows
+          rowCount={4}
+          iconSize={20}
+          hasTrailing={false}
+          accessibilityLabel="Finding cycle routes"
+        />
       </View>
       <ScreenFooter>
         <Skeleton width="100%" height={MIN_CONTROL_HEIGHT} radius={radius.full} />

@@ -8,8 +8,15 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '../../components/formatCount';
-import { spacing } from '../../theme';
-import { Banner, FigureTile, SegmentedControl, TileRow, useAnnouncement } from '../../ui';
+import { spacing, useTheme } from '../../theme';
+import {
+  Banner,
+  EqualWidthRow,
+  FigureTile,
+  SegmentedControl,
+  Text,
+  useAnnouncement,
+} from '../../ui';
 import { describeShuttle } from './cycleDirections';
 
 interface CycleRouteSummaryProps {
@@ -19,15 +26,24 @@ interface CycleRouteSummaryProps {
 }
 
 export function CycleRouteSummary({ routes, route, onProfileChange }: CycleRouteSummaryProps) {
+  const { isNarrow } = useTheme();
+  const duration = `${route.durationMin} min`;
   const spokenDuration = formatCount(route.durationMin, 'minute');
   const distance = formatDistance(route.distanceMeters);
   const trafficFreeShare = `${Math.round(route.trafficFreeShare * 100)}%`;
   const shuttleLeg = route.legs.find(isRideLeg);
   const shuttle = shuttleLeg && describeShuttle(shuttleLeg, route.isApproximate);
-  useAnnouncement(`Cycle route, ${spokenDuration}, ${distance}, ${trafficFreeShare} traffic-free`);
+  const spokenSummary = `Cycle route, ${spokenDuration}, ${distance}, ${trafficFreeShare} traffic-free`;
+  useAnnouncement(spokenSummary);
 
   return (
     <View style={styles.summary}>
+      {isNarrow && (
+        <View accessible accessibilityLabel={spokenSummary}>
+          <Text variant="section">{`${duration} · ${distance}`}</Text>
+          <Text variant="caption">{`${trafficFreeShare} traffic-free`}</Text>
+        </View>
+      )}
       {routes.length > 1 && (
         <SegmentedControl
           accessibilityLabel="Route type"
@@ -39,16 +55,18 @@ export function CycleRouteSummary({ routes, route, onProfileChange }: CycleRoute
           onChange={onProfileChange}
         />
       )}
-      <TileRow>
-        <FigureTile
-          size="large"
-          label="Time"
-          value={`${route.durationMin} min`}
-          accessibilityLabel={`Time, ${spokenDuration}`}
-        />
-        <FigureTile size="large" label="Distance" value={distance} />
-        <FigureTile size="large" label="Traffic-free" value={trafficFreeShare} />
-      </TileRow>
+      {!isNarrow && (
+        <EqualWidthRow>
+          <FigureTile
+            size="large"
+            label="Time"
+            value={duration}
+            accessibilityLabel={`Time, ${spokenDuration}`}
+          />
+          <FigureTile size="large" label="Distance" value={distance} />
+          <FigureTile size="large" label="Traffic-free" value={trafficFreeShare} />
+        </EqualWidthRow>
+      )}
       {shuttle && (
         <Banner icon={shuttle.icon} title={`${shuttle.title}.`} message={shuttle.subtitle} />
       )}

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HiddenHeading } from '../../components/HiddenHeading';
 import { JourneyMap } from '../../components/journey-map/JourneyMap';
 import type { PanZoomHandle } from '../../components/pan-zoom/PanZoomView';
-import { MIN_TOUCH_TARGET, shadows, spacing, useIsLargeText } from '../../theme';
+import { MIN_TOUCH_TARGET, shadows, spacing, useTheme } from '../../theme';
 import {
   BackButton,
   Banner,
@@ -18,11 +18,15 @@ import {
   RowGroupItem,
   ScreenFooter,
   Sheet,
+  SheetBackdrop,
 } from '../../ui';
 import { listCycleDirections, type CycleDirection } from './cycleDirections';
 import { CycleDirectionRow } from './CycleDirectionRow';
 import { CycleRouteSummary } from './CycleRouteSummary';
 import { useSheetHeight } from './useSheetHeight';
+
+// In viewports. The default of 21 would mount all of a long route's directions at once.
+const LIST_WINDOW_SIZE = 3;
 
 export function CycleRouteView({
   routes,
@@ -32,7 +36,7 @@ export function CycleRouteView({
   initialRoute: CycleRoute;
 }) {
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
+  const { isNarrow } = useTheme();
   const controlsTop = useSafeAreaInsets().top + spacing.sm;
   const controlsBottom = controlsTop + MIN_TOUCH_TARGET;
   const sheetHeight = useSheetHeight();
@@ -46,6 +50,13 @@ export function CycleRouteView({
   const route = routes.find((candidate) => candidate.profile === profile) ?? initialRoute;
   const directions = useMemo(() => listCycleDirections(route), [route]);
   const collapseSheet = useCallback(() => sheetRef.current?.collapse(), []);
+  const selectDirection = useCallback(
+    (direction: CycleDirection) => {
+      setSelectedDirection(direction);
+      collapseSheet();
+    },
+    [collapseSheet],
+  );
 
   function showWholeRoute() {
     setSelectedDirection(undefined);
@@ -59,10 +70,7 @@ export function CycleRouteView({
         <CycleDirectionRow
           direction={item}
           isSelected={item === selectedDirection}
-          onPress={() => {
-            setSelectedDirection(item);
-            collapseSheet();
-          }}
+          onSelect={selectDirection}
         />
       </RowGroupItem>
     );
@@ -72,6 +80,17 @@ export function CycleRouteView({
     setProfile(selectedProfile);
     setSelectedDirection(undefined);
   }
+
+  const directionBanner = selectedDirection && (
+    <Banner
+      tone="primary"
+      icon={selectedDirection.icon}
+      title={selectedDirection.title}
+      style={
+        isNarrow ? styles.sheetBanner : [styles.mapBanner, { top: controlsBottom + spacing.md }]
+      }
+    />
+  );
 
   return (
     <View style={styles.fill}>
@@ -99,17 +118,10 @@ export function CycleRouteView({
             onPress={showWholeRoute}
           />
         </View>
-        {/* With large text the banner would cover the point that it describes. */}
-        {selectedDirection && !isLargeText && (
-          <Banner
-            tone="primary"
-            icon={selectedDirection.icon}
-            title={selectedDirection.title}
-            style={[styles.banner, { top: controlsBottom + spacing.md }]}
-          />
-        )}
+        {!isNarrow && directionBanner}
         <Sheet
           ref={sheetRef}
+          backdropComponent={SheetBackdrop}
           snapPoints={snapPoints}
           topInset={controlsBottom + spacing.sm}
           enableDynamicSizing={false}
@@ -117,7 +129,10 @@ export function CycleRouteView({
           onChange={(index) => setIsExpanded(index > 0)}
           onBackPress={isExpanded ? collapseSheet : undefined}
         >
+          {/* Over a small map, the banner would cover the point that it describes. */}
+          {isNarrow && !isExpanded && directionBanner}
           <BottomSheetFlatList
+            windowSize={LIST_WINDOW_SIZE}
             data={directions}
             renderItem={renderDirection}
             ListHeaderComponent={
@@ -142,6 +157,7 @@ export function CycleRouteView({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   controls: {
+    zIndex: 1,
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
@@ -149,7 +165,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  banner: { position: 'absolute', left: spacing.lg, right: spacing.lg, ...shadows.floating },
+  sheetBanner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  mapBanner: { position: 'absolute', left: spacing.lg, right: spacing.lg, ...shadows.floating },
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   sheetButton: { marginLeft: 'auto' },
 });

@@ -5,7 +5,7 @@ import { MIN_CONTROL_HEIGHT, spacing, useTheme } from '../../theme';
 import { playHaptic, Pressable, Text, useAnnouncement } from '../../ui';
 
 const RATING_NAMES = ['Very poor', 'Poor', 'OK', 'Good', 'Excellent'];
-const MISSING_RATING_MESSAGE = 'Choose a rating from 1 to 5.';
+const MISSING_RATING_MESSAGE = 'Choose a rating first.';
 
 const STAR_SIZE = 36;
 const STAR_PATH =

@@ -9,6 +9,7 @@ import {
   type WayKind,
 } from '@alight/core';
 
+import { joinDetails } from '../../components/joinParts';
 import { MANEUVER_ICONS } from '../../components/maneuverIcons';
 import type { IconName } from '../../ui';
 
@@ -34,9 +35,7 @@ function describeStep(step: DirectionStep): CycleDirection {
   return {
     icon: step.isDismounted ? 'walk' : MANEUVER_ICONS[step.maneuver],
     title: step.instruction,
-    subtitle: [formatDistance(step.distanceMeters), WAY_KIND_NAMES[step.wayKind]]
-      .filter(Boolean)
-      .join(' · '),
+    subtitle: joinDetails([formatDistance(step.distanceMeters), WAY_KIND_NAMES[step.wayKind]]),
     point: step.start,
   };
 }
