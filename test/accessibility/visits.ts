@@ -105,6 +105,6 @@ export function listSignedInVisits({ cardId, paymentId }) {
     { route: 'History', action: createPress('Dates'), text: 'Choose dates' },
     { route: 'Settings', text: 'Sign out' },
     { route: 'ChangePassword', text: 'Save password' },
-    { route: 'DeleteAccount', text: 'Delete my account' },
+    { route: 'DeleteAccount', text: 'Enter your password to confirm.' },
   ];
 }

@@ -11,6 +11,9 @@ test('signed out', async ({ app, page }) => {
   await app.failRequests('**/getRegion', 451, 'regionBlocked');
   await app.openApp('account');
   await captureWithText('account-region-blocked', 'only available in the UK and Europe');
+  await app.failRequests('**/getRegion');
+  await pressControl('Try again');
+  await captureWithText('account-error', 'Accounts are unavailable');
   await app.restoreRequests('**/getRegion');
   await pressControl('Try again');
   await captureWithText('account-signed-out', 'Top up anywhere');
@@ -28,7 +31,10 @@ test('signed out', async ({ app, page }) => {
   await pressControl('Create account');
   await fillField('Name', 'Test User');
   await pressControl('Create account');
-  await captureWithText('create-account-invalid', 'Use at least 8 characters');
+  await app.captureScreen('create-account-invalid', page.getByText('E-mail', { exact: true }));
+  await pressControl('Back');
+  await app.setOnline(false);
+  await captureWithText('account-offline', 'Connect to sign in');
 });
 
 test('cards without data', async ({ app, page }) => {
@@ -55,10 +61,11 @@ test('adding cards', async ({ app, page }) => {
   await captureWithText('add-card', 'digits printed on');
   await fillField('Card number', card.cardNumber);
   await pressControl('Add card');
-  await captureWithText('add-card-verification', 'This card has been used');
+  await app.captureScreen('add-card-verification', page.getByText('This card has been used'));
   await fillField('Where did its last journey start?', 'Brixton');
   await pressControl('Add card');
   await expect(page.getByText('has been added')).toBeVisible();
+  await expect(page.getByText('has been added')).toBeHidden();
 
   await pressControl('Add card');
   await pressControl('Contactless', 'tab');
@@ -81,6 +88,9 @@ test('cards', async ({ app, page }) => {
   await captureWithText('card-detail', "Today's cap");
   await pressControl('Rename');
   await captureWithText('card-rename', 'Rename card');
+  await app.failRequests('**/renameCard');
+  await pressControl('Save');
+  await captureWithText('card-rename-error', 'a problem at our end');
   await pressControl('Close');
   await pressControl('Remove card');
   await captureWithText('card-remove', 'Remove Commute?');
@@ -91,6 +101,14 @@ test('cards', async ({ app, page }) => {
   await captureWithText('travelcard-overlap', 'You have a Travelcard for');
   await pressControl('Back');
   await pressControl('Back');
+  await app.failRequests('**/history');
+  await pressControl(/^Personal debit,/);
+  await captureWithText('card-detail-error', "couldn't load your caps");
+  await app.suspendRequests('**/history');
+  await pressControl(/Try again$/);
+  await app.captureScreen('card-detail-loading');
+  await app.restoreRequests('**/history');
+  await pressControl('Back');
   await pressControl(/^Spare,/);
   await captureWithText('card-detail-low-balance', "Today's cap");
   await app.setOnline(false);
@@ -98,8 +116,13 @@ test('cards', async ({ app, page }) => {
   await pressControl('Top up');
   await captureWithText('top-up-offline', 'Connect to pay');
   await pressControl('Back');
+  await pressControl('Buy Travelcard');
+  await captureWithText('travelcard-offline', 'Connect to pay');
+  await pressControl('Back');
   await pressControl('Back');
   await captureWithText('cards-offline', 'Last updated');
+  await pressControl('Add card');
+  await captureWithText('add-card-offline', 'Connect to add a card');
 });
 
 test('dragging a card', async ({ app, page }) => {
@@ -161,7 +184,7 @@ test('history', async ({ app, page }) => {
   await app.captureScreen('history-loading');
   await app.restoreRequests('**/history');
   await pressControl('8 weeks', 'radio');
-  await captureWithText('history-eight-weeks', 'Yesterday');
+  await app.captureScreen('history-eight-weeks', page.getByLabel(/Daily cap reached$/).first());
 });
 
 test('settings', async ({ app, page }) => {

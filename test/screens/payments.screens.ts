@@ -26,7 +26,7 @@ test('payments', async ({ app, page }) => {
   await pressControl('£50', 'radio');
   await captureWithText('top-up-over-limit', "can't go over");
   await fillField('Another amount', '10.50');
-  await captureWithText('top-up-invalid', 'whole number of pounds');
+  await app.captureScreen('top-up-invalid', page.getByText('Another amount'));
   await pressControl('£10', 'radio');
   await pressControl('Pay £10.00');
   await captureWithText('top-up-confirmation', 'Pay £10.00?');
@@ -54,6 +54,8 @@ test('payments', async ({ app, page }) => {
   await captureWithText('card-detail-payment-pending', "Today's cap");
   await pressControl(/Details$/);
   await captureWithText('payment-still-processing', 'longer than usual');
+  await app.setOnline(false);
+  await captureWithText('payment-offline', 'Last updated');
 });
 
 test('unusual payment results', async ({ app, page }) => {
@@ -83,4 +85,10 @@ test('unusual payment results', async ({ app, page }) => {
   await captureWithText('payment-refunded', '£10.00 refunded');
   await app.openScreen('PaymentResult', { paymentId: 'unknown' });
   await captureWithText('payment-not-found', "couldn't find that payment");
+  await app.failRequests('**/getPayment');
+  await app.openScreen('PaymentResult', { paymentId: 'unavailable' });
+  await captureWithText('payment-error', "couldn't check this payment");
+  await app.suspendRequests('**/getPayment');
+  await pressControl('Try again');
+  await app.captureScreen('payment-loading');
 });

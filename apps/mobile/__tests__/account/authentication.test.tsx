@@ -25,11 +25,11 @@ async function submitSignIn(email, password) {
   await pressControl('Sign in');
 }
 
-/** Loses each change of name or password: its 'request', or its 'response' after it applies. */
-function failUserUpdates(lostMessage) {
+/** Loses each call of the Auth API's `methodName`: its 'request', or its 'response' after it applies. */
+function failAuthCalls(methodName, lostMessage) {
   const sendRequest = globalThis.fetch;
   return jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
-    if (!url.includes('accounts:update')) return sendRequest(url, options);
+    if (!url.includes(`accounts:${methodName}`)) return sendRequest(url, options);
     if (lostMessage === 'response') await sendRequest(url, options);
     throw new TypeError('Network request failed');
   });
@@ -103,9 +103,12 @@ describe('creating an account', () => {
     expect(screen.getByText('Use at least 8 characters.')).toBeVisible();
   });
 
-  test('resumes after losing the network between creating the user and naming it', async () => {
+  test.each([
+    ['signUp', 'response'],
+    ['update', 'request'],
+  ])('resumes after the %s %s was lost', async (methodName, lostMessage) => {
     const app = await renderAuthScreen('CreateAccount');
-    const fetchSpy = failUserUpdates('request');
+    const fetchSpy = failAuthCalls(methodName, lostMessage);
     await fillFields({
       Name: 'Test User',
       'E-mail': `${randomUUID()}@example.com`,
@@ -156,6 +159,18 @@ describe('passwords', () => {
     expect(await screen.findByText('Check your e-mail')).toBeVisible();
   });
 
+  test('a lost reset request succeeds on retry', async () => {
+    await renderAuthScreen('ResetPassword', { email: 'name@example.com' });
+    const fetchSpy = failAuthCalls('sendOobCode', 'request');
+    await pressControl('Send link');
+    await screen.findByText(/^You're offline/);
+    fetchSpy.mockRestore();
+
+    await pressControl('Send link');
+
+    expect(await screen.findByText('Check your e-mail')).toBeVisible();
+  });
+
   async function renderChangePassword(user, currentPassword) {
     const app = await renderSignedIn(user);
     await screen.findByText('No cards yet');
@@ -185,7 +200,7 @@ describe('passwords', () => {
     async (lostMessage) => {
       const user = await createTestUser();
       const app = await renderChangePassword(user, user.password);
-      const fetchSpy = failUserUpdates(lostMessage);
+      const fetchSpy = failAuthCalls('update', lostMessage);
       await pressControl('Save password');
       await screen.findByText(/You're offline/);
       fetchSpy.mockRestore();

@@ -101,7 +101,7 @@ describe('adding a card', () => {
 
   test('the retry of a contactless link whose response was lost adds one card', async () => {
     const app = await startCardLink({ wrapApi: dropFirstResponse('/addCard') });
-    await screen.findByText(/^We couldn't add the card/);
+    await screen.findByText(/^We couldn't confirm that the card was added/);
 
     await pressControl('Link bank card');
     await returnFromCheckout(app, 'succeeded');
@@ -115,7 +115,9 @@ describe('adding a card', () => {
     await startCardLink({ wrapApi });
 
     await screen.findByText('No cards yet');
-    await waitFor(() => expect(screen.queryByText('Linking your contactless card')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Linking your contactless card')).not.toBeOnTheScreen(),
+    );
   });
 });
 
@@ -177,19 +179,27 @@ describe('reordering', () => {
 });
 
 describe('Card detail', () => {
-  test('a rename that loses the network keeps the typed name for a retry', async () => {
-    await renderCardScreen('CardDetail', await createUserWithCard(), {
-      wrapApi: failFirstRequest('/renameCard'),
-    });
-    await pressControl('Rename');
-    await fillFields({ 'Card name': 'Weekend' });
-    await pressControl('Save');
-    await screen.findByText(/^You're offline/);
+  test.each([
+    ['request', failFirstRequest],
+    ['response', dropFirstResponse],
+  ])(
+    'a rename whose %s was lost keeps the typed name for a retry',
+    async (_lostMessage, createFault) => {
+      await renderCardScreen('CardDetail', await createUserWithCard(), {
+        wrapApi: createFault('/renameCard'),
+      });
+      await pressControl('Rename');
+      await fillFields({ 'Card name': 'Weekend' });
+      await pressControl('Save');
+      await screen.findByText(/Check your connection/);
 
-    await pressControl('Save');
+      await pressControl('Save');
 
-    expect(await screen.findByRole('heading', { name: 'Weekend' })).toBeVisible();
-  });
+      await waitFor(() => expect(screen.queryByText('Rename card')).not.toBeOnTheScreen());
+
+      expect(await screen.findByRole('heading', { name: 'Weekend' })).toBeVisible();
+    },
+  );
 
   test('Remove hides the card', async () => {
     await renderCardScreen('CardDetail', await createUserWithCard());
@@ -208,6 +218,7 @@ describe('Card detail', () => {
     await pressControl('Remove card');
     await pressControl('Remove');
 
+    await screen.findByText(/^We couldn't confirm that the card was removed/);
     expect(await screen.findByText('Card removed')).toBeVisible();
   });
 

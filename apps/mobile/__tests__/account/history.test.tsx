@@ -87,7 +87,7 @@ describe('History', () => {
     await renderWithTaps('History', [buildPastTap(50, 10)]);
     await screen.findByText('Nothing on these dates');
 
-    await pressControl('Show the last 8 weeks');
+    await pressControl('Show 8 weeks');
 
     expect(await screen.findByText('Brixton to Green Park')).toBeOnTheScreen();
   });

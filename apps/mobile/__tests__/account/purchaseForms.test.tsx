@@ -47,6 +47,14 @@ describe('the top-up amount', () => {
     expect(await screen.findByText('Over the £90 limit')).toBeVisible();
   });
 
+  test('has its error repeated beside Pay while the keyboard is open', async () => {
+    await renderCardScreen('TopUp', await createUserWithCard({ balancePence: 8500 }));
+
+    fireEvent(screen.getByLabelText('Another amount'), 'focus');
+
+    expect(await screen.findByText('Over the £90 limit')).toBeVisible();
+  });
+
   test('is limited by pending top-ups', async () => {
     const { user, card } = await createUserWithCard();
     await accounts.topUpCard(user, card, 5000, 'pending');

@@ -23,6 +23,8 @@ import {
   type Session,
 } from './AuthService';
 
+const NETWORK_ERROR_CODE = 'auth/network-request-failed';
+
 const REASONS_BY_CODE: Record<string, AuthErrorReason> = {
   'auth/invalid-credential': 'invalidCredentials',
   // A project without e-mail enumeration protection returns these two instead.
@@ -45,7 +47,7 @@ function throwConvertedError(error: unknown): never {
   if (!(error instanceof FirebaseError)) {
     throw error;
   }
-  if (error.code === 'auth/network-request-failed') {
+  if (error.code === NETWORK_ERROR_CODE) {
     throw new TransportError('unreachable', error.message);
   }
   const reason = REASONS_BY_CODE[error.code];
@@ -55,6 +57,8 @@ function throwConvertedError(error: unknown): never {
 export class FirebaseAuthService implements AuthService {
   private readonly store = createStore<{ session?: Session | null }>(() => ({}));
   private isCreatingAccount = false;
+  /** The e-mail of a `createAccount` call that lost the connection, and so may have a user. */
+  private unconfirmedEmail: string | undefined;
 
   constructor(private readonly auth: Auth) {
     onAuthStateChanged(auth, () => {
@@ -89,12 +93,13 @@ export class FirebaseAuthService implements AuthService {
   async createAccount({ name, email, password }: AccountDetails): Promise<void> {
     this.isCreatingAccount = true;
     try {
-      // An earlier attempt can have created the user and then lost the connection.
-      if (this.auth.currentUser?.email !== email) {
-        await createUserWithEmailAndPassword(this.auth, email, password);
-      }
+      await this.createUser({ email, password });
       await updateProfile(this.getUser(), { displayName: name });
+      this.unconfirmedEmail = undefined;
     } catch (error) {
+      if (hasFirebaseCode(error, NETWORK_ERROR_CODE)) {
+        this.unconfirmedEmail = email;
+      }
       throwConvertedError(error);
     } finally {
       this.isCreatingAccount = false;
@@ -131,6 +136,17 @@ export class FirebaseAuthService implements AuthService {
 
   signOut(): Promise<void> {
     return this.auth.signOut();
+  }
+
+  private async createUser({ email, password }: Credentials): Promise<void> {
+    try {
+      await createUserWithEmailAndPassword(this.auth, email, password);
+    } catch (error) {
+      if (email !== this.unconfirmedEmail || !hasFirebaseCode(error, 'auth/email-already-in-use')) {
+        throw error;
+      }
+      await signInWithEmailAndPassword(this.auth, email, password);
+    }
   }
 
   /** A match also renews the session, as a password change or an account deletion requires. */

@@ -6,7 +6,8 @@ import { RequestErrorState } from '../../components/RequestErrorState';
 import { OfflineState, SkeletonRows } from '../../ui';
 import { RegionBlockedState } from './RegionBlockedState';
 
-const OFFLINE_MESSAGE = 'Your account needs a connection. The map works without one.';
+const OFFLINE_MESSAGE =
+  "We'll load this as soon as you're back online. The map works without a signal.";
 
 interface AccountQueryFallbackProps {
   query: UseQueryResult;
@@ -38,7 +39,7 @@ export function AccountQueryFallback({
       <RequestErrorState
         error={query.error}
         title={errorTitle}
-        offlineMessage={OFFLINE_MESSAGE}
+
         onRetry={retryQuery}
       />
     );

@@ -33,7 +33,7 @@ function SignedOutScreen() {
       ) : (
         <AccountQueryFallback
           query={regionQuery}
-          errorTitle="Accounts aren't available right now"
+          errorTitle="Accounts are unavailable"
           skeleton={<CardSkeletons cardCount={1} />}
         />
       )}

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Button, ButtonRow, IconCircle, Text, type IconName } from '../../ui';
+import { Button, EqualWidthRow, IconCircle, Text, type IconName } from '../../ui';
 import { CardSurface, CardText } from './cards/CardSurface';
 
 const BENEFITS: { icon: IconName; title: string; description: string }[] = [
   {
     icon: 'plus-circle',
     title: 'Top up anywhere',
-    description: 'Add credit or buy a Travelcard, with no queue.',
+    description: 'Credit and Travelcards, with no queue.',
   },
   {
     icon: 'list',
@@ -29,16 +29,16 @@ export function SignInPrompt() {
   return (
     <>
       <CardSurface gradient="blue" title="Alight" icon="contactless-payment">
-        <CardText variant="title">{'Your travel cards,\nin one place'}</CardText>
+        <CardText variant="title">{'All your cards,\nin one place'}</CardText>
       </CardSurface>
-      <ButtonRow>
+      <EqualWidthRow>
         <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
         <Button
           label="Create account"
           variant="secondary"
           onPress={() => navigation.navigate('CreateAccount')}
         />
-      </ButtonRow>
+      </EqualWidthRow>
       <View style={styles.benefits}>
         {BENEFITS.map(({ icon, title, description }) => (
           <View key={title} accessible style={styles.benefit}>

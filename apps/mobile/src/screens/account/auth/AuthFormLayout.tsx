@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppMark } from '../../../components/AppMark';
-import { spacing } from '../../../theme';
+import { spacing, useTheme } from '../../../theme';
 import { Button, Screen, Text, WrapRow, type Action } from '../../../ui';
 
 interface AuthFormLayoutProps {
@@ -13,10 +13,11 @@ interface AuthFormLayoutProps {
 }
 
 export function AuthFormLayout({ title, description, links = [], children }: AuthFormLayoutProps) {
+  const { isNarrow } = useTheme();
   return (
     <Screen>
       <View style={styles.form}>
-        <AppMark />
+        {!isNarrow && <AppMark />}
         <View>
           <Text role="heading" variant="largeTitle">
             {title}
@@ -35,6 +36,6 @@ export function AuthFormLayout({ title, description, links = [], children }: Aut
 }
 
 const styles = StyleSheet.create({
-  form: { gap: spacing.lg, paddingHorizontal: spacing.sm, paddingTop: spacing.sm },
+  form: { gap: spacing.lg, paddingTop: spacing.sm },
   links: { justifyContent: 'space-between', marginTop: -spacing.sm },
 });

@@ -1,7 +1,7 @@
 import { createAccountFormSchema } from '@alight/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 
 import type { ScreenProps } from '../../../navigation/types';
 import type { AccountDetails } from '../../../services/AuthService';
@@ -10,7 +10,8 @@ import { Button, FormTextField } from '../../../ui';
 import { createSubmitHandler } from '../createSubmitHandler';
 import { ErrorBanner } from '../ErrorBanner';
 import { AuthFormLayout } from './AuthFormLayout';
-import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS, NEXT_FIELD_INPUT_PROPS } from './inputProps';
+import { CredentialFields } from './CredentialFields';
+import { NEW_PASSWORD_INPUT_PROPS, NEXT_FIELD_INPUT_PROPS } from './inputProps';
 
 export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>) {
   const { auth } = useServices();
@@ -44,22 +45,9 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
         {...NEXT_FIELD_INPUT_PROPS}
         onSubmitEditing={() => form.setFocus('email')}
       />
-      <FormTextField
-        control={form.control}
-        name="email"
-        label="E-mail"
-        {...EMAIL_INPUT_PROPS}
-        {...NEXT_FIELD_INPUT_PROPS}
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label="Password"
-        {...NEW_PASSWORD_INPUT_PROPS}
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
-      />
+      <FormProvider {...form}>
+        <CredentialFields passwordProps={NEW_PASSWORD_INPUT_PROPS} onSubmit={submitForm} />
+      </FormProvider>
       <ErrorBanner error={mutation.error} />
       <Button label="Create account" isLoading={mutation.isPending} onPress={submitForm} />
     </AuthFormLayout>

@@ -49,10 +49,11 @@ function DeleteAccountForm({ account }: { account: Account }) {
   return (
     <Screen
       title={TITLE}
+      subtitle={account.user.email}
       footer={
         <Button
           variant="destructive"
-          label="Delete my account"
+          label={TITLE}
           isDisabled={hasPendingPayment}
           isLoading={mutation.isPending}
           onPress={submitForm}
@@ -60,8 +61,8 @@ function DeleteAccountForm({ account }: { account: Account }) {
       }
     >
       <Text>
-        This deletes the account for <Text variant="bodyStrong">{account.user.email}</Text> and
-        removes its cards. Their journeys are erased after 8 weeks. It cannot be undone.
+        This removes your sign-in and all your cards, and cannot be undone. Their journeys are
+        erased after 8 weeks.
       </Text>
       {balancePence > 0 && (
         <Banner

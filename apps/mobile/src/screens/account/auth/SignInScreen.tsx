@@ -1,21 +1,18 @@
 import { signInFormSchema } from '@alight/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 
 import type { ScreenProps } from '../../../navigation/types';
 import type { Credentials } from '../../../services/AuthService';
 import { useServices } from '../../../services/Services';
-import { Button, FormTextField } from '../../../ui';
+import { Button } from '../../../ui';
 import { createSubmitHandler } from '../createSubmitHandler';
 import { hasErrorCode } from '../describeAccountError';
 import { ErrorBanner } from '../ErrorBanner';
 import { AuthFormLayout } from './AuthFormLayout';
-import {
-  CURRENT_PASSWORD_INPUT_PROPS,
-  EMAIL_INPUT_PROPS,
-  NEXT_FIELD_INPUT_PROPS,
-} from './inputProps';
+import { CredentialFields } from './CredentialFields';
+import { CURRENT_PASSWORD_INPUT_PROPS } from './inputProps';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { auth } = useServices();
@@ -40,23 +37,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         },
       ]}
     >
-      <FormTextField
-        control={form.control}
-        name="email"
-        label="E-mail"
-        {...EMAIL_INPUT_PROPS}
-        {...NEXT_FIELD_INPUT_PROPS}
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label="Password"
-        {...CURRENT_PASSWORD_INPUT_PROPS}
-        isInvalid={hasErrorCode(mutation.error, 'invalidCredentials')}
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
-      />
+      <FormProvider {...form}>
+        <CredentialFields
+          passwordProps={{
+            ...CURRENT_PASSWORD_INPUT_PROPS,
+            isInvalid: hasErrorCode(mutation.error, 'invalidCredentials'),
+          }}
+          onSubmit={submitForm}
+        />
+      </FormProvider>
       <ErrorBanner error={mutation.error} />
       <Button label="Sign in" isLoading={mutation.isPending} onPress={submitForm} />
     </AuthFormLayout>

@@ -115,14 +115,14 @@ export function AddCardScreen({ navigation }: ScreenProps<'AddCard'>) {
             control={linkForm.control}
             name="label"
             label="Card name (optional)"
-            placeholder="For example, Personal debit"
+            hint="For example, Personal debit."
             returnKeyType="go"
             onSubmitEditing={linkCard}
           />
         </>
       )}
       <WriteError
-        summary="We couldn't add the card."
+        summary="We couldn't confirm that the card was added."
         error={(isStoredValue ? addMutation : linkMutation).error}
       />
     </Screen>

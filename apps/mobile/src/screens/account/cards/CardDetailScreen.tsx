@@ -7,7 +7,7 @@ import { QueryStaleBanner } from '../../../components/QueryStaleBanner';
 import type { ScreenProps } from '../../../navigation/types';
 import { useAccountCache } from '../../../queries/account/useAccountCache';
 import { useNow } from '../../../queries/useNow';
-import { Button, ButtonRow, ListRow, RowGroup, Screen } from '../../../ui';
+import { Button, EqualWidthRow, ListRow, RowGroup, Screen } from '../../../ui';
 import { PendingPaymentBanners } from '../payments/PendingPaymentBanners';
 import { CapProgressCard } from './CapProgressCard';
 import { CardFace } from './CardFace';
@@ -56,14 +56,14 @@ function CardDetail({
       <CardNotice card={card} hasValidTravelcard={hasValidTravelcard} />
       <PendingPaymentBanners payments={pendingPayments} />
       {card.type === 'storedValue' && card.status === 'active' && (
-        <ButtonRow>
+        <EqualWidthRow>
           <Button label="Top up" onPress={() => navigation.navigate('TopUp', params)} />
           <Button
             variant="secondary"
             label="Buy Travelcard"
             onPress={() => navigation.navigate('TravelcardPurchase', params)}
           />
-        </ButtonRow>
+        </EqualWidthRow>
       )}
       {/* Journeys that a Travelcard covers do not count towards a cap. */}
       {card.status === 'active' && !hasValidTravelcard && (

@@ -31,7 +31,7 @@ export function CardNotice({
       message={
         hasValidTravelcard
           ? 'Top up before you travel outside your Travelcard zones.'
-          : 'It may not cover your next journey.'
+          : 'Top up before you travel.'
       }
     />
   );
@@ -45,8 +45,8 @@ export function BlockedCardNotice() {
       tone="error"
       icon="slash"
       title="This card is blocked."
-      message="It can't be used or topped up."
-      action={{ label: 'Help', onPress: () => navigation.navigate('Support') }}
+      message="You can't travel with it."
+      action={{ label: 'Contact support', onPress: () => navigation.navigate('Support') }}
     />
   );
 }

@@ -2,7 +2,14 @@ import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { brandColors, cardGradients, radius, spacing, type CardGradientName } from '../../../theme';
+import {
+  brandColors,
+  cardGradients,
+  radius,
+  spacing,
+  useIsLargeText,
+  type CardGradientName,
+} from '../../../theme';
 import { Icon, Text, type IconName, type TextProps } from '../../../ui';
 
 export const CARD_MIN_HEIGHTS = { compact: 150, regular: 176 };
@@ -22,6 +29,7 @@ export function CardSurface({
   size = 'regular',
   children,
 }: CardSurfaceProps) {
+  const isLargeText = useIsLargeText();
   const gradientId = useId();
   const [startColor, endColor] = cardGradients[gradient];
 
@@ -37,12 +45,14 @@ export function CardSurface({
           </Defs>
           <Rect width={100} height={100} fill={`url(#${gradientId})`} />
         </Svg>
-        <Svg width={220} height={100} style={styles.artwork}>
-          <G opacity={0.12} fill="none" stroke={brandColors.foreground} strokeWidth={14}>
-            <Path d="M10 110L78 42Q88 32 102 32H138" />
-            <Circle cx={160} cy={32} r={22} />
-          </G>
-        </Svg>
+        {!isLargeText && (
+          <Svg width={220} height={100} style={styles.artwork}>
+            <G opacity={0.12} fill="none" stroke={brandColors.foreground} strokeWidth={14}>
+              <Path d="M10 110L78 42Q88 32 102 32H138" />
+              <Circle cx={160} cy={32} r={22} />
+            </G>
+          </Svg>
+        )}
       </View>
       <View style={styles.header}>
         <CardText variant="rowTitle" style={styles.title}>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCardLink } from '../../../queries/account/useCardLink';
 import { setPendingCardLinkId } from '../../../stores/checkoutStore';
 import { spacing } from '../../../theme';
-import { Button, ButtonRow, Card, Text, useToast, type ToastContent } from '../../../ui';
+import { Button, Card, EqualWidthRow, Text, useToast, type ToastContent } from '../../../ui';
 import { findErrorCodeMessage, hasErrorCode } from '../describeAccountError';
 import { ErrorBanner } from '../ErrorBanner';
 import { useOpenCheckout } from '../useOpenCheckout';
@@ -50,10 +50,10 @@ export function PendingCardLink({ cardLinkId }: { cardLinkId: string }) {
         </Text>
       </View>
       <ErrorBanner error={error} />
-      <ButtonRow>
+      <EqualWidthRow>
         <Button variant="secondary" label="Cancel" onPress={() => setPendingCardLinkId(null)} />
         {data && <Button label="Continue" onPress={() => openCheckout(data.redirectUrl)} />}
-      </ButtonRow>
+      </EqualWidthRow>
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { formatPence, type Card } from '@alight/core';
 
 import { useRemoveCard } from '../../../queries/account/cardMutations';
+import { isDefiniteRefusal } from '../../../queries/account/isDefiniteRefusal';
 import { ConfirmDialog, useToast } from '../../../ui';
 import { useErrorToast } from '../useErrorToast';
 import { useOpenAccountTab } from '../useOpenAccountTab';
@@ -8,13 +9,14 @@ import { useOpenAccountTab } from '../useOpenAccountTab';
 function describeRemoval({ balancePence }: Card): string {
   return balancePence === null
     ? 'You can still travel with it, but its journeys will no longer show here.'
-    : `Its ${formatPence(balancePence)} balance and any Travelcards stay on the card. If you add it again, we may ask where its last journey started.`;
+    : `Its ${formatPence(balancePence)} balance and any Travelcards stay on the card.`;
 }
 
 export function RemoveCardDialog({ card, onClose }: { card: Card; onClose: () => void }) {
   const openAccountTab = useOpenAccountTab();
   const { showToast } = useToast();
-  const showErrorToast = useErrorToast("We couldn't remove the card.");
+  const showRefusalToast = useErrorToast("We couldn't remove the card.");
+  const showFailureToast = useErrorToast("We couldn't confirm that the card was removed.");
   const mutation = useRemoveCard({
     onSuccess: () => {
       showToast({ icon: 'check', message: `${card.label} has been removed.` });
@@ -22,7 +24,8 @@ export function RemoveCardDialog({ card, onClose }: { card: Card; onClose: () =>
     },
     onError: (error) => {
       onClose();
-      showErrorToast(error);
+      if (isDefiniteRefusal(error)) showRefusalToast(error);
+      else showFailureToast(error);
     },
   });
 

@@ -63,7 +63,7 @@ export function StoredValueFields({
         control={form.control}
         name="label"
         label="Card name (optional)"
-        placeholder="For example, Commute"
+        hint="For example, Commute."
         returnKeyType="go"
         onSubmitEditing={onSubmit}
       />

@@ -1,5 +1,6 @@
 import { formatPence, LOW_BALANCE_PENCE, type Card, type Payment } from '@alight/core';
 
+import { joinSpokenParts } from '../../../components/joinParts';
 import { formatPaymentName } from '../formatCards';
 
 export interface CardSummary {
@@ -36,8 +37,12 @@ export function summarizeCard(card: Card, pendingPayments: Payment[]): CardSumma
       ? `${formatPence(card.spentTodayPence)} today`
       : formatPence(card.balancePence);
   const pendingNote = findPendingNote(pendingPayments.filter(({ cardId }) => cardId === card.id));
-  const accessibilityLabel = [card.label, `ending ${card.last4}`, caption, amount, pendingNote]
-    .filter(Boolean)
-    .join(', ');
+  const accessibilityLabel = joinSpokenParts([
+    card.label,
+    `ending ${card.last4}`,
+    caption,
+    amount,
+    pendingNote,
+  ]);
   return { caption, amount, pendingNote, accessibilityLabel };
 }

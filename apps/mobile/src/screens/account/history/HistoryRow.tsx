@@ -1,8 +1,11 @@
 import { formatPence } from '@alight/core';
 
+import { joinDetails, joinSpokenParts } from '../../../components/joinParts';
 import { useIsLargeText, type ColorName } from '../../../theme';
 import { IconCircle, ListRow, Pill, Text } from '../../../ui';
 import { listEntryTimes, type HistoryEntry } from './historyEntries';
+
+export const ROW_ICON_SIZE = 40;
 
 const AMOUNT_COLORS: Record<HistoryEntry['effect'], ColorName> = {
   charge: 'textPrimary',
@@ -19,13 +22,15 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
   return (
     <ListRow
       title={title}
-      subtitle={[times.join(' – '), !note?.tone && note?.label].filter(Boolean).join(' · ')}
-      accessibilityLabel={[title, times.join(' to '), amount, note?.label]
-        .filter(Boolean)
-        .join(', ')}
+      subtitle={joinDetails([times.join(' – '), !note?.tone && note?.label])}
+      accessibilityLabel={joinSpokenParts([title, times.join(' to '), amount, note?.label])}
       leading={
         !isLargeText && (
-          <IconCircle icon={icon} tone={effect === 'credit' ? 'success' : 'neutral'} />
+          <IconCircle
+            icon={icon}
+            tone={effect === 'credit' ? 'success' : 'neutral'}
+            size={ROW_ICON_SIZE}
+          />
         )
       }
       trailing={

@@ -9,13 +9,14 @@ import { getRecentRange, useCardHistory } from '../../../queries/account/useCard
 import { useNow } from '../../../queries/useNow';
 import { useServices } from '../../../services/Services';
 import { spacing } from '../../../theme';
-import { EmptyState, IconButton, Screen, useToast } from '../../../ui';
+import { EmptyState, IconButton, Screen, Skeleton, SkeletonRows, useToast } from '../../../ui';
 import { AccountQueryFallback, findVisibleData } from '../AccountQueryFallback';
 import { CardLoader, type LoadedCardProps } from '../cards/CardLoader';
 import { formatCardName } from '../formatCards';
 import { formatHistoryCsv } from './formatHistoryCsv';
 import { listHistoryEntries } from './historyEntries';
 import { HistoryList } from './HistoryList';
+import { ROW_ICON_SIZE } from './HistoryRow';
 import { IncompleteJourneysBanner } from './IncompleteJourneysBanner';
 import { RangeFilter } from './RangeFilter';
 
@@ -54,13 +55,15 @@ function CardHistory({ card }: LoadedCardProps) {
       action={
         range.fromDate === longestRange.fromDate
           ? undefined
-          : { label: 'Show the last 8 weeks', onPress: () => setRange(longestRange) }
+          : { label: 'Show 8 weeks', onPress: () => setRange(longestRange) }
       }
     />
   ) : (
-    <View style={styles.fallback}>
-      <AccountQueryFallback query={historyQuery} errorTitle="We couldn't load your history" />
-    </View>
+    <AccountQueryFallback
+      query={historyQuery}
+      errorTitle="We couldn't load your history"
+      skeleton={<HistorySkeleton />}
+    />
   );
 
   return (
@@ -94,7 +97,16 @@ function CardHistory({ card }: LoadedCardProps) {
   );
 }
 
+function HistorySkeleton() {
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton width={96} />
+      <SkeletonRows rowCount={5} iconSize={ROW_ICON_SIZE} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
-  fallback: { paddingTop: spacing.lg },
+  skeleton: { gap: 15, paddingTop: 20 },
 });

@@ -2,6 +2,7 @@ import { DAYS_PER_WEEK, MAX_HISTORY_DAYS } from '@alight/core';
 import { useState } from 'react';
 
 import { getRecentRange, type HistoryRange } from '../../../queries/account/useCardHistory';
+import { createThemedStyles, spacing, useTheme } from '../../../theme';
 import { Chip, WrapRow } from '../../../ui';
 import { formatDateRange } from '../formatCards';
 import { DateRangeSheet } from './DateRangeSheet';
@@ -19,6 +20,8 @@ interface RangeFilterProps {
 }
 
 export function RangeFilter({ range, todayDate, onChange }: RangeFilterProps) {
+  const styles = useStyles();
+  const { isNarrow } = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedPreset = PRESETS.find(
     ({ dayCount }) =>
@@ -34,10 +37,11 @@ export function RangeFilter({ range, todayDate, onChange }: RangeFilterProps) {
           label={preset.label}
           isSelected={preset === selectedPreset}
           onPress={() => onChange(getRecentRange(preset.dayCount, todayDate))}
+          style={styles.chip}
         />
       ))}
       <Chip
-        icon="calendar"
+        icon={isNarrow ? undefined : 'calendar'}
         label={
           selectedPreset
             ? 'Dates'
@@ -46,6 +50,7 @@ export function RangeFilter({ range, todayDate, onChange }: RangeFilterProps) {
         accessibilityHint="Choose other dates"
         isSelected={!selectedPreset}
         onPress={() => setIsSheetOpen(true)}
+        style={selectedPreset && styles.chip}
       />
       {isSheetOpen && (
         <DateRangeSheet
@@ -61,3 +66,11 @@ export function RangeFilter({ range, todayDate, onChange }: RangeFilterProps) {
     </WrapRow>
   );
 }
+
+const useStyles = createThemedStyles(({ isLargeText }) => ({
+  chip: {
+    flexGrow: 1,
+    flexBasis: isLargeText ? '40%' : 'auto',
+    paddingHorizontal: spacing.xs,
+  },
+}));

@@ -1,4 +1,4 @@
-import { getLondonDate, sumPence } from '@alight/core';
+import { getLondonDate, groupItems, sumPence } from '@alight/core';
 
 import type { HistoryEntry } from './historyEntries';
 
@@ -8,11 +8,7 @@ export type HistoryItem =
 
 /** Flattens `entries`, which are newest first, into a heading and rows for each London date. */
 export function listHistoryItems(entries: HistoryEntry[]): HistoryItem[] {
-  const entriesByDate = new Map<string, HistoryEntry[]>();
-  for (const entry of entries) {
-    const date = getLondonDate(entry.at);
-    entriesByDate.set(date, [...(entriesByDate.get(date) ?? []), entry]);
-  }
+  const entriesByDate = groupItems(entries, ({ at }) => getLondonDate(at));
 
   return [...entriesByDate].flatMap(([date, dayEntries]): HistoryItem[] => {
     const fares = dayEntries

@@ -2,7 +2,7 @@ import type { PaymentResponse } from '@alight/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { useHasIdempotencyKey } from '../../../stores/checkoutStore';
-import { Button, ButtonRow } from '../../../ui';
+import { Button, EqualWidthRow } from '../../../ui';
 import { WriteError } from '../WriteError';
 import { useOpenPaymentCheckout } from './useOpenPaymentCheckout';
 import { START_ERROR_SUMMARY, useStartPayment } from './useStartPayment';
@@ -20,17 +20,17 @@ export function PaymentActions({ response }: { response: PaymentResponse }) {
 
   if (state === 'succeeded' || state === 'refunded') {
     return (
-      <ButtonRow>
+      <EqualWidthRow>
         <Button variant="secondary" label="View history" onPress={() => replaceScreen('History')} />
         <Button label="Done" onPress={navigation.goBack} />
-      </ButtonRow>
+      </EqualWidthRow>
     );
   }
 
   return (
     <>
       <WriteError summary={START_ERROR_SUMMARY} error={error} />
-      <ButtonRow>
+      <EqualWidthRow>
         <Button variant="secondary" label="Close" onPress={navigation.goBack} />
         {state === 'created' && canResume && (
           <Button label="Continue" isLoading={isStarting} onPress={startPayment} />
@@ -44,7 +44,7 @@ export function PaymentActions({ response }: { response: PaymentResponse }) {
             onPress={() => replaceScreen(kind === 'topUp' ? 'TopUp' : 'TravelcardPurchase')}
           />
         )}
-      </ButtonRow>
+      </EqualWidthRow>
     </>
   );
 }

@@ -15,6 +15,7 @@ import { useOpenAccountTab } from '../useOpenAccountTab';
 import { describePayment } from './describePayment';
 import { PaymentActions } from './PaymentActions';
 import { PaymentReceipt } from './PaymentReceipt';
+import { PaymentSkeleton } from './PaymentSkeleton';
 
 const CLOCK_INTERVAL_MS = 10 * MS_PER_SECOND;
 
@@ -37,7 +38,11 @@ function PaymentLoader({ paymentId }: { paymentId: string }) {
     <PaymentResult response={response} paymentQuery={paymentQuery} />
   ) : (
     <Screen title="Payment">
-      <AccountQueryFallback query={paymentQuery} errorTitle="We couldn't check this payment" />
+      <AccountQueryFallback
+        query={paymentQuery}
+        errorTitle="We couldn't check this payment"
+        skeleton={<PaymentSkeleton />}
+      />
     </Screen>
   );
 }
@@ -69,9 +74,9 @@ function PaymentResult({ response, paymentQuery }: PaymentResultProps) {
   }, [state]);
 
   return (
-    <Screen footer={<PaymentActions response={response} />}>
-      <QueryStaleBanner query={paymentQuery} />
+    <Screen hasHeader={false} footer={<PaymentActions response={response} />}>
       <EmptyState {...description} />
+      <QueryStaleBanner query={paymentQuery} />
       <PaymentReceipt payment={payment} card={card} newBalancePence={newBalancePence} />
     </Screen>
   );

@@ -20,6 +20,7 @@ interface PurchaseLayoutProps {
   description: string;
   /** A few words on why `purchase` cannot be paid for. Undefined if it is valid. */
   invalidReason: string | undefined;
+  isKeyboardOpen?: boolean;
   children: ReactNode;
 }
 
@@ -30,9 +31,10 @@ export function PurchaseLayout({
   purchase,
   description,
   invalidReason,
+  isKeyboardOpen = false,
   children,
 }: PurchaseLayoutProps) {
-  const isLargeText = useIsLargeText();
+  const isFormMessageHidden = useIsLargeText() || isKeyboardOpen;
   const isOnline = useIsOnline();
   const { startPayment, isStarting, error } = useStartPayment(purchase);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -54,8 +56,7 @@ export function PurchaseLayout({
       footer={
         <>
           <WriteError summary={START_ERROR_SUMMARY} error={error} />
-          {/* At large text sizes the form's own message is outside the viewport. */}
-          {isLargeText && invalidReason ? (
+          {isFormMessageHidden && invalidReason ? (
             <Text variant="captionStrong" color="error" align="center">
               {invalidReason}
             </Text>

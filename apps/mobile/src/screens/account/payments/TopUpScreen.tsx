@@ -7,6 +7,7 @@ import {
   MAX_TOP_UP_PENCE,
   MIN_TOP_UP_PENCE,
   parsePounds,
+  PENCE_PER_POUND,
   sumPendingTopUps,
   TOP_UP_PRESETS_PENCE,
   type TopUpBalance,
@@ -38,6 +39,11 @@ const AMOUNT_ERRORS: Partial<Record<TopUpViolation, string>> = {
   outOfRange: `Enter an amount from ${AMOUNT_RANGE}.`,
 };
 
+function formatAmount(amountPence: number): string {
+  if (Number.isNaN(amountPence)) return formatPounds(0);
+  return amountPence % PENCE_PER_POUND === 0 ? formatPounds(amountPence) : formatPence(amountPence);
+}
+
 function describeMaxTopUp(balance: TopUpBalance): string {
   const maxTopUpPence = getMaxTopUpPence(balance);
   return maxTopUpPence >= MIN_TOP_UP_PENCE
@@ -52,6 +58,7 @@ export function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
 function TopUpForm({ card, pendingPayments }: LoadedCardProps) {
   const [presetPence, setPresetPence] = useState<number>(TOP_UP_PRESETS_PENCE[0]);
   const [amountText, setAmountText] = useState('');
+  const [isFieldFocused, setIsFieldFocused] = useState(false);
 
   const amountPence = amountText.trim() === '' ? presetPence : parsePounds(amountText);
   const purchase = { cardId: card.id, amountPence, travelcard: null };
@@ -75,12 +82,18 @@ function TopUpForm({ card, pendingPayments }: LoadedCardProps) {
       card={card}
       purchase={purchase}
       description={`This tops up ${card.label}.`}
+      isKeyboardOpen={isFieldFocused}
       invalidReason={violation && (isOverLimit ? OVER_LIMIT_REASON : 'Check the amount')}
     >
       <View accessible style={styles.amount}>
         <Text variant="overline">Amount</Text>
-        <Text variant="display" color={amountError ? 'textSecondary' : 'textPrimary'}>
-          {amountError ? '£–' : formatPounds(amountPence)}
+        <Text
+          adjustsFontSizeToFit
+          numberOfLines={1}
+          variant="display"
+          color={amountError ? 'textSecondary' : 'textPrimary'}
+        >
+          {formatAmount(amountPence)}
         </Text>
       </View>
       <ChoiceGrid
@@ -97,6 +110,8 @@ function TopUpForm({ card, pendingPayments }: LoadedCardProps) {
         maxLength={MAX_AMOUNT_TEXT_LENGTH}
         value={amountText}
         onChangeText={setAmountText}
+        onFocus={() => setIsFieldFocused(true)}
+        onBlur={() => setIsFieldFocused(false)}
         error={amountError}
       />
       {isOverLimit && (

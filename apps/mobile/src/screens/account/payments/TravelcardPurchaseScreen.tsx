@@ -124,7 +124,7 @@ function TravelcardForm({ card, travelcards, pendingPayments }: LoadedCardProps)
         <ValueRow label="Zones" value={formatZones(terms.zones)} />
         <ValueRow label="Price" value={formatPence(purchase.amountPence)} isEmphasized />
       </Card>
-      <TravelcardAdviceBanner cardId={card.id} selection={selection} />
+      {!overlappingTravelcard && <TravelcardAdviceBanner cardId={card.id} selection={selection} />}
       <PendingPaymentBanners payments={conflictingPayments} />
     </PurchaseLayout>
   );

@@ -30,8 +30,7 @@ export function describePayment(
       icon: 'clock',
       tone: 'warning',
       title: 'Still processing',
-      message:
-        "This is taking longer than usual. You won't be charged twice, and your card updates when it finishes.",
+      message: "This is taking longer than usual. You won't be charged twice.",
     };
   }
   switch (payment.state) {
@@ -40,8 +39,7 @@ export function describePayment(
         icon: 'pause',
         tone: 'warning',
         title: 'Payment not started',
-        message:
-          "The checkout didn't open, so you haven't been charged. If you leave it, we'll cancel it.",
+        message: "The checkout didn't open, so you haven't been charged.",
       };
     case 'pending':
       return {
