@@ -18,8 +18,8 @@ export function findPathCost(paths, from, to) {
   return path && { durationSeconds: path.minutes * 60, liftCount: path.liftCount ?? 0 };
 }
 
-function buildStationWalks(timetable, paths) {
-  return StationWalks.fromAccess(timetable, {
+export function buildStationAccess(timetable, paths) {
+  return {
     findWalks: (stopId) => ({
       entry: findPathCost(paths, 'street', stopId),
       exit: findPathCost(paths, stopId, 'street'),
@@ -29,7 +29,7 @@ function buildStationWalks(timetable, paths) {
         return cost ? { ...cost, toStopId } : [];
       }),
     }),
-  });
+  };
 }
 
 /** `footpaths` lists `[siteId, siteId, meters]`, each pair once. */
@@ -59,7 +59,7 @@ export function buildSpace(timetable, from, to, time, { paths = {}, footpaths = 
     serviceDays: listServiceDays(parseEpochMs(time)),
     filter: new ServiceFilter(timetable),
     transfers: new TransferModel(
-      buildStationWalks(timetable, paths),
+      StationWalks.fromAccess(timetable, buildStationAccess(timetable, paths)),
       buildFootpaths(timetable, footpaths),
       RATES,
     ),

@@ -5,11 +5,12 @@ import { PerimeterSearch } from '../../src/router/PerimeterSearch';
 import { SearchBuffers } from '../../src/router/SearchBuffers';
 import { STREET_MARGIN_SECONDS } from '../../src/timetable';
 import { buildTimetableFromPatterns } from '../timetable/buildTimetable';
-import { buildSpace, findPathCost } from './buildSpace';
+import { buildSpace, buildStationAccess, findPathCost } from './buildSpace';
 
 const PROPERTY_OPTIONS = { seed: 20270201, numRuns: 400 };
 const STOP_IDS = ['A1', 'A2', 'B1', 'B2', 'C1', 'D1', 'e', 'f', 'g', 'h'];
 const SITE_IDS = [...new Set(STOP_IDS.map((stopId) => stopId[0]))];
+const STATION_IDS = ['A', 'B', 'C', 'D'];
 const PATH_KEYS = STOP_IDS.filter((stopId) => stopId.length === 2).flatMap((stopId) => [
   `street ${stopId}`,
   `${stopId} street`,
@@ -167,6 +168,29 @@ test('arrive-by returns the last departure from which depart-at makes the arriva
     expect(findArrivalByBruteForce(testCase, -path.endSeconds + 1)).toBeGreaterThan(arriveSeconds);
   });
 });
+
+test.each([
+  ['depart-at', FORWARD, 0],
+  ['arrive-by', BACKWARD, -7200],
+])(
+  '%s with restricted stations equals a search with only their paths',
+  (_name, direction, startSeconds) => {
+    assertForRandomTimetables((testCase, { raptor, space }) => {
+      const instantPaths = Object.fromEntries(PATH_KEYS.map((key) => [key, { minutes: 0 }]));
+      const transfers = buildSearch({
+        ...testCase,
+        paths: instantPaths,
+      }).space.transfers.restrictStations(
+        STATION_IDS,
+        buildStationAccess(raptor.timetable, testCase.paths),
+      );
+      const findEndSeconds = (searchSpace) =>
+        searchFastestPath(raptor, { space: searchSpace, direction, startSeconds })?.path.endSeconds;
+
+      expect(findEndSeconds({ ...space, transfers })).toBe(findEndSeconds(space));
+    });
+  },
+);
 
 test('a perimeter search of any extent admits every ride of the fastest path', () => {
   assertForRandomTimetables((_testCase, { raptor, space }) => {

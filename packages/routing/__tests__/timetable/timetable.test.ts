@@ -82,3 +82,11 @@ test('buildTimetableData rejects a run time that decreases, naming the line and 
     'lineId "red" at stopId "C"',
   );
 });
+
+test('buildTimetableData rejects more stops than a 16-bit index holds', () => {
+  const stopIds = Array.from({ length: 65_536 }, (_, index) => `a${index}`);
+
+  expect(() => buildTimetableFromPatterns([], stopIds)).toThrow(
+    'stopCount must be at most 65535, received 65536',
+  );
+});

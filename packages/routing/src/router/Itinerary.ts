@@ -27,12 +27,13 @@ export interface Itinerary {
 export function listTransfers({ transfers }: SearchSpace, rides: Ride[]): Transfer[] {
   return rides
     .slice(1)
-    .map((ride, index) => transfers.getTransfer(rides[index]!.toStopIndex, ride.fromStopIndex));
+    .map((ride, index) => transfers.findTransfer(rides[index]!.toStopIndex, ride.fromStopIndex)!);
 }
 
 function getAccessSeconds({ transfers, originWalks }: SearchSpace, stopIndex: number): number {
   return (
-    transfers.getStreetSeconds(originWalks.get(stopIndex)!) + transfers.entrySeconds[stopIndex]!
+    transfers.getStreetSeconds(originWalks.get(stopIndex)!) +
+    transfers.getPassageSeconds(stopIndex, 'entry')
   );
 }
 
@@ -41,7 +42,8 @@ export function getEgressSeconds(
   stopIndex: number,
 ): number {
   return (
-    transfers.exitSeconds[stopIndex]! + transfers.getStreetSeconds(destinationWalks.get(stopIndex)!)
+    transfers.getPassageSeconds(stopIndex, 'exit') +
+    transfers.getStreetSeconds(destinationWalks.get(stopIndex)!)
   );
 }
 

@@ -1,13 +1,14 @@
 import type { Timetable } from '../timetable';
-import { LowerBoundSearch, TYPICAL_BOUND_RATIO } from './lowerBounds';
+import { LowerBoundSearch, TYPICAL_BOUND_RATIO } from './LowerBoundSearch';
 import { PerimeterSearch } from './PerimeterSearch';
 import { Search } from './Search';
 import { SearchBuffers } from './SearchBuffers';
 import type { BoundedQuery, Path, SearchQuery, StopLimits } from './SearchQuery';
-import { negateTimes } from './StopLabels';
 
 /** A search and its perimeter search alternate, after this many boardings each. */
 const BATCH_BOARDING_COUNT = 50;
+/** With no path after this many, there may be none, which a perimeter search proves soonest. */
+const MAX_UNGUIDED_BOARDING_COUNT = 1000;
 
 /** Round-based public transit routing (Delling, Pajor and Werneck), with goal direction. */
 export class Raptor {
@@ -51,12 +52,12 @@ export class Raptor {
     const { timetable, buffers, perimeterBuffers } = this;
     // With a negative slack, each path must end before the previous one.
     const search = new Search(timetable, buffers, { ...query, slackSeconds: -1 });
-    search.startBestFirst(TYPICAL_BOUND_RATIO);
+    search.startBestFirst(query.lowerBounds, TYPICAL_BOUND_RATIO);
 
     let perimeter: PerimeterSearch | undefined;
     while (search.expandLabels(BATCH_BOARDING_COUNT)) {
-      const { paths, deadlineSeconds } = search;
-      if (paths.length === 0) continue;
+      const { paths, boardings, deadlineSeconds } = search;
+      if (paths.length === 0 && boardings.length < MAX_UNGUIDED_BOARDING_COUNT) continue;
       if (perimeter?.deadlineSeconds !== deadlineSeconds) {
         perimeter = new PerimeterSearch(timetable, perimeterBuffers, { ...query, deadlineSeconds });
         search.perimeter = perimeter;
@@ -70,9 +71,9 @@ export class Raptor {
   buildOppositeLimits(): StopLimits {
     const { ready, alighted, passingSeconds } = this.buffers;
     return {
-      ready: alighted.buildOppositeLimits(),
-      alighted: ready.buildOppositeLimits(),
-      passing: negateTimes(passingSeconds),
+      ready: alighted.seconds.slice(),
+      alighted: ready.seconds.slice(),
+      passing: passingSeconds.slice(),
     };
   }
 }

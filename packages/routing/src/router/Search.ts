@@ -1,13 +1,19 @@
-import { STREET_MARGIN_SECONDS, type Timetable } from '../timetable';
+import type { Timetable } from '../timetable';
+import { listLabelRides, type Boarding } from './Boarding';
 import { getTimeKey, type BucketQueue } from './BucketQueue';
-import { getInterval, orderByDirection, reverseDirection, type Direction } from './direction';
-import { buildRide, type Ride } from './Ride';
+import { orderByDirection, reverseDirection, type Direction } from './direction';
+import type { DurationGraph } from './durationGraph';
 import type { SearchBuffers } from './SearchBuffers';
-import { listStartWalks, type Path, type SearchQuery } from './SearchQuery';
+import {
+  isWithinLimit,
+  listStartWalks,
+  type Path,
+  type SearchQuery,
+  type StopLimits,
+} from './SearchQuery';
 import { NO_INDEX, UNREACHABLE, type StopLabels } from './StopLabels';
 import type { TransferModel } from './TransferModel';
-import { TripScanner, type Boarding, type ScanTarget } from './TripScanner';
-import type { TransferVisitor } from './walkGraph';
+import { createTripScanners, type TripScanner, type ScanTarget } from './TripScanner';
 
 /** The weight of walking against riding in `StopLabels.costs`. */
 const WALK_COST_FACTOR = 2;
@@ -22,7 +28,7 @@ export interface DeadlineCheck {
 }
 
 /** One run of a query: expanding a `ready` label rides, and expanding an `alighted` label walks. */
-export class Search implements ScanTarget, TransferVisitor {
+export class Search implements ScanTarget {
   readonly ready: StopLabels;
   readonly passingSeconds: Int32Array;
   readonly boardings: Boarding[] = [];
@@ -35,14 +41,16 @@ export class Search implements ScanTarget, TransferVisitor {
   private readonly endStopIndexes: number[] = [];
   private readonly endWalkSeconds: Int32Array;
   private readonly lowerBounds: Int32Array;
-  private readonly passingLimits?: Int32Array;
+  private readonly limits?: StopLimits;
+  private readonly walks: DurationGraph;
   private readonly transfers: TransferModel;
   private readonly direction: Direction;
   private readonly startSeconds: number;
   private readonly scanners: TripScanner[];
   private readonly queue: BucketQueue;
-  private boundRatio = 1;
-  private isInRounds = false;
+  /** `undefined` in a search in rounds. */
+  private potentials?: Int32Array;
+  private potentialFactor = 1;
   private isLastRound = false;
 
   constructor(
@@ -56,14 +64,15 @@ export class Search implements ScanTarget, TransferVisitor {
     this.startSeconds = startSeconds;
     this.deadlineSeconds = deadlineSeconds;
     this.lowerBounds = query.lowerBounds ?? buffers.zeroBounds;
-    this.passingLimits = limits?.passing;
+    this.limits = limits;
+    this.walks = space.transfers.graphs.getWalks(direction);
     this.passingSeconds = buffers.passingSeconds.fill(UNREACHABLE);
     this.queue = buffers.queue;
     this.queue.clearItems();
     this.ready = buffers.ready;
     this.alighted = buffers.alighted;
-    this.ready.resetLabels(limits?.ready);
-    this.alighted.resetLabels(limits?.alighted);
+    this.ready.resetLabels();
+    this.alighted.resetLabels();
 
     this.endWalkSeconds = buffers.endWalkSeconds.fill(UNREACHABLE);
     for (const { stopIndex, walkSeconds } of listStartWalks(space, reverseDirection(direction))) {
@@ -71,31 +80,11 @@ export class Search implements ScanTarget, TransferVisitor {
       this.endStopIndexes.push(stopIndex);
     }
 
-    const interval = getInterval(direction, startSeconds, deadlineSeconds);
-    this.scanners = space.serviceDays
-      .filter(
-        (day) =>
-          day.startSeconds <= interval[1] &&
-          day.startSeconds + timetable.lastArrivalSeconds >= interval[0],
-      )
-      .map(
-        (day, dayIndex) =>
-          new TripScanner(
-            timetable,
-            space.filter,
-            direction,
-            day,
-            interval,
-            buffers.resetBoardings(dayIndex),
-            this,
-          ),
-      )
-      .filter((scanner) => scanner.hasRunningPattern());
+    this.scanners = createTripScanners(timetable, buffers, query, this);
   }
 
   /** Expands all labels with `k` rides before any with more. A round is two queue keys. */
   searchInRounds(maxRideCount: number): Path[] {
-    this.isInRounds = true;
     this.setStartLabels();
     for (let round = 1; round <= maxRideCount; round++) {
       this.firstOpenBoarding = this.boardings.length;
@@ -105,9 +94,10 @@ export class Search implements ScanTarget, TransferVisitor {
     return this.paths;
   }
 
-  /** Orders the labels by their search time plus `boundRatio` times their lower bound. */
-  startBestFirst(boundRatio: number): void {
-    this.boundRatio = boundRatio;
+  /** Orders the labels by their search time plus `factor` times their stop's potential. */
+  startBestFirst(potentials: Int32Array, factor: number): void {
+    this.potentials = potentials;
+    this.potentialFactor = factor;
     this.setStartLabels();
   }
 
@@ -121,36 +111,73 @@ export class Search implements ScanTarget, TransferVisitor {
   }
 
   canPassStop(stopIndex: number, seconds: number): boolean {
-    const { passingLimits } = this;
     return (
       this.canMeetDeadline(stopIndex, seconds) &&
-      (!passingLimits || seconds < passingLimits[stopIndex]!)
+      isWithinLimit(this.limits?.passing, stopIndex, seconds)
     );
   }
 
   relaxAlighting(stopIndex: number, seconds: number, cost: number, alightCall: number): void {
-    if (!this.alighted.isImprovement(stopIndex, seconds, cost)) return;
-    this.alighted.setLabel(stopIndex, seconds, cost, this.boardings.length - 1, alightCall);
-    this.queueLabel(stopIndex, ALIGHTED, seconds);
-  }
-
-  visitTransfer(fromStopIndex: number, toStopIndex: number, walkSeconds: number): void {
-    const { alighted, ready } = this;
-    const seconds = alighted.seconds[fromStopIndex]! + walkSeconds;
-    const cost = alighted.costs[fromStopIndex]! + walkSeconds * WALK_COST_FACTOR;
+    const { alighted } = this;
     if (
-      !ready.isImprovement(toStopIndex, seconds, cost) ||
-      !this.canMeetDeadline(toStopIndex, seconds)
+      !alighted.isImprovement(stopIndex, seconds, cost) ||
+      !isWithinLimit(this.limits?.alighted, stopIndex, seconds)
     )
       return;
+    alighted.setLabel(stopIndex, seconds, cost, this.boardings.length - 1, alightCall);
+    this.queueLabel(stopIndex, ALIGHTED, seconds);
+    // In a best-first search, any path at all gives a deadline that prunes.
+    if (this.potentials && seconds + this.endWalkSeconds[stopIndex]! <= this.deadlineSeconds)
+      this.recordPath(stopIndex);
+  }
+
+  private relaxTransfers(fromStopIndex: number): void {
+    const { firstEdgeByNode, toNodes, edgesSeconds } = this.walks;
+    const alightSeconds = this.alighted.seconds[fromStopIndex]!;
+    const endEdge = firstEdgeByNode[fromStopIndex + 1]!;
+    for (let edgeIndex = firstEdgeByNode[fromStopIndex]!; edgeIndex < endEdge; edgeIndex++) {
+      const toStopIndex = toNodes[edgeIndex]!;
+      const baseSeconds = edgesSeconds[edgeIndex]!;
+      if (!this.canBeReady(toStopIndex, alightSeconds + baseSeconds)) continue;
+      const walkSeconds = this.getWalkSeconds(fromStopIndex, toStopIndex, baseSeconds);
+      if (walkSeconds === baseSeconds || this.canBeReady(toStopIndex, alightSeconds + walkSeconds))
+        this.relaxTransfer(fromStopIndex, toStopIndex, walkSeconds);
+    }
+  }
+
+  /** The stops are in search order. */
+  private getWalkSeconds(fromStopIndex: number, toStopIndex: number, baseSeconds: number): number {
+    const { transfers } = this;
+    if (transfers.hasBaseTimes(fromStopIndex) && transfers.hasBaseTimes(toStopIndex))
+      return baseSeconds;
+    const transfer =
+      this.direction.sign > 0
+        ? transfers.findTransfer(fromStopIndex, toStopIndex)
+        : transfers.findTransfer(toStopIndex, fromStopIndex);
+    return transfer?.seconds ?? UNREACHABLE;
+  }
+
+  private relaxTransfer(fromStopIndex: number, toStopIndex: number, walkSeconds: number): void {
+    const { alighted, ready } = this;
+    const seconds = alighted.seconds[fromStopIndex]! + walkSeconds;
+    const cost = alighted.getCost(fromStopIndex) + walkSeconds * WALK_COST_FACTOR;
+    if (!ready.isImprovement(toStopIndex, seconds, cost)) return;
     ready.setLabel(
       toStopIndex,
       seconds,
       cost,
-      alighted.boardingIndexes[fromStopIndex]!,
-      alighted.alightCalls[fromStopIndex]!,
+      alighted.getBoardingIndex(fromStopIndex),
+      alighted.getAlightCall(fromStopIndex),
     );
     this.queueLabel(toStopIndex, READY, seconds);
+  }
+
+  private canBeReady(stopIndex: number, seconds: number): boolean {
+    return (
+      seconds <= this.ready.seconds[stopIndex]! &&
+      this.canMeetDeadline(stopIndex, seconds) &&
+      isWithinLimit(this.limits?.ready, stopIndex, seconds)
+    );
   }
 
   private canMeetDeadline(stopIndex: number, seconds: number): boolean {
@@ -165,13 +192,12 @@ export class Search implements ScanTarget, TransferVisitor {
     const { space, direction, startSeconds, startStopIndex } = this.query;
     if (startStopIndex !== undefined) {
       this.alighted.setLabel(startStopIndex, startSeconds, 0, NO_INDEX, NO_INDEX);
-      this.transfers.visitTransfers(startStopIndex, direction, STREET_MARGIN_SECONDS, this);
+      this.relaxTransfers(startStopIndex);
       return;
     }
     for (const { stopIndex, walkSeconds } of listStartWalks(space, direction)) {
       const seconds = startSeconds + walkSeconds;
-      if (seconds >= this.ready.seconds[stopIndex]! || !this.canMeetDeadline(stopIndex, seconds))
-        continue;
+      if (!this.canBeReady(stopIndex, seconds)) continue;
       this.ready.setLabel(stopIndex, seconds, walkSeconds * WALK_COST_FACTOR, NO_INDEX, NO_INDEX);
       this.queueLabel(stopIndex, READY, seconds);
     }
@@ -184,9 +210,10 @@ export class Search implements ScanTarget, TransferVisitor {
   }
 
   private queueLabel(stopIndex: number, labelType: number, seconds: number): void {
-    const key = this.isInRounds
-      ? this.queue.currentKey + 1
-      : getTimeKey(seconds + this.lowerBounds[stopIndex]! * this.boundRatio - this.startSeconds);
+    const { potentials } = this;
+    const key = potentials
+      ? getTimeKey(seconds + potentials[stopIndex]! * this.potentialFactor - this.startSeconds)
+      : this.queue.currentKey + 1;
     this.queue.pushItem(stopIndex * 2 + labelType, key);
   }
 
@@ -196,16 +223,15 @@ export class Search implements ScanTarget, TransferVisitor {
     if (item === NO_INDEX) return false;
     const stopIndex = item >> 1;
     const labels = item % 2 === READY ? this.ready : this.alighted;
-    if (!labels.isQueued[stopIndex] || !this.canMeetDeadline(stopIndex, labels.seconds[stopIndex]!))
+    if (!labels.isQueued(stopIndex) || !this.canMeetDeadline(stopIndex, labels.seconds[stopIndex]!))
       return true;
-    labels.isQueued[stopIndex] = 0;
+    labels.markExpanded(stopIndex);
 
     if (labels === this.ready) {
       for (const scanner of this.scanners) scanner.scanStop(stopIndex);
     } else {
       this.recordPath(stopIndex);
-      if (!this.isLastRound)
-        this.transfers.visitTransfers(stopIndex, this.direction, STREET_MARGIN_SECONDS, this);
+      if (!this.isLastRound) this.relaxTransfers(stopIndex);
     }
     return true;
   }
@@ -216,15 +242,7 @@ export class Search implements ScanTarget, TransferVisitor {
     if (endSeconds > this.deadlineSeconds) return;
     this.deadlineSeconds = Math.min(this.deadlineSeconds, endSeconds + this.query.slackSeconds);
 
-    const rides: Ride[] = [];
-    let boardingIndex = this.alighted.boardingIndexes[stopIndex]!;
-    let alightCall = this.alighted.alightCalls[stopIndex]!;
-    while (boardingIndex !== NO_INDEX) {
-      const boarding = this.boardings[boardingIndex]!;
-      rides.unshift(buildRide(this.timetable, boarding, boarding.boardCall, alightCall));
-      boardingIndex = boarding.previousBoardingIndex;
-      alightCall = boarding.previousAlightCall;
-    }
+    const rides = listLabelRides(this.timetable, this.boardings, this.alighted, stopIndex);
     this.paths.push({ rides: orderByDirection(rides, this.direction), endSeconds });
   }
 }

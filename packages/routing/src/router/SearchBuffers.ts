@@ -1,6 +1,6 @@
 import type { Timetable } from '../timetable';
 import { BucketQueue } from './BucketQueue';
-import { NO_INDEX, StopLabels } from './StopLabels';
+import { StopLabels } from './StopLabels';
 
 /**
  * The arrays that every search reuses. Alighting and being ready to board have separate labels
@@ -15,7 +15,7 @@ export class SearchBuffers {
   readonly endWalkSeconds: Int32Array;
   readonly zeroBounds: Int32Array;
   readonly queue = new BucketQueue();
-  private readonly boardingsByDay: Int32Array[] = [];
+  private readonly callBuffers: Int32Array[] = [];
 
   constructor(private readonly timetable: Timetable) {
     const stopCount = timetable.stops.length;
@@ -26,9 +26,8 @@ export class SearchBuffers {
     this.zeroBounds = new Int32Array(stopCount);
   }
 
-  /** Returns an array with `NO_INDEX` for each call. Each of a search's days has its own. */
-  resetBoardings(dayIndex: number): Int32Array {
-    this.boardingsByDay[dayIndex] ??= new Int32Array(this.timetable.callCount);
-    return this.boardingsByDay[dayIndex].fill(NO_INDEX);
+  /** Returns an array with a stale value for each call. Each of a search's days has its own. */
+  getCallBuffer(dayIndex: number): Int32Array {
+    return (this.callBuffers[dayIndex] ??= new Int32Array(this.timetable.callCount));
   }
 }

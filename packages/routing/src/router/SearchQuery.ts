@@ -16,11 +16,20 @@ export interface SearchSpace {
   transfers: TransferModel;
 }
 
-/** Exclusive limits on the search time of the labels at each stop. */
+/** By stop: the search times of a search in the opposite direction. */
 export interface StopLimits {
   ready: Int32Array;
   alighted: Int32Array;
   passing: Int32Array;
+}
+
+/** True if a path that is at the stop at that search time can continue as the opposite search did. */
+export function isWithinLimit(
+  limits: Int32Array | undefined,
+  stopIndex: number,
+  seconds: number,
+): boolean {
+  return !limits || seconds + limits[stopIndex]! <= 0;
 }
 
 /** Every time here is a search time: see `Direction`. */
@@ -62,9 +71,10 @@ export interface StopWalk {
 export function listStartWalks(space: SearchSpace, direction: Direction): StopWalk[] {
   const { transfers } = space;
   const walks = direction.sign > 0 ? space.originWalks : space.destinationWalks;
-  const stationSeconds = direction.sign > 0 ? transfers.entrySeconds : transfers.exitSeconds;
+  const passage = direction.sign > 0 ? 'entry' : 'exit';
   return Array.from(walks, ([stopIndex, distanceMeters]) => ({
     stopIndex,
-    walkSeconds: transfers.getStreetSeconds(distanceMeters) + stationSeconds[stopIndex]!,
+    walkSeconds:
+      transfers.getStreetSeconds(distanceMeters) + transfers.getPassageSeconds(stopIndex, passage),
   }));
 }

@@ -1,13 +1,12 @@
 import type { PathCost, StationAccess } from '../stations';
 import type { Timetable } from '../timetable';
-import { FORWARD, type Direction } from './direction';
 
 /** A walk between two platforms that stays inside the station. `stopIndex` is its other end. */
-export interface Change extends PathCost {
+interface Change extends PathCost {
   stopIndex: number;
 }
 
-export interface IndexedWalks {
+interface IndexedWalks {
   entry: PathCost | null;
   exit: PathCost | null;
   changes: Change[];
@@ -15,29 +14,18 @@ export interface IndexedWalks {
 
 type WalkSource = Pick<StationAccess, 'findWalks'>;
 
-const NO_CHANGES: readonly Change[] = [];
-
 /** The walks inside every station under one `StationAccess`, by stop index. */
 export class StationWalks {
-  private incomingChanges?: Map<number, Change[]>;
-
   private constructor(
-    private readonly timetable: Timetable,
+    readonly timetable: Timetable,
     private readonly platformIndexById: ReadonlyMap<string, number>,
-    /** `undefined` for a bus stop. */
-    private readonly walksByStop: readonly (IndexedWalks | undefined)[],
+    private readonly walksByPlatform: readonly IndexedWalks[],
   ) {}
 
   static fromAccess(timetable: Timetable, access: WalkSource): StationWalks {
-    const platformIndexById = new Map<string, number>();
-    timetable.stops.forEach(({ id, stationId }, stopIndex) => {
-      if (stationId !== null) platformIndexById.set(id, stopIndex);
-    });
-    const emptyWalks = new StationWalks(
-      timetable,
-      platformIndexById,
-      timetable.stops.map(() => undefined),
-    );
+    const platforms = timetable.stops.slice(0, timetable.platformCount);
+    const platformIndexById = new Map(platforms.map(({ id }, stopIndex) => [id, stopIndex]));
+    const emptyWalks = new StationWalks(timetable, platformIndexById, []);
     return emptyWalks.replacePlatforms(platformIndexById.values(), access);
   }
 
@@ -48,41 +36,14 @@ export class StationWalks {
     return this.replacePlatforms(platforms, access);
   }
 
-  listPlatformIndexes(): Iterable<number> {
-    return this.platformIndexById.values();
-  }
-
+  /** Returns `undefined` for a bus stop. */
   findWalks(stopIndex: number): IndexedWalks | undefined {
-    return this.walksByStop[stopIndex];
-  }
-
-  listChanges(stopIndex: number, direction: Direction): readonly Change[] {
-    const changes =
-      direction === FORWARD
-        ? this.findWalks(stopIndex)?.changes
-        : this.getIncomingChanges().get(stopIndex);
-    return changes ?? NO_CHANGES;
-  }
-
-  private getIncomingChanges(): Map<number, Change[]> {
-    if (this.incomingChanges) return this.incomingChanges;
-    this.incomingChanges = new Map(
-      Array.from(this.listPlatformIndexes(), (stopIndex) => [stopIndex, []]),
-    );
-    for (const fromStopIndex of this.listPlatformIndexes()) {
-      const { changes } = this.findWalks(fromStopIndex)!;
-      for (const { stopIndex, durationSeconds, liftCount } of changes) {
-        this.incomingChanges
-          .get(stopIndex)
-          ?.push({ stopIndex: fromStopIndex, durationSeconds, liftCount });
-      }
-    }
-    return this.incomingChanges;
+    return this.walksByPlatform[stopIndex];
   }
 
   private replacePlatforms(stopIndexes: Iterable<number>, access: WalkSource): StationWalks {
     const { timetable, platformIndexById } = this;
-    const walksByStop = this.walksByStop.slice();
+    const walksByPlatform = this.walksByPlatform.slice();
     for (const fromStopIndex of stopIndexes) {
       const walks = access.findWalks(timetable.getStop(fromStopIndex).id);
       const changes: Change[] = [];
@@ -90,12 +51,12 @@ export class StationWalks {
         const stopIndex = platformIndexById.get(toStopId);
         if (stopIndex !== undefined) changes.push({ stopIndex, durationSeconds, liftCount });
       }
-      walksByStop[fromStopIndex] = {
+      walksByPlatform[fromStopIndex] = {
         entry: walks?.entry ?? null,
         exit: walks?.exit ?? null,
         changes,
       };
     }
-    return new StationWalks(timetable, platformIndexById, walksByStop);
+    return new StationWalks(timetable, platformIndexById, walksByPlatform);
   }
 }

@@ -1,10 +1,13 @@
 import type { PathCost, StationAccess } from '../stations';
 import { STREET_MARGIN_SECONDS } from '../timetable';
-import { FORWARD, type Direction } from './direction';
-import type { Change, StationWalks } from './StationWalks';
+import type { Edge } from './durationGraph';
+import type { StationWalks } from './StationWalks';
 import type { StopFootpaths } from './stopFootpaths';
 import { UNREACHABLE } from './StopLabels';
-import { buildWalkGraph, type TransferVisitor, type WalkGraph } from './walkGraph';
+import { TransferGraphs } from './TransferGraphs';
+
+/** The walk between the street and a platform. */
+type Passage = 'entry' | 'exit';
 
 export interface WalkingRates {
   secondsPerMeter: number;
@@ -24,52 +27,38 @@ export interface Transfer {
 
 /** The time of every walk to, from and between stops, for one traveller. */
 export class TransferModel {
-  /** By stop index: 0 for a bus stop, `UNREACHABLE` for a platform without a usable path. */
-  readonly entrySeconds: Int32Array;
-  readonly exitSeconds: Int32Array;
-  private readonly isPlatform: Uint8Array;
-  private readonly walkGraphs = new Map<Direction, WalkGraph>();
+  /** The base model's, if there is one: their times are then lower bounds. */
+  readonly graphs: TransferGraphs;
 
   constructor(
     readonly stationWalks: StationWalks,
     readonly footpaths: StopFootpaths,
     readonly rates: WalkingRates,
-    /** A model in which no walk is slower than in this one. */
+    /** The model from which this one derives. None of its walks is slower. */
     private readonly baseModel?: TransferModel,
   ) {
-    const stopCount = footpaths.firstFootpathByStop.length - 1;
-    this.entrySeconds = new Int32Array(stopCount);
-    this.exitSeconds = new Int32Array(stopCount);
-    this.isPlatform = new Uint8Array(stopCount);
-    for (const stopIndex of stationWalks.listPlatformIndexes()) {
-      const { entry, exit } = stationWalks.findWalks(stopIndex)!;
-      this.entrySeconds[stopIndex] = entry ? this.getPathSeconds(entry) : UNREACHABLE;
-      this.exitSeconds[stopIndex] = exit ? this.getPathSeconds(exit) : UNREACHABLE;
-      this.isPlatform[stopIndex] = 1;
-    }
+    this.graphs =
+      baseModel?.graphs ?? new TransferGraphs(stationWalks.timetable, this.listTransferEdges());
   }
 
   /** No rate may be lower than this model's. */
   raiseRates(rates: Partial<WalkingRates>): TransferModel {
-    return new TransferModel(this.stationWalks, this.footpaths, { ...this.rates, ...rates }, this);
+    return this.deriveModel(this.stationWalks, { ...this.rates, ...rates });
   }
 
   /** `access` must allow no path that this model lacks. */
   restrictStations(stationIds: readonly string[], access: StationAccess): TransferModel {
-    const stationWalks = this.stationWalks.replaceStations(stationIds, access);
-    return new TransferModel(stationWalks, this.footpaths, this.rates, this);
+    return this.deriveModel(this.stationWalks.replaceStations(stationIds, access), this.rates);
   }
 
-  /** Lower bounds on the transfers. The street margin is left out: bus hop times spend it. */
-  getMinimumWalks(direction: Direction): WalkGraph {
-    if (this.baseModel) return this.baseModel.getMinimumWalks(direction);
-    const graph =
-      this.walkGraphs.get(direction) ??
-      buildWalkGraph(this.isPlatform.length, (stopIndex, visitor) =>
-        this.visitTransfers(stopIndex, direction, 0, visitor),
-      );
-    this.walkGraphs.set(direction, graph);
-    return graph;
+  /** A transfer between two such stops takes exactly its time in `graphs`. */
+  hasBaseTimes(stopIndex: number): boolean {
+    const { baseModel } = this;
+    return (
+      !baseModel ||
+      (this.rates === baseModel.rates &&
+        this.stationWalks.findWalks(stopIndex) === baseModel.stationWalks.findWalks(stopIndex))
+    );
   }
 
   getPathSeconds({ durationSeconds, liftCount }: PathCost): number {
@@ -81,70 +70,94 @@ export class TransferModel {
     return Math.ceil(distanceMeters * this.rates.secondsPerMeter);
   }
 
-  countLifts(stopIndex: number, walk: 'entry' | 'exit'): number {
-    return this.stationWalks.findWalks(stopIndex)?.[walk]?.liftCount ?? 0;
+  /** Returns 0 for a bus stop, and `UNREACHABLE` for a platform without such a path. */
+  getPassageSeconds(stopIndex: number, passage: Passage): number {
+    const walks = this.stationWalks.findWalks(stopIndex);
+    if (!walks) return 0;
+    const path = walks[passage];
+    return path ? this.getPathSeconds(path) : UNREACHABLE;
   }
 
-  /** Visits every transfer from the stop, in search order. `marginSeconds` applies by the street. */
-  visitTransfers(
-    stopIndex: number,
-    direction: Direction,
-    marginSeconds: number,
-    visitor: TransferVisitor,
-  ): void {
-    if (this.isPlatform[stopIndex]) {
-      for (const change of this.stationWalks.listChanges(stopIndex, direction)) {
-        visitor.visitTransfer(stopIndex, change.stopIndex, this.getPathSeconds(change));
-      }
-    }
+  hasPassage(stopIndex: number, passage: Passage): boolean {
+    return this.getPassageSeconds(stopIndex, passage) < UNREACHABLE;
+  }
 
-    const { firstFootpathByStop, stopIndexes, distancesMeters } = this.footpaths;
-    const toStreetSeconds = direction.sign > 0 ? this.exitSeconds : this.entrySeconds;
-    const fromStreetSeconds = direction.sign > 0 ? this.entrySeconds : this.exitSeconds;
-    const leaveSeconds = toStreetSeconds[stopIndex]! + marginSeconds;
-    const endFootpath = firstFootpathByStop[stopIndex + 1]!;
-    for (let footpath = firstFootpathByStop[stopIndex]!; footpath < endFootpath; footpath++) {
-      const toStopIndex = stopIndexes[footpath]!;
-      const streetSeconds = this.getStreetSeconds(distancesMeters[footpath]!);
-      visitor.visitTransfer(
-        stopIndex,
-        toStopIndex,
-        leaveSeconds + streetSeconds + fromStreetSeconds[toStopIndex]!,
-      );
-    }
+  countLifts(stopIndex: number, passage: Passage): number {
+    return this.stationWalks.findWalks(stopIndex)?.[passage]?.liftCount ?? 0;
   }
 
   /** Returns the quicker of the change inside the station and the walk by the street. */
-  getTransfer(fromStopIndex: number, toStopIndex: number): Transfer {
-    const streetMeters = this.findFootpathMeters(fromStopIndex, toStopIndex);
+  findTransfer(fromStopIndex: number, toStopIndex: number): Transfer | undefined {
     const change = this.findChange(fromStopIndex, toStopIndex);
-    const changeSeconds = change ? this.getPathSeconds(change) : UNREACHABLE;
-    if (streetMeters !== undefined) {
-      const seconds =
-        this.exitSeconds[fromStopIndex]! +
-        STREET_MARGIN_SECONDS +
-        this.getStreetSeconds(streetMeters) +
-        this.entrySeconds[toStopIndex]!;
-      const liftCount =
-        this.countLifts(fromStopIndex, 'exit') + this.countLifts(toStopIndex, 'entry');
-      if (seconds < changeSeconds) return { seconds, liftCount, streetMeters };
-    }
-    if (!change)
-      throw new Error(`no transfer from stopIndex ${fromStopIndex} to stopIndex ${toStopIndex}`);
-    return { seconds: changeSeconds, liftCount: change.liftCount, streetMeters: null };
+    const streetWalk = this.findStreetWalk(fromStopIndex, toStopIndex);
+    return streetWalk && streetWalk.seconds < (change?.seconds ?? UNREACHABLE)
+      ? streetWalk
+      : change;
   }
 
-  private findChange(fromStopIndex: number, toStopIndex: number): Change | undefined {
-    const changes = this.stationWalks.listChanges(fromStopIndex, FORWARD);
-    return changes.find(({ stopIndex }) => stopIndex === toStopIndex);
+  private findChange(fromStopIndex: number, toStopIndex: number): Transfer | undefined {
+    const changes = this.stationWalks.findWalks(fromStopIndex)?.changes;
+    const change = changes?.find(({ stopIndex }) => stopIndex === toStopIndex);
+    if (!change) return undefined;
+    return {
+      seconds: this.getPathSeconds(change),
+      liftCount: change.liftCount,
+      streetMeters: null,
+    };
+  }
+
+  private findStreetWalk(fromStopIndex: number, toStopIndex: number): Transfer | undefined {
+    const streetMeters = this.findFootpathMeters(fromStopIndex, toStopIndex);
+    if (streetMeters === undefined) return undefined;
+    const seconds = this.getStreetTransferSeconds(fromStopIndex, toStopIndex, streetMeters);
+    const liftCount =
+      this.countLifts(fromStopIndex, 'exit') + this.countLifts(toStopIndex, 'entry');
+    return { seconds, liftCount, streetMeters };
+  }
+
+  private getStreetTransferSeconds(
+    fromStopIndex: number,
+    toStopIndex: number,
+    streetMeters: number,
+  ): number {
+    return (
+      this.getPassageSeconds(fromStopIndex, 'exit') +
+      STREET_MARGIN_SECONDS +
+      this.getStreetSeconds(streetMeters) +
+      this.getPassageSeconds(toStopIndex, 'entry')
+    );
   }
 
   private findFootpathMeters(fromStopIndex: number, toStopIndex: number): number | undefined {
     const { firstFootpathByStop, stopIndexes, distancesMeters } = this.footpaths;
-    const first = firstFootpathByStop[fromStopIndex]!;
-    const offset = stopIndexes
-      .subarray(first, firstFootpathByStop[fromStopIndex + 1])
-      .indexOf(toStopIndex);
-    return offset < 0 ? undefined : distancesMeters[first + offset];
+    const endFootpath = firstFootpathByStop[fromStopIndex + 1]!;
+    for (let footpath = firstFootpathByStop[fromStopIndex]!; footpath < endFootpath; footpath++) {
+      if (stopIndexes[footpath] === toStopIndex) return distancesMeters[footpath];
+    }
+    return undefined;
+  }
+
+  private deriveModel(stationWalks: StationWalks, rates: WalkingRates): TransferModel {
+    return new TransferModel(stationWalks, this.footpaths, rates, this.baseModel ?? this);
+  }
+
+  private listTransferEdges(): Edge[] {
+    const { firstFootpathByStop, stopIndexes, distancesMeters } = this.footpaths;
+    const edges: Edge[] = [];
+    for (let from = 0; from < firstFootpathByStop.length - 1; from++) {
+      for (const change of this.stationWalks.findWalks(from)?.changes ?? []) {
+        edges.push({ from, to: change.stopIndex, seconds: this.getPathSeconds(change) });
+      }
+      for (
+        let index = firstFootpathByStop[from]!;
+        index < firstFootpathByStop[from + 1]!;
+        index++
+      ) {
+        const to = stopIndexes[index]!;
+        const seconds = this.getStreetTransferSeconds(from, to, distancesMeters[index]!);
+        if (seconds < UNREACHABLE) edges.push({ from, to, seconds });
+      }
+    }
+    return edges;
   }
 }

@@ -1,18 +1,11 @@
 import type { ServiceDay, Timetable } from '../timetable';
-import { applySign, type Direction } from './direction';
+import type { Boarding } from './Boarding';
+import { applySign, getInterval, type Direction } from './direction';
 import { findNextTrip } from './findNextTrip';
-import type { DatedTrip } from './Ride';
+import type { SearchBuffers } from './SearchBuffers';
+import type { SearchQuery } from './SearchQuery';
 import type { ServiceFilter } from './ServiceFilter';
 import { NO_INDEX, type StopLabels } from './StopLabels';
-
-/** The start of a ride, linked to the end of the ride before it. */
-export interface Boarding extends DatedTrip {
-  boardCall: number;
-  /** The cost of a label on this ride is this plus the label's search time. */
-  costOffset: number;
-  previousBoardingIndex: number;
-  previousAlightCall: number;
-}
 
 /** The search that a `TripScanner` works for. */
 export interface ScanTarget {
@@ -26,6 +19,7 @@ export interface ScanTarget {
   relaxAlighting(stopIndex: number, seconds: number, cost: number, alightCall: number): void;
 }
 
+/** The states of a pattern. */
 const UNKNOWN = 0;
 const USABLE = 1;
 const UNUSABLE = 2;
@@ -34,6 +28,8 @@ const UNUSABLE = 2;
 export class TripScanner {
   /** By pattern: the result of `isPatternUsable`. Most searches meet only a few patterns. */
   private readonly patternStates: Uint8Array;
+  /** By pattern. `boardingByCall` is stale for the calls of a pattern that has 0 here. */
+  private readonly isPatternRidden: Uint8Array;
   private readonly minSeconds: number;
   private readonly maxSeconds: number;
 
@@ -49,6 +45,7 @@ export class TripScanner {
   ) {
     this.minSeconds = fromSeconds - day.startSeconds;
     this.maxSeconds = toSeconds - day.startSeconds;
+    this.isPatternRidden = new Uint8Array(timetable.patternCount);
     this.patternStates = new Uint8Array(timetable.patternCount);
   }
 
@@ -104,36 +101,44 @@ export class TripScanner {
     const position = callIndex - timetable.getFirstCall(patternIndex);
     const readySeconds = ready.seconds[stopIndex]!;
 
-    const nextStopIndex = timetable.getCallStopIndex(callIndex + this.direction.sign);
-    if (!this.target.canPassStop(nextStopIndex, readySeconds)) return;
     const tripIndex = this.findUsefulTrip(patternIndex, callIndex, readySeconds);
     if (tripIndex === NO_INDEX) return;
 
     const boardSeconds = this.getBoardSeconds(tripIndex, position);
-    const costOffset = ready.costs[stopIndex]! - boardSeconds;
-    if (
-      !this.target.canPassStop(stopIndex, boardSeconds) ||
-      !this.isImprovement(callIndex, tripIndex, costOffset)
-    )
-      return;
+    const costOffset = ready.getCost(stopIndex) - boardSeconds;
+    if (!this.target.canPassStop(stopIndex, boardSeconds)) return;
+    if (!this.isPatternRidden[patternIndex]) this.markRidden(patternIndex);
+    else if (!this.isImprovement(callIndex, tripIndex, costOffset)) return;
     this.recordPassing(stopIndex, boardSeconds);
     boardings.push({
       tripIndex,
       dayStartSeconds: day.startSeconds,
       boardCall: callIndex,
       costOffset,
-      previousBoardingIndex: ready.boardingIndexes[stopIndex]!,
-      previousAlightCall: ready.alightCalls[stopIndex]!,
+      previousBoardingIndex: ready.getBoardingIndex(stopIndex),
+      previousAlightCall: ready.getAlightCall(stopIndex),
     });
     this.rideTrip(patternIndex, boardings.length - 1);
+  }
+
+  private markRidden(patternIndex: number): void {
+    const { timetable } = this;
+    this.isPatternRidden[patternIndex] = 1;
+    this.boardingByCall.fill(
+      NO_INDEX,
+      timetable.getFirstCall(patternIndex),
+      timetable.getEndCall(patternIndex),
+    );
   }
 
   /** The first trip that can be caught, unless an earlier one has been ridden from the call. */
   private findUsefulTrip(patternIndex: number, callIndex: number, readySeconds: number): number {
     const { timetable, filter, direction, day } = this;
-    const riddenIndex = this.boardingByCall[callIndex]!;
+    const riddenIndex = this.isPatternRidden[patternIndex]
+      ? this.boardingByCall[callIndex]!
+      : NO_INDEX;
     if (riddenIndex === NO_INDEX)
-      return findNextTrip(timetable, filter, direction, day, callIndex, readySeconds);
+      return findNextTrip(timetable, filter, direction, day, patternIndex, callIndex, readySeconds);
 
     const position = callIndex - timetable.getFirstCall(patternIndex);
     const firstTrip = timetable.getFirstTrip(patternIndex, day.weekdayIndex);
@@ -193,4 +198,34 @@ export class TripScanner {
       this.day.startSeconds + this.timetable.getTripSeconds(tripIndex, position, boardEvent),
     );
   }
+}
+
+/** Returns a scanner for each service day on which a trip runs during the query. */
+export function createTripScanners(
+  timetable: Timetable,
+  buffers: SearchBuffers,
+  { space, direction, startSeconds, deadlineSeconds }: SearchQuery,
+  target: ScanTarget,
+): TripScanner[] {
+  const interval = getInterval(direction, startSeconds, deadlineSeconds);
+  const [fromSeconds, toSeconds] = interval;
+  return space.serviceDays
+    .filter(
+      (day) =>
+        day.startSeconds <= toSeconds &&
+        day.startSeconds + timetable.lastArrivalSeconds >= fromSeconds,
+    )
+    .map((day, dayIndex) => {
+      const boardingByCall = buffers.getCallBuffer(dayIndex);
+      return new TripScanner(
+        timetable,
+        space.filter,
+        direction,
+        day,
+        interval,
+        boardingByCall,
+        target,
+      );
+    })
+    .filter((scanner) => scanner.hasRunningPattern());
 }

@@ -1,6 +1,6 @@
 import type { Timetable } from '../timetable';
 import { getEndSeconds, reverseDirection } from './direction';
-import { TYPICAL_BOUND_RATIO } from './lowerBounds';
+import { TYPICAL_BOUND_RATIO } from './LowerBoundSearch';
 import { listRideCalls } from './Ride';
 import type { BoundedQuery, Path } from './SearchQuery';
 

@@ -38,14 +38,22 @@ export function findNextRide(
   let bestRide: Ride | undefined;
 
   for (const startCall of timetable.listStopCalls(startStopIndex)) {
-    if (timetable.getLineIndex(timetable.getCallPatternIndex(startCall)) !== ride.lineIndex)
-      continue;
+    const patternIndex = timetable.getCallPatternIndex(startCall);
+    if (timetable.getLineIndex(patternIndex) !== ride.lineIndex) continue;
     if (!(filter.callFlags[startCall]! & direction.boardFlag)) continue;
     const endCall = findEndCall(timetable, filter.callFlags, direction, startCall, endStopIndex);
     if (endCall === undefined) continue;
 
     for (const day of serviceDays) {
-      const tripIndex = findNextTrip(timetable, filter, direction, day, startCall, readySeconds);
+      const tripIndex = findNextTrip(
+        timetable,
+        filter,
+        direction,
+        day,
+        patternIndex,
+        startCall,
+        readySeconds,
+      );
       if (tripIndex === NO_INDEX) continue;
       const nextRide = buildRide(
         timetable,

@@ -9,10 +9,10 @@ export function findNextTrip(
   filter: ServiceFilter,
   { sign, boardEvent }: Direction,
   day: ServiceDay,
+  patternIndex: number,
   callIndex: number,
   readySeconds: number,
 ): number {
-  const patternIndex = timetable.getCallPatternIndex(callIndex);
   const position = callIndex - timetable.getFirstCall(patternIndex);
   const firstTrip = timetable.getFirstTrip(patternIndex, day.weekdayIndex);
   const endTrip = timetable.getEndTrip(patternIndex, day.weekdayIndex);
@@ -20,8 +20,14 @@ export function findNextTrip(
 
   let tripIndex =
     sign > 0
-      ? timetable.searchTrips(firstTrip, endTrip, position, boardEvent, serviceSeconds)
-      : timetable.searchTrips(firstTrip, endTrip, position, boardEvent, serviceSeconds + 1) - 1;
+      ? timetable.searchTrips(patternIndex, day.weekdayIndex, position, boardEvent, serviceSeconds)
+      : timetable.searchTrips(
+          patternIndex,
+          day.weekdayIndex,
+          position,
+          boardEvent,
+          serviceSeconds + 1,
+        ) - 1;
   while (!filter.hasTrip(tripIndex)) tripIndex += sign;
   return tripIndex >= firstTrip && tripIndex < endTrip ? tripIndex : NO_INDEX;
 }

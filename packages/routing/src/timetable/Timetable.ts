@@ -1,8 +1,8 @@
-import { DAYS_PER_WEEK } from '@alight/core';
-
 import type { HopData } from './hops';
 import {
   CAN_BOARD,
+  START_SECONDS,
+  TRIP_RECORD_LENGTH,
   type CallEvent,
   type Stop,
   type TimetableData,
@@ -19,13 +19,15 @@ export class Timetable {
   readonly isApproximate: boolean;
   readonly lines: readonly TimetableLine[];
   readonly stops: readonly Stop[];
+  /** The stops below this index are platforms, and the others are bus stops. */
+  readonly platformCount: number;
   readonly patternCount: number;
   readonly callCount: number;
   /** The latest arrival of any trip, in seconds from the start of its service date. */
   readonly lastArrivalSeconds: number;
   readonly hops: HopData;
   /** Parallel to `stopCallIndexes`, so that the scan of a stop reads adjacent memory. */
-  private readonly entryPatternIndexes: Uint32Array;
+  private readonly entryPatternIndexes: Uint16Array;
   private readonly stopIndexesBySiteId = new Map<string, number[]>();
 
   constructor(private readonly data: TimetableData) {
@@ -34,10 +36,11 @@ export class Timetable {
     this.stops = data.stops;
     this.lastArrivalSeconds = data.lastSecondsByPatternDay.reduce((a, b) => Math.max(a, b), 0);
     this.hops = data.hops;
+    this.platformCount = data.stops.filter(({ stationId }) => stationId !== null).length;
     this.callCount = data.callFlags.length;
     this.patternCount = data.patternLineIndexes.length;
-    this.entryPatternIndexes = data.stopCallIndexes.map((callIndex) =>
-      this.getCallPatternIndex(callIndex),
+    this.entryPatternIndexes = new Uint16Array(
+      data.stopCallIndexes.map((callIndex) => this.getCallPatternIndex(callIndex)),
     );
     data.stops.forEach((stop, stopIndex) => {
       const siteId = getSiteId(stop);
@@ -126,11 +129,11 @@ export class Timetable {
   }
 
   getFirstTrip(patternIndex: number, weekdayIndex: number): number {
-    return this.data.firstTripByPatternDay[patternIndex * DAYS_PER_WEEK + weekdayIndex]!;
+    return this.data.firstTripByPatternDay[this.getPatternDay(patternIndex, weekdayIndex)]!;
   }
 
   getEndTrip(patternIndex: number, weekdayIndex: number): number {
-    return this.getFirstTrip(patternIndex, weekdayIndex + 1);
+    return this.getFirstTrip(patternIndex + 1, weekdayIndex);
   }
 
   /** False if no trip of the pattern is under way between the two times of the service date. */
@@ -140,7 +143,7 @@ export class Timetable {
     minSeconds: number,
     maxSeconds: number,
   ): boolean {
-    const index = patternIndex * DAYS_PER_WEEK + weekdayIndex;
+    const index = this.getPatternDay(patternIndex, weekdayIndex);
     return (
       this.data.firstSecondsByPatternDay[index]! <= maxSeconds &&
       this.data.lastSecondsByPatternDay[index]! >= minSeconds
@@ -149,38 +152,40 @@ export class Timetable {
 
   /** Seconds from the start of the service date. `position` counts calls from the first. */
   getTripSeconds(tripIndex: number, position: number, event: CallEvent): number {
-    const { tripStartSeconds, tripProfileOffsets, profileSeconds } = this.data;
-    const entryIndex = tripProfileOffsets[tripIndex]! + position * 2 + event;
-    return tripStartSeconds[tripIndex]! + profileSeconds[entryIndex]!;
+    const { tripRecords, profileSeconds } = this.data;
+    const record = tripIndex * TRIP_RECORD_LENGTH;
+    const profileOffset = tripRecords[record + event]!;
+    return tripRecords[record + START_SECONDS]! + profileSeconds[profileOffset + position]!;
   }
 
   /**
-   * Returns the first trip in `[firstTrip, endTrip)` whose `event` at `position` is at or after
-   * `minSeconds`, or `endTrip` if there is none.
+   * Returns the first trip of the pattern and weekday whose `event` at `position` is at or after
+   * `minSeconds`, or the end trip if there is none.
    */
   searchTrips(
-    firstTrip: number,
-    endTrip: number,
+    patternIndex: number,
+    weekdayIndex: number,
     position: number,
     event: CallEvent,
     minSeconds: number,
   ): number {
+    const firstTrip = this.getFirstTrip(patternIndex, weekdayIndex);
+    const endTrip = this.getEndTrip(patternIndex, weekdayIndex);
     if (firstTrip === endTrip) return endTrip;
-    // Profiles are scattered in memory, so the binary search reads only start times, assuming the
-    // middle trip's run time. The two loops after it correct the result.
-    const { tripStartSeconds } = this.data;
-    const sampleTrip = (firstTrip + endTrip) >> 1;
-    const runSeconds =
-      this.getTripSeconds(sampleTrip, position, event) - tripStartSeconds[sampleTrip]!;
-    let low = firstTrip;
-    let high = endTrip;
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (tripStartSeconds[middle]! + runSeconds < minSeconds) low = middle + 1;
-      else high = middle;
-    }
-    while (low > firstTrip && this.getTripSeconds(low - 1, position, event) >= minSeconds) low--;
-    while (low < endTrip && this.getTripSeconds(low, position, event) < minSeconds) low++;
-    return low;
+
+    // Each trip that is read is a cache miss. Headways are fairly even, so interpolation reads
+    // fewer than a binary search.
+    const index = this.getPatternDay(patternIndex, weekdayIndex);
+    const firstSeconds = this.data.firstSecondsByPatternDay[index]!;
+    const spanSeconds = this.data.lastSecondsByPatternDay[index]! - firstSeconds + 1;
+    const fraction = Math.min(Math.max(minSeconds - firstSeconds, 0) / spanSeconds, 1);
+    let trip = firstTrip + Math.floor(fraction * (endTrip - firstTrip));
+    while (trip > firstTrip && this.getTripSeconds(trip - 1, position, event) >= minSeconds) trip--;
+    while (trip < endTrip && this.getTripSeconds(trip, position, event) < minSeconds) trip++;
+    return trip;
+  }
+
+  private getPatternDay(patternIndex: number, weekdayIndex: number): number {
+    return weekdayIndex * this.patternCount + patternIndex;
   }
 }

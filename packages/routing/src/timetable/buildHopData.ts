@@ -5,10 +5,8 @@ import {
   getBandKey,
   NO_SERVICE_SECONDS,
   STREET_MARGIN_SECONDS,
-  type HopAdjacency,
   type HopData,
 } from './hops';
-import { buildRangeOffsets } from './rangeOffsets';
 import type { Stop } from './timetableData';
 import {
   getLastArrivalSeconds,
@@ -22,17 +20,6 @@ interface Run {
   hopIndexes: number[];
   hopsSeconds: number[];
   toleranceSeconds: number;
-}
-
-function buildAdjacency(stopCount: number, ownStops: number[], otherStops: number[]): HopAdjacency {
-  const hopsByStop = Array.from({ length: stopCount }, (): number[] => []);
-  ownStops.forEach((stopIndex, hopIndex) => hopsByStop[stopIndex]!.push(hopIndex));
-  const hopIndexes = Uint32Array.from(hopsByStop.flat());
-  return {
-    firstEntryByStop: buildRangeOffsets(hopsByStop.map(({ length }) => length)),
-    hopIndexes,
-    stopIndexes: hopIndexes.map((hopIndex) => otherStops[hopIndex]!),
-  };
 }
 
 function listBandKeys(trip: TripInput, profiles: RunTimeProfile[]): number[] {
@@ -123,8 +110,8 @@ export function buildHopData(
   }
 
   return {
-    incoming: buildAdjacency(stops.length, toStops, fromStops),
-    outgoing: buildAdjacency(stops.length, fromStops, toStops),
+    fromStopIndexes: Uint16Array.from(fromStops),
+    toStopIndexes: Uint16Array.from(toStops),
     secondsByBand: new Map(
       Array.from(runsByBand, ([bandKey, runs]) => [
         bandKey,

@@ -1,11 +1,20 @@
+import { DAYS_PER_WEEK } from '@alight/core';
+
 import { buildHopData } from './buildHopData';
 import { partitionTrips } from './partitionTrips';
-import { buildRangeOffsets } from './rangeOffsets';
-import { sortStopsSpatially } from './sortStops';
+import { buildRangeOffsets, groupIndexesByKey } from './rangeOffsets';
+import { sortStops } from './sortStops';
 import { CAN_ALIGHT, CAN_BOARD, type TimetableData } from './timetableData';
-import { getLastArrivalSeconds, type PatternInput, type TimetableInput } from './timetableInput';
+import {
+  getLastArrivalSeconds,
+  type PatternInput,
+  type RunTimeProfile,
+  type TimetableInput,
+} from './timetableInput';
 
 const MAX_PROFILE_SECONDS = 0xffff;
+/** Stop and pattern indexes have 16 bits, so that more of a search's arrays fit in the CPU's cache. */
+const MAX_ITEM_COUNT = 0xffff;
 const NO_TRIP_SECONDS = 2 ** 29;
 
 function createIndexLookup(items: { id: string }[], idName: string): (id: string) => number {
@@ -17,29 +26,46 @@ function createIndexLookup(items: { id: string }[], idName: string): (id: string
   };
 }
 
-/** Appends the pattern's profiles to `profileSeconds` and returns the offset of each. */
-function appendProfiles({ lineId, calls, profiles }: PatternInput, profileSeconds: number[]) {
-  return profiles.map(({ arrivalSeconds, departureSeconds }) => {
-    const offset = profileSeconds.length;
-    let previousSeconds = 0;
-    calls.forEach(({ stopId }, position) => {
-      for (const seconds of [arrivalSeconds[position]!, departureSeconds[position]!]) {
-        if (!(seconds >= previousSeconds && seconds <= MAX_PROFILE_SECONDS)) {
-          throw new Error(
-            `run time of lineId "${lineId}" at stopId "${stopId}" must be from ${previousSeconds} to ${MAX_PROFILE_SECONDS} seconds, received ${seconds}`,
-          );
-        }
-        profileSeconds.push(seconds);
-        previousSeconds = seconds;
+function assertValidProfile({ lineId, calls }: PatternInput, profile: RunTimeProfile): void {
+  let previousSeconds = 0;
+  calls.forEach(({ stopId }, position) => {
+    for (const seconds of [
+      profile.arrivalSeconds[position]!,
+      profile.departureSeconds[position]!,
+    ]) {
+      if (!(seconds >= previousSeconds && seconds <= MAX_PROFILE_SECONDS)) {
+        throw new Error(
+          `run time of lineId "${lineId}" at stopId "${stopId}" must be from ${previousSeconds} to ${MAX_PROFILE_SECONDS} seconds, received ${seconds}`,
+        );
       }
-    });
-    return offset;
+      previousSeconds = seconds;
+    }
   });
+}
+
+/** Appends the pattern's profiles to `profileSeconds`. Returns each one's arrival and departure offset. */
+function appendProfiles(pattern: PatternInput, profileSeconds: number[]): [number, number][] {
+  return pattern.profiles.map((profile) => {
+    assertValidProfile(pattern, profile);
+    const { arrivalSeconds, departureSeconds } = profile;
+    const arrivalOffset = profileSeconds.length;
+    profileSeconds.push(...arrivalSeconds);
+    const hasDwell = arrivalSeconds.some(
+      (seconds, position) => seconds !== departureSeconds[position],
+    );
+    if (hasDwell) profileSeconds.push(...departureSeconds);
+    return [arrivalOffset, profileSeconds.length - departureSeconds.length];
+  });
+}
+
+function assertIndexable(items: unknown[], countName: string): void {
+  if (items.length > MAX_ITEM_COUNT)
+    throw new Error(`${countName} must be at most ${MAX_ITEM_COUNT}, received ${items.length}`);
 }
 
 export function buildTimetableData(input: TimetableInput): TimetableData {
   const { isApproximate, lines } = input;
-  const stops = sortStopsSpatially(input.stops);
+  const stops = sortStops(input.stops);
   const getLineIndex = createIndexLookup(lines, 'lineId');
   const getStopIndex = createIndexLookup(stops, 'stopId');
   const profileSeconds: number[] = [];
@@ -67,10 +93,17 @@ export function buildTimetableData(input: TimetableInput): TimetableData {
     });
   });
 
+  assertIndexable(stops, 'stopCount');
+  assertIndexable(patterns, 'patternCount');
+
   const calls = patterns.flatMap((pattern) => pattern.calls);
-  const callIndexesByStop = stops.map((): number[] => []);
-  calls.forEach(({ stopIndex }, callIndex) => callIndexesByStop[stopIndex]!.push(callIndex));
-  const dailyTrips = patterns.flatMap(({ weeklyTrips }) => weeklyTrips);
+  const callsByStop = groupIndexesByKey(
+    calls.map(({ stopIndex }) => stopIndex),
+    stops.length,
+  );
+  const patternDays = Array.from({ length: DAYS_PER_WEEK }, (_, weekdayIndex) =>
+    patterns.map((pattern) => ({ ...pattern, trips: pattern.weeklyTrips[weekdayIndex]! })),
+  ).flat();
 
   return {
     isApproximate,
@@ -79,29 +112,27 @@ export function buildTimetableData(input: TimetableInput): TimetableData {
     patternLineIndexes: Uint16Array.from(patterns, ({ lineIndex }) => lineIndex),
     patternHeadsigns: patterns.map(({ headsign }) => headsign),
     firstCallByPattern: buildRangeOffsets(patterns.map((pattern) => pattern.calls.length)),
-    firstTripByPatternDay: buildRangeOffsets(dailyTrips.map(({ length }) => length)),
+    firstTripByPatternDay: buildRangeOffsets(patternDays.map(({ trips }) => trips.length)),
     firstSecondsByPatternDay: Int32Array.from(
-      dailyTrips,
-      ([trip]) => trip?.startSeconds ?? NO_TRIP_SECONDS,
+      patternDays,
+      ({ trips }) => trips[0]?.startSeconds ?? NO_TRIP_SECONDS,
     ),
-    lastSecondsByPatternDay: Int32Array.from(
-      patterns.flatMap(({ weeklyTrips, profiles }) =>
-        weeklyTrips.map((trips) =>
-          trips.length > 0 ? getLastArrivalSeconds(trips.at(-1)!, profiles) : -NO_TRIP_SECONDS,
-        ),
-      ),
+    lastSecondsByPatternDay: Int32Array.from(patternDays, ({ trips, profiles }) =>
+      trips.length > 0 ? getLastArrivalSeconds(trips.at(-1)!, profiles) : -NO_TRIP_SECONDS,
     ),
-    callStopIndexes: Uint32Array.from(calls, ({ stopIndex }) => stopIndex),
-    callPatternIndexes: Uint32Array.from(
+    callStopIndexes: Uint16Array.from(calls, ({ stopIndex }) => stopIndex),
+    callPatternIndexes: Uint16Array.from(
       patterns.flatMap((pattern, patternIndex) => pattern.calls.map(() => patternIndex)),
     ),
     callFlags: Uint8Array.from(calls, ({ flags }) => flags),
-    firstCallByStop: buildRangeOffsets(callIndexesByStop.map(({ length }) => length)),
-    stopCallIndexes: Uint32Array.from(callIndexesByStop.flat()),
-    tripStartSeconds: Int32Array.from(dailyTrips.flat(), ({ startSeconds }) => startSeconds),
-    tripProfileOffsets: Uint32Array.from(
-      patterns.flatMap(({ weeklyTrips, profileOffsets }) =>
-        weeklyTrips.flat().map(({ profileIndex }) => profileOffsets[profileIndex]!),
+    firstCallByStop: callsByStop.offsets,
+    stopCallIndexes: callsByStop.indexes,
+    tripRecords: Int32Array.from(
+      patternDays.flatMap(({ trips, profileOffsets }) =>
+        trips.flatMap(({ startSeconds, profileIndex }) => [
+          startSeconds,
+          ...profileOffsets[profileIndex]!,
+        ]),
       ),
     ),
     profileSeconds: Uint16Array.from(profileSeconds),

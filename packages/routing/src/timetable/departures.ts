@@ -36,11 +36,10 @@ export function listDepartures(
     const headsign = timetable.getHeadsign(patternIndex);
 
     for (const { weekdayIndex, startSeconds } of serviceDays) {
-      const firstTrip = timetable.getFirstTrip(patternIndex, weekdayIndex);
       const endTrip = timetable.getEndTrip(patternIndex, weekdayIndex);
       const nextTrip = timetable.searchTrips(
-        firstTrip,
-        endTrip,
+        patternIndex,
+        weekdayIndex,
         position,
         DEPARTURE,
         -startSeconds,

@@ -14,18 +14,10 @@ export const NO_SERVICE_SECONDS = 0xffff;
 /** Band `b` starts at `b` times this and lasts twice as long, so one band covers any such interval. */
 export const BAND_STEP_SECONDS = 3 * SECONDS_PER_HOUR;
 
-/** Stop `s` owns the entries from `firstEntryByStop[s]` up to `firstEntryByStop[s + 1]`. */
-export interface HopAdjacency {
-  firstEntryByStop: Uint32Array;
-  hopIndexes: Uint32Array;
-  /** The other end of the hop. */
-  stopIndexes: Uint32Array;
-}
-
 /** A hop is a pair of stops at which some pattern calls in succession. */
 export interface HopData {
-  incoming: HopAdjacency;
-  outgoing: HopAdjacency;
+  fromStopIndexes: Uint16Array;
+  toStopIndexes: Uint16Array;
   /**
    * A time for each hop, keyed by `getBandKey`. Over any ride on a trip that runs in the band, they
    * add up to at most its duration, plus `STREET_MARGIN_SECONDS` for a bus.
@@ -37,13 +29,13 @@ export function getBandKey(bandIndex: number, weekdayIndex: number): number {
   return bandIndex * DAYS_PER_WEEK + weekdayIndex;
 }
 
-/** Returns hop times that bound every ride in the interval, given in seconds from the reference instant. */
-export function getHopSeconds(
+/** Lists the hop times of the bands that cover the interval, given in seconds from the reference instant. */
+export function listHopBands(
   hops: HopData,
   serviceDays: readonly ServiceDay[],
   fromSeconds: number,
   toSeconds: number,
-): Uint16Array {
+): Uint16Array[] {
   const bands: Uint16Array[] = [];
   for (const { weekdayIndex, startSeconds } of serviceDays) {
     const firstBand = Math.max(0, Math.floor((fromSeconds - startSeconds) / BAND_STEP_SECONDS));
@@ -53,13 +45,5 @@ export function getHopSeconds(
       if (bandSeconds) bands.push(bandSeconds);
     }
   }
-  if (bands.length === 1) return bands[0]!;
-
-  const seconds = new Uint16Array(hops.incoming.hopIndexes.length).fill(NO_SERVICE_SECONDS);
-  for (const bandSeconds of bands) {
-    for (let hopIndex = 0; hopIndex < seconds.length; hopIndex++) {
-      seconds[hopIndex] = Math.min(seconds[hopIndex]!, bandSeconds[hopIndex]!);
-    }
-  }
-  return seconds;
+  return bands;
 }

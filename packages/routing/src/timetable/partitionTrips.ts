@@ -17,7 +17,7 @@ function isOvertaking(trip: TripInput, previousTrip: TripInput, profiles: RunTim
   );
 }
 
-/** Splits a pattern's trips into partitions without overtaking, which binary search requires. */
+/** Splits a pattern's trips into partitions without overtaking, so that they are sorted at every call. */
 export function partitionTrips({ trips, profiles }: PatternInput): WeeklyTrips[] {
   const sortedTrips = [...trips].sort((a, b) => a.startSeconds - b.startSeconds);
   const partitions: WeeklyTrips[] = [];

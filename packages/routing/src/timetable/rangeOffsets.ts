@@ -6,3 +6,16 @@ export function buildRangeOffsets(rangeLengths: number[]): Uint32Array {
   });
   return offsets;
 }
+
+/** A counting sort: the indexes at which `keys` holds `k` fill the range `k` of `indexes`, in order. */
+export function groupIndexesByKey(keys: number[], keyCount: number) {
+  const counts = new Array<number>(keyCount).fill(0);
+  for (const key of keys) counts[key]!++;
+  const offsets = buildRangeOffsets(counts);
+  const nextOffsets = offsets.slice();
+  const indexes = new Uint32Array(keys.length);
+  keys.forEach((key, index) => {
+    indexes[nextOffsets[key]!++] = index;
+  });
+  return { offsets, indexes };
+}

@@ -14,10 +14,14 @@ function getMortonCode({ lat, lon }: Stop): number {
   return code;
 }
 
-/** Gives nearby stops nearby indexes, so that a search touches fewer cache lines. */
-export function sortStopsSpatially(stops: Stop[]): Stop[] {
-  return stops
+/** Puts platforms first and gives nearby stops nearby indexes, so that a search touches fewer cache lines. */
+export function sortStops(stops: Stop[]): Stop[] {
+  const sortedStops = stops
     .map((stop) => ({ stop, code: getMortonCode(stop) }))
     .sort((a, b) => a.code - b.code)
     .map(({ stop }) => stop);
+  return [
+    ...sortedStops.filter(({ stationId }) => stationId !== null),
+    ...sortedStops.filter(({ stationId }) => stationId === null),
+  ];
 }

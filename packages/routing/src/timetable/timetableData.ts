@@ -28,9 +28,11 @@ export interface Stop extends Coordinates {
 export const CAN_BOARD = 1;
 export const CAN_ALIGHT = 2;
 
-/** Offsets within a call's pair of entries in `TimetableData.profileSeconds`. */
-export const ARRIVAL = 0;
-export const DEPARTURE = 1;
+/** Offsets within a trip's record in `TimetableData.tripRecords`. */
+export const START_SECONDS = 0;
+export const ARRIVAL = 1;
+export const DEPARTURE = 2;
+export const TRIP_RECORD_LENGTH = 3;
 export type CallEvent = typeof ARRIVAL | typeof DEPARTURE;
 
 /**
@@ -47,27 +49,28 @@ export interface TimetableData {
   patternHeadsigns: string[];
   firstCallByPattern: Uint32Array;
   /**
-   * Indexed by `patternIndex * 7 + weekdayIndex`. A trip is stored once for each weekday on which
-   * it runs. The trips of a range are sorted and never overtake each other.
+   * Indexed by `weekdayIndex * patternCount + patternIndex`. A trip is stored once for each weekday
+   * on which it runs. The trips of a range are sorted and never overtake each other.
    */
   firstTripByPatternDay: Uint32Array;
   /** The first departure and last arrival of each such range; an empty interval if it has no trip. */
   firstSecondsByPatternDay: Int32Array;
   lastSecondsByPatternDay: Int32Array;
 
-  callStopIndexes: Uint32Array;
-  callPatternIndexes: Uint32Array;
+  callStopIndexes: Uint16Array;
+  callPatternIndexes: Uint16Array;
   callFlags: Uint8Array;
 
   /** `stopCallIndexes` holds every call index, grouped by stop. */
   firstCallByStop: Uint32Array;
   stopCallIndexes: Uint32Array;
 
-  /** Seconds from the start of the service date. */
-  tripStartSeconds: Int32Array;
-  /** The index in `profileSeconds` at which the trip's run-time profile starts. */
-  tripProfileOffsets: Uint32Array;
-  /** An arrival and a departure for each call, in seconds from the trip's start. */
+  /**
+   * For each trip: its start, in seconds from the start of the service date, and the indexes in
+   * `profileSeconds` of its first arrival and first departure.
+   */
+  tripRecords: Int32Array;
+  /** Runs of one time for each call, in seconds from a trip's start. Trips share equal runs. */
   profileSeconds: Uint16Array;
 
   hops: HopData;
