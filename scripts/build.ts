@@ -1,16 +1,30 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { packNetwork } from '@alight/importer';
 
+import { getBuildSettings } from '../apps/mobile/src/buildSettings';
 import { assertNoDevCode, checkAppExport } from './support/bundleChecks';
-import { assertBundleLoads, bundleFunctions, getBundlePath } from './support/functionsBundle';
+import {
+  assertBundleLoads,
+  bundleFunctions,
+  getBundlePath,
+  getOutputDirectory,
+} from './support/functionsBundle';
 import { ROOT_DIRECTORY } from './support/paths';
 import { runCommand, runScript } from './support/processes';
 
 const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile');
-const FUNCTIONS_BUNDLE_PATH = getBundlePath('production');
+const APP_ENV_PATH = path.join(APP_DIRECTORY, '.env');
+const FUNCTIONS_BUNDLE_PATH = getBundlePath(getOutputDirectory('production'));
 
 runScript(async () => {
+  // An invalid setting fails the build instead of the app's launch. CI builds with no settings.
+  if (existsSync(APP_ENV_PATH)) {
+    process.loadEnvFile(APP_ENV_PATH);
+    getBuildSettings();
+  }
+
   const { packedDirectory, networkName } = await packNetwork({ reportProgress: console.log });
   await bundleFunctions('production', packedDirectory);
   assertNoDevCode(FUNCTIONS_BUNDLE_PATH);

@@ -2,7 +2,7 @@ import { mkdir, open, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { EMULATOR_PORTS, getFunctionsUrl, PROJECT_ID } from '../../dev/addresses';
-import { assertBundleLoads, getBundlePath } from './functionsBundle';
+import { assertBundleLoads, getBundlePath, getOutputDirectory } from './functionsBundle';
 import { CACHE_DIRECTORY } from './paths';
 import { assertPortIsFree, getCommandPath } from './prerequisites';
 import { startServer } from './processes';
@@ -21,7 +21,7 @@ export async function assertEmulatorsCanStart(): Promise<void> {
 /** Starts the emulators on the dev bundle, and points this process and its children at them. */
 export async function startEmulators(logTarget: 'terminal' | 'file'): Promise<void> {
   // The CLI keeps running when the functions fail to load.
-  await assertBundleLoads(getBundlePath('dev'));
+  await assertBundleLoads(getBundlePath(getOutputDirectory('dev')));
   await writeCliConfig();
   console.log(
     logTarget === 'file'
@@ -47,6 +47,8 @@ export async function startEmulators(logTarget: 'terminal' | 'file'): Promise<vo
         ...process.env,
         XDG_CONFIG_HOME: CONFIG_DIRECTORY,
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+        // The JVM's optimizing compiler would take nearly half of the Firestore emulator's CPU time.
+        JAVA_TOOL_OPTIONS: `-XX:TieredStopAtLevel=1 ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
       },
     },
   );

@@ -54,15 +54,13 @@ export function buildStationNotices(
   network: Network,
   scenario: ParsedFeedScenario,
 ): StationNotice[] {
-  const closures = scenario.closedStationIds.map((stationId) => {
-    return {
-      stationId,
-      text: 'This station is closed.',
-      effect: 'closed' as const,
-      startsAt: null,
-      endsAt: null,
-    };
-  });
+  const closures = scenario.closedStationIds.map((stationId) => ({
+    stationId,
+    text: 'This station is closed.',
+    effect: 'closed' as const,
+    startsAt: null,
+    endsAt: null,
+  }));
   return [...closures, ...scenario.notices].map((notice) => ({
     ...notice,
     ...getStationFields(network, notice.stationId),

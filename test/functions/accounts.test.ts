@@ -1,6 +1,8 @@
 import { setUpAccountServer } from '../support/accountServer';
 import { createTestUser } from '../support/testUsers';
 
+jest.mock('firebase-functions/logger');
+
 const server = setUpAccountServer();
 
 describe('getAccount', () => {
@@ -87,5 +89,19 @@ describe('deleteAccount', () => {
     const response = await server.callFunction('addCard', card, await createTestUser());
 
     expect(response.card.balancePence).toBe(2000);
+  });
+});
+
+test('a document of another format version is refused and left as it is', async () => {
+  const { user, card } = await server.createUserWithCard();
+  const reference = server.dependencies.database.accounts.doc(user.id).withConverter(null);
+  await reference.update({ formatVersion: 2 });
+
+  expect(await server.sendRequest('removeCard', { cardId: card.id }, user)).toMatchObject({
+    status: 503,
+  });
+  expect((await reference.get()).data()).toMatchObject({
+    formatVersion: 2,
+    cards: [{ id: card.id }],
   });
 });

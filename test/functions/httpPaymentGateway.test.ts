@@ -2,12 +2,12 @@ import * as logger from 'firebase-functions/logger';
 
 import { HttpPaymentGateway } from '../../apps/functions/src/payments/HttpPaymentGateway';
 import { setUpAccountServer } from '../support/accountServer';
-import { GATEWAY_API_KEY, startGatewayServer } from '../support/gatewayServer';
+import { GATEWAY_API_KEY, setUpGatewayServer } from '../support/gatewayServer';
 
 jest.mock('firebase-functions/logger');
 
 const server = setUpAccountServer();
-let gatewayServer;
+const gatewayServer = setUpGatewayServer(server);
 let user;
 let card;
 
@@ -20,12 +20,9 @@ function connectGateway(options = {}) {
 }
 
 beforeEach(async () => {
-  gatewayServer = await startGatewayServer(server.gateway);
   connectGateway();
   ({ user, card } = await server.createUserWithCard());
 });
-
-afterEach(() => gatewayServer.stopServer());
 
 test('opens a checkout for the amount in pence', async () => {
   const payment = await server.topUpCard(user, card, 1000, 'pending');

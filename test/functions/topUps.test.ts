@@ -37,14 +37,14 @@ describe('createTopUp on a balance of £20', () => {
   test.each([
     [7000, 200],
     [7100, 409],
-  ])('answers %i pence with %i', async (amountPence, status) => {
+  ])('responds to %i pence with status %i', async (amountPence, status) => {
     expect(await requestTopUp({ amountPence })).toMatchObject({ status });
   });
 
   test.each([
     ['pending', 409],
     ['failed', 200],
-  ])('after a %s top-up of £70, answers another with %i', async (state, status) => {
+  ])('after a %s top-up of £70, responds to another with status %i', async (state, status) => {
     await server.topUpCard(user, card, 7000, state);
 
     expect(await requestTopUp()).toMatchObject({ status });
@@ -59,7 +59,7 @@ describe('createTopUp on a balance of £20', () => {
 });
 
 describe('an idempotency key', () => {
-  test('gives a retry after a lost reply the same payment', async () => {
+  test('gives a retry after a lost response the same payment', async () => {
     const firstResponse = await requestTopUp();
 
     expect((await requestTopUp()).body).toEqual(firstResponse.body);
@@ -122,14 +122,8 @@ describe('webhooks for a top-up of £10 on £20', () => {
 
   test('a success after a failure counts only if the gateway confirms it', async () => {
     await server.completeCheckout(payment.providerRef, 'failed');
-    const webhook = { providerRef: payment.providerRef, state: 'succeeded' };
 
-    await server.callFunction(
-      'paymentWebhook',
-      webhook,
-      undefined,
-      server.createSignature(webhook),
-    );
+    await server.deliverWebhook({ providerRef: payment.providerRef, state: 'succeeded' });
 
     expect(await server.getBalance(user)).toBe(2000);
   });

@@ -25,12 +25,20 @@ export function buildTap(at, fields = {}) {
 }
 
 /** Calls the account functions at baseUrl: the Functions emulator by default. */
-export function createAccountClient(baseUrl = getFunctionsUrl(), databaseId = undefined) {
+export function createAccountClient({
+  baseUrl = getFunctionsUrl(),
+  databaseId,
+  defaultHeaders,
+} = {}) {
   let operatorPromise;
 
   async function sendRequest(functionName, body, user = undefined, headers = {}) {
     const response = await sendJson(`${baseUrl}/${functionName}`, body, {
-      headers: { ...(user && { Authorization: `Bearer ${user.idToken}` }), ...headers },
+      headers: {
+        ...defaultHeaders,
+        ...(user && { Authorization: `Bearer ${user.idToken}` }),
+        ...headers,
+      },
     });
     const responseBody = await response.json();
     return { status: response.status, body: responseBody, ...responseBody.error };
@@ -40,7 +48,9 @@ export function createAccountClient(baseUrl = getFunctionsUrl(), databaseId = un
   async function callFunction(functionName, body, user = undefined, headers = {}) {
     const response = await sendRequest(functionName, body, user, headers);
     if (response.status !== 200) {
-      throw new Error(`${functionName} returned ${response.status}: ${response.message}`);
+      throw new Error(`${functionName} returned ${response.status}: ${response.message}`, {
+        cause: response,
+      });
     }
     return response.body;
   }
@@ -90,6 +100,7 @@ export function createAccountClient(baseUrl = getFunctionsUrl(), databaseId = un
   }
 
   return {
+    baseUrl,
     sendRequest,
     callFunction,
     completeCheckout,

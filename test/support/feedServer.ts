@@ -1,31 +1,31 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { startLoopbackServer } from './loopbackServer';
 
 /** A loopback server for `HttpLiveFeed`. A path with no response set gets an empty array. */
 export async function startFeedServer() {
-  const handlersByPathPart = new Map();
+  const handlersByUrlSubstring = new Map();
   const requests = [];
 
-  const server = createServer((request, response) => {
+  const server = await startLoopbackServer((request, response) => {
     requests.push(request);
-    const pathPart = [...handlersByPathPart.keys()].findLast((part) => request.url.includes(part));
-    if (pathPart) handlersByPathPart.get(pathPart)(response);
+    const urlSubstring = [...handlersByUrlSubstring.keys()].findLast((key) =>
+      request.url.includes(key),
+    );
+    if (urlSubstring) handlersByUrlSubstring.get(urlSubstring)(response);
     else response.end('[]');
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  });
 
-  const setHandler = (pathPart, handleRequest) => handlersByPathPart.set(pathPart, handleRequest);
+  const setHandler = (urlSubstring, handleRequest) =>
+    handlersByUrlSubstring.set(urlSubstring, handleRequest);
 
   return {
-    baseUrl: `http://127.0.0.1:${server.address().port}`,
+    ...server,
     requests,
     setHandler,
-    setResponse: (pathPart, body, { status = 200, headers = {} } = {}) =>
-      setHandler(pathPart, (response) =>
+    setResponse: (urlSubstring, body, { status = 200, headers = {} } = {}) =>
+      setHandler(urlSubstring, (response) =>
         response
           .writeHead(status, headers)
           .end(typeof body === 'string' ? body : JSON.stringify(body)),
       ),
-    stopServer: () => server.close().closeAllConnections(),
   };
 }

@@ -71,7 +71,7 @@ function listTapEvents(screenPoint) {
   return [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, ...screenPoint }));
 }
 
-export function tapMap(screenPoint) {
+function tapMap(screenPoint) {
   return fireMapGesture('map-tap', listTapEvents(screenPoint));
 }
 

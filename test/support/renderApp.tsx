@@ -101,6 +101,7 @@ async function startApp(
     fileExport: { shareCsvFile: jest.fn(async () => {}), deleteExportedFiles: jest.fn() },
     location: new FakeLocationService(),
     push: new FakePushService(),
+    supportEmail: 'support@example.com',
     ...services,
   };
 

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import path from 'node:path';
 
 import express from 'express';
@@ -6,13 +5,14 @@ import express from 'express';
 import { CachedFeed } from '../../apps/functions/src/live-feed';
 import { createTransitApp } from '../../apps/functions/src/transit/createTransitApp';
 import { loadNetwork } from '../../apps/functions/src/transit/loadNetwork';
+import { BUILT_IN_PACKED_DIRECTORY, ROOT_DIRECTORY } from '../../scripts/support/paths';
 import { FakeLiveFeed } from '../fakes/FakeLiveFeed';
+import { startLoopbackServer } from './loopbackServer';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const networksByDirectory = new Map();
 
 /** The built-in network unless `packedDirectory` names another. `npm test` packs it first. */
-export function getTestNetwork(packedDirectory = '.data/packed/built-in') {
+export function getTestNetwork(packedDirectory = BUILT_IN_PACKED_DIRECTORY) {
   if (!networksByDirectory.has(packedDirectory)) {
     networksByDirectory.set(
       packedDirectory,
@@ -41,15 +41,8 @@ export async function startTransitServer({ packedDirectory, scenario = {}, now }
 
   setScenario(scenario);
   if (now) setNow(now);
-  const server = express()
-    .use('/serveTransit', (request, response) => transitApp(request, response))
-    .listen(0, '127.0.0.1');
-  await once(server, 'listening');
-
-  return {
-    baseUrl: `http://127.0.0.1:${server.address().port}`,
-    setScenario,
-    setNow,
-    stopServer: () => server.close().closeAllConnections(),
-  };
+  const server = await startLoopbackServer(
+    express().use('/serveTransit', (request, response) => transitApp(request, response)),
+  );
+  return { ...server, setScenario, setNow };
 }
