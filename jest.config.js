@@ -8,10 +8,12 @@ const SERVER_ESM_PACKAGES = 'cbor-x|flatbush|flatqueue|lineclip|osm-pbf-parser-n
 const APP_ESM_PACKAGES = 'firebase|@firebase|@shopify/flash-list|react-error-boundary';
 /** Its worklets need the Babel plugin. */
 const WORKLET_PACKAGE = '@gorhom/bottom-sheet';
-const modulePathIgnorePatterns = [
-  '<rootDir>/(\\.cache|\\.data|bench)/',
-  '<rootDir>/apps/\\w+/dist/',
-];
+
+const COMMON_OPTIONS = {
+  modulePathIgnorePatterns: ['<rootDir>/(\\.cache|\\.data|bench)/', '<rootDir>/apps/\\w+/dist/'],
+  // A global lookup is slow in Jest's sandbox, and React and the routers make these in hot loops.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Infinity', 'Map', 'Math', 'Number', 'Object', 'Set'],
+};
 
 function createNodeProject(displayName, testMatch) {
   const babelOptions = {
@@ -20,11 +22,9 @@ function createNodeProject(displayName, testMatch) {
     plugins: ['@babel/plugin-transform-modules-commonjs'],
   };
   return {
+    ...COMMON_OPTIONS,
     displayName,
     testMatch,
-    modulePathIgnorePatterns,
-    // A global lookup is slow in Jest's sandbox, and the routers call Math in their hot loops.
-    sandboxInjectedGlobals: ['Math'],
     transform: { '\\.[jt]s$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [`/node_modules/(?!(${SERVER_ESM_PACKAGES})/)`],
   };
@@ -32,18 +32,20 @@ function createNodeProject(displayName, testMatch) {
 
 function createPhoneProject(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [, { caller }] = preset.transform['\\.[jt]sx?$'];
   return {
+    ...COMMON_OPTIONS,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
-    modulePathIgnorePatterns,
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/support/mockNativeModules.js',
     ],
     // Metro uses the source too. The worklets of the CommonJS build would capture whole modules.
     moduleNameMapper: { [`^${WORKLET_PACKAGE}$`]: `${WORKLET_PACKAGE}/src` },
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    // Metro names the engine too. Without it, Babel also compiles classes and async functions.
+    transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: { ...caller, engine: 'hermes' } }] },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${APP_ESM_PACKAGES}|${WORKLET_PACKAGE}|${SERVER_ESM_PACKAGES}|`),
     ),
@@ -54,7 +56,9 @@ const BOTH_PLATFORM_TESTS = '<rootDir>/test/{acceptance,accessibility}/**/*.test
 
 module.exports = {
   testTimeout: 120_000,
-  maxWorkers: Math.min(availableParallelism(), 4),
+  // One more than the cores, because a worker is idle while it waits for a server.
+  maxWorkers: Math.min(availableParallelism() + 1, 4),
+  testSequencer: '<rootDir>/test/support/ColdCacheSequencer.js',
   // Every branch of the rules that move money is tested.
   collectCoverageFrom: [
     'packages/core/src/fares/*.ts',
