@@ -15,7 +15,7 @@ import { NO_INDEX, UNREACHABLE, type StopLabels } from './StopLabels';
 import type { TransferModel } from './TransferModel';
 import { createTripScanners, type TripScanner, type ScanTarget } from './TripScanner';
 
-/** The weight of walking against riding in `StopLabels.costs`. */
+/** The weight of walking against riding in `StopLabels.getCost`. */
 const WALK_COST_FACTOR = 2;
 
 /** A queue item is twice the stop index, plus one of these. */
