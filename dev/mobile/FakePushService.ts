@@ -4,7 +4,7 @@ import type {
   PushService,
 } from '@alight/mobile/src/services/PushService';
 
-export type PushCall =
+type PushCall =
   | { method: 'register' }
   | { method: 'schedule'; alert: PushAlert }
   | { method: 'cancelAlert'; alertId: string };

@@ -103,7 +103,7 @@ test('cards', async ({ app, page }) => {
   await pressControl('Back');
   await app.failRequests('**/history');
   await pressControl(/^Personal debit,/);
-  await captureWithText('card-detail-error', "couldn't load your caps");
+  await captureWithText('card-detail-error', "couldn't load your fare caps");
   await app.suspendRequests('**/history');
   await pressControl(/Try again$/);
   await app.captureScreen('card-detail-loading');
@@ -184,7 +184,7 @@ test('history', async ({ app, page }) => {
   await app.captureScreen('history-loading');
   await app.restoreRequests('**/history');
   await pressControl('8 weeks', 'radio');
-  await app.captureScreen('history-eight-weeks', page.getByLabel(/Daily cap reached$/).first());
+  await app.captureScreen('history-eight-weeks', page.getByText('Yesterday'));
 });
 
 test('settings', async ({ app, page }) => {

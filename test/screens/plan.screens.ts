@@ -34,6 +34,8 @@ async function requireStepFree(app) {
 test.beforeEach(async ({ app, page, transit }) => {
   transit.setNow(NOW);
   await page.clock.setSystemTime(NOW);
+  // A change of viewport can interrupt the sheet's animation between two snap points.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.openApp('journeys');
 });
 
@@ -96,11 +98,11 @@ test('result states', async ({ app, page }) => {
   await app.pressControl('Swap from and to');
   await expect(getFirstResult(page)).toBeVisible();
   await app.captureScreen('plan-results');
-  await app.captureScreen('plan-results-end', page.getByRole('button', { name: 'Earlier' }));
 
   await app.failRequests(JOURNEYS_URL);
   await app.refetchQueries();
   await app.captureWithText('plan-stale', 'Last updated');
+  await app.captureScreen('plan-results-end', page.getByRole('button', { name: 'Earlier' }));
   await app.restoreRequests(JOURNEYS_URL);
 
   await app.pressControl('Options');
@@ -124,7 +126,11 @@ test('step-free journey', async ({ app, page, transit }) => {
   await app.captureScreen('journey-detail-step-free');
   await app.pressControl('Show all steps');
   await app.captureScreen('journey-detail-expanded');
-  await app.pressControl(/^\d+ stops/);
+  // `click` would also scroll the sheet's container, which a user cannot do.
+  await page
+    .getByRole('button', { name: /^\d+ stops/ })
+    .last()
+    .dispatchEvent('click');
   await app.captureScreen('journey-detail-stops', page.getByRole('button', { expanded: true }));
 
   await app.pressControl(/^If a lift is out/);
@@ -168,7 +174,9 @@ test('saved journeys', async ({ app, page, transit }) => {
   await getFirstResult(page).click();
   await app.captureScreen('journey-detail');
   await app.pressControl('Save');
-  await expect(page.getByText('You can open it with no signal')).toBeHidden();
+  const toast = page.getByText('You can open it with no signal');
+  await expect(toast).toBeVisible();
+  await expect(toast).toBeHidden();
   await app.pressControl('Back');
   await app.pressControl(/Bus /);
   await app.captureScreen('journey-detail-bus');

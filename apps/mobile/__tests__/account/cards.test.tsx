@@ -148,7 +148,6 @@ describe('reordering', () => {
 
     await pressControl('Move to top');
 
-    await pressControl('Back');
     await waitFor(() => expect(listCardLabels()).toEqual(['Second', 'First']));
   });
 
@@ -200,6 +199,23 @@ describe('Card detail', () => {
       expect(await screen.findByRole('heading', { name: 'Weekend' })).toBeVisible();
     },
   );
+
+  test('a rename that fails after its sheet has closed shows a toast', async () => {
+    let rejectRequest;
+    const wrapApi = interceptFirstRequest(
+      '/renameCard',
+      () => new Promise((_resolve, reject) => (rejectRequest = reject)),
+    );
+    await renderCardScreen('CardDetail', await createUserWithCard(), { wrapApi });
+    await pressControl('Rename');
+    await pressControl('Save');
+    await waitFor(() => expect(rejectRequest).toBeDefined());
+    await pressControl('Close');
+
+    await act(async () => rejectRequest(new HttpError(503, 'unavailable', 'unavailable')));
+
+    expect(await screen.findByText(/^We couldn't confirm the new name/)).toBeOnTheScreen();
+  });
 
   test('Remove hides the card', async () => {
     await renderCardScreen('CardDetail', await createUserWithCard());

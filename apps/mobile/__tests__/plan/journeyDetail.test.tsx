@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { listAnnouncements } from '../../../../test/support/announcements';
@@ -11,6 +11,7 @@ import {
   GREEN_PARK_JUBILEE_LIFT,
   openJourney,
 } from '../../../../test/support/planDriver';
+import { useSavedJourneysStore } from '../../src/stores/savedJourneysStore';
 import { advanceMinutes, openGreenParkJourney, renderPlan } from './renderPlan';
 
 describe('steps', () => {
@@ -56,7 +57,7 @@ describe('steps', () => {
     await openJourney(/minutes, Metropolitan line, leave/);
 
     expect(
-      screen.getByLabelText(/^Getting off at Wembley Park: .*Where to board – .*car 4/),
+      screen.getByLabelText(/^Getting off at Wembley Park: .*Where to board: .*car 4/),
     ).toBeOnTheScreen();
   });
 
@@ -119,6 +120,30 @@ describe('live disruptions', () => {
     expect(
       await screen.findByLabelText('Minor delays: An earlier faulty train.'),
     ).toBeOnTheScreen();
+  });
+
+  test('shows a bus diversion that starts while the journey is open', async () => {
+    const app = await renderPlan();
+    await fillPlan('Brixton', 'Stockwell', { modes: ['bus'] });
+    await openJourney(/Bus /);
+    await waitFor(() => expect(app.services.queryClient.isFetching()).toBe(0));
+    const { legs } = useSavedJourneysStore.getState().lastOpenedJourney.journey;
+    const { lineId } = legs.find(({ mode }) => mode === 'bus');
+
+    app.setScenario({ lineStatuses: [{ lineId, severity: 0, reason: 'Diverted for roadworks.' }] });
+    await advanceMinutes(1);
+
+    expect(await screen.findByText('Diverted for roadworks.')).toBeOnTheScreen();
+  });
+
+  test('does not repeat a status that starts its reason', async () => {
+    const reason = 'Minor delays due to a faulty train.';
+
+    await openGreenParkJourney({
+      scenario: { lineStatuses: [{ lineId: 'jubilee', severity: 9, reason }] },
+    });
+
+    expect(screen.getByLabelText(reason)).toBeOnTheScreen();
   });
 
   test('announces the failure of a lift that the open journey uses', async () => {

@@ -164,6 +164,14 @@ describe('notices', () => {
     expect(await screen.findByLabelText(/^Bank holiday.*times may differ/)).toBeOnTheScreen();
   });
 
+  test('says when only some platforms of a station are avoided', async () => {
+    await renderPlan({ scenario: { brokenLiftIds: ['910GRDNGSTN-Lift-1'] } });
+
+    await fillPlan('Reading', 'Brixton', STEP_FREE);
+
+    expect(await screen.findByText('We avoid the platforms that may need it.')).toBeOnTheScreen();
+  });
+
   test('says when lift status is unavailable', async () => {
     await renderPlan({ scenario: { failingResources: ['liftOutages'] } });
 
@@ -231,7 +239,7 @@ describe('failures', () => {
 
     await pressControl(/^Last updated.*Try again$/);
 
-    await waitFor(() => expect(screen.queryByText(/^Last updated/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/^Last updated/)).not.toBeOnTheScreen());
   });
 
   test('keeps the results, with their time, when the connection drops', async () => {

@@ -145,7 +145,7 @@ describe('current location', () => {
     await chooseCurrentLocation({ answer: 'denied' });
 
     expect(await screen.findByText(/^Location is off for Alight/)).toBeOnTheScreen();
-    await waitFor(() => expect(screen.queryByText('Current location')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Current location')).not.toBeOnTheScreen());
   });
 
   test('says when the phone is outside London', async () => {

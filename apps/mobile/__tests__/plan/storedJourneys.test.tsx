@@ -71,7 +71,7 @@ test('warns when a fallback needs a lift that has since failed', async () => {
 
 test.each([
   ['Lift out on route', { brokenLiftIds: [GREEN_PARK_JUBILEE_LIFT] }],
-  ['Severe', { lineStatuses: [{ lineId: 'victoria', severity: 6 }] }],
+  ['Severe delays', { lineStatuses: [{ lineId: 'victoria', severity: 6 }] }],
 ])('shows "%s" on a journey saved the day before', async (expectedLabel, scenario) => {
   const app = await saveGreenParkJourney();
 

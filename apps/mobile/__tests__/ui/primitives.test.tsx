@@ -73,7 +73,7 @@ test('follows a change of Reduce Motion while the app runs', () => {
 
 test.each([
   ['Heathrow Terminals 2 & 3', 'Heathrow Terminals 2_&_3'],
-  ['Platform 1 · Every 2 min', 'Platform_1_· Every 2_min'],
+  ['Platform 1 · Every 2 min', 'Platform_1_· Every_2_min'],
   ['£2 more', '£2 more'],
 ])('"%s" has no-break spaces at the underscores of "%s"', (text, expectedText) => {
   render(<Text>{text}</Text>, createProviders());

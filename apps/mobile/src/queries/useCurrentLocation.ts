@@ -16,7 +16,7 @@ const FAILURE_MESSAGES = {
 
 type FailureStatus = keyof typeof FAILURE_MESSAGES;
 
-export type LocationResult =
+type LocationResult =
   { status: 'found'; location: Location } | { status: FailureStatus; message: string };
 
 function createFailure(status: FailureStatus): LocationResult {

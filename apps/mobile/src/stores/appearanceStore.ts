@@ -8,7 +8,7 @@ const appearanceStateSchema = z.object({
   textScale: z.number().min(1).max(2),
 });
 
-export type AppearanceState = z.infer<typeof appearanceStateSchema>;
+type AppearanceState = z.infer<typeof appearanceStateSchema>;
 
 export const useAppearanceStore = createPersistedStore<AppearanceState>({
   name: 'appearance',

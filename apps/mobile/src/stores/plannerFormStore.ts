@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import type { Endpoint } from './journeyEndpoint';
 
-export interface PlannerForm {
+interface PlannerForm {
   /** `null` stands for the current location once the phone provides it. */
   from: Endpoint | null;
   to: Endpoint | null;

@@ -8,6 +8,9 @@ import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { WrapRow } from './WrapRow';
 
+/** The characters that fit on one line. In longer text, a title that is a sentence has its own line. */
+const MAX_LINE_LENGTH = 48;
+
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'info',
   primary: 'info',
@@ -42,8 +45,14 @@ export function Banner({
   const accessibilityLabel = [title, message, action?.label].filter(Boolean).join(' ');
   useAnnouncement(isAnnounced ? accessibilityLabel : undefined);
 
-  const titleSeparator = isLargeText && title?.endsWith('.') ? '\n' : ' ';
-  const bannerStyle = [styles.banner, { backgroundColor: background }, style];
+  const isMultiline = isLargeText || `${title} ${message}`.length > MAX_LINE_LENGTH;
+  const titleSeparator = isMultiline && title?.endsWith('.') ? '\n' : ' ';
+  const bannerStyle = [
+    styles.banner,
+    isLargeText && styles.largeBanner,
+    { backgroundColor: background },
+    style,
+  ];
   const content = (
     <>
       {!isLargeText && (
@@ -51,7 +60,7 @@ export function Banner({
           <Icon name={icon} size={18} color={foreground} />
         </View>
       )}
-      <WrapRow gap={spacing.xs} style={styles.content}>
+      <WrapRow gap={spacing.xs} columnGap={spacing.md} style={styles.content}>
         <Text variant="callout" style={[styles.text, { color: foreground }]}>
           {title ? <Text variant="label">{title}</Text> : null}
           {title && message ? titleSeparator : null}
@@ -89,9 +98,10 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radius.card,
   },
+  largeBanner: { paddingHorizontal: spacing.lg },
   pressable: { minHeight: MIN_TOUCH_TARGET, paddingVertical: spacing.md },
   icon: { justifyContent: 'center' },
-  content: { flex: 1, justifyContent: 'space-between', columnGap: spacing.md },
+  content: { flex: 1, justifyContent: 'space-between' },
   text: { flexShrink: 1 },
   actionLabel: { flexShrink: 1, textDecorationLine: 'underline' },
 });

@@ -30,10 +30,11 @@ export function EmptyState({
 }: EmptyStateProps) {
   const { fontScale, isLargeText, isNarrow } = useTheme();
   const isSmall = isLargeText || isCompact;
+  const fullLayout = isNarrow ? 'narrow' : 'regular';
   const regularIconSize = isNarrow ? 72 : 96;
 
   return (
-    <View style={[styles.container, isSmall || isNarrow ? styles.small : styles.regular]}>
+    <View style={[styles.container, styles[isCompact ? 'compact' : fullLayout]]}>
       <IconCircle icon={icon} tone={tone} size={isSmall ? 56 : regularIconSize} />
       <View style={styles.text}>
         <Text role="heading" variant={isSmall ? 'rowTitle' : 'title'} align="center">
@@ -74,7 +75,8 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: { alignItems: 'center' },
   regular: { gap: 20, paddingTop: 64, paddingBottom: spacing.lg, paddingHorizontal: spacing.lg },
-  small: { gap: spacing.md, paddingVertical: spacing.lg },
+  narrow: { gap: spacing.md, paddingTop: spacing.xxl, paddingBottom: spacing.sm },
+  compact: { gap: spacing.md, paddingVertical: spacing.lg },
   text: { alignSelf: 'stretch', gap: 6 },
   message: { width: '100%', alignSelf: 'center' },
   actions: { marginTop: spacing.xs, gap: spacing.xs, maxWidth: '100%' },

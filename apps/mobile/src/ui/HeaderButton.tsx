@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../theme';
 import { Button, type Action } from './Button';
 
 /** A text button whose label ends at the page margin, however short it is. */
@@ -10,5 +11,5 @@ export function HeaderButton(
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'flex-end' },
+  button: { justifyContent: 'flex-end', marginVertical: -spacing.sm },
 });

@@ -9,7 +9,7 @@ import {
 
 import { createThemedStyles } from '../theme';
 
-export interface PressableProps extends Omit<NativePressableProps, 'style'> {
+interface PressableProps extends Omit<NativePressableProps, 'style'> {
   /** `highlight` tints the background, for rows and cards. `opacity` dims the whole control. */
   feedback?: 'opacity' | 'highlight';
   style?: StyleProp<ViewStyle>;

@@ -63,9 +63,7 @@ export function Screen({
       ) : (
         <View style={styles.fixedContent}>{children}</View>
       )}
-      {footer ? (
-        <ScreenFooter hasBottomInset={headerProps.variant !== 'tab'}>{footer}</ScreenFooter>
-      ) : null}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </KeyboardAvoidingView>
   );
 }

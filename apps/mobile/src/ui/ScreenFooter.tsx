@@ -3,15 +3,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, spacing } from '../theme';
 
-interface ScreenFooterProps extends ViewProps {
-  /** False above the tab bar, which already covers the bottom inset. */
-  hasBottomInset?: boolean;
-}
-
-export function ScreenFooter({ hasBottomInset = true, style, ...viewProps }: ScreenFooterProps) {
+export function ScreenFooter({ style, ...viewProps }: ViewProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const paddingBottom = Math.max(spacing.md, hasBottomInset ? insets.bottom + spacing.xs : 0);
+  const paddingBottom = Math.max(spacing.md, insets.bottom + spacing.xs);
 
   return <View {...viewProps} style={[styles.footer, { paddingBottom }, style]} />;
 }

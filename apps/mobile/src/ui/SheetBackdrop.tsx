@@ -10,6 +10,9 @@ export function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps
   return <Animated.View style={[style, styles.backdrop, fadeStyle]} />;
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  backdrop: { pointerEvents: 'none', backgroundColor: colors.background },
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
+  backdrop: {
+    pointerEvents: 'none',
+    backgroundColor: isDark ? colors.background : colors.surfaceVariant,
+  },
 }));

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing } from '../theme';
+import { radius, spacing, useIsLargeText } from '../theme';
 import { RowGroup } from './RowGroup';
 import { Skeleton } from './Skeleton';
 import { SkeletonGroup } from './SkeletonGroup';
@@ -19,12 +19,13 @@ export function SkeletonRows({
   hasTrailing = true,
   accessibilityLabel,
 }: SkeletonRowsProps) {
+  const isLargeText = useIsLargeText();
   return (
     <SkeletonGroup accessibilityLabel={accessibilityLabel}>
       <RowGroup>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
-            {iconSize !== undefined && (
+            {iconSize !== undefined && !isLargeText && (
               <Skeleton width={iconSize} height={iconSize} radius={radius.full} />
             )}
             <View style={styles.text}>

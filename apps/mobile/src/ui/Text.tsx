@@ -6,7 +6,7 @@ import {
 } from 'react-native';
 
 import { maxFontScales, typography, useTheme, type ColorName, type TextVariant } from '../theme';
-import { insertNoBreakSpaces } from './insertNoBreakSpaces';
+import { adjustLineBreaks } from './adjustLineBreaks';
 
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
@@ -49,7 +49,7 @@ export function Text({
           style,
         ]}
       >
-        {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
+        {typeof children === 'string' ? adjustLineBreaks(children) : children}
       </NativeText>
     </IsNestedContext>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, MIN_CONTROL_HEIGHT, radius, spacing } from '../theme';
@@ -13,7 +13,6 @@ export interface TextFieldProps extends TextInputProps {
   hint?: string;
   /** Draws the error border when the message is shown elsewhere. */
   isInvalid?: boolean;
-  trailing?: ReactNode;
 }
 
 export function TextField({
@@ -21,7 +20,6 @@ export function TextField({
   error,
   hint,
   isInvalid = false,
-  trailing,
   secureTextEntry,
   onFocus,
   onBlur,
@@ -71,7 +69,6 @@ export function TextField({
             onPress={() => setIsRevealed(!isRevealed)}
           />
         )}
-        {trailing}
       </View>
       {description ? (
         <Text variant="caption" color={error ? 'error' : 'textSecondary'}>

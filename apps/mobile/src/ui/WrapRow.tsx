@@ -2,8 +2,13 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing } from '../theme';
 
-export function WrapRow({ gap = spacing.sm, style, ...viewProps }: ViewProps & { gap?: number }) {
-  return <View {...viewProps} style={[styles.row, { gap }, style]} />;
+interface WrapRowProps extends ViewProps {
+  gap?: number;
+  columnGap?: number;
+}
+
+export function WrapRow({ gap = spacing.sm, columnGap = gap, style, ...viewProps }: WrapRowProps) {
+  return <View {...viewProps} style={[styles.row, { rowGap: gap, columnGap }, style]} />;
 }
 
 const styles = StyleSheet.create({

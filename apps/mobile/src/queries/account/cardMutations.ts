@@ -12,13 +12,14 @@ import {
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../../services/Services';
+import type { MutationCallbacks } from './MutationCallbacks';
 import { ACCOUNT_QUERY_NAMES } from './queryKeys';
 import { useAccountApi } from './useAccountApi';
 import { useAccountCache } from './useAccountCache';
 
 const REORDER_MUTATION_KEY = ['reorderCards'];
 
-export function useAddStoredValueCard() {
+export function useAddStoredValueCard({ onError }: Pick<MutationCallbacks, 'onError'>) {
   const api = useAccountApi();
   const { updateAccount, invalidateAccount } = useAccountCache();
 
@@ -28,6 +29,7 @@ export function useAddStoredValueCard() {
       updateAccount(({ cards }) => ({
         cards: [...cards.filter(({ id }) => id !== card.id), card],
       })),
+    onError,
     onSettled: invalidateAccount,
   });
 }
@@ -44,12 +46,6 @@ export function useLinkContactlessCard() {
       queryClient.setQueryData([ACCOUNT_QUERY_NAMES.cardLink, response.cardLink.id], response);
     },
   });
-}
-
-/** Unlike the options of `mutate`, these also run after the calling component has unmounted. */
-interface MutationCallbacks {
-  onSuccess?: () => void;
-  onError?: (error: Error) => void;
 }
 
 function useCardListMutation<Request>(
@@ -86,9 +82,10 @@ export function usePendingCardOrder(): string[] | undefined {
   }).at(-1);
 }
 
-export function useRenameCard(cardId: string) {
-  return useCardListMutation((api, { label }: { label: string }) =>
-    renameCard(api, { cardId, label }),
+export function useRenameCard(cardId: string, callbacks: MutationCallbacks) {
+  return useCardListMutation(
+    (api, { label }: { label: string }) => renameCard(api, { cardId, label }),
+    callbacks,
   );
 }
 

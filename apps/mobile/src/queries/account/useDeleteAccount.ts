@@ -4,10 +4,10 @@ import { useRef } from 'react';
 
 import { AuthError } from '../../services/AuthService';
 import { useServices } from '../../services/Services';
+import type { MutationCallbacks } from './MutationCallbacks';
 import { useAccountApi } from './useAccountApi';
 
-/** `onDeleted` runs even though signing out unmounts the calling screen. */
-export function useDeleteAccount(onDeleted: () => void) {
+export function useDeleteAccount(callbacks: MutationCallbacks) {
   const api = useAccountApi();
   const { auth } = useServices();
 
@@ -33,6 +33,6 @@ export function useDeleteAccount(onDeleted: () => void) {
       await deleteAccount(api);
       await auth.signOut();
     },
-    onSuccess: onDeleted,
+    ...callbacks,
   });
 }

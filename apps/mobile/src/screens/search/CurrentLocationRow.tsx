@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { useCurrentLocation } from '../../queries/useCurrentLocation';
-import { IconCircle, ListRow, useAnnouncement, useToast } from '../../ui';
-import { LEADING_ICON_SIZE } from './LocationRow';
+import { useAnnouncement, useToast } from '../../ui';
+import { SearchRow } from './SearchRow';
 
 /** Asks for location permission on first use. The parent hides it once permission is denied. */
 export function CurrentLocationRow({ title, onLocated }: { title: string; onLocated: () => void }) {
@@ -19,11 +19,12 @@ export function CurrentLocationRow({ title, onLocated }: { title: string; onLoca
   }
 
   return (
-    <ListRow
-      leading={<IconCircle icon="crosshair" tone="primary" size={LEADING_ICON_SIZE} />}
+    <SearchRow
+      icon="crosshair"
+      tone="primary"
       title={title}
       subtitle={isLocating ? 'Finding your location…' : failureMessage}
-      hasChevron={false}
+
       onPress={locatePhone}
     />
   );

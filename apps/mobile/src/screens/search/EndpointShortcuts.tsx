@@ -5,9 +5,9 @@ import { SHORTCUTS } from '../../components/shortcuts';
 import { useCurrentLocation } from '../../queries/useCurrentLocation';
 import { CURRENT_LOCATION, type Endpoint } from '../../stores/journeyEndpoint';
 import { useSavedLocationsStore } from '../../stores/savedLocationsStore';
-import { IconButton, IconCircle, ListRow, RowGroup } from '../../ui';
+import { IconButton, RowGroup } from '../../ui';
 import { CurrentLocationRow } from './CurrentLocationRow';
-import { LEADING_ICON_SIZE } from './LocationRow';
+import { SearchRow } from './SearchRow';
 
 /** Current location, Home and Work, as choices for an end of a journey. */
 export function EndpointShortcuts({ onSelect }: { onSelect: (endpoint: Endpoint) => void }) {
@@ -20,8 +20,9 @@ export function EndpointShortcuts({ onSelect }: { onSelect: (endpoint: Endpoint)
     const { label, icon } = SHORTCUTS[kind];
     const openEditor = () => navigation.dispatch(StackActions.push('Search', { purpose: kind }));
     return (
-      <ListRow
-        leading={<IconCircle icon={icon} tone="primary" size={LEADING_ICON_SIZE} />}
+      <SearchRow
+        icon={icon}
+        tone="primary"
         title={label}
         subtitle={location.name}
         onPress={() => onSelect(location)}

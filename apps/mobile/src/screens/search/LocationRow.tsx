@@ -5,10 +5,8 @@ import { STEP_FREE_LABELS } from '../../components/station/stationLabels';
 import { findStation } from '../../data/stations';
 import { useTravelOptions } from '../../stores/useTravelOptions';
 import type { Tone } from '../../theme';
-import { useIsLargeText } from '../../theme';
-import { IconCircle, ListRow, Pill, type IconName } from '../../ui';
-
-export const LEADING_ICON_SIZE = 36;
+import { Pill, type IconName } from '../../ui';
+import { SearchRow } from './SearchRow';
 
 const LOCATION_TYPES: Record<LocationType, { name: string; icon: IconName; tone?: Tone }> = {
   station: { name: 'station', icon: 'subway-variant', tone: 'primary' },
@@ -21,8 +19,7 @@ const LOCATION_TYPES: Record<LocationType, { name: string; icon: IconName; tone?
 
 export function LocationRow({ location, onPress }: { location: Location; onPress: () => void }) {
   const { id, name, type, description } = location;
-  const { name: typeName, icon, tone = 'neutral' } = LOCATION_TYPES[type];
-  const isLargeText = useIsLargeText();
+  const { name: typeName, icon, tone } = LOCATION_TYPES[type];
   const { requestOptions } = useTravelOptions();
   const station = isStepFreeRequired(requestOptions.access) ? findStation(id) : undefined;
   // `full` has no label: the bundled level ignores lift faults, so it must not read as good news.
@@ -30,16 +27,17 @@ export function LocationRow({ location, onPress }: { location: Location; onPress
     station && station.stepFreeLevel !== 'full' && STEP_FREE_LABELS[station.stepFreeLevel];
 
   return (
-    <ListRow
+    <SearchRow
       testID="location-row"
-      leading={!isLargeText && <IconCircle icon={icon} tone={tone} size={LEADING_ICON_SIZE} />}
+      icon={icon}
+      tone={tone}
       title={name}
       subtitle={description}
       accessibilityLabel={joinSpokenParts([name, typeName, description, warning])}
-      hasChevron={false}
+
       onPress={onPress}
     >
       {warning && <Pill tone="warning" icon="stairs" label={warning} />}
-    </ListRow>
+    </SearchRow>
   );
 }

@@ -12,7 +12,8 @@ import {
   SkeletonRows,
   useAnnouncement,
 } from '../../ui';
-import { LEADING_ICON_SIZE, LocationRow } from './LocationRow';
+import { LocationRow } from './LocationRow';
+import { LEADING_ICON_SIZE } from './SearchRow';
 
 export function SearchResults({
   query,

@@ -20,7 +20,7 @@ const QUESTIONS: Topic[] = [
   {
     title: 'Why is my card blocked?',
     paragraphs: [
-      'The transport operator has blocked it. E-mail us its last four digits and we will look into it. Its balance and Travelcards stay on it, and a payment that was in progress is refunded.',
+      'The transport operator has blocked it. Send us its last four digits and we will look into it. Its balance and Travelcards stay on it, and a payment that was in progress is refunded.',
     ],
   },
   {

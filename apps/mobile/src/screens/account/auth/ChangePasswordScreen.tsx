@@ -8,12 +8,15 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/Services';
 import { Button, FormTextField, Screen, Text, useToast } from '../../../ui';
 import { createSubmitHandler } from '../createSubmitHandler';
+import { useUnmountedErrorToast } from '../useUnmountedErrorToast';
 import { WriteError } from '../WriteError';
 import {
   CURRENT_PASSWORD_INPUT_PROPS,
   NEW_PASSWORD_INPUT_PROPS,
   NEXT_FIELD_INPUT_PROPS,
 } from './inputProps';
+
+const ERROR_SUMMARY = "We couldn't confirm your new password.";
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const { auth } = useServices();
@@ -25,6 +28,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   const mutation = useMutation({
     mutationFn: ({ currentPassword, newPassword }: z.infer<typeof changePasswordFormSchema>) =>
       auth.changePassword(currentPassword, newPassword),
+    onError: useUnmountedErrorToast(ERROR_SUMMARY),
   });
   const submitForm = createSubmitHandler(form, mutation, {
     fieldsByErrorCode: { wrongPassword: 'currentPassword', weakPassword: 'newPassword' },
@@ -56,7 +60,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      <WriteError summary="We couldn't confirm your new password." error={mutation.error} />
+      <WriteError summary={ERROR_SUMMARY} error={mutation.error} />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { createSubmitHandler } from '../createSubmitHandler';
 import { ErrorBanner } from '../ErrorBanner';
 import { PendingPaymentBanners } from '../payments/PendingPaymentBanners';
 import { useOpenAccountTab } from '../useOpenAccountTab';
+import { useUnmountedErrorToast } from '../useUnmountedErrorToast';
 import { CURRENT_PASSWORD_INPUT_PROPS } from './inputProps';
 
 const TITLE = 'Delete account';
@@ -34,9 +35,12 @@ function DeleteAccountForm({ account }: { account: Account }) {
     resolver: zodResolver(deleteAccountFormSchema),
     defaultValues: { password: '' },
   });
-  const mutation = useDeleteAccount(() => {
-    showToast({ icon: 'check', message: 'Your account has been deleted.' });
-    openAccountTab();
+  const mutation = useDeleteAccount({
+    onSuccess: () => {
+      showToast({ icon: 'check', message: 'Your account has been deleted.' });
+      openAccountTab();
+    },
+    onError: useUnmountedErrorToast("We couldn't confirm that your account was deleted."),
   });
   const submitForm = createSubmitHandler(form, mutation, {
     fieldsByErrorCode: { wrongPassword: 'password' },

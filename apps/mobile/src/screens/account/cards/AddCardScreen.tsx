@@ -14,8 +14,11 @@ import { createSubmitHandler } from '../createSubmitHandler';
 import { hasErrorCode } from '../describeAccountError';
 import { OfflineBanner } from '../OfflineBanner';
 import { useOpenCheckout } from '../useOpenCheckout';
+import { useUnmountedErrorToast } from '../useUnmountedErrorToast';
 import { WriteError } from '../WriteError';
 import { StoredValueFields } from './StoredValueFields';
+
+const ERROR_SUMMARY = "We couldn't confirm that the card was added.";
 
 const CARD_TYPE_OPTIONS = [
   { value: 'storedValue', label: 'Travel card' },
@@ -41,7 +44,7 @@ export function AddCardScreen({ navigation }: ScreenProps<'AddCard'>) {
     resolver: zodResolver(isVerificationRequired ? verifiedCardFormSchema : addCardFormSchema),
     defaultValues: { cardNumber: '', label: '', lastJourneyStart: '' },
   });
-  const addMutation = useAddStoredValueCard();
+  const addMutation = useAddStoredValueCard({ onError: useUnmountedErrorToast(ERROR_SUMMARY) });
   const addCard = createSubmitHandler(addForm, addMutation, {
     fieldsByErrorCode: {
       cardAlreadyAdded: 'cardNumber',
@@ -122,7 +125,7 @@ export function AddCardScreen({ navigation }: ScreenProps<'AddCard'>) {
         </>
       )}
       <WriteError
-        summary="We couldn't confirm that the card was added."
+        summary={ERROR_SUMMARY}
         error={(isStoredValue ? addMutation : linkMutation).error}
       />
     </Screen>

@@ -9,12 +9,11 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { getRecentRange, useCardHistory } from '../../../queries/account/useCardHistory';
-import { radius, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { Banner, ProgressBar, RowGroup, Skeleton, SkeletonGroup, Text, WrapRow } from '../../../ui';
 
 /** Sunday's service date runs into Monday, so a capping week touches eight calendar dates. */
 const HISTORY_DAY_COUNT = DAYS_PER_WEEK + 1;
-const SKELETON_HEIGHT = 177;
 
 export function CapProgressCard({ cardId, now }: { cardId: string; now: Instant }) {
   const {
@@ -27,7 +26,10 @@ export function CapProgressCard({ cardId, now }: { cardId: string; now: Instant 
   if (isLoading) {
     return (
       <SkeletonGroup accessibilityLabel="Loading caps">
-        <Skeleton height={SKELETON_HEIGHT} radius={radius.card} />
+        <RowGroup>
+          <CapRowSkeleton />
+          <CapRowSkeleton />
+        </RowGroup>
       </SkeletonGroup>
     );
   }
@@ -35,7 +37,7 @@ export function CapProgressCard({ cardId, now }: { cardId: string; now: Instant 
     return (
       isError && (
         <Banner
-          message="We couldn't load your caps."
+          message="We couldn't load your fare caps."
           action={{ label: 'Try again', onPress: () => void refetch() }}
         />
       )
@@ -93,8 +95,19 @@ function CapRow({ name, period, progress }: CapRowProps) {
   );
 }
 
+function CapRowSkeleton() {
+  return (
+    <View style={[styles.row, styles.skeletonRow]}>
+      <Skeleton width="50%" height={15} />
+      <ProgressBar fraction={0} />
+      <Skeleton width="70%" height={12} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 13 },
+  skeletonRow: { gap: 11, paddingVertical: spacing.lg },
   heading: { justifyContent: 'space-between' },
   // On a 320 pt screen the figures then wrap in both rows, whatever their length.
   title: { minWidth: 180 },

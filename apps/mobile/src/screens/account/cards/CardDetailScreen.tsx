@@ -9,6 +9,7 @@ import { useAccountCache } from '../../../queries/account/useAccountCache';
 import { useNow } from '../../../queries/useNow';
 import { Button, EqualWidthRow, ListRow, RowGroup, Screen } from '../../../ui';
 import { PendingPaymentBanners } from '../payments/PendingPaymentBanners';
+import { useOpenAccountTab } from '../useOpenAccountTab';
 import { CapProgressCard } from './CapProgressCard';
 import { CardFace } from './CardFace';
 import { CardLoader, type LoadedCardProps } from './CardLoader';
@@ -31,6 +32,7 @@ function CardDetail({
   accountQuery,
 }: LoadedCardProps) {
   const navigation = useNavigation();
+  const openAccountTab = useOpenAccountTab();
   const now = useNow(MS_PER_MINUTE);
   const { refetchAccount } = useAccountCache();
   const { orderedCards, moveCard } = useCardOrder(account.cards);
@@ -41,6 +43,11 @@ function CardDetail({
   const hasValidTravelcard = travelcards.some(
     ({ startDate, state }) => startDate <= getLondonDate(now) && state !== 'expired',
   );
+
+  function moveToTop() {
+    moveCard(card.id, 0);
+    openAccountTab();
+  }
 
   return (
     <Screen title={card.label} onRefresh={refetchAccount}>
@@ -78,12 +85,7 @@ function CardDetail({
         />
         <ListRow icon="edit-2" title="Rename" onPress={() => setOpenDialog('rename')} />
         {orderedCards[0]?.id !== card.id && (
-          <ListRow
-            icon="arrow-up"
-            title="Move to top"
-            hasChevron={false}
-            onPress={() => moveCard(card.id, 0)}
-          />
+          <ListRow icon="arrow-up" title="Move to top" hasChevron={false} onPress={moveToTop} />
         )}
         <ListRow
           isDestructive

@@ -6,13 +6,16 @@ import { useRenameCard } from '../../../queries/account/cardMutations';
 import { Button, FormTextField, ModalSheet } from '../../../ui';
 import { createSubmitHandler } from '../createSubmitHandler';
 import { ErrorBanner } from '../ErrorBanner';
+import { useUnmountedErrorToast } from '../useUnmountedErrorToast';
 
 export function RenameCardSheet({ card, onClose }: { card: Card; onClose: () => void }) {
   const form = useForm({
     resolver: zodResolver(renameCardFormSchema),
     defaultValues: { label: card.label },
   });
-  const mutation = useRenameCard(card.id);
+  const mutation = useRenameCard(card.id, {
+    onError: useUnmountedErrorToast("We couldn't confirm the new name."),
+  });
   const submitForm = createSubmitHandler(form, mutation, { onSuccess: onClose });
 
   return (

@@ -1,11 +1,12 @@
 import { formatPence } from '@alight/core';
 
 import { joinDetails, joinSpokenParts } from '../../../components/joinParts';
-import { useIsLargeText, type ColorName } from '../../../theme';
+import { useTheme, type ColorName } from '../../../theme';
 import { IconCircle, ListRow, Pill, Text } from '../../../ui';
 import { listEntryTimes, type HistoryEntry } from './historyEntries';
 
 export const ROW_ICON_SIZE = 40;
+const NARROW_ROW_ICON_SIZE = 32;
 
 const AMOUNT_COLORS: Record<HistoryEntry['effect'], ColorName> = {
   charge: 'textPrimary',
@@ -14,7 +15,7 @@ const AMOUNT_COLORS: Record<HistoryEntry['effect'], ColorName> = {
 };
 
 export function HistoryRow({ entry }: { entry: HistoryEntry }) {
-  const isLargeText = useIsLargeText();
+  const { isLargeText, isNarrow } = useTheme();
   const { icon, title, amountPence, effect, note } = entry;
   const times = listEntryTimes(entry);
   const amount = `${effect === 'credit' ? '+' : ''}${formatPence(amountPence)}`;
@@ -29,7 +30,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
           <IconCircle
             icon={icon}
             tone={effect === 'credit' ? 'success' : 'neutral'}
-            size={ROW_ICON_SIZE}
+            size={isNarrow ? NARROW_ROW_ICON_SIZE : ROW_ICON_SIZE}
           />
         )
       }

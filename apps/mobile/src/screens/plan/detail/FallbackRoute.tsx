@@ -1,7 +1,7 @@
 import {
   isRideLeg,
+  listPathLiftIds,
   type AccessNeeds,
-  type Lift,
   type LiftFallback,
   type NetworkStatus,
 } from '@alight/core';
@@ -15,9 +15,9 @@ import { NoteRow } from '../timeline/NoteRow';
 
 const HELP_MESSAGE = 'Ask a member of staff, or press the button on a Help Point.';
 
-export function isAnyLiftOut(lifts: Lift[], status: NetworkStatus | undefined): boolean {
+export function isAnyLiftOut(liftIds: string[], status: NetworkStatus | undefined): boolean {
   const brokenLiftIds = status?.liftOutages.flatMap((outage) => outage.liftIds) ?? [];
-  return lifts.some(({ id }) => brokenLiftIds.includes(id));
+  return liftIds.some((liftId) => brokenLiftIds.includes(liftId));
 }
 
 function describeStart(
@@ -56,7 +56,7 @@ export function FallbackRoute({
   if (otherPath) {
     return (
       <>
-        {isAnyLiftOut(otherPath.lifts, status) ? (
+        {isAnyLiftOut(listPathLiftIds(otherPath), status) ? (
           blockedBanner
         ) : (
           <Banner
@@ -84,7 +84,8 @@ export function FallbackRoute({
   const { startPath, arriveAt, delayMin } = onwardRoute;
   const legs = status ? applyStatus(onwardRoute.legs, needs.access, status) : onwardRoute.legs;
   const isBlocked =
-    isAnyLiftOut(startPath?.lifts ?? [], status) || listBlockingDisruptions(legs).length > 0;
+    isAnyLiftOut(startPath ? listPathLiftIds(startPath) : [], status) ||
+    listBlockingDisruptions(legs).length > 0;
   return (
     <>
       {isBlocked ? (

@@ -25,7 +25,7 @@ export function JourneySummary({
 
   return (
     <View style={styles.summary}>
-      <WrapRow gap={0} style={styles.titleRow}>
+      <WrapRow gap={0} columnGap={6} style={styles.titleRow}>
         <Text
           role="heading"
           variant="figure"
@@ -33,7 +33,11 @@ export function JourneySummary({
         >
           {durationMin} min
         </Text>
-        <Text variant="rowTitle" style={styles.destination}>{`to ${destinationName}`}</Text>
+        <Text
+          aria-hidden
+          variant="rowTitle"
+          style={styles.destination}
+        >{`to ${destinationName}`}</Text>
       </WrapRow>
       <Text variant="caption">
         {joinDetails([
@@ -50,7 +54,7 @@ export function JourneySummary({
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xxs },
-  titleRow: { alignItems: 'baseline', columnGap: 6 },
+  titleRow: { alignItems: 'baseline' },
   destination: { flexShrink: 1 },
   pills: { marginTop: 6 },
 });

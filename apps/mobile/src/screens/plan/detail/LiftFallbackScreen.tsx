@@ -15,7 +15,11 @@ export function LiftFallbackScreen({ route }: ScreenProps<'LiftFallback'>) {
   const { ride, needs } = route.params;
   const { liftFallbacks } = ride;
   const status = useStatus().data;
-  const isReportedOut = ({ lifts }: LiftFallback) => isAnyLiftOut(lifts, status);
+  const isReportedOut = ({ lifts }: LiftFallback) =>
+    isAnyLiftOut(
+      lifts.map(({ id }) => id),
+      status,
+    );
   const [chosenFallback, setChosenFallback] = useState<LiftFallback>();
   const fallback = chosenFallback ?? liftFallbacks.find(isReportedOut) ?? liftFallbacks[0];
 

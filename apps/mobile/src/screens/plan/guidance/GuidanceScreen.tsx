@@ -20,7 +20,7 @@ import { BlockedJourneyBanner } from '../journey/BlockedJourneyBanner';
 import { DataFreshnessBanners } from '../journey/DataFreshnessBanners';
 import { listDisruptions } from '../journey/disruptions';
 import { FooterActions } from '../journey/FooterActions';
-import { formatClockTime, formatOtherDay } from '../journey/journeyText';
+import { formatOtherDay, formatShortClockTime } from '../journey/journeyText';
 import { NoJourneyScreen } from '../journey/NoJourneyScreen';
 import { useLiveJourney } from '../journey/useLiveJourney';
 import { useOpenJourney } from '../journey/useOpenJourney';
@@ -97,7 +97,7 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
   return (
     <Screen
       scrollRef={scrollRef}
-      title={`Arrive ${formatClockTime(arrivalMs, planned.journey.isApproximate)}`}
+      title={`Arrive ${formatShortClockTime(arrivalMs, planned.journey.isApproximate)}`}
       subtitle={joinDetails([formatOtherDay(arrivalMs, nowMs), `To ${planned.to.name}`])}
       headerTrailing={
         nextStep && (
@@ -123,7 +123,10 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
         />
       }
     >
-      <ProgressBar fraction={(stepIndex + 1) / steps.length} />
+      <ProgressBar
+        fraction={(stepIndex + 1) / steps.length}
+        tone={nextStep ? 'primary' : 'success'}
+      />
       {blockingDisruptions.length > 0 && (
         <BlockedJourneyBanner
           legs={live.journey.legs}
@@ -160,7 +163,7 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
         ))}
         <ListRow icon="map" title="Map and all steps" onPress={() => openJourney(planned)} />
       </RowGroup>
-      <GuidanceNotices />
+      {nextStep && <GuidanceNotices />}
     </Screen>
   );
 }

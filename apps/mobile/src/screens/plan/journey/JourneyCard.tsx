@@ -44,10 +44,8 @@ export function JourneyCard({
   const { journey, when, plannedAtMs } = planned;
   const headway = formatHeadway(findLeastFrequentRide(journey));
   const pills = listJourneyPills(journey);
-  const details = [
-    formatChanges(journey) ?? formatStreetDistance(journey),
-    formatFare(journey) ?? 'Fare not known',
-  ];
+  const changes = formatChanges(journey) ?? formatStreetDistance(journey);
+  const fare = formatFare(journey) ?? 'Fare not known';
   // A chosen date is already shown on the form.
   const day = when ? undefined : formatOtherDay(journey.departAt, plannedAtMs);
   const accessibilityLabel = joinSpokenParts([
@@ -57,7 +55,8 @@ export function JourneyCard({
     `leave ${formatClockTime(journey.departAt, journey.isApproximate)}`,
     `arrive ${formatClockTime(journey.arriveAt, journey.isApproximate)}`,
     headway,
-    ...details,
+    changes,
+    fare,
     ...pills.map((pill) => pill.label),
   ]);
 
@@ -74,17 +73,17 @@ export function JourneyCard({
           <Figure value={journey.durationMin} unit="min" size="large" />
         </View>
       </View>
-      <WrapRow gap={spacing.xs} style={styles.times}>
-        <Text variant="bodyStrong" isTabular>
-          {joinDetails([day, formatTimeRange(journey)])}
-        </Text>
-        <Text variant="caption" style={styles.headway}>
-          {headway}
-        </Text>
-        <Text variant="caption" isTabular>
-          {joinDetails(details)}
-        </Text>
-      </WrapRow>
+      <View style={styles.details}>
+        <WrapRow gap={spacing.xxs} columnGap={spacing.sm} style={styles.times}>
+          <Text variant="bodyStrong" isTabular>
+            {joinDetails([day, formatTimeRange(journey)])}
+          </Text>
+          <Text variant={journey.farePence === null ? 'caption' : 'bodyStrong'} isTabular>
+            {fare}
+          </Text>
+        </WrapRow>
+        <Text variant="caption">{joinDetails([changes, headway])}</Text>
+      </View>
       <PillRow pills={pills} />
     </Card>
   );
@@ -100,6 +99,6 @@ const useStyles = createThemedStyles(({ isLargeText }) => ({
   },
   // The margin centres the figure on the first row of badges.
   duration: { flexShrink: 0, marginTop: -3 },
-  times: { columnGap: 6, alignItems: 'baseline' },
-  headway: { flexGrow: 1 },
+  details: { gap: spacing.xxs },
+  times: { alignItems: 'baseline', justifyContent: 'space-between' },
 }));

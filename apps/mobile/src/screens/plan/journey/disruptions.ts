@@ -1,4 +1,5 @@
 import {
+  describeLineStatus,
   formatLineName,
   formatLondonIso,
   getEpochMs,
@@ -29,6 +30,10 @@ export function getDisruptionAppearance({ kind, isBlocking, severity }: LegDisru
   // The mode changes a severity's rank, but not its tone.
   const { tone, level } = getSeverityRule(severity, 'tube');
   return { tone, icon: SEVERITY_ICONS[level] };
+}
+
+export function formatDisruptionTitle({ severity, title }: LegDisruption): string {
+  return describeLineStatus({ severity, statusText: title });
 }
 
 export function findWorstDisruption(disruptions: LegDisruption[]): LegDisruption | undefined {

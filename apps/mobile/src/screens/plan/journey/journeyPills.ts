@@ -3,7 +3,12 @@ import { isRideLeg, type Journey, type JourneyLabel, type LegDisruption } from '
 import { LIFT_ICON, STEP_FREE_ICON } from '../../../components/accessIcons';
 import type { Tone } from '../../../theme';
 import type { IconName } from '../../../ui';
-import { findWorstDisruption, getDisruptionAppearance, listDisruptions } from './disruptions';
+import {
+  findWorstDisruption,
+  formatDisruptionTitle,
+  getDisruptionAppearance,
+  listDisruptions,
+} from './disruptions';
 
 export interface JourneyPill {
   label: string;
@@ -47,8 +52,12 @@ export function findAccessPill({
   return undefined;
 }
 
-function formatDisruptionLabel({ kind, title }: LegDisruption): string {
-  return { lift: 'Lift out on route', station: 'Station disrupted', line: title }[kind];
+function formatDisruptionLabel(disruption: LegDisruption): string {
+  return {
+    lift: 'Lift out on route',
+    station: 'Station disrupted',
+    line: formatDisruptionTitle(disruption),
+  }[disruption.kind];
 }
 
 /** Ignores station notices that block nothing: most are routine, and their legs show them. */

@@ -20,6 +20,10 @@ export function formatClockTime(instant: Instant, isApproximate: boolean): strin
   return `${isApproximate ? 'about ' : ''}${formatLondonTime(instant)}`;
 }
 
+export function formatShortClockTime(instant: Instant, isApproximate: boolean): string {
+  return `${isApproximate ? '~' : ''}${formatLondonTime(instant)}`;
+}
+
 /** "Tomorrow" or "Sat 9 Jan"; `undefined` when `instant` is on the same London date as `now`. */
 export function formatOtherDay(instant: Instant, now: Instant): string | undefined {
   const date = getLondonDate(instant);
@@ -28,7 +32,7 @@ export function formatOtherDay(instant: Instant, now: Instant): string | undefin
 }
 
 export function formatTimeRange({ departAt, arriveAt, isApproximate }: Journey): string {
-  return `${isApproximate ? '~' : ''}${formatLondonTime(departAt)} – ${formatLondonTime(arriveAt)}`;
+  return `${formatShortClockTime(departAt, isApproximate)} – ${formatLondonTime(arriveAt)}`;
 }
 
 export function formatArrival({ arriveAt, isApproximate }: Journey): string {

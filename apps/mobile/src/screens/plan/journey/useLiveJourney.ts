@@ -1,5 +1,6 @@
 import {
   getEpochMs,
+  isRailLine,
   isRideLeg,
   LIVE_REFETCH_INTERVAL_MS,
   type Journey,
@@ -7,6 +8,7 @@ import {
 } from '@alight/core';
 
 import { useStatusView } from '../../../components/useStatusView';
+import { useLines } from '../../../queries/useLines';
 import type { PlannedJourney } from '../../../stores/plannedJourney';
 import { applyStatus } from './disruptions';
 
@@ -22,10 +24,9 @@ export interface LiveJourney {
 }
 
 function lacksServiceStatus(
-  { legs }: Journey,
+  lineIds: string[],
   { lines, isStationStatusAvailable }: NetworkStatus,
 ): boolean {
-  const lineIds = legs.filter(isRideLeg).map((ride) => ride.lineId);
   return lines.some(
     ({ id, severity }) => lineIds.includes(id) && (severity === null || !isStationStatusAvailable),
   );
@@ -40,7 +41,13 @@ export function useLiveJourney(
   overrunMs = 0,
 ): LiveJourney {
   const { status, dataUpdatedAt, nowMs, isOffline, isStale } = useStatusView();
-  const newerStatus = dataUpdatedAt > plannedAtMs ? status : undefined;
+  const lineIds = journey.legs.filter(isRideLeg).map((ride) => ride.lineId);
+  const busQuery = useLines(lineIds.filter((lineId) => !isRailLine(lineId)));
+  const newerBusLines = busQuery.data && busQuery.dataUpdatedAt > plannedAtMs ? busQuery.data : [];
+  const newerStatus =
+    status && dataUpdatedAt > plannedAtMs
+      ? { ...status, lines: [...status.lines, ...newerBusLines] }
+      : undefined;
   const isPlanCurrent = nowMs - plannedAtMs < LIVE_REFETCH_INTERVAL_MS;
   return {
     journey: newerStatus
@@ -50,6 +57,6 @@ export function useLiveJourney(
     isOffline,
     isStale: isOffline || (isStale && !isPlanCurrent),
     isLiftStatusAvailable: newerStatus?.isLiftStatusAvailable ?? wasLiftStatusAvailable,
-    isServiceStatusMissing: status !== undefined && lacksServiceStatus(journey, status),
+    isServiceStatusMissing: status !== undefined && lacksServiceStatus(lineIds, status),
   };
 }

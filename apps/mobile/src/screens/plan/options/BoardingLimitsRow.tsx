@@ -61,7 +61,7 @@ export function BoardingLimitsRow({ limits, onChange }: BoardingLimitsRowProps) 
       />
       <ModalSheet
         isVisible={isSheetOpen}
-        title="Largest gap and step"
+        title="Gap and step"
         onClose={() => setIsSheetOpen(false)}
         footer={<Button label="Save limits" onPress={submitLimits} />}
       >
@@ -86,7 +86,7 @@ export function BoardingLimitsRow({ limits, onChange }: BoardingLimitsRowProps) 
           returnKeyType="done"
           onSubmitEditing={() => submitLimits()}
         />
-        <Banner message="These are between the platform and the train. Where one is larger, we only plan a journey if there is a ramp." />
+        <Banner message="We avoid platforms with a larger gap or step to the train, unless there is a ramp." />
       </ModalSheet>
     </>
   );

@@ -13,9 +13,10 @@ export function JourneySkeletons({ cardCount }: { cardCount: number }) {
             <Skeleton width={56} height={24} />
           </View>
           <View style={styles.row}>
-            <Skeleton width="32%" height={20} />
-            <Skeleton width="28%" height={20} />
+            <Skeleton width="32%" />
+            <Skeleton width={40} />
           </View>
+          <Skeleton width="44%" height={13} />
           <Skeleton width="40%" height={24} radius={radius.full} />
         </Card>
       ))}

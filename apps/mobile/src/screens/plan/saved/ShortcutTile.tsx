@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatCount } from '../../../components/formatCount';
 import { joinSpokenParts } from '../../../components/joinParts';
@@ -10,7 +10,7 @@ import { buildJourneyRequest } from '../../../stores/plannedJourney';
 import { updatePlannerForm } from '../../../stores/plannerFormStore';
 import { useSavedLocationsStore, type ShortcutKind } from '../../../stores/savedLocationsStore';
 import { useTravelOptions } from '../../../stores/useTravelOptions';
-import { useTheme } from '../../../theme';
+import { createThemedStyles, spacing, useTheme } from '../../../theme';
 import { Card, Figure, IconCircle, Skeleton, Text } from '../../../ui';
 import { useEndpoints } from '../form/useEndpoints';
 
@@ -18,7 +18,8 @@ import { useEndpoints } from '../form/useEndpoints';
 export function ShortcutTile({ kind }: { kind: ShortcutKind }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { isNarrow } = useTheme();
+  const styles = useStyles();
+  const { isLargeText, isNarrow } = useTheme();
   const otherKind = kind === 'home' ? 'work' : 'home';
   const to = useSavedLocationsStore((state) => state[kind]);
   const otherLocation = useSavedLocationsStore((state) => state[otherKind]);
@@ -49,12 +50,14 @@ export function ShortcutTile({ kind }: { kind: ShortcutKind }) {
       style={styles.tile}
     >
       <View style={styles.header}>
-        <IconCircle
-          icon={icon}
-          tone={to ? 'primary' : 'neutral'}
-          size={isNarrow ? 32 : 40}
-          shape="square"
-        />
+        {!isLargeText && (
+          <IconCircle
+            icon={icon}
+            tone={to ? 'primary' : 'neutral'}
+            size={isNarrow ? 32 : 40}
+            shape="square"
+          />
+        )}
         {isLoading && <Skeleton width={52} height={20} />}
         {durationMin !== undefined && (
           <View style={styles.duration}>
@@ -73,12 +76,21 @@ export function ShortcutTile({ kind }: { kind: ShortcutKind }) {
   );
 }
 
-const styles = StyleSheet.create({
-  tile: { flexGrow: 1, paddingVertical: 14 },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+const useStyles = createThemedStyles(({ isLargeText }) => ({
+  tile: {
+    flexGrow: 1,
+    flexDirection: isLargeText ? 'column-reverse' : 'column',
+    gap: isLargeText ? 0 : spacing.sm,
+    paddingVertical: 14,
   },
-  duration: { flexShrink: 1, alignItems: 'flex-end' },
-});
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  duration: isLargeText
+    ? {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        columnGap: spacing.sm,
+      }
+    : { flexShrink: 1, alignItems: 'flex-end' },
+}));

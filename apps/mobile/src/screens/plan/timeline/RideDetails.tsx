@@ -1,6 +1,7 @@
 import type { AccessNeeds, RouteRide } from '@alight/core';
 import { useState } from 'react';
 
+import { Text } from '../../../ui';
 import { formatRideLength } from '../journey/journeyText';
 import { describePath, listBoardingNotes } from './accessNotes';
 import { DisruptionBanner } from './DisruptionBanner';
@@ -27,11 +28,17 @@ export function RideDetails({ ride, needs, isApproximate }: RideDetailsProps) {
       {listBoardingNotes(ride, needs).map((note) => (
         <NoteRow key={note.text} note={note} />
       ))}
-      <TimelineLink
-        label={formatRideLength(ride)}
-        isExpanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
+      {ride.stops.length > 2 ? (
+        <TimelineLink
+          label={formatRideLength(ride)}
+          isExpanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      ) : (
+        <Text variant="captionStrong" color="textSecondary">
+          {formatRideLength(ride)}
+        </Text>
+      )}
       {isExpanded && <StopList ride={ride} isApproximate={isApproximate} />}
     </>
   );

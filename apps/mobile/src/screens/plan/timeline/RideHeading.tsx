@@ -19,7 +19,7 @@ export function RideHeading({ ride, isApproximate }: { ride: RouteRide; isApprox
       accessibilityLabel={joinSpokenParts([`${formatLineName(lineId)} ${direction}`, ...details])}
       style={styles.heading}
     >
-      <WrapRow gap={spacing.xs} style={styles.line}>
+      <WrapRow gap={spacing.xs} columnGap={spacing.sm} style={styles.line}>
         <LineBadge lineId={lineId} />
         <Text style={styles.direction}>{direction}</Text>
       </WrapRow>
@@ -30,7 +30,7 @@ export function RideHeading({ ride, isApproximate }: { ride: RouteRide; isApprox
 
 const useStyles = createThemedStyles(({ fontScale }) => ({
   heading: { gap: spacing.xs },
-  line: { alignItems: 'flex-start', columnGap: spacing.sm },
-  // It wraps beside the badge while its longest word fits there.
-  direction: { flexGrow: 1, flexShrink: 1, flexBasis: 116 * fontScale },
+  line: { alignItems: 'flex-start' },
+  // With less width than this beside the badge, it moves below the badge.
+  direction: { flexGrow: 1, flexShrink: 1, flexBasis: 160 * fontScale },
 }));

@@ -3,13 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../theme';
 import { Text } from '../../../ui';
+import { TimelineStopMarker } from './TimelineItem';
 
-/** The stops of `ride` after the one where it is boarded. */
+/** The stops of `ride` between its ends. */
 export function StopList({ ride, isApproximate }: { ride: RouteRide; isApproximate: boolean }) {
   return (
     <View style={styles.list}>
-      {ride.stops.slice(1).map(({ name, at }, stopIndex) => (
+      {ride.stops.slice(1, -1).map(({ name, at }, stopIndex) => (
         <View accessible key={stopIndex} style={styles.stop}>
+          <TimelineStopMarker />
           <Text variant="callout" style={styles.name}>
             {name}
           </Text>

@@ -1,13 +1,13 @@
-import { formatLondonTime } from '@alight/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 
+import { DottedTrack } from '../../../components/DottedTrack';
 import { createThemedStyles, radius, spacing, typography, useTheme } from '../../../theme';
 import { Text } from '../../../ui';
-import { formatClockTime } from '../journey/journeyText';
+import { formatClockTime, formatShortClockTime } from '../journey/journeyText';
 
 const MARKER_SIZE = 16;
+const STOP_MARKER_SIZE = 4;
 const TRACK_WIDTH = 6;
 const TIME_COLUMN_WIDTH = 52;
 
@@ -23,10 +23,10 @@ interface TimelineItemProps {
 /** One named point of a journey, followed by the leg that leaves it. */
 export function TimelineItem({ name, time, isApproximate, track, children }: TimelineItemProps) {
   const styles = useStyles();
-  const { colors, isLargeText } = useTheme();
+  const { isLargeText } = useTheme();
   const timeText = (
     <Text aria-hidden variant="captionStrong" isTabular style={styles.time}>
-      {`${isApproximate ? '~' : ''}${formatLondonTime(time)}`}
+      {formatShortClockTime(time, isApproximate)}
     </Text>
   );
 
@@ -36,18 +36,7 @@ export function TimelineItem({ name, time, isApproximate, track, children }: Tim
       <View style={styles.trackColumn}>
         {track === 'dotted' ? (
           <View style={styles.track}>
-            <Svg width={TRACK_WIDTH} height="100%">
-              <Line
-                x1="50%"
-                x2="50%"
-                y1={0}
-                y2="100%"
-                stroke={colors.outlineStrong}
-                strokeWidth={4}
-                strokeLinecap="round"
-                strokeDasharray={[0.1, 8]}
-              />
-            </Svg>
+            <DottedTrack />
           </View>
         ) : (
           track && <View style={[styles.track, { backgroundColor: track.color }]} />
@@ -69,6 +58,11 @@ export function TimelineItem({ name, time, isApproximate, track, children }: Tim
   );
 }
 
+/** Marks a stop on the track. Its parent must be a full-width row of a `TimelineItem`. */
+export function TimelineStopMarker() {
+  return <View style={useStyles().stopMarker} />;
+}
+
 const useStyles = createThemedStyles(({ colors, fontScale, isLargeText }) => {
   const markerCenterY = (typography.rowTitle.lineHeight * fontScale) / 2;
   return {
@@ -83,6 +77,15 @@ const useStyles = createThemedStyles(({ colors, fontScale, isLargeText }) => {
       borderRadius: radius.full,
       borderWidth: 3,
       borderColor: colors.textPrimary,
+      backgroundColor: colors.surface,
+    },
+    stopMarker: {
+      position: 'absolute',
+      top: (typography.callout.lineHeight * fontScale - STOP_MARKER_SIZE) / 2,
+      left: -spacing.md - (MARKER_SIZE + STOP_MARKER_SIZE) / 2,
+      width: STOP_MARKER_SIZE,
+      height: STOP_MARKER_SIZE,
+      borderRadius: radius.full,
       backgroundColor: colors.surface,
     },
     content: { flex: 1, gap: spacing.sm, paddingBottom: spacing.md },

@@ -68,6 +68,7 @@ export function findOnwardPathNote(ride: RouteRide, needs: AccessNeeds): StepNot
 
 function formatMeasurements({ gapMm, stepMm }: BoardingAccess): string {
   if (gapMm === null && stepMm === null) return 'Gap and step: Not measured';
+  if (gapMm !== null && stepMm !== null) return `Up to ${gapMm} mm gap, ${stepMm} mm step`;
   return joinDetails([
     gapMm === null ? 'Gap: Not measured' : `Gap up to ${gapMm} mm`,
     stepMm === null ? 'Step: Not measured' : `Step up to ${stepMm} mm`,
@@ -83,7 +84,7 @@ function describeCrossing(subject: string, platform: BoardingAccess, needs: Acce
     text: `${subject}: ${isRampNeeded ? 'ask staff for the ramp before you board' : methods || 'no level access or ramp listed'}`,
     details: [
       formatMeasurements(platform),
-      ...(levelAccessLocation ? [`Where to board – ${levelAccessLocation}`] : []),
+      ...(levelAccessLocation ? [`Where to board: ${levelAccessLocation}`] : []),
       ...notes,
     ],
   };
