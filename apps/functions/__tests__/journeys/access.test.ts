@@ -1,3 +1,5 @@
+import { listLegDisruptions, listPathLiftIds } from '@alight/core';
+
 import {
   BRIXTON,
   GREEN_PARK,
@@ -7,6 +9,8 @@ import {
   listRides,
   listUsedSiteIds,
   OXFORD_CIRCUS,
+  PADDINGTON,
+  READING,
   requestJourneys,
   STEP_FREE,
   STRATFORD,
@@ -18,6 +22,7 @@ import {
 const GREEN_PARK_LIFT = '940GZZLUGPK-Lift-2';
 /** The only lift to the northbound Jubilee line platform at Wembley Park. */
 const WEMBLEY_PARK_LIFT = '940GZZLUWYP-Lift-2';
+const READING_LIFT = '910GRDNGSTN-Lift-4';
 
 function listPlatforms(journeys) {
   return listRides(...journeys).flatMap(({ boarding, alighting }) =>
@@ -144,6 +149,14 @@ describe('a broken lift', () => {
     expect(journeys[0].legs.at(-1)).toMatchObject({ mode: 'walking', toId: WEMBLEY_PARK });
   });
 
+  test('at a destination with no other stop within 1,500 m ends with a longer walk', async () => {
+    const { journeys } = await requestJourneys(WESTMINSTER, '910GIVER', STEP_FREE, {
+      brokenLiftIds: ['910GIVER-Lift-1', '910GIVER-Lift-3', '910GIVER-Lift-4'],
+    });
+
+    expect(journeys[0].legs.at(-1).distanceMeters).toBeGreaterThan(1500);
+  });
+
   test('is also avoided when only the alternative to another would need it', async () => {
     const alternative = await requestJourneys(GREEN_PARK, WEMBLEY_PARK, STEP_FREE, scenario);
     const brokenLiftIds = [GREEN_PARK_LIFT, listLiftIds(listPaths(alternative.journeys[0]))[0]];
@@ -233,6 +246,16 @@ describe('lift fallbacks', () => {
     expect(unusablePaths).toEqual([]);
   });
 
+  test('use a mode that was not requested if there is no other way', async () => {
+    const { journeys } = await requestJourneys(KINGS_CROSS, '940GZZLUMHL', {
+      ...STEP_FREE,
+      modes: ['tube'],
+    });
+
+    const [{ onwardRoute }] = listRides(journeys[0]).at(-1).liftFallbacks;
+    expect(listRides(onwardRoute).map(({ mode }) => mode)).toContain('bus');
+  });
+
   test('lead from the station of the lift to the destination', () => {
     const { legs } = fallbacks.find((fallback) =>
       listLiftIds([fallback]).includes(GREEN_PARK_LIFT),
@@ -242,13 +265,46 @@ describe('lift fallbacks', () => {
   });
 });
 
-test('a lift fault is flagged on a path whose lifts are not listed', async () => {
-  const scenario = { brokenLiftIds: ['910GRDNGSTN-Lift-1'] };
+describe('an unsurveyed platform', () => {
+  const requestWithBrokenLift = (from, to, liftId) =>
+    requestJourneys(from, to, STEP_FREE, { brokenLiftIds: [liftId] });
 
-  const { journeys } = await requestJourneys('910GRDNGSTN', BRIXTON, STEP_FREE, scenario);
+  test('is avoided while a lift that it may need is broken', async () => {
+    const usual = await requestJourneys(READING, PADDINGTON, STEP_FREE);
 
-  expect(listRides(journeys[0])[0]).toMatchObject({
-    entryPath: { lifts: [] },
-    disruptions: [{ title: 'Lift out at Reading', isBlocking: false }],
+    const { journeys } = await requestWithBrokenLift(READING, PADDINGTON, READING_LIFT);
+
+    expect(listPaths(...usual.journeys).flatMap(listPathLiftIds)).toContain(READING_LIFT);
+    expect(listPaths(...journeys).flatMap(listPathLiftIds)).not.toContain(READING_LIFT);
+  });
+
+  test("marks the results, but leaves the station's surveyed platforms in use", async () => {
+    const { journeys, adjustments } = await requestWithBrokenLift(
+      READING,
+      PADDINGTON,
+      READING_LIFT,
+    );
+
+    expect(listUsedSiteIds(...journeys)).toContain(READING);
+    expect(adjustments).toMatchObject([{ lifts: [{ id: READING_LIFT }], isPartial: true }]);
+  });
+
+  test('is not affected by a lift to the Tube', async () => {
+    const response = await requestWithBrokenLift('HUBCLJ', 'HUBWAT', 'HUBWAT-Lift-2');
+
+    expect(response).toEqual(await requestJourneys('HUBCLJ', 'HUBWAT', STEP_FREE));
+  });
+
+  test('blocks an open journey when a lift that it may need fails', async () => {
+    const [ride] = listRides(...(await requestJourneys(READING, PADDINGTON, STEP_FREE)).journeys);
+    const liftOutages = [{ stationId: READING, liftIds: [READING_LIFT] }];
+
+    const disruptions = listLegDisruptions(ride, STEP_FREE.access, {
+      lines: [],
+      stationNotices: [],
+      liftOutages,
+    });
+
+    expect(disruptions).toMatchObject([{ kind: 'lift', isBlocking: true }]);
   });
 });

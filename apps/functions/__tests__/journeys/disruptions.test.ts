@@ -1,5 +1,8 @@
+import { listLegDisruptions } from '@alight/core';
+
 import {
   BRIXTON,
+  buildDependencies,
   GREEN_PARK,
   KINGS_CROSS,
   listLineIds,
@@ -122,6 +125,40 @@ describe('stations', () => {
 
     expect(listRides(journeys[0])[0].disruptions).toMatchObject([
       { kind: 'station', text: notices[0].text },
+    ]);
+  });
+});
+
+describe('a notice that westbound trains will not call', () => {
+  const BARONS_COURT = '940GZZLUBSC';
+  const scenario = {
+    notices: [{ stationId: BARONS_COURT, text: 'Westbound trains will not call at Barons Court.' }],
+  };
+
+  test('keeps journeys off the westbound platforms', async () => {
+    const { journeys } = await requestJourneys(GREEN_PARK, BARONS_COURT, {}, scenario);
+
+    const westboundArrivals = listRides(...journeys).filter(
+      ({ toId, toPlatform }) => toId === BARONS_COURT && toPlatform.startsWith('Westbound'),
+    );
+    expect(journeys).not.toEqual([]);
+    expect(westboundArrivals).toEqual([]);
+  });
+
+  test('leaves the eastbound platforms in use', async () => {
+    const { journeys } = await requestJourneys(BARONS_COURT, GREEN_PARK, {}, scenario);
+
+    expect(journeys[0].legs).toMatchObject([
+      { lineId: 'piccadilly', disruptions: [{ isBlocking: false }] },
+    ]);
+  });
+
+  test('blocks a journey that was planned before it', async () => {
+    const [ride] = listRides((await requestJourneys(GREEN_PARK, BARONS_COURT)).journeys[0]);
+    const disruptions = await buildDependencies(scenario).feed.getDisruptions();
+
+    expect(listLegDisruptions(ride, [], { ...disruptions, lines: [] })).toMatchObject([
+      { isBlocking: true },
     ]);
   });
 });

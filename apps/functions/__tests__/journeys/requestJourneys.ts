@@ -8,11 +8,22 @@ import { planJourney } from '../../src/transit/journeys/planJourney';
 /** A Tuesday. */
 export const NOW = '2027-02-02T10:00:00+00:00';
 export const STEP_FREE = { access: ['stepFreePlatform'] };
+export const RAIL_MODES = [
+  'tube',
+  'overground',
+  'elizabeth-line',
+  'dlr',
+  'tram',
+  'national-rail',
+  'cable-car',
+];
 
 export const BRIXTON = 'HUBBRX';
 export const GREEN_PARK = '940GZZLUGPK';
 export const KINGS_CROSS = 'HUBKGX';
 export const OXFORD_CIRCUS = '940GZZLUOXC';
+export const PADDINGTON = 'HUBPAD';
+export const READING = '910GRDNGSTN';
 export const STRATFORD = 'HUBSRA';
 export const WEMBLEY_PARK = '940GZZLUWYP';
 export const WESTMINSTER = 'HUBWSM';

@@ -1,4 +1,9 @@
-import { formatLondonTime, journeysResponseSchema, MS_PER_MINUTE } from '@alight/core';
+import {
+  formatLondonIso,
+  formatLondonTime,
+  journeysResponseSchema,
+  MS_PER_MINUTE,
+} from '@alight/core';
 import request from 'supertest';
 
 import { createTransitApp } from '../../src/transit/createTransitApp';
@@ -10,6 +15,9 @@ import {
   listRides,
   NOW,
   OXFORD_CIRCUS,
+  PADDINGTON,
+  RAIL_MODES,
+  READING,
   requestJourneys,
   WESTMINSTER,
 } from './requestJourneys';
@@ -94,7 +102,7 @@ describe('options', () => {
 
   test.each([
     [BRIXTON, 'HUBHX5', 'victoria,piccadilly'],
-
+    [PADDINGTON, READING, 'elizabeth'],
     ['HUBRMD', 'HUBSRA', 'mildmay'],
   ])('%s to %s offers the slower, cheaper %s', async (from, to, expectedRoute) => {
     const { journeys } = await requestJourneys(from, to);
@@ -102,8 +110,19 @@ describe('options', () => {
     expect(journeys.map((journey) => listLineIds(journey).join())).toContain(expectedRoute);
   });
 
+  test('a slower route is offered where the fastest would be the only result', async () => {
+    const { journeys } = await requestJourneys('HUBCAW', '940GZZLUUXB', {
+      time: '2027-02-02T14:58:00Z',
+    });
+
+    expect(journeys.map((journey) => listLineIds(journey).includes('metropolitan'))).toEqual([
+      true,
+      false,
+    ]);
+  });
+
   test('the Heathrow Express, which has no zonal fare, comes with a journey that has one', async () => {
-    const { journeys } = await requestJourneys('HUBPAD', 'HUBHX5');
+    const { journeys } = await requestJourneys(PADDINGTON, 'HUBHX5');
 
     expect(journeys.slice(0, 2).map(({ farePence }) => farePence)).toEqual([
       null,
@@ -219,15 +238,30 @@ describe('times', () => {
     );
   });
 
-  test.each(['earlier', 'later'])('%s repeats no journey', async (page) => {
-    const response = await requestJourneys('HUBWIM', 'HUBSRA', {
-      timeIs: page === 'later' ? 'depart' : 'arrive',
-    });
+  test.each([
+    ['earlier', 'arrive', 'arriveAt', -1],
+    ['later', 'depart', 'departAt', 1],
+  ])(
+    '%s skips no journey that a request in between puts first',
+    async (page, timeIs, field, sign) => {
+      const requestPage = (when) => requestJourneys('HUBWIM', 'HUBSRA', when);
+      const response = await requestPage({ timeIs });
+      const time = formatLondonIso(Date.parse(response.journeys[0][field]) + sign * 10_000);
 
-    const { journeys } = await requestJourneys('HUBWIM', 'HUBSRA', response[page]);
+      const { journeys } = await requestPage(response[page]);
 
-    const previousIds = response.journeys.map(({ id }) => id);
-    expect(journeys.filter(({ id }) => previousIds.includes(id))).toEqual([]);
+      expect(journeys[0].id).toBe((await requestPage({ time, timeIs })).journeys[0].id);
+    },
+  );
+
+  test.each([
+    ['depart', '910GWSUTTON', '910GMDNHEAD', '2027-02-05T00:10:00Z'],
+    ['arrive', '910GNBCKNHM', '940GZZLUCWP', '2027-02-05T05:20:00Z'],
+  ])('a %s request at night has no overnight wait', async (timeIs, from, to, time) => {
+    const { journeys } = await requestJourneys(from, to, { time, timeIs, modes: RAIL_MODES });
+
+    expect(journeys).not.toEqual([]);
+    expect(journeys.filter(({ durationMin }) => durationMin > 180)).toEqual([]);
   });
 
   test('a bank holiday uses the Sunday timetable and says so', async () => {

@@ -1,4 +1,4 @@
-import { DEFAULT_TRAVEL_OPTIONS, MS_PER_HOUR } from '@alight/core';
+import { DEFAULT_TRAVEL_OPTIONS, listPathLiftIds, MS_PER_HOUR } from '@alight/core';
 import { FORWARD, listDepartures, listOnwardCalls, searchFastestPath } from '@alight/routing';
 import fc from 'fast-check';
 
@@ -6,24 +6,15 @@ import layout from '../../../../data/layout.json';
 import { getTestNetwork } from '../../../../test/support/transitServer';
 import {
   GREEN_PARK,
-  listLiftIds,
   listPaths,
   listRides,
   NOW,
+  RAIL_MODES,
   requestJourneys,
   STEP_FREE,
 } from './requestJourneys';
 
 const EVERY_LIFT_TIMEOUT_MS = 400_000;
-const RAIL_MODES = [
-  'tube',
-  'overground',
-  'elizabeth-line',
-  'dlr',
-  'tram',
-  'national-rail',
-  'cable-car',
-];
 const { timetable, stations, router } = getTestNetwork();
 const lifts = stations
   .listStations()
@@ -52,7 +43,7 @@ function listStationPairs(stationId) {
   ];
 }
 
-/** Lists every lift of the step-free results for the station and of their fallbacks. */
+/** Lists every lift that the step-free results for the station, or their fallbacks, may take. */
 async function listUsedLiftIds(stationId, brokenLiftIds, modes) {
   const liftIds = [];
   for (const [from, to] of listStationPairs(stationId)) {
@@ -65,10 +56,10 @@ async function listUsedLiftIds(stationId, brokenLiftIds, modes) {
     const fallbacks = listRides(...journeys).flatMap(({ liftFallbacks }) => liftFallbacks);
     const onwardRoutes = fallbacks.flatMap(({ onwardRoute }) => onwardRoute ?? []);
     liftIds.push(
-      ...listLiftIds([
+      ...[
         ...listPaths(...journeys, ...onwardRoutes),
         ...fallbacks.flatMap(({ otherPath }) => otherPath ?? []),
-      ]),
+      ].flatMap(listPathLiftIds),
     );
   }
   return liftIds;

@@ -10,7 +10,14 @@ import {
   type StationNotice,
 } from '../live';
 import type { AccessOption } from '../stations';
-import { listStationPaths, UNLISTED_LIFTS_NOTE, type LegDisruption, type RouteRide } from './leg';
+import {
+  listPathLiftIds,
+  listStationPaths,
+  UNLISTED_LIFTS_NOTE,
+  type LegDisruption,
+  type RouteRide,
+} from './leg';
+import { isCallSkipped } from './skippedCalls';
 
 /** The part of `NetworkStatus` that can affect a journey. */
 export interface DisruptionSource extends Pick<NetworkStatus, 'stationNotices' | 'liftOutages'> {
@@ -68,7 +75,12 @@ function listNoticeDisruptions(
       kind: 'station',
       title: notice.stationName,
       text: notice.text,
-      isBlocking: isNoticeBlocking(notice, access),
+      isBlocking:
+        isNoticeBlocking(notice, access) ||
+        isCallSkipped(notice, {
+          lineName: ride.lineName,
+          platform: notice.stationId === ride.fromId ? ride.fromPlatform : ride.toPlatform,
+        }),
       severity: null,
       stationId: notice.stationId,
     }));
@@ -80,13 +92,13 @@ function listLiftDisruptions(
   source: DisruptionSource,
 ): LegDisruption[] {
   const paths = listStationPaths(ride);
-  const lifts = paths.flatMap((path) => path.lifts);
-  const hasUnlistedLifts = paths.some(({ notes }) => notes.includes(UNLISTED_LIFTS_NOTE));
-  const isOnPath = ({ liftIds }: LiftOutage) => lifts.some(({ id }) => liftIds.includes(id));
-  // Unless both the path and the outage name their lifts, they can concern the same one.
+  const pathLiftIds = paths.flatMap(listPathLiftIds);
+  const canTakeLift =
+    pathLiftIds.length > 0 || paths.some(({ notes }) => notes.includes(UNLISTED_LIFTS_NOTE));
+  const isOnPath = ({ liftIds }: LiftOutage) => liftIds.some((id) => pathLiftIds.includes(id));
+  // An outage that names no lift can concern any lift of its station.
   const canBeOnPath = ({ stationId, liftIds }: LiftOutage) =>
-    [ride.fromId, ride.toId].includes(stationId) &&
-    (hasUnlistedLifts || (liftIds.length === 0 && lifts.length > 0));
+    canTakeLift && liftIds.length === 0 && [ride.fromId, ride.toId].includes(stationId);
 
   return source.liftOutages
     .filter((outage) => isOnPath(outage) || canBeOnPath(outage))

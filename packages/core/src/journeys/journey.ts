@@ -51,6 +51,8 @@ export const accessAdjustmentSchema = z.object({
   stationId: z.string(),
   stationName: z.string(),
   lifts: z.array(z.object({ id: z.string(), name: z.string() })),
+  /** Only the unsurveyed platforms are avoided, so a result can still use the station. */
+  isPartial: z.boolean().optional(),
 });
 export type AccessAdjustment = z.infer<typeof accessAdjustmentSchema>;
 

@@ -28,6 +28,8 @@ export const legStationPathSchema = z.object({
   durationMin: z.int(),
   /** In the order in which they are taken. */
   lifts: z.array(liftSchema),
+  /** The station's listed lifts that an unsurveyed part of the path may take. */
+  possibleLiftIds: z.array(z.string()).optional(),
   /** Flights of stairs and escalators. `null` is unknown. */
   stairCount: z.int().nullable(),
   escalatorCount: z.int().nullable(),
@@ -117,6 +119,14 @@ export type Leg = z.infer<typeof legSchema>;
 
 export function isRideLeg<T extends RouteLeg>(leg: T): leg is Exclude<T, StreetLeg> {
   return leg.mode !== 'walking' && leg.mode !== 'cycle';
+}
+
+/** Lists the lifts that the path takes or may take. */
+export function listPathLiftIds({
+  lifts,
+  possibleLiftIds = [],
+}: Pick<LegStationPath, 'lifts' | 'possibleLiftIds'>): string[] {
+  return [...lifts.map(({ id }) => id), ...possibleLiftIds];
 }
 
 export function listStationPaths(ride: RouteRide): LegStationPath[] {

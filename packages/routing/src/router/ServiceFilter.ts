@@ -47,10 +47,17 @@ export class ServiceFilter {
     return this.excludeCalls(siteIds.flatMap((siteId) => this.timetable.listSiteCalls(siteId)));
   }
 
-  /** As `excludeSites`, for one line at one platform. `isExcluded` is called once for each pair. */
-  excludePlatforms(isExcluded: (platform: Stop, line: TimetableLine) => boolean): ServiceFilter {
+  /**
+   * As `excludeSites`, for one line at one platform. `isExcluded` is called once for each pair, at
+   * `stopIndexes` or else at every stop.
+   */
+  excludePlatforms(
+    isExcluded: (platform: Stop, line: TimetableLine) => boolean,
+    stopIndexes: Iterable<number> = this.timetable.stops.keys(),
+  ): ServiceFilter {
     const { timetable } = this;
-    const callIndexes = timetable.stops.flatMap((stop, stopIndex) => {
+    const callIndexes = [...stopIndexes].flatMap((stopIndex) => {
+      const stop = timetable.getStop(stopIndex);
       if (stop.stationId === null) return [];
       const calls = [...timetable.listStopCalls(stopIndex)];
       const lines = new Set(calls.map((callIndex) => timetable.getCallLine(callIndex)));

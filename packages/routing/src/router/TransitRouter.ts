@@ -20,16 +20,25 @@ import type { EndWalks, SearchSpace } from './SearchQuery';
 import { ServiceFilter } from './ServiceFilter';
 import { StationWalks } from './StationWalks';
 import { buildStopFootpaths, type StopFootpaths } from './stopFootpaths';
-import { UNREACHABLE } from './StopLabels';
 import { TransferModel, type WalkingRates } from './TransferModel';
 
 /** A location's `id` is that of its station or bus stop, if it is one. */
 export type JourneyEnd = Coordinates & { id: string };
 
-/** The second limit applies where the first reaches no usable stop. */
-const MAX_END_WALKS_METERS = [1500, 4000];
-/** How much further than the nearest site a bus stop may be. */
-const MAX_BUS_STOP_DETOUR_METERS = 700;
+interface EndWalkLimits {
+  maxMeters: number;
+  /** How much further than the nearest site a bus stop may be. */
+  maxBusStopDetourMeters: number;
+}
+
+/** The second limits apply where the first reach no usable stop. */
+const END_WALK_LIMITS: EndWalkLimits[] = [
+  { maxMeters: 1500, maxBusStopDetourMeters: 700 },
+  { maxMeters: 4000, maxBusStopDetourMeters: 700 },
+];
+const FURTHER_END_WALK_LIMITS: EndWalkLimits[] = [
+  { maxMeters: 4000, maxBusStopDetourMeters: 4000 },
+];
 /** Lifts and escalators do not follow the pace, so it matters less inside a station. */
 const STATION_TIME_FACTORS: Record<WalkingPace, number> = { slow: 1.3, average: 1, fast: 0.85 };
 
@@ -78,12 +87,16 @@ export class TransitRouter {
     this.raptor = new Raptor(timetable);
   }
 
-  /** The space with no disruption. Its times count from `referenceMs`, a whole second. */
+  /**
+   * The space with no disruption. Its times count from `referenceMs`, a whole second.
+   * `shouldWalkFurther` is for a caller that will exclude the stops near an end.
+   */
   buildSearchSpace(
     from: JourneyEnd,
     to: JourneyEnd,
     referenceMs: number,
     options: TravelOptions,
+    { shouldWalkFurther = false } = {},
   ): SearchSpace {
     const { modes, access, maxGapMm, maxStepMm, avoidStaffRamp, walkingPace } = options;
     const isStepFree = isStairFree(getPathProfile(access));
@@ -96,9 +109,12 @@ export class TransitRouter {
       maxStepMm,
       avoidStaffRamp,
     ].join();
+    const walkLimits = shouldWalkFurther ? FURTHER_END_WALK_LIMITS : END_WALK_LIMITS;
+    const canEnter = (stopIndex: number) => transfers.hasPassage(stopIndex, 'entry');
+    const canExit = (stopIndex: number) => transfers.hasPassage(stopIndex, 'exit');
     return {
-      originWalks: this.buildEndWalks(from, isStepFree, transfers.entrySeconds),
-      destinationWalks: this.buildEndWalks(to, isStepFree, transfers.exitSeconds),
+      originWalks: this.buildEndWalks(from, isStepFree, canEnter, walkLimits),
+      destinationWalks: this.buildEndWalks(to, isStepFree, canExit, walkLimits),
       serviceDays: listServiceDays(referenceMs),
       filter: this.boardingFilters
         .memo(boardingKey, { context: options })
@@ -110,21 +126,21 @@ export class TransitRouter {
   private buildEndWalks(
     end: JourneyEnd,
     isStepFree: boolean,
-    stationSeconds: Int32Array,
+    isStopUsable: (stopIndex: number) => boolean,
+    walkLimits: EndWalkLimits[],
   ): EndWalks {
     const { timetable } = this;
     const walks = new Map<number, number>();
-    for (const maxMeters of MAX_END_WALKS_METERS) {
+    for (const { maxMeters, maxBusStopDetourMeters } of walkLimits) {
       const sites = listNearbySites(this.streets, end, { maxMeters, isStepFree });
       for (const { siteId, distanceMeters } of [...sites, { siteId: end.id, distanceMeters: 0 }]) {
-        const isNear =
-          distanceMeters <= (sites[0]?.distanceMeters ?? 0) + MAX_BUS_STOP_DETOUR_METERS;
+        const isNear = distanceMeters <= (sites[0]?.distanceMeters ?? 0) + maxBusStopDetourMeters;
         for (const stopIndex of timetable.listStopIndexes(siteId)) {
           if (isNear || timetable.getStop(stopIndex).stationId !== null)
             walks.set(stopIndex, distanceMeters);
         }
       }
-      if ([...walks.keys()].some((stopIndex) => stationSeconds[stopIndex]! < UNREACHABLE)) break;
+      if ([...walks.keys()].some(isStopUsable)) break;
     }
     return walks;
   }

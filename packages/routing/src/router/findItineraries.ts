@@ -1,4 +1,4 @@
-import { SECONDS_PER_MINUTE, TRANSIT_MODES, type TransitMode } from '@alight/core';
+import { groupItems, SECONDS_PER_MINUTE, TRANSIT_MODES, type TransitMode } from '@alight/core';
 
 import type { Timetable, TimetableLine } from '../timetable';
 import { getEndSeconds, negateSeconds, reverseDirection, type Direction } from './direction';
@@ -12,7 +12,7 @@ import type { WalkingRates } from './TransferModel';
 
 /** How much later than the fastest an alternative route may end. */
 const SLACK_SECONDS = 12 * SECONDS_PER_MINUTE;
-const CHANGE_PENALTY_SECONDS = 4 * SECONDS_PER_MINUTE;
+export const CHANGE_PENALTY_SECONDS = 4 * SECONDS_PER_MINUTE;
 const WALK_PENALTY_FACTOR = 0.5;
 const LIFT_PENALTY_SECONDS = 5 * SECONDS_PER_MINUTE;
 const LEAST_WALKING_FACTOR = 3;
@@ -61,12 +61,15 @@ function keepBestByLines(itineraries: Itinerary[], direction: Direction): Itiner
   const sorted = [...itineraries].sort(
     (a, b) => getGeneralizedCost(a, direction) - getGeneralizedCost(b, direction),
   );
-  const bestByLines = new Map<string, Itinerary>();
-  for (const itinerary of sorted) {
-    const key = itinerary.rides.map(({ lineIndex }) => lineIndex).join();
-    if (!bestByLines.has(key)) bestByLines.set(key, itinerary);
-  }
-  return [...bestByLines.values()];
+  const getLinesKey = ({ rides }: Itinerary) => rides.map(({ lineIndex }) => lineIndex).join();
+  return Array.from(groupItems(sorted, getLinesKey).values(), ([best]) => best);
+}
+
+/** Itineraries with the same lines and stops would be scheduled on the same trips. */
+function removeRepeatedRoutes(itineraries: Itinerary[]): Itinerary[] {
+  const getRouteKey = ({ rides }: Itinerary) =>
+    rides.map((ride) => `${ride.lineIndex} ${ride.fromStopIndex} ${ride.toStopIndex}`).join();
+  return Array.from(groupItems(itineraries, getRouteKey).values(), ([first]) => first);
 }
 
 /**
@@ -186,7 +189,7 @@ export function findItineraries(
       itinerary === outward.find(({ rides }) => rides.length <= itinerary.rides.length),
   );
   const others = keepBestByLines([...outward, ...inward], direction).slice(0, MAX_ITINERARY_COUNT);
-  return [...new Set([...fastestByRideCount, ...variants, ...slower, ...others])].flatMap(
+  return removeRepeatedRoutes([...fastestByRideCount, ...variants, ...slower, ...others]).flatMap(
     (itinerary) => scheduleItinerary(timetable, space, itinerary, direction) ?? [],
   );
 }

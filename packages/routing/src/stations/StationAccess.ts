@@ -22,6 +22,8 @@ export interface PathEnds {
 export interface StationPath extends PathCost {
   /** In the order taken. */
   lifts: Lift[];
+  /** The listed lifts that an unsurveyed part of the path may take. */
+  possibleLiftIds: string[];
   /** Flights. `null` where the station has no path data. */
   stairCount: number | null;
   escalatorCount: number | null;
@@ -35,6 +37,6 @@ export interface StationAccess {
   findWalks(stopId: string): PlatformWalks | undefined;
   /** Runs a search, so it suits the few paths of a result and not the router's set-up. */
   findPath(ends: PathEnds): StationPath | undefined;
-  /** The broken lifts without which the path is impossible; empty when another path remains. */
+  /** The broken lifts that the path takes or may take; empty when another path remains. */
   listBlockingLifts(ends: PathEnds): Lift[];
 }

@@ -1,5 +1,6 @@
 import { NATIONAL_RAIL_LINE_ID, type StepFreeLevel } from '@alight/core';
 
+import { addPossibleLifts } from './addPossibleLifts';
 import { listInterchangeNotes } from './interchangeNotes';
 import { computeCostMatrix, hasEntryAndExit } from './pathCosts';
 import { getPlatformNode } from './stationGraph';
@@ -21,7 +22,7 @@ export interface StationSource extends Omit<
 
 /** Derives everything that needs a search, so that loading the network needs none. */
 export function buildStationRecord({ category, ...source }: StationSource): StationRecord {
-  const { layout } = source;
+  const layout = addPossibleLifts(source);
   const costs = {
     unrestricted: computeCostMatrix(layout, { profile: 'unrestricted' }),
     noStairs: computeCostMatrix(layout, { profile: 'noStairs' }),
@@ -40,6 +41,7 @@ export function buildStationRecord({ category, ...source }: StationSource): Stat
   const isPartialByCategory = !source.hasLiftStatus && category === 'B';
   return {
     ...source,
+    layout,
     platforms,
     costs,
     stepFreeLevel: isPartialByCategory ? 'partial' : getStepFreeLevel(platforms),

@@ -64,7 +64,16 @@ export function createStationAccess(
       const link = listIndoorLinks(station, ends.fromStopId).find(
         ({ toStopId }) => toStopId === ends.toStopId,
       );
-      return link && { ...link, lifts: [], stairCount: null, escalatorCount: null, notes: [] };
+      return (
+        link && {
+          ...link,
+          lifts: [],
+          possibleLiftIds: [],
+          stairCount: null,
+          escalatorCount: null,
+          notes: [],
+        }
+      );
     }
     const edges = listUsableEdges(station.layout.edges, { profile, brokenLiftIds });
     const path = searchStationPaths(edges, nodes.fromNode).get(nodes.toNode);

@@ -28,6 +28,9 @@ export function describePath(
   return {
     ...cost,
     lifts: path.edges.flatMap(({ liftId }) => station.lifts.filter(({ id }) => id === liftId)),
+    possibleLiftIds: [
+      ...new Set(path.edges.flatMap(({ possibleLiftIds = [] }) => possibleLiftIds)),
+    ],
     stairCount: countEdges('assumedStairs', 'unknown') > 0 ? null : countEdges('stairs'),
     escalatorCount: countEdges('unknown') > 0 ? null : countEdges('escalator'),
     notes,

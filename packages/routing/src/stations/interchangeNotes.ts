@@ -3,7 +3,7 @@ import { getPlatformLineName, SECONDS_PER_MINUTE } from '@alight/core';
 import { findPathCost } from './pathCosts';
 import type { PathCost } from './StationAccess';
 import { getPlatformNode } from './stationGraph';
-import type { CostMatrix, StationRecord } from './stationRecord';
+import type { StationRecord } from './stationRecord';
 
 type InterchangeFacts = Pick<StationRecord, 'platforms' | 'layout' | 'costs'>;
 
@@ -18,11 +18,12 @@ interface LineGroup {
 export function listInterchangeNotes(station: InterchangeFacts): string[] {
   const groups = groupLines(station);
   return groups.flatMap((from, index) =>
-    groups.slice(index + 1).map((to) => {
-      const walkText = formatMinutes(listCosts(station.costs.unrestricted, from, to));
-      const stepFreeText = describeStepFreeChange(station.costs.stepFree, from, to);
-      return `${from.names.join(', ')} to ${to.names.join(', ')}: ${walkText}. ${stepFreeText}.`;
-    }),
+    groups
+      .slice(index + 1)
+      .map(
+        (to) =>
+          `${from.names.join(', ')} to ${to.names.join(', ')}: ${describeChange(station, from, to)}.`,
+      ),
   );
 }
 
@@ -47,14 +48,18 @@ function listCosts(costs: CostMatrix, from: LineGroup, to: LineGroup): PathCost[
   );
 }
 
-function describeStepFreeChange(stepFreeCosts: CostMatrix, from: LineGroup, to: LineGroup): string {
-  const costs = listCosts(stepFreeCosts, from, to);
+function describeChange(station: InterchangeFacts, from: LineGroup, to: LineGroup): string {
+  const walkTime = formatMinutes(listCosts(station.costs.unrestricted, from, to));
+  const costs = listCosts(station.costs.stepFree, from, to);
   if (costs.length === 0) {
-    return from.isAccessKnown && to.isAccessKnown ? 'Not step-free' : 'Step-free route not known';
+    const isKnown = from.isAccessKnown && to.isAccessKnown;
+    return `${walkTime}. ${isKnown ? 'Not step-free' : 'Step-free route not known'}`;
   }
   const isComplete = costs.length === from.nodes.length * to.nodes.length;
+  if (isComplete && formatMinutes(costs) === walkTime)
+    return `${walkTime}, step-free with ${formatLiftCount(costs)}`;
   const scope = isComplete ? 'Step-free' : 'Step-free between some platforms only,';
-  return `${scope} in ${formatMinutes(costs)} with ${formatLiftCount(costs)}`;
+  return `${walkTime}. ${scope} in ${formatMinutes(costs)} with ${formatLiftCount(costs)}`;
 }
 
 function formatMinutes(costs: PathCost[]): string {

@@ -43,6 +43,8 @@ export interface PathEdge<Node = number> {
   type: PathType;
   durationSeconds: number;
   liftId: string | null;
+  /** The listed lifts that an unsurveyed edge may take. A fault in any of them closes it. */
+  possibleLiftIds?: string[];
 }
 
 export interface PathConstraints {
@@ -55,13 +57,18 @@ export interface EdgePath<Node = number> {
   edges: PathEdge<Node>[];
 }
 
+export function listEdgeLiftIds<Node>({ liftId, possibleLiftIds = [] }: PathEdge<Node>): string[] {
+  return liftId === null ? possibleLiftIds : [liftId];
+}
+
 export function listUsableEdges<Node>(
   edges: readonly PathEdge<Node>[],
   { profile, brokenLiftIds }: PathConstraints,
 ): PathEdge<Node>[] {
   const usableEdges = edges.filter(
-    ({ type, liftId }) =>
-      ALLOWED_TYPES[profile].has(type) && !(liftId && brokenLiftIds?.has(liftId)),
+    (edge) =>
+      ALLOWED_TYPES[profile].has(edge.type) &&
+      !listEdgeLiftIds(edge).some((liftId) => brokenLiftIds?.has(liftId)),
   );
   // The first of two equally fast edges is taken, and most travellers take the escalator.
   return profile === 'unrestricted'

@@ -6,18 +6,17 @@ import {
   isStationClosed,
   MS_PER_DAY,
   MS_PER_HOUR,
-  MS_PER_MINUTE,
   type Arrival,
 } from '@alight/core';
 import type { Timetable } from '@alight/routing';
 
 import type { Disruptions } from '../../live-feed';
+import { findHeadwayMin, MAX_HEADWAY_MS } from './findHeadwayMin';
 import { listRunningDepartures, type RunningDeparture } from './listRunningDepartures';
 
 /** Measured from the stop's next departure, so that the first trains are listed overnight. */
 const WINDOW_MS = MS_PER_HOUR;
 const MAX_ARRIVALS_PER_SERVICE = 5;
-const MAX_HEADWAY_MS = 75 * MS_PER_MINUTE;
 /** Long enough to fill the window and to measure a headway. */
 const STATION_LOOKAHEAD_MS = WINDOW_MS + MAX_HEADWAY_MS;
 
@@ -82,15 +81,4 @@ function listNextDepartures(
     if (departures.length > 0) return departures;
   }
   return [];
-}
-
-export function findHeadwayMin(departures: { departAtMs: number }[]): number | undefined {
-  const intervalsMs = departures
-    .slice(1)
-    .map(({ departAtMs }, index) => departAtMs - departures[index]!.departAtMs)
-    .filter((intervalMs) => intervalMs <= MAX_HEADWAY_MS);
-  if (intervalsMs.length === 0) return undefined;
-  const meanIntervalMs =
-    intervalsMs.reduce((sum, intervalMs) => sum + intervalMs) / intervalsMs.length;
-  return Math.max(1, Math.round(meanIntervalMs / MS_PER_MINUTE));
 }

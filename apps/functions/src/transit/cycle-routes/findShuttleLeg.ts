@@ -18,7 +18,7 @@ import {
   type Timetable,
 } from '@alight/routing';
 
-import { findHeadwayMin } from '../arrivals/listScheduledArrivals';
+import { findHeadwayMin } from '../arrivals/findHeadwayMin';
 import { describeInterval, type CycleQuery } from './cycleLegs';
 
 /** With a longer wait, the shuttle counts as not running. */

@@ -7,11 +7,19 @@ import {
   type ParsedJourneyRequest,
   type PathProfile,
 } from '@alight/core';
-import { BACKWARD, FORWARD, type Direction, type StationAccess } from '@alight/routing';
+import {
+  BACKWARD,
+  FORWARD,
+  type Direction,
+  type SearchSpace,
+  type StationAccess,
+  type Walk,
+} from '@alight/routing';
 
 import type { Disruptions } from '../../live-feed';
 import { getLocation } from '../locations/getLocation';
 import type { TransitDependencies } from '../TransitDependencies';
+import { listClosures, type Closure } from './listClosures';
 
 /** One request, resolved against the network and one reading of the live feed. */
 export interface PlanContext extends TransitDependencies {
@@ -23,9 +31,12 @@ export interface PlanContext extends TransitDependencies {
   direction: Direction;
   profile: PathProfile;
   disruptions: Disruptions;
+  closures: Closure[];
   brokenLiftIds: string[];
   /** The paths inside stations under `profile`, without the broken lifts. */
   stationAccess: StationAccess;
+  /** The street walks found so far. The journeys of one request share many. */
+  walksByEnds: Map<string, Walk>;
 }
 
 export function buildPlanContext(
@@ -48,9 +59,19 @@ export function buildPlanContext(
     direction: isDeparture ? FORWARD : BACKWARD,
     profile,
     disruptions,
+    closures: listClosures(disruptions, request.access),
     brokenLiftIds,
     stationAccess: network.stations.getAccess(profile, brokenLiftIds),
+    walksByEnds: new Map(),
   };
+}
+
+/** Builds the request's search space with no disruption. */
+export function buildUsualSpace(
+  { network, from, to, referenceMs, request }: PlanContext,
+  options?: { shouldWalkFurther: boolean },
+): SearchSpace {
+  return network.router.buildSearchSpace(from, to, referenceMs, request, options);
 }
 
 export function getPlanEpochMs({ referenceMs }: PlanContext, seconds: number): number {

@@ -3,23 +3,30 @@ import {
   getPlannerEffect,
   isLineStatusInForce,
   isStepFreeRequired,
+  SECONDS_PER_HOUR,
 } from '@alight/core';
 import {
+  buildItinerary,
+  CHANGE_PENALTY_SECONDS,
   excludeLines,
   findItineraries,
   getEndSeconds,
   getGeneralizedCost,
   getSiteId,
   listRideCalls,
+  scheduleItinerary,
   type Itinerary,
   type SearchSpace,
   type TimetableLine,
 } from '@alight/routing';
 
 import { getPlanEpochMs, type PlanContext } from './PlanContext';
+import { searchLowestCostPath } from './searchLowestCostPath';
 
 const RIDE_PENALTY_SECONDS = 60;
 const SLOW_RIDE_PENALTY_SECONDS = 180;
+/** The longest wait at a change that is accepted without looking for another journey. */
+export const MAX_WAIT_SECONDS = SECONDS_PER_HOUR;
 
 /** An itinerary with the figures by which the results are chosen. */
 export interface Candidate extends Itinerary {
@@ -27,6 +34,10 @@ export interface Candidate extends Itinerary {
   endSeconds: number;
   generalizedCost: number;
   farePence: number | null;
+  /** The fare is unknown and includes a National Rail ride. */
+  hasOperatorFare: boolean;
+  /** At any one change, without the walk. */
+  longestWaitSeconds: number;
   /** The stations and bus stops that each ride calls at. */
   siteIdsByRide: string[][];
   /** Passes a site twice, or rides through the origin or destination. */
@@ -37,11 +48,20 @@ export interface Candidate extends Itinerary {
   isUnreliable: boolean;
 }
 
-function isLineUnreliable(
-  context: PlanContext,
-  line: TimetableLine,
-  times: Pick<Itinerary, 'departSeconds' | 'arriveSeconds'>,
-): boolean {
+type Interval = Pick<Itinerary, 'departSeconds' | 'arriveSeconds'>;
+
+export function getDurationSeconds({ departSeconds, arriveSeconds }: Interval): number {
+  return arriveSeconds - departSeconds;
+}
+
+function getLongestWaitSeconds({ rides, transfers }: Itinerary): number {
+  const waitsSeconds = transfers.map(
+    ({ seconds }, index) => rides[index + 1]!.departSeconds - rides[index]!.arriveSeconds - seconds,
+  );
+  return Math.max(0, ...waitsSeconds);
+}
+
+function isLineUnreliable(context: PlanContext, line: TimetableLine, times: Interval): boolean {
   const statuses = context.disruptions.statusesByLineId.get(line.id) ?? [];
   return statuses.some(
     (status) =>
@@ -68,13 +88,13 @@ function getRidePenaltySeconds({ profile }: PlanContext, { mode }: TimetableLine
     : RIDE_PENALTY_SECONDS;
 }
 
-function buildCandidate(context: PlanContext, itinerary: Itinerary): Candidate {
+function findFarePence(
+  context: PlanContext,
+  { rides, transfers }: Itinerary,
+  siteIdsByRide: string[][],
+): number | null {
   const { timetable, stations } = context.network;
-  const { rides, transfers } = itinerary;
-  const siteIdsByRide = rides.map((ride) =>
-    listRideCalls(ride).map((callIndex) => getSiteId(timetable.getCallStop(callIndex))),
-  );
-  const farePence = findJourneyFare(
+  return findJourneyFare(
     rides.map((ride, rideIndex) => ({
       lineId: timetable.lines[ride.lineIndex]!.id,
       mode: timetable.lines[ride.lineIndex]!.mode,
@@ -92,11 +112,24 @@ function buildCandidate(context: PlanContext, itinerary: Itinerary): Candidate {
       ),
     })),
   );
+}
+
+function buildCandidate(context: PlanContext, itinerary: Itinerary): Candidate {
+  const { timetable } = context.network;
+  const { rides } = itinerary;
+  const siteIdsByRide = rides.map((ride) =>
+    listRideCalls(ride).map((callIndex) => getSiteId(timetable.getCallStop(callIndex))),
+  );
+  const farePence = findFarePence(context, itinerary, siteIdsByRide);
   return {
     ...itinerary,
     endSeconds: getEndSeconds(itinerary, context.direction),
     generalizedCost: getGeneralizedCost(itinerary, context.direction),
     farePence,
+    hasOperatorFare:
+      farePence === null &&
+      rides.some(({ lineIndex }) => timetable.lines[lineIndex]!.mode === 'national-rail'),
+    longestWaitSeconds: getLongestWaitSeconds(itinerary),
     siteIdsByRide,
     doublesBack: hasRepeatedSite([[context.from.id], ...siteIdsByRide, [context.to.id]]),
     ridePenaltySeconds: rides.reduce(
@@ -124,4 +157,30 @@ export function listCandidates(context: PlanContext, space: SearchSpace): Candid
   if (!unreliable) return candidates;
   const reliableSpace = excludeLines(space, (line) => isLineUnreliable(context, line, unreliable));
   return [...candidates, ...searchCandidates(context, reliableSpace)];
+}
+
+/** Avoids the line of the longest ride of `fastest`, and ends at most `slackSeconds` after it. */
+export function findCandidateWithoutMainLine(
+  context: PlanContext,
+  space: SearchSpace,
+  fastest: Candidate,
+  slackSeconds: number,
+): Candidate | undefined {
+  const { network, direction } = context;
+  const [mainRide] = fastest.rides.toSorted(
+    (a, b) => getDurationSeconds(b) - getDurationSeconds(a),
+  );
+  const mainLine = network.timetable.lines[mainRide!.lineIndex];
+  const path = searchLowestCostPath(
+    network.router.raptor,
+    { space: excludeLines(space, (line) => line === mainLine), direction },
+    {
+      horizonSeconds: fastest.endSeconds + slackSeconds,
+      ridePenaltySeconds: CHANGE_PENALTY_SECONDS,
+    },
+  );
+  const itinerary =
+    path &&
+    scheduleItinerary(network.timetable, space, buildItinerary(space, path.rides), direction);
+  return itinerary && buildCandidate(context, itinerary);
 }

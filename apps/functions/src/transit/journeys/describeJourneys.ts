@@ -15,7 +15,8 @@ import { isStairFree } from '@alight/routing';
 
 import { describeRouteRide, listOnwardWalkLegs, listOriginWalkLegs } from './describeLegs';
 import { describeTimes } from './describeTimes';
-import { createFallbackSearch, listLiftFallbacks } from './liftFallbacks';
+import { listLiftFallbacks } from './liftFallbacks';
+import { OnwardRouteSearch } from './OnwardRouteSearch';
 import type { PlanContext } from './PlanContext';
 import type { TransitResult } from './searchTransit';
 
@@ -76,13 +77,10 @@ function hasDisruption({ disruptions }: RideLeg): boolean {
   return disruptions.some(({ kind }) => kind !== 'station');
 }
 
-export function describeJourneys(
-  context: PlanContext,
-  { candidates, space }: TransitResult,
-): Journey[] {
+export function describeJourneys(transit: TransitResult): Journey[] {
+  const { context, candidates, space } = transit;
   const { network, request, profile } = context;
-  const fallbackSearch =
-    profile === 'stepFree' ? createFallbackSearch(context, space, candidates) : undefined;
+  const onwardSearch = profile === 'stepFree' ? new OnwardRouteSearch(transit) : undefined;
   const hasUnreliableResult = candidates.some(({ isUnreliable }) => isUnreliable);
   const reliableAlternative =
     hasUnreliableResult && candidates.find(({ isUnreliable }) => !isUnreliable);
@@ -93,8 +91,8 @@ export function describeJourneys(
       ...candidate.rides.flatMap((_ride, rideIndex) => [
         {
           ...describeRouteRide(context, space, candidate, rideIndex),
-          liftFallbacks: fallbackSearch
-            ? listLiftFallbacks(context, fallbackSearch, candidate, rideIndex)
+          liftFallbacks: onwardSearch
+            ? listLiftFallbacks(transit, onwardSearch, candidate, rideIndex)
             : [],
         },
         ...listOnwardWalkLegs(context, space, candidate, rideIndex),

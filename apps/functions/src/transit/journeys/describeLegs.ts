@@ -29,11 +29,15 @@ function listWalkLegs(
   departSeconds: number,
 ): StreetLeg[] {
   if (distanceMeters === 0) return [];
-  const walk = findStreetWalk(context, ...ends, distanceMeters + WALK_SEARCH_MARGIN_METERS);
+  const key = ends.map(({ id }) => id).join(' ');
+  const walk =
+    context.walksByEnds.get(key) ??
+    findStreetWalk(context, ...ends, distanceMeters + WALK_SEARCH_MARGIN_METERS);
   if (!walk)
     throw new Error(
       `the router used a walk from ${ends[0].id} to ${ends[1].id} that does not exist`,
     );
+  context.walksByEnds.set(key, walk);
   const arriveSeconds = departSeconds + space.transfers.getStreetSeconds(distanceMeters);
   return [describeWalk(context, walk, ends, departSeconds, arriveSeconds)];
 }
@@ -61,7 +65,7 @@ export function listOnwardWalkLegs(
   const distanceMeters = nextRide
     ? (transfers[rideIndex]!.streetMeters ?? 0)
     : space.destinationWalks.get(toStopIndex)!;
-  const departSeconds = arriveSeconds + space.transfers.exitSeconds[toStopIndex]!;
+  const departSeconds = arriveSeconds + space.transfers.getPassageSeconds(toStopIndex, 'exit');
   return listWalkLegs(
     context,
     space,

@@ -15,37 +15,39 @@ import {
   type Stop,
 } from '@alight/routing';
 
+import { findHeadwayMin, MAX_HEADWAY_MS } from '../arrivals/findHeadwayMin';
 import { getCallHeadsign } from '../arrivals/getCallHeadsign';
 import { describeTimes } from './describeTimes';
-import { formatPlanTime, type PlanContext } from './PlanContext';
+import { formatPlanTime, getPlanEpochMs, type PlanContext } from './PlanContext';
 import type { RidePathEnds } from './stationPathEnds';
 
-const HEADWAY_SAMPLE_COUNT = 4;
-const MAX_HEADWAY_SECONDS = 60 * SECONDS_PER_MINUTE;
+const HEADWAY_DEPARTURE_COUNT = 5;
 
 function formatPlatform({ stationId, platformCode, description }: Stop): string | null {
   if (stationId === null) return platformCode ? `Stop ${platformCode}` : null;
   return description || (platformCode ? `Platform ${platformCode}` : null);
 }
 
-/** The mean interval of the next few trips between the ride's stops. */
-function findHeadwayMin({ network }: PlanContext, space: SearchSpace, ride: Ride): number | null {
-  let intervalCount = 0;
-  let { departSeconds } = ride;
-  while (intervalCount < HEADWAY_SAMPLE_COUNT) {
-    const nextRide = findNextRide(network.timetable, space, ride, FORWARD, departSeconds + 1);
-    if (!nextRide || nextRide.departSeconds - departSeconds > MAX_HEADWAY_SECONDS) break;
-    departSeconds = nextRide.departSeconds;
-    intervalCount++;
+/** Lists the ride's departure and the next few between the same stops. */
+function listNextDepartures(
+  context: PlanContext,
+  space: SearchSpace,
+  firstRide: Ride,
+): { departAtMs: number }[] {
+  const endMs = getPlanEpochMs(context, firstRide.departSeconds) + MAX_HEADWAY_MS;
+  const departures = [];
+  let ride: Ride | undefined = firstRide;
+  while (ride && departures.length < HEADWAY_DEPARTURE_COUNT) {
+    departures.push({ departAtMs: getPlanEpochMs(context, ride.departSeconds) });
+    ride = findNextRide(context.network.timetable, space, ride, FORWARD, ride.departSeconds + 1);
   }
-  if (intervalCount === 0) return null;
-  return Math.ceil((departSeconds - ride.departSeconds) / intervalCount / SECONDS_PER_MINUTE);
+  return departures.filter(({ departAtMs }) => departAtMs <= endMs);
 }
 
 export function describeStationPath({ transfers }: SearchSpace, path: StationPath): LegStationPath {
-  const { lifts, stairCount, escalatorCount, notes } = path;
+  const { lifts, possibleLiftIds, stairCount, escalatorCount, notes } = path;
   const durationMin = Math.max(1, Math.round(transfers.getPathSeconds(path) / SECONDS_PER_MINUTE));
-  return { durationMin, lifts, stairCount, escalatorCount, notes };
+  return { durationMin, lifts, possibleLiftIds, stairCount, escalatorCount, notes };
 }
 
 export function describeRide(
@@ -100,7 +102,9 @@ export function describeRide(
     })),
     path: calls.map(({ stop }) => [stop.lat, stop.lon]),
     isShuttle: false,
-    headwayMin: timetable.isApproximate ? findHeadwayMin(context, space, ride) : null,
+    headwayMin: timetable.isApproximate
+      ? (findHeadwayMin(listNextDepartures(context, space, ride)) ?? null)
+      : null,
     boarding: findBoarding(from),
     alighting: findBoarding(to),
     entryPath: describePath(pathEnds.entry),

@@ -9,7 +9,8 @@ import {
 import { describeJourneys } from './describeJourneys';
 import { labelJourneys } from './labelJourneys';
 import type { PlanContext } from './PlanContext';
-import { searchTransit } from './searchTransit';
+import { listAdjustments } from './restrictions';
+import { searchWithoutLongWait } from './searchWithoutLongWait';
 import { findCycleJourney, findWalkingJourney } from './streetJourneys';
 
 /** A ride is worth offering only if it leaves at most this share of the whole walk. */
@@ -25,16 +26,17 @@ export async function findJourneys(context: PlanContext): Promise<JourneyResults
   const streetJourneys = [walkingJourney, await findCycleJourney(context)].filter(
     (journey) => journey !== undefined,
   );
-  const transit = await searchTransit(context, {
+  const transit = await searchWithoutLongWait(context, {
     maxCount: MAX_JOURNEY_COUNT - streetJourneys.length,
     maxWalkSeconds:
       (walkingJourney?.durationMin ?? Infinity) * SECONDS_PER_MINUTE * MAX_WALK_FRACTION,
   });
+  const adjustments = listAdjustments(context, transit.restrictions);
 
   const getRank = ({ departAt, arriveAt }: Journey) =>
     context.request.timeIs === 'depart' ? getEpochMs(arriveAt) : -getEpochMs(departAt);
-  const journeys = [...describeJourneys(context, transit), ...streetJourneys]
-    .map((journey) => ({ ...journey, isAdjustedForAccess: transit.adjustments.length > 0 }))
+  const journeys = [...describeJourneys(transit), ...streetJourneys]
+    .map((journey) => ({ ...journey, isAdjustedForAccess: adjustments.length > 0 }))
     .sort((a, b) => getRank(a) - getRank(b));
-  return { journeys: labelJourneys(journeys), adjustments: transit.adjustments };
+  return { journeys: labelJourneys(journeys), adjustments };
 }

@@ -1,29 +1,44 @@
-import type { Lift } from '@alight/core';
-import type { Itinerary, SearchSpace, StationAccess } from '@alight/routing';
+import { listPathLiftIds, type Lift } from '@alight/core';
+import type { Itinerary, SearchSpace } from '@alight/routing';
 
 import type { PlanContext } from './PlanContext';
 import { listPathEnds } from './stationPathEnds';
 
-/** Tests whether the itinerary, with every lift working, would take a lift that is broken. */
-export function takesBrokenLift(
-  { network, profile, brokenLiftIds }: PlanContext,
-  itinerary: Itinerary,
-): boolean {
-  if (profile === 'unrestricted' || brokenLiftIds.length === 0) return false;
-  const usualAccess = network.stations.getAccess(profile);
-  return listPathEnds(network.timetable, itinerary).some((ends) =>
-    usualAccess.findPath(ends)?.lifts.some(({ id }) => brokenLiftIds.includes(id)),
-  );
+/** Both lists are empty if each broken lift has a working twin or another path. */
+export interface LiftFaults {
+  /** The broken lifts on paths that have no alternative. Their stations are excluded. */
+  blockingLiftIds: string[];
+  /** The broken lifts that unsurveyed paths may take. Only those paths are lost. */
+  possibleLiftIds: string[];
 }
 
-/** Lists the broken lifts for which the itinerary has no twin and no other path. */
-export function listBlockingLifts(
-  { network, stationAccess }: PlanContext,
-  itinerary: Itinerary,
-): Lift[] {
-  return listPathEnds(network.timetable, itinerary).flatMap((ends) =>
-    stationAccess.listBlockingLifts(ends),
-  );
+/** `itineraries` were planned with every lift working. Returns `undefined` if none meets a fault. */
+export function findLiftFaults(
+  { network, profile, brokenLiftIds, stationAccess }: PlanContext,
+  itineraries: Itinerary[],
+): LiftFaults | undefined {
+  if (profile === 'unrestricted' || brokenLiftIds.length === 0) return undefined;
+  const isBroken = (liftId: string) => brokenLiftIds.includes(liftId);
+  const usualAccess = network.stations.getAccess(profile);
+  const affectedPaths = itineraries
+    .flatMap((itinerary) => listPathEnds(network.timetable, itinerary))
+    .map((ends) => ({ ends, ...usualAccess.findPath(ends)! }))
+    .filter((path) => listPathLiftIds(path).some(isBroken));
+  if (affectedPaths.length === 0) return undefined;
+
+  const lostPaths = affectedPaths.filter(({ ends }) => !stationAccess.findPath(ends));
+  return {
+    blockingLiftIds: lostPaths
+      .flatMap(({ ends }) => stationAccess.listBlockingLifts(ends))
+      .map(({ id }) => id),
+    possibleLiftIds: lostPaths.flatMap(({ possibleLiftIds }) => possibleLiftIds.filter(isBroken)),
+  };
+}
+
+export function addBrokenLifts(context: PlanContext, lifts: Lift[]): PlanContext {
+  const brokenLiftIds = [...context.brokenLiftIds, ...lifts.map(({ id }) => id)];
+  const stationAccess = context.network.stations.getAccess(context.profile, brokenLiftIds);
+  return { ...context, brokenLiftIds, stationAccess };
 }
 
 export function listLiftStationIds({ network }: PlanContext, liftIds: string[]): string[] {
@@ -32,14 +47,16 @@ export function listLiftStationIds({ network }: PlanContext, liftIds: string[]):
   ];
 }
 
-/** `access` must be without `liftIds`. Only their stations are recomputed. */
+/** `context.stationAccess` must be without `liftIds`. Only their stations are recomputed. */
 export function removeLifts(
   context: PlanContext,
   space: SearchSpace,
   liftIds: string[],
-  access: StationAccess,
 ): SearchSpace {
   if (context.profile === 'unrestricted' || liftIds.length === 0) return space;
   const stationIds = listLiftStationIds(context, liftIds);
-  return { ...space, transfers: space.transfers.restrictStations(stationIds, access) };
+  return {
+    ...space,
+    transfers: space.transfers.restrictStations(stationIds, context.stationAccess),
+  };
 }

@@ -4,7 +4,7 @@ import {
   getServiceDate,
   isBankHoliday,
   isRideLeg,
-  MS_PER_MINUTE,
+  MS_PER_SECOND,
   type Journey,
   type JourneysResponse,
   type ParsedJourneyRequest,
@@ -16,15 +16,22 @@ import { explainNoJourney } from './explainNoJourney';
 import { findJourneys, type JourneyResults } from './findJourneys';
 import { buildPlanContext, type PlanContext } from './PlanContext';
 
-/** "Earlier" arrives before every journey with a ride, and "Later" leaves after them all. */
+/**
+ * Both pages step from the first journey with a ride. Stepping from an alternative, which can leave
+ * much later, would skip departures of the best route.
+ */
 function getPaging(journeys: Journey[]): Pick<JourneysResponse, 'earlier' | 'later'> {
-  const rideJourneys = journeys.filter(({ legs }) => legs.some(isRideLeg));
-  if (rideJourneys.length === 0) return { earlier: null, later: null };
-  const firstArrivalMs = Math.min(...rideJourneys.map(({ arriveAt }) => getEpochMs(arriveAt)));
-  const lastDepartureMs = Math.max(...rideJourneys.map(({ departAt }) => getEpochMs(departAt)));
+  const journey = journeys.find(({ legs }) => legs.some(isRideLeg));
+  if (!journey) return { earlier: null, later: null };
   return {
-    earlier: { time: formatLondonIso(firstArrivalMs - MS_PER_MINUTE), timeIs: 'arrive' },
-    later: { time: formatLondonIso(lastDepartureMs + MS_PER_MINUTE), timeIs: 'depart' },
+    earlier: {
+      time: formatLondonIso(getEpochMs(journey.arriveAt) - MS_PER_SECOND),
+      timeIs: 'arrive',
+    },
+    later: {
+      time: formatLondonIso(getEpochMs(journey.departAt) + MS_PER_SECOND),
+      timeIs: 'depart',
+    },
   };
 }
 

@@ -1,127 +1,31 @@
-import {
-  getLondonDate,
-  getServiceDate,
-  isStepFreeRequired,
-  SECONDS_PER_HOUR,
-  type AccessAdjustment,
-  type Lift,
-} from '@alight/core';
+import { getLondonDate, getServiceDate, isStepFreeRequired } from '@alight/core';
 import { isChristmasDay, type SearchSpace } from '@alight/routing';
 
-import { listCancelledTrips } from './cancellations';
-import { listCandidates, type Candidate } from './candidates';
+import { findCandidateWithoutMainLine, listCandidates, type Candidate } from './candidates';
+import { buildUsualSpace, type PlanContext } from './PlanContext';
 import {
-  applyClosures,
-  isClosureInForce,
-  isClosureOnRide,
-  listClosures,
-  type Closure,
-} from './closures';
-import { listBlockingLifts, listLiftStationIds, removeLifts, takesBrokenLift } from './liftFaults';
-import type { PlanContext } from './PlanContext';
-import { selectCandidates } from './selectCandidates';
-
-/** A closure that lasts this long from the requested time is applied before the first search. */
-const LASTING_CLOSURE_SECONDS = 6 * SECONDS_PER_HOUR;
+  applyRestrictions,
+  buildInitialRestrictions,
+  findFurtherRestrictions,
+  isEndRestricted,
+  type Restrictions,
+} from './restrictions';
+import { getSecondRouteSlackSeconds, selectCandidates } from './selectCandidates';
 
 export interface TransitResult {
+  /** The times of `candidates` count from its `referenceMs`. */
+  context: PlanContext;
+  /** The fastest comes first. */
   candidates: Candidate[];
   /** The space in which `candidates` were found. */
   space: SearchSpace;
-  adjustments: AccessAdjustment[];
+  restrictions: Restrictions;
 }
 
 export interface TransitLimits {
   maxCount: number;
   /** A journey that walks for longer than this is no better than walking all the way. */
   maxWalkSeconds: number;
-}
-
-interface Restrictions {
-  closures: Closure[];
-  areBrokenLiftsRemoved: boolean;
-  /** The broken lifts that a result depended on. Their stations are excluded. */
-  blockingLifts: Lift[];
-  cancelledTrips: number[];
-}
-
-function applyRestrictions(
-  context: PlanContext,
-  space: SearchSpace,
-  restrictions: Restrictions,
-): SearchSpace {
-  const { closures, areBrokenLiftsRemoved, blockingLifts, cancelledTrips } = restrictions;
-  const filter = applyClosures(space.filter, closures)
-    .excludeSites(
-      listLiftStationIds(
-        context,
-        blockingLifts.map(({ id }) => id),
-      ),
-    )
-    .excludeTrips(cancelledTrips);
-  const removedLiftIds = areBrokenLiftsRemoved ? context.brokenLiftIds : [];
-  return removeLifts(context, { ...space, filter }, removedLiftIds, context.stationAccess);
-}
-
-/** Returns the restrictions that `candidates` turn out to need, or `undefined` if all are usable. */
-async function findFurtherRestrictions(
-  context: PlanContext,
-  candidates: Candidate[],
-  allClosures: Closure[],
-  restrictions: Restrictions,
-): Promise<Restrictions | undefined> {
-  const rides = candidates.flatMap((candidate) => candidate.rides);
-  const closures = allClosures.filter(
-    (closure) =>
-      restrictions.closures.includes(closure) ||
-      rides.some((ride) => isClosureOnRide(context, closure, ride)),
-  );
-  if (closures.length > restrictions.closures.length) return { ...restrictions, closures };
-
-  if (
-    !restrictions.areBrokenLiftsRemoved &&
-    candidates.some((candidate) => takesBrokenLift(context, candidate))
-  ) {
-    const blockingLifts = new Set(
-      candidates.flatMap((candidate) => listBlockingLifts(context, candidate)),
-    );
-    return { ...restrictions, areBrokenLiftsRemoved: true, blockingLifts: [...blockingLifts] };
-  }
-
-  const cancelledTrips = await listCancelledTrips(context, candidates);
-  if (cancelledTrips.length === 0) return undefined;
-  return { ...restrictions, cancelledTrips: [...restrictions.cancelledTrips, ...cancelledTrips] };
-}
-
-function listAdjustments(
-  context: PlanContext,
-  { closures, blockingLifts }: Restrictions,
-): AccessAdjustment[] {
-  const { stations } = context.network;
-  const noticeStationIds = closures.flatMap((closure) =>
-    closure.type === 'station' && closure.notice.effect === 'noStepFreeAccess'
-      ? closure.notice.stationId
-      : [],
-  );
-  const liftStationIds = listLiftStationIds(
-    context,
-    blockingLifts.map(({ id }) => id),
-  );
-  return [...new Set([...liftStationIds, ...noticeStationIds])].map((stationId) => ({
-    stationId,
-    stationName: stations.findStation(stationId)!.name,
-    lifts: blockingLifts
-      .filter(({ id }) => stations.findLift(id)?.stationId === stationId)
-      .map(({ id, name }) => ({ id, name })),
-  }));
-}
-
-/** An access notice is left out, so that it marks the results only if it changes them. */
-function isLastingClosure(context: PlanContext, closure: Closure): boolean {
-  if (closure.type === 'station' && closure.notice.effect !== 'closed') return false;
-  return [0, context.direction.sign * LASTING_CLOSURE_SECONDS].every((seconds) =>
-    isClosureInForce(context, closure, seconds),
-  );
 }
 
 function isDirectRide({ from, to }: PlanContext, { siteIdsByRide }: Candidate): boolean {
@@ -134,42 +38,64 @@ export function isChristmasClosure({ referenceMs }: PlanContext): boolean {
   return [getLondonDate(referenceMs), getServiceDate(referenceMs)].some(isChristmasDay);
 }
 
+function selectWithinLimits(
+  context: PlanContext,
+  candidates: Candidate[],
+  { maxCount, maxWalkSeconds }: TransitLimits,
+): Candidate[] {
+  return selectCandidates(
+    candidates.filter(
+      (candidate) => candidate.walkSeconds <= maxWalkSeconds || isDirectRide(context, candidate),
+    ),
+    maxCount,
+    isStepFreeRequired(context.request.access),
+  );
+}
+
 /**
  * Searches, then searches again for as long as a result meets a closure, a broken lift or a
  * cancellation. Each pass adds at least one restriction from a finite set, so the loop ends.
  */
+async function searchUntilUsable(
+  context: PlanContext,
+  usualSpace: SearchSpace,
+  restrictions: Restrictions,
+  limits: TransitLimits,
+): Promise<TransitResult> {
+  const space = applyRestrictions(context, usualSpace, restrictions);
+  const candidates = selectWithinLimits(context, listCandidates(context, space), limits);
+  const furtherRestrictions = await findFurtherRestrictions(context, candidates, restrictions);
+  return furtherRestrictions
+    ? searchUntilUsable(context, usualSpace, furtherRestrictions, limits)
+    : { context, candidates, space, restrictions };
+}
+
+/** The second route is optional, so it is dropped if it would restrict the first. */
+async function addSecondRoute(
+  result: TransitResult,
+  limits: TransitLimits,
+): Promise<TransitResult> {
+  const { context, space, restrictions } = result;
+  const [fastest, second] = result.candidates;
+  if (!fastest || second) return result;
+  const slackSeconds = getSecondRouteSlackSeconds(fastest);
+  const other = findCandidateWithoutMainLine(context, space, fastest, slackSeconds);
+  if (!other || (await findFurtherRestrictions(context, [other], restrictions))) return result;
+  return { ...result, candidates: selectWithinLimits(context, [fastest, other], limits) };
+}
+
+/** If a disruption leaves an end of the journey with no usable stop, longer walks are tried. */
 export async function searchTransit(
   context: PlanContext,
-  { maxCount, maxWalkSeconds }: TransitLimits,
+  limits: TransitLimits,
 ): Promise<TransitResult> {
-  const { network, request, from, to, referenceMs } = context;
-  const usualSpace = network.router.buildSearchSpace(from, to, referenceMs, request);
-  if (isChristmasClosure(context)) return { candidates: [], space: usualSpace, adjustments: [] };
+  const space = buildUsualSpace(context);
+  const restrictions = buildInitialRestrictions(context);
+  if (isChristmasClosure(context)) return { context, candidates: [], space, restrictions };
 
-  const allClosures = listClosures(context);
-  let restrictions: Restrictions = {
-    closures: allClosures.filter((closure) => isLastingClosure(context, closure)),
-    areBrokenLiftsRemoved: false,
-    blockingLifts: [],
-    cancelledTrips: [],
-  };
-  for (;;) {
-    const space = applyRestrictions(context, usualSpace, restrictions);
-    const candidates = selectCandidates(
-      listCandidates(context, space).filter(
-        (candidate) => candidate.walkSeconds <= maxWalkSeconds || isDirectRide(context, candidate),
-      ),
-      maxCount,
-      isStepFreeRequired(request.access),
-    );
-    const furtherRestrictions = await findFurtherRestrictions(
-      context,
-      candidates,
-      allClosures,
-      restrictions,
-    );
-    if (!furtherRestrictions)
-      return { candidates, space, adjustments: listAdjustments(context, restrictions) };
-    restrictions = furtherRestrictions;
-  }
+  const result = await searchUntilUsable(context, space, restrictions, limits);
+  if (result.candidates.length > 0) return addSecondRoute(result, limits);
+  if (!isEndRestricted(context, space, result.restrictions)) return result;
+  const widenedSpace = buildUsualSpace(context, { shouldWalkFurther: true });
+  return searchUntilUsable(context, widenedSpace, result.restrictions, limits);
 }

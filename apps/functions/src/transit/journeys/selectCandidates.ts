@@ -1,6 +1,6 @@
 import { SECONDS_PER_MINUTE } from '@alight/core';
 
-import type { Candidate } from './candidates';
+import { getDurationSeconds, MAX_WAIT_SECONDS, type Candidate } from './candidates';
 
 const MIN_DOUBLING_BACK_GAIN_SECONDS = 5 * SECONDS_PER_MINUTE;
 const MIN_WALK_SAVING_SECONDS = 5 * SECONDS_PER_MINUTE;
@@ -8,8 +8,9 @@ const MIN_DURATION_SAVING_SECONDS = 2 * SECONDS_PER_MINUTE;
 const MIN_FARE_SAVING_PENCE = 30;
 const BASE_ALLOWANCE_SECONDS = 8 * SECONDS_PER_MINUTE;
 /** A further result must spend less than this share of its riding time on a chosen one's route. */
-const MAX_SHARED_FRACTION = 0.5;
-const OTHER_ROUTE_ALLOWANCE = 0.1;
+const OTHER_ROUTE = { maxSharedFraction: 0.5, allowance: 0.1 };
+/** Applies when the fastest would otherwise be the only result. */
+const SECOND_ROUTE = { maxSharedFraction: 0.7, allowance: 0.25 };
 
 interface Criterion {
   getValue(candidate: Candidate): number;
@@ -26,7 +27,13 @@ const RELIABILITY: Criterion = {
 };
 const LIFTS: Criterion = { getValue: ({ liftCount }) => liftCount, minSaving: 1, allowance: 0.75 };
 const COMMON_CRITERIA: Criterion[] = [
-  { getValue: ({ farePence }) => Number(farePence === null), minSaving: 1, allowance: Infinity },
+  // Outside the zones no fare is known, and a TfL line is the alternative to an operator's fare.
+  {
+    getValue: ({ farePence, hasOperatorFare }) =>
+      Number(farePence === null) + Number(hasOperatorFare),
+    minSaving: 1,
+    allowance: Infinity,
+  },
   {
     getValue: (candidate) => getDurationSeconds(candidate) + candidate.ridePenaltySeconds,
     minSaving: MIN_DURATION_SAVING_SECONDS,
@@ -46,11 +53,13 @@ const COMMON_CRITERIA: Criterion[] = [
   },
 ];
 
-function getDurationSeconds({
-  departSeconds,
-  arriveSeconds,
-}: Pick<Candidate, 'departSeconds' | 'arriveSeconds'>): number {
-  return arriveSeconds - departSeconds;
+function getSlackSeconds(fastest: Candidate, allowance: number): number {
+  return Math.round(BASE_ALLOWANCE_SECONDS + allowance * getDurationSeconds(fastest));
+}
+
+/** How much worse than `fastest` another route may be when there is no other result. */
+export function getSecondRouteSlackSeconds(fastest: Candidate): number {
+  return getSlackSeconds(fastest, SECOND_ROUTE.allowance);
 }
 
 /** `simpler` omits some of the candidate's rides, and the candidate gains nothing by them. */
@@ -71,16 +80,32 @@ function hasPointlessChange(
   );
 }
 
-function removePointless(candidates: Candidate[], shouldMinimizeLifts: boolean): Candidate[] {
+/** `other` has no long wait, and loses less time than the candidate's wait takes. */
+function hasPointlessWait(
+  { longestWaitSeconds, endSeconds }: Candidate,
+  other: Candidate,
+): boolean {
+  return (
+    longestWaitSeconds > MAX_WAIT_SECONDS &&
+    other.longestWaitSeconds <= MAX_WAIT_SECONDS &&
+    other.endSeconds <= endSeconds + longestWaitSeconds
+  );
+}
+
+function removePointlessCandidates(
+  candidates: Candidate[],
+  shouldMinimizeLifts: boolean,
+): Candidate[] {
   const directCandidates = candidates.filter(({ doublesBack }) => !doublesBack);
   const directEndSeconds = Math.min(...directCandidates.map(({ endSeconds }) => endSeconds));
   return candidates
     .filter(
       // Going past a station and back can be the only step-free way to its other platform.
       (candidate) =>
-        directCandidates.includes(candidate) ||
+        !candidate.doublesBack ||
         candidate.endSeconds <= directEndSeconds - MIN_DOUBLING_BACK_GAIN_SECONDS,
     )
+    .filter((candidate, _index, all) => !all.some((other) => hasPointlessWait(candidate, other)))
     .filter(
       (candidate, _index, all) =>
         !all.some((other) => hasPointlessChange(candidate, other, shouldMinimizeLifts)),
@@ -96,7 +121,9 @@ function isSameRoute(candidate: Candidate, other: Candidate): boolean {
       const siteIds = candidate.siteIdsByRide[rideIndex]!;
       const otherSiteIds = other.siteIdsByRide[rideIndex]!;
       const hasSameEnds = siteIds[0] === otherSiteIds[0] && siteIds.at(-1) === otherSiteIds.at(-1);
-      const hasSameFare = candidate.farePence === other.farePence;
+      const hasSameFare =
+        candidate.farePence === other.farePence &&
+        candidate.hasOperatorFare === other.hasOperatorFare;
       return lineIndex === other.rides[rideIndex]!.lineIndex || (hasSameEnds && hasSameFare);
     })
   );
@@ -137,7 +164,7 @@ export function selectCandidates(
   maxCount: number,
   shouldMinimizeLifts: boolean,
 ): Candidate[] {
-  const candidates = removePointless(allCandidates, shouldMinimizeLifts).sort(
+  const candidates = removePointlessCandidates(allCandidates, shouldMinimizeLifts).sort(
     (a, b) => a.generalizedCost - b.generalizedCost,
   );
   const getRank = ({ endSeconds, ridePenaltySeconds }: Candidate) =>
@@ -146,8 +173,7 @@ export function selectCandidates(
   if (!fastest) return [];
 
   const listWithin = (allowance: number) => {
-    const maxCost =
-      fastest.generalizedCost + BASE_ALLOWANCE_SECONDS + allowance * getDurationSeconds(fastest);
+    const maxCost = fastest.generalizedCost + getSlackSeconds(fastest, allowance);
     return candidates.filter(({ generalizedCost }) => generalizedCost <= maxCost);
   };
   const chosen = [fastest];
@@ -163,14 +189,16 @@ export function selectCandidates(
     const improvement = findImprovement(criterion, eligible, chosen);
     if (improvement) chosen.push(improvement);
   }
-  for (const candidate of listWithin(OTHER_ROUTE_ALLOWANCE)) {
-    if (
-      chosen.every(
-        (other) =>
-          !isSameRoute(candidate, other) &&
-          getSharedFraction(candidate, other) < MAX_SHARED_FRACTION,
-      )
-    )
+  const isOtherRoute = (candidate: Candidate, maxSharedFraction: number) =>
+    chosen.every(
+      (other) =>
+        !isSameRoute(candidate, other) && getSharedFraction(candidate, other) < maxSharedFraction,
+    );
+  for (const candidate of listWithin(OTHER_ROUTE.allowance)) {
+    if (isOtherRoute(candidate, OTHER_ROUTE.maxSharedFraction)) chosen.push(candidate);
+  }
+  for (const candidate of listWithin(SECOND_ROUTE.allowance)) {
+    if (chosen.length === 1 && isOtherRoute(candidate, SECOND_ROUTE.maxSharedFraction))
       chosen.push(candidate);
   }
   return chosen.slice(0, maxCount);
