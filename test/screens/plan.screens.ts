@@ -34,8 +34,6 @@ async function requireStepFree(app) {
 test.beforeEach(async ({ app, page, transit }) => {
   transit.setNow(NOW);
   await page.clock.setSystemTime(NOW);
-  // A change of viewport can interrupt the sheet's animation between two snap points.
-  await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.openApp('journeys');
 });
 
@@ -44,8 +42,11 @@ test('plan form', async ({ app, page }) => {
 
   await app.pressControl('Leave now');
   await app.pressControl('Arrive by', 'radio');
-  await app.captureScreen('plan-time');
+  await app.pressControl(/^Date/);
+  await page.locator('input[type=date]').fill('2027-06-09');
+  await app.captureWithText('plan-time', 'Wed 9 Jun');
   await app.pressControl('Done');
+  await app.captureWithText('plan-arrive-by', 'Tomorrow');
 
   await app.pressControl('Options');
   await app.pressControl('Step-free to vehicle', 'switch');

@@ -1,5 +1,4 @@
 import { DEFAULT_TRAVEL_OPTIONS, HttpError } from '@alight/core';
-import DateTimePicker from '@react-native-community/datetimepicker';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl } from '../../../../test/support/controls';

@@ -22,7 +22,7 @@ function formatFootnote({
     journeys.some((journey) => journey.farePence) && 'Fares are adult pay as you go.',
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
 }
 
 interface JourneyListProps {
