@@ -3,6 +3,9 @@ import { bundleCode, copyNetwork, getOutputDirectory } from './support/functions
 import { BUILT_IN_PACKED_DIRECTORY } from './support/paths';
 import { runCommand, runScript } from './support/processes';
 
+/** The coverage thresholds need every test, and a worker's heap grows with each app test file. */
+const WHOLE_SUITE_ARGUMENTS = ['--coverage', '--workerIdleMemoryLimit=1500MB'];
+
 runScript(async () => {
   await assertEmulatorsCanStart();
   const outputDirectory = getOutputDirectory('dev');
@@ -16,7 +19,6 @@ runScript(async () => {
 
   // Babel and React allocate mostly short-lived objects, which a larger young generation frees.
   process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
-  // The coverage thresholds hold only for the whole suite.
   const jestArguments = process.argv.slice(2);
-  await runCommand('jest', jestArguments.length > 0 ? jestArguments : ['--coverage']);
+  await runCommand('jest', jestArguments.length > 0 ? jestArguments : WHOLE_SUITE_ARGUMENTS);
 });
