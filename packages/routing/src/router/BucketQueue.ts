@@ -1,8 +1,8 @@
 import { NO_INDEX } from './StopLabels';
 
-/** A bucket of times spans 64 seconds. */
-const TIME_KEY_SHIFT = 6;
-/** About three days of times. A higher key counts as this one. */
+/** A bucket of times spans 32 seconds. */
+const TIME_KEY_SHIFT = 5;
+/** About 36 hours of times. A higher key counts as this one. */
 const MAX_KEY = 4095;
 const NODE_LENGTH = 2;
 const INITIAL_NODE_COUNT = 512;

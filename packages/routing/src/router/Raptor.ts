@@ -15,6 +15,10 @@ export class Raptor {
   private readonly buffers: SearchBuffers;
   private readonly perimeterBuffers: SearchBuffers;
   private readonly lowerBoundSearch: LowerBoundSearch;
+  // Never read. If a garbage collection frees the last instance of a class, V8 discards the code
+  // optimised for it, and the next searches are ten times slower.
+  private latestSearch?: Search;
+  private latestPerimeter?: PerimeterSearch;
 
   constructor(readonly timetable: Timetable) {
     this.buffers = new SearchBuffers(timetable);
@@ -64,6 +68,8 @@ export class Raptor {
       }
       perimeter.extendSearch(BATCH_BOARDING_COUNT);
     }
+    this.latestSearch = search;
+    this.latestPerimeter = perimeter ?? this.latestPerimeter;
     return search.paths.at(-1);
   }
 

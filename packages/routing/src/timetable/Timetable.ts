@@ -171,14 +171,15 @@ export class Timetable {
   ): number {
     const firstTrip = this.getFirstTrip(patternIndex, weekdayIndex);
     const endTrip = this.getEndTrip(patternIndex, weekdayIndex);
-    if (firstTrip === endTrip) return endTrip;
+    const index = this.getPatternDay(patternIndex, weekdayIndex);
+    const firstSeconds = this.data.firstSecondsByPatternDay[index]!;
+    const lastSeconds = this.data.lastSecondsByPatternDay[index]!;
+    if (minSeconds <= firstSeconds) return firstTrip;
+    if (minSeconds > lastSeconds) return endTrip;
 
     // Each trip that is read is a cache miss. Headways are fairly even, so interpolation reads
     // fewer than a binary search.
-    const index = this.getPatternDay(patternIndex, weekdayIndex);
-    const firstSeconds = this.data.firstSecondsByPatternDay[index]!;
-    const spanSeconds = this.data.lastSecondsByPatternDay[index]! - firstSeconds + 1;
-    const fraction = Math.min(Math.max(minSeconds - firstSeconds, 0) / spanSeconds, 1);
+    const fraction = (minSeconds - firstSeconds) / (lastSeconds - firstSeconds);
     let trip = firstTrip + Math.floor(fraction * (endTrip - firstTrip));
     while (trip > firstTrip && this.getTripSeconds(trip - 1, position, event) >= minSeconds) trip--;
     while (trip < endTrip && this.getTripSeconds(trip, position, event) < minSeconds) trip++;
