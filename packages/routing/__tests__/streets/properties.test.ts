@@ -181,3 +181,18 @@ test("a walk's steps add up to its distance", () => {
     RUN_OPTIONS,
   );
 });
+
+test("a cycle path's estimated cost is a lower bound", () => {
+  fc.assert(
+    fc.property(waysArbitrary, pairsArbitrary, (ways, pairs) => {
+      const { cycleRouter } = buildStreets(ways);
+
+      for (const [from, to] of snapPairs(cycleRouter, pairs)) {
+        expect(cycleRouter.estimateCost(from, to, 'balanced')).toBeLessThanOrEqual(
+          cycleRouter.findPath(from, to, 'balanced').cost,
+        );
+      }
+    }),
+    RUN_OPTIONS,
+  );
+});

@@ -87,6 +87,15 @@ export class CycleRouter {
     };
   }
 
+  /** A lower bound on the cost of `findPath`, from the landmarks alone. */
+  estimateCost(from: SnappedPoint, to: SnappedPoint, profile: CycleProfile): number {
+    const { originLinks, estimateCost, singleEdgePath } = this.prepareSearch(from, to, profile);
+    return Math.min(
+      singleEdgePath?.cost ?? Infinity,
+      ...originLinks.map(({ cost, nodeIndex }) => cost + estimateCost(nodeIndex)),
+    );
+  }
+
   /** Finds the cheapest path that costs less than `maxCost`. */
   findPath(
     from: SnappedPoint,
@@ -95,19 +104,37 @@ export class CycleRouter {
     maxCost = Infinity,
   ): GraphPath | undefined {
     if (to.snaps.length === 0) return undefined;
-    const { graph } = this;
-    const profileData = this.data.profiles[profile];
-    const { landmarkCosts, turnCost } = profileData;
-    const costModel = this.getCostModel(profile);
-    const singleEdgePath = findSingleEdgePath(graph, from.snaps, to.snaps, costModel, maxCost);
-    const destinationLinks = indexDestinationLinks(graph, to.snaps, costModel);
+    const { originLinks, destinationLinks, estimateCost, singleEdgePath } = this.prepareSearch(
+      from,
+      to,
+      profile,
+      maxCost,
+    );
     const searchedPath = this.search.findPath(
-      listOriginLinks(graph, from.snaps, costModel),
+      originLinks,
       destinationLinks,
-      profileData,
-      createLandmarkHeuristic(landmarkCosts, turnCost, destinationLinks.values()),
+      this.getWeights(profile),
+      estimateCost,
       singleEdgePath?.cost ?? maxCost,
     );
     return searchedPath ?? singleEdgePath;
+  }
+
+  private prepareSearch(
+    from: SnappedPoint,
+    to: SnappedPoint,
+    profile: CycleProfile,
+    maxCost = Infinity,
+  ) {
+    const { graph } = this;
+    const { landmarkCosts, turnCost } = this.data.profiles[profile];
+    const costModel = this.getCostModel(profile);
+    const destinationLinks = indexDestinationLinks(graph, to.snaps, costModel);
+    return {
+      originLinks: listOriginLinks(graph, from.snaps, costModel),
+      destinationLinks,
+      estimateCost: createLandmarkHeuristic(landmarkCosts, turnCost, destinationLinks.values()),
+      singleEdgePath: findSingleEdgePath(graph, from.snaps, to.snaps, costModel, maxCost),
+    };
   }
 }

@@ -30,12 +30,15 @@ export function buildArcBearings(graph: StreetGraph): Uint8Array {
  */
 export class CycleSearch {
   private readonly frontier: Frontier;
+  /** The cheapest arrival at each node in the current search. */
+  private readonly nodeCosts: Float64Array;
 
   constructor(
     private readonly graph: StreetGraph,
     private readonly arcBearings: Uint8Array,
   ) {
     this.frontier = new Frontier(graph.arcCount);
+    this.nodeCosts = new Float64Array(graph.nodeCount);
   }
 
   isTurn(fromArc: number, toArc: number): boolean {
@@ -44,24 +47,19 @@ export class CycleSearch {
     return Math.abs(angle - HALF_CIRCLE_UNITS) >= MIN_TURN_UNITS;
   }
 
-  /** Dijkstra's algorithm: the cost from `originNode` to every node. */
-  measureNodeCosts(originNode: number, weights: CycleWeights): Float32Array {
-    const { graph, frontier } = this;
+  /** Dijkstra's algorithm: the cost from `originNode` to every node, valid until the next search. */
+  measureNodeCosts(originNode: number, weights: CycleWeights): Float64Array {
     const estimateZero = () => 0;
-    const nodeCosts = new Float32Array(graph.nodeCount).fill(Infinity);
-    nodeCosts[originNode] = 0;
-    frontier.clearLabels();
-    for (const firstArc of graph.listOutgoingArcs(originNode)) {
-      frontier.pushState(firstArc, weights.arcCosts[firstArc]!, NO_PARENT, 0);
+    this.clearLabels();
+    this.nodeCosts[originNode] = 0;
+    for (const firstArc of this.graph.listOutgoingArcs(originNode)) {
+      this.pushArc(firstArc, weights.arcCosts[firstArc]!, NO_PARENT, estimateZero);
     }
-
     let arcIndex: number | undefined;
-    while ((arcIndex = frontier.popState(Infinity)) !== undefined) {
-      const nodeIndex = graph.getHeadNode(arcIndex);
-      nodeCosts[nodeIndex] = Math.min(nodeCosts[nodeIndex]!, frontier.getCost(arcIndex));
+    while ((arcIndex = this.frontier.popState(Infinity)) !== undefined) {
       this.relaxArcs(arcIndex, weights, estimateZero);
     }
-    return nodeCosts;
+    return this.nodeCosts;
   }
 
   /** A*. `originLinks` must have distinct arcs. */
@@ -73,9 +71,9 @@ export class CycleSearch {
     maxCost: number,
   ): GraphPath | undefined {
     const { graph, frontier } = this;
-    frontier.clearLabels();
+    this.clearLabels();
     for (const link of originLinks) {
-      frontier.pushState(link.arcIndex, link.cost, NO_PARENT, estimateCost(link.nodeIndex));
+      this.pushArc(link.arcIndex, link.cost, NO_PARENT, estimateCost);
     }
 
     let bestCost = maxCost;
@@ -96,8 +94,13 @@ export class CycleSearch {
     return { cost: bestCost, start: startLink.snap, end: best.link.snap, arcIndexes };
   }
 
+  private clearLabels(): void {
+    this.frontier.clearLabels();
+    this.nodeCosts.fill(Infinity);
+  }
+
   private relaxArcs(fromArc: number, weights: CycleWeights, estimateCost: CycleHeuristic): void {
-    const { graph, frontier } = this;
+    const { graph, frontier, nodeCosts } = this;
     const { nodeOffsets, outgoingArcs } = graph.data;
     const nodeIndex = graph.getHeadNode(fromArc);
     const nodeCost = frontier.getCost(fromArc);
@@ -106,10 +109,23 @@ export class CycleSearch {
       if (toArc === graph.getReverseArc(fromArc)) continue;
       const turnCost = this.isTurn(fromArc, toArc) ? weights.turnCost : 0;
       const cost = nodeCost + turnCost + weights.arcCosts[toArc]!;
-      if (cost < frontier.getCost(toArc)) {
-        frontier.pushState(toArc, cost, fromArc, estimateCost(graph.getHeadNode(toArc)));
+      // The arc of arrival saves at most one turn, so a label that costs more is dominated.
+      const maxCost = nodeCosts[graph.getHeadNode(toArc)]! + weights.turnCost;
+      if (cost < maxCost && cost < frontier.getCost(toArc)) {
+        this.pushArc(toArc, cost, fromArc, estimateCost);
       }
     }
+  }
+
+  private pushArc(
+    arcIndex: number,
+    cost: number,
+    parentArc: number,
+    estimateCost: CycleHeuristic,
+  ): void {
+    const headNode = this.graph.getHeadNode(arcIndex);
+    this.nodeCosts[headNode] = Math.min(this.nodeCosts[headNode]!, cost);
+    this.frontier.pushState(arcIndex, cost, parentArc, estimateCost(headNode));
   }
 
   private traceArcs(lastArc: number): number[] {

@@ -13,17 +13,21 @@ export class Frontier {
   /** Lowering a cost queues the state again; this flag lets `popState` skip the older entry. */
   private readonly queuedFlags: Uint8Array;
   private readonly queue = new FlatQueue<number>();
-  private readonly reachedStates: number[] = [];
+  private readonly reachedStates: Uint32Array;
+  private reachedCount = 0;
 
   constructor(stateCount: number) {
     this.costs = new Float64Array(stateCount).fill(Infinity);
     this.parents = new Int32Array(stateCount);
     this.queuedFlags = new Uint8Array(stateCount);
+    this.reachedStates = new Uint32Array(stateCount);
   }
 
   clearLabels(): void {
-    for (const state of this.reachedStates) this.costs[state] = Infinity;
-    this.reachedStates.length = 0;
+    for (let index = 0; index < this.reachedCount; index++) {
+      this.costs[this.reachedStates[index]!] = Infinity;
+    }
+    this.reachedCount = 0;
     this.queue.clear();
   }
 
@@ -37,7 +41,7 @@ export class Frontier {
 
   /** `cost` must be below `getCost(state)`. `remainingCost` is a lower bound to the target. */
   pushState(state: number, cost: number, parent: number, remainingCost: number): void {
-    if (this.costs[state] === Infinity) this.reachedStates.push(state);
+    if (this.costs[state] === Infinity) this.reachedStates[this.reachedCount++] = state;
     this.costs[state] = cost;
     this.parents[state] = parent;
     this.queuedFlags[state] = 1;

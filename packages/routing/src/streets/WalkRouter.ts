@@ -39,7 +39,7 @@ export function buildWalkRouterData(ways: Ways, river: River): WalkRouterData {
   const stepEdges = new Uint8Array(graph.edgeCount).map((_, edgeIndex) =>
     Number(hasSteps(graph, river, graph.getForwardArc(edgeIndex))),
   );
-  // Every walk snaps to the step-free component, so that no location is stranded behind steps.
+  // Every walk snaps to the step-free component, so that a step-free path always exists.
   const snappableEdges = markSnappableEdges(
     graph,
     (arcIndex) => !stepEdges[graph.getEdge(arcIndex)],

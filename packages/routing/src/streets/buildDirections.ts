@@ -1,10 +1,10 @@
 import { formatInstruction, type DirectionStep, type Maneuver, type WayKind } from '@alight/core';
 
 import { getInitialBearingDegrees, getTurnDegrees, unprojectToLatLon } from './geometry';
-import { sumSectionMeters, type PathSection } from './pathSections';
+import { listSectionPoints, sumSectionMeters, type PathSection } from './pathSections';
 import { isMainRoad, isTrafficFree } from './Ways';
 
-export type StreetMode = 'walking' | 'cycle';
+type StreetMode = 'walking' | 'cycle';
 
 /** A shorter run, such as a road crossing, gets no step of its own. */
 const MIN_STEP_METERS = 25;
@@ -67,7 +67,7 @@ function groupRuns(sections: PathSection[], mode: StreetMode): Run[] {
 function createRun(section: PathSection, mode: StreetMode): Run {
   const wayKind = getWayKind(section, mode);
   const sections = [section];
-  const isPushed = isDismounted(section, mode);
+  const isPushed = requiresDismount(section, mode);
   if (wayKind === 'steps') return { key: wayKind, isAlwaysAnnounced: true, sections };
   if (wayKind === 'footTunnel') return { key: wayKind, isAlwaysAnnounced: isPushed, sections };
   return {
@@ -99,12 +99,12 @@ function getLongestRun(runs: Run[]): Run {
 const BEARING_SECTION_COUNT = 3;
 
 function getStartBearingDegrees({ sections }: Run): number {
-  const points = sections.slice(0, BEARING_SECTION_COUNT).flatMap((section) => section.points);
+  const points = listSectionPoints(sections.slice(0, BEARING_SECTION_COUNT));
   return getInitialBearingDegrees(points);
 }
 
 function measureTurnDegrees({ sections }: Run, nextRun: Run): number {
-  const points = sections.slice(-BEARING_SECTION_COUNT).flatMap((section) => section.points);
+  const points = listSectionPoints(sections.slice(-BEARING_SECTION_COUNT));
   const endBearingDegrees = (getInitialBearingDegrees(points.reverse()) + 180) % 360;
   return getTurnDegrees(endBearingDegrees, getStartBearingDegrees(nextRun));
 }
@@ -118,22 +118,20 @@ function createStep(
   const longestSection = run.sections.reduce((longest, section) =>
     section.distanceMeters > longest.distanceMeters ? section : longest,
   );
-  const description = {
+  const streetName = longestSection.name || null;
+  const wayKind = getWayKind(longestSection, mode);
+  const isDismounted = requiresDismount(longestSection, mode);
+  const bearingDegrees = getStartBearingDegrees(run);
+  const instruction = formatInstruction({
     maneuver,
-    streetName: longestSection.name || null,
-    wayKind: getWayKind(longestSection, mode),
-    isDismounted: isDismounted(longestSection, mode),
-  };
-  return {
-    ...description,
-    instruction: formatInstruction({
-      ...description,
-      previousStreetName,
-      bearingDegrees: getStartBearingDegrees(run),
-    }),
-    distanceMeters: 0,
-    start: unprojectToLatLon(run.sections[0]!.points[0]!),
-  };
+    streetName,
+    wayKind,
+    isDismounted,
+    previousStreetName,
+    bearingDegrees,
+  });
+  const start = unprojectToLatLon(run.sections[0]!.points[0]!);
+  return { maneuver, streetName, wayKind, isDismounted, instruction, distanceMeters: 0, start };
 }
 
 function getManeuver(turnDegrees: number): Maneuver {
@@ -146,7 +144,7 @@ function getManeuver(turnDegrees: number): Maneuver {
   return 'straight';
 }
 
-function isDismounted({ attributes }: PathSection, mode: StreetMode): boolean {
+function requiresDismount({ attributes }: PathSection, mode: StreetMode): boolean {
   return mode === 'cycle' && attributes?.cycleAccess === 'push';
 }
 
@@ -154,7 +152,7 @@ function getWayKind(section: PathSection, mode: StreetMode): WayKind {
   const { attributes } = section;
   if (!attributes) return 'unmapped';
   // For a cyclist, a foot tunnel's stairs and lifts are part of the tunnel.
-  if (attributes.isTunnel && isDismounted(section, mode)) return 'footTunnel';
+  if (attributes.isTunnel && requiresDismount(section, mode)) return 'footTunnel';
   if (attributes.wayClass === 'steps') return 'steps';
   if (attributes.isTunnel && mode === 'walking' && isTrafficFree(attributes)) return 'footTunnel';
   if (attributes.wayClass === 'cycleway' && mode === 'cycle') return 'cycleTrack';

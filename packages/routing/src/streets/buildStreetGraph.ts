@@ -1,3 +1,4 @@
+import { groupIndexesByKey } from '../timetable/rangeOffsets';
 import { getPositionKey, measureLength, unprojectToLatLon } from './geometry';
 import { StreetGraph } from './StreetGraph';
 import type { WayAttributes, Ways } from './Ways';
@@ -39,8 +40,11 @@ export function buildStreetGraph(
     wayEdgeOffsets[wayIndex + 1] = edgeWays.length;
   });
 
+  const incomingArcs = groupIndexesByKey(arcHeadNodes, nodeIndexesByKey.size);
   const data = {
-    ...buildAdjacency(arcHeadNodes, nodeIndexesByKey.size),
+    nodeOffsets: incomingArcs.offsets,
+    // The reverse of an arc that enters a node leaves it.
+    outgoingArcs: incomingArcs.indexes.map((arcIndex) => arcIndex ^ 1),
     arcHeadNodes: Uint32Array.from(arcHeadNodes),
     arcHeadPoints: Uint32Array.from(arcHeadPoints),
     edgeWays: Uint32Array.from(edgeWays),
@@ -62,18 +66,4 @@ export function indexNodes(keysByWay: number[][]): Map<number, number> {
     });
   }
   return nodeIndexesByKey;
-}
-
-/** A counting sort of the arcs by tail node. An arc's tail is the head of its reverse. */
-function buildAdjacency(arcHeadNodes: number[], nodeCount: number) {
-  const nodeOffsets = new Uint32Array(nodeCount + 1);
-  for (const nodeIndex of arcHeadNodes) nodeOffsets[nodeIndex + 1]!++;
-  for (let index = 1; index <= nodeCount; index++) nodeOffsets[index]! += nodeOffsets[index - 1]!;
-
-  const outgoingArcs = new Uint32Array(arcHeadNodes.length);
-  const nextOffsets = nodeOffsets.slice();
-  arcHeadNodes.forEach((nodeIndex, arcIndex) => {
-    outgoingArcs[nextOffsets[nodeIndex]!++] = arcIndex ^ 1;
-  });
-  return { nodeOffsets, outgoingArcs };
 }

@@ -27,6 +27,18 @@ export interface CyclePath {
   steps: DirectionStep[];
 }
 
+/** A lower bound on the cost of `findCyclePath`. It runs no search. */
+export function estimateCycleCost(
+  { cycleRouter }: StreetNetwork,
+  origin: Coordinates,
+  destination: Coordinates,
+  profile: CycleProfile,
+): number {
+  const from = cycleRouter.snapPoint(projectCoordinates(origin));
+  const to = cycleRouter.snapPoint(projectCoordinates(destination));
+  return cycleRouter.estimateCost(from, to, profile);
+}
+
 /** Returns `undefined` if an end is too far from the graph, or no path costs less than `maxCost`. */
 export function findCyclePath(
   { cycleRouter }: StreetNetwork,

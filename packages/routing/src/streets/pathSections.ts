@@ -52,12 +52,18 @@ export function sumSectionMeters(sections: PathSection[]): number {
   return sections.reduce((total, { distanceMeters }) => total + distanceMeters, 0);
 }
 
+/** A loop, because `flatMap` is several times slower and this runs for each edge of a route. */
+export function listSectionPoints(sections: PathSection[]): ProjectedPoint[] {
+  const points: ProjectedPoint[] = [];
+  for (const section of sections) {
+    for (const point of section.points) points.push(point);
+  }
+  return points;
+}
+
 /** Joins the sections' points, without repeats. */
 export function joinSectionPoints(sections: PathSection[]): LatLon[] {
-  const path: LatLon[] = [];
-  for (const { points } of sections) {
-    for (const point of points) path.push(unprojectToLatLon(point));
-  }
+  const path = listSectionPoints(sections).map(unprojectToLatLon);
   return path.filter(
     (position, index) =>
       index === 0 || getPositionKey(position) !== getPositionKey(path[index - 1]!),

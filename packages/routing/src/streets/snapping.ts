@@ -7,7 +7,7 @@ import type { StreetGraph } from './StreetGraph';
 
 /** The distance along streets for each metre of a straight line that stands in for them. */
 export const DETOUR_FACTOR = 1.3;
-export const MAX_STRAIGHT_LINE_METERS = 1500;
+const MAX_STRAIGHT_LINE_METERS = 1500;
 /** Wide enough to reach both pavements of a street. */
 const RADIUS_MARGIN_METERS = 15;
 const MAX_SNAP_COUNT = 32;

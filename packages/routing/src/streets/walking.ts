@@ -1,4 +1,4 @@
-import { type Coordinates, type DirectionStep, type LatLon } from '@alight/core';
+import type { Coordinates, DirectionStep, LatLon } from '@alight/core';
 
 import { buildDirections } from './buildDirections';
 import {

@@ -10,7 +10,7 @@ import {
 } from '@alight/core';
 import type { CyclePath } from '@alight/routing';
 
-export type CycleEndpoint = Pick<Location, 'id' | 'name' | 'lat' | 'lon'>;
+type CycleEndpoint = Pick<Location, 'id' | 'name' | 'lat' | 'lon'>;
 
 export interface CycleQuery {
   from: CycleEndpoint;

@@ -1,4 +1,4 @@
-import type { CycleRoute } from '@alight/core';
+import type { CycleRoute, LatLon } from '@alight/core';
 import { getPositionKey, measureDistance, projectLatLon } from '@alight/routing';
 
 /** A route that shares more of its length with another one is no real alternative. */
@@ -20,16 +20,21 @@ function isAlternative(route: CycleRoute, other: CycleRoute): boolean {
 }
 
 function measureSharedFraction(route: CycleRoute, other: CycleRoute): number {
-  const otherKeys = new Set(other.legs.flatMap(({ path }) => path.map(getPositionKey)));
-  const positions = route.legs.flatMap(({ path }) => path);
+  const otherKeys = new Set<number>();
+  for (const { path } of other.legs) {
+    for (const position of path) otherKeys.add(getPositionKey(position));
+  }
+  const isShared = (position: LatLon) => otherKeys.has(getPositionKey(position));
+
   let sharedMeters = 0;
   let totalMeters = 0;
-  positions.slice(1).forEach((end, index) => {
-    const start = positions[index]!;
-    const segmentMeters = measureDistance(projectLatLon(start), projectLatLon(end));
-    totalMeters += segmentMeters;
-    if (otherKeys.has(getPositionKey(start)) && otherKeys.has(getPositionKey(end)))
-      sharedMeters += segmentMeters;
-  });
+  for (const { path } of route.legs) {
+    path.slice(1).forEach((end, index) => {
+      const start = path[index]!;
+      const segmentMeters = measureDistance(projectLatLon(start), projectLatLon(end));
+      totalMeters += segmentMeters;
+      if (isShared(start) && isShared(end)) sharedMeters += segmentMeters;
+    });
+  }
   return totalMeters === 0 ? 1 : sharedMeters / totalMeters;
 }

@@ -9,6 +9,7 @@ import {
 } from '@alight/core';
 import {
   convertSecondsToCycleCost,
+  estimateCycleCost,
   findCyclePath,
   type Stop,
   type Timetable,
@@ -38,7 +39,7 @@ export function findShuttleCandidate(
   // No metre costs less than 1, so straight lines bound the cost of each part from below.
   if (!crossing || crossing.straightMeters >= maxCost) return undefined;
   const { boardStop, alightStop } = crossing;
-  const firstMaxCost = maxCost - getDistanceMeters(alightStop, to);
+  const firstMaxCost = maxCost - estimateCycleCost(streets, alightStop, to, profile);
   const firstPath = findCyclePath(streets, from, boardStop, profile, firstMaxCost);
   const lastPath =
     firstPath && findCyclePath(streets, alightStop, to, profile, maxCost - firstPath.cost);

@@ -52,16 +52,15 @@ function convertBox({ minX, minY, maxX, maxY }: Box): ClipBox {
 
 /** Whole metres, each relative to the point before. */
 function formatSubpath(positions: Position[]): string {
-  let subpath = 'M';
+  const offsets: number[] = [];
   let previousX = 0;
   let previousY = 0;
-  for (let index = 0; index < positions.length; index++) {
-    const x = Math.round(positions[index]![0]);
-    const y = Math.round(positions[index]![1]);
-    if (index > 0) subpath += index === 1 ? 'l' : ' ';
-    subpath += `${x - previousX} ${y - previousY}`;
+  for (const position of positions) {
+    const x = Math.round(position[0]);
+    const y = Math.round(position[1]);
+    offsets.push(x - previousX, y - previousY);
     previousX = x;
     previousY = y;
   }
-  return subpath;
+  return `M${offsets[0]} ${offsets[1]}l${offsets.slice(2).join(' ')}`;
 }
