@@ -12,7 +12,7 @@ const FIRST_WORD_POINTS = 10;
 /** The share of its similarity points that a keyword earns. */
 const KEYWORD_WEIGHT = 0.7;
 
-export interface NameMatch {
+interface NameMatch {
   entryIndex: number;
   /** Comparable between indexes. */
   score: number;

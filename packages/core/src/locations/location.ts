@@ -5,7 +5,7 @@ import { coordinatesSchema, type Coordinates } from '../geo';
 export const MAX_QUERY_LENGTH = 100;
 export const MAX_SEARCH_RESULT_COUNT = 20;
 
-export const locationTypeSchema = z.enum([
+const locationTypeSchema = z.enum([
   'station',
   'stop',
   'place',

@@ -2,6 +2,7 @@ import { createNamedLocation, NameIndex, type Location } from '@alight/core';
 
 import { getPointCoordinates, type PlacesData } from './placesData';
 import { searchPostcodes } from './searchPostcodes';
+import { getText } from './textColumn';
 
 type PlaceMatch = { score: number } & ({ location: Location } | { siteId: string });
 
@@ -17,7 +18,7 @@ export class Places {
   listMatches(query: string, limit: number): PlaceMatch[] {
     const { gazetteer, busStopIds } = this.data;
     return this.nameIndex.listMatches(query, limit).map(({ entryIndex, score }) => {
-      const busStopIndex = entryIndex - gazetteer.names.length;
+      const busStopIndex = entryIndex - gazetteer.count;
       return busStopIndex >= 0
         ? { score, siteId: busStopIds[busStopIndex]! }
         : { score, location: this.getLocation(entryIndex) };
@@ -32,7 +33,7 @@ export class Places {
     const { gazetteer } = this.data;
     return createNamedLocation({
       type: entryIndex < gazetteer.placeCount ? 'place' : 'street',
-      name: gazetteer.names[entryIndex]!,
+      name: getText(gazetteer.names, entryIndex),
       description: gazetteer.descriptions[gazetteer.descriptionIndexes[entryIndex]!]!,
       ...getPointCoordinates(gazetteer, entryIndex),
     });

@@ -1,8 +1,11 @@
 import type { Coordinates, NameIndexData } from '@alight/core';
 
+import { buildTextColumn, type TextColumn } from './textColumn';
+
 /** Parallel columns, by entry index. */
 export interface NamedPoints {
-  names: string[];
+  count: number;
+  names: TextColumn;
   lats: Float32Array;
   lons: Float32Array;
 }
@@ -27,7 +30,8 @@ export interface PlacesData {
 
 export function buildNamedPoints(rows: (Coordinates & { name: string })[]): NamedPoints {
   return {
-    names: rows.map(({ name }) => name),
+    count: rows.length,
+    names: buildTextColumn(rows.map(({ name }) => name)),
     lats: Float32Array.from(rows, ({ lat }) => lat),
     lons: Float32Array.from(rows, ({ lon }) => lon),
   };

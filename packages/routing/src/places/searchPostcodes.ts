@@ -1,6 +1,7 @@
 import { createNamedLocation, type Location } from '@alight/core';
 
 import { getPointCoordinates, type NamedPoints } from './placesData';
+import { getText } from './textColumn';
 
 /** Anywhere in the text, so that a pasted address is found by its postcode. */
 const UNIT_PATTERN = /\b([A-Z]{1,2}\d[A-Z\d]?) ?(\d)([A-Z]{2})\b/;
@@ -29,29 +30,37 @@ function findUnit(
   unitLetters: string,
 ): Location | undefined {
   const name = sector + unitLetters;
-  const sectorIndex = postcodes.names.indexOf(sector);
-  if (sectorIndex === -1) return undefined;
-  const unitIndex = postcodes.names.indexOf(name, sectorIndex);
-  if (unitIndex !== -1) return getPostcode(postcodes, unitIndex);
-  return createNamedLocation({
-    type: 'postcode',
-    name,
-    description: `Approximate: the centre of ${sector}`,
-    ...getPointCoordinates(postcodes, sectorIndex),
-  });
+  const [unitLocation] = listByPrefix(postcodes, name, 1);
+  if (unitLocation) return unitLocation;
+  const [sectorLocation] = listByPrefix(postcodes, sector, 1);
+  if (!sectorLocation) return undefined;
+  const { lat, lon } = sectorLocation;
+  const description = `Approximate: the centre of ${sector}`;
+  return createNamedLocation({ type: 'postcode', name, description, lat, lon });
 }
 
 function listByPrefix(postcodes: NamedPoints, prefix: string, limit: number): Location[] {
-  const firstIndex = postcodes.names.findIndex((name) => name >= prefix);
-  return postcodes.names
-    .slice(firstIndex, firstIndex + limit)
-    .flatMap((name, offset) =>
-      name.startsWith(prefix) ? getPostcode(postcodes, firstIndex + offset) : [],
-    );
+  const firstIndex = countNamesBefore(postcodes, prefix);
+  const length = Math.min(limit, postcodes.count - firstIndex);
+  return Array.from({ length }, (_, offset) => getPostcode(postcodes, firstIndex + offset)).filter(
+    ({ name }) => name.startsWith(prefix),
+  );
+}
+
+/** A binary search. */
+function countNamesBefore({ names, count }: NamedPoints, text: string): number {
+  let low = 0;
+  let high = count;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (getText(names, middle) < text) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
 function getPostcode(postcodes: NamedPoints, index: number): Location {
-  const name = postcodes.names[index]!;
+  const name = getText(postcodes.names, index);
   return createNamedLocation({
     type: 'postcode',
     name,
