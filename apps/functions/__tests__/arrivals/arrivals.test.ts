@@ -1,5 +1,5 @@
 import { EDGWARE_ROAD, OXFORD_CIRCUS } from '../live-feed/feedFixtures';
-import { requestTransit } from '../live-feed/requestTransit';
+import { requestTransit } from '../requestTransit';
 
 const KENNINGTON = '940GZZLUKNG';
 const PIMLICO = '940GZZLUPCO';
@@ -131,6 +131,17 @@ test('a closed station has no arrivals', async () => {
   expect(
     (await fetchBoard(PIMLICO, { scenario: { closedStationIds: [PIMLICO] } })).arrivals,
   ).toEqual([]);
+});
+
+test.each([
+  ['live', 0],
+  ['scheduled', 600],
+])('%s trains are omitted in a direction that does not call', async (_kind, dataAgeSeconds) => {
+  const notices = [{ stationId: PIMLICO, text: 'Southbound trains will not call at Pimlico.' }];
+
+  const { arrivals } = await fetchBoard(PIMLICO, { scenario: { notices, dataAgeSeconds } });
+
+  expect(listValues(arrivals, 'platform')).toEqual([expect.stringContaining('Northbound')]);
 });
 
 test('a bus stop lists its night routes by day', async () => {

@@ -1,16 +1,9 @@
-import request from 'supertest';
-
-import { getTestNetwork, startTransitServer } from '../../../../test/support/transitServer';
+import { getTestNetwork } from '../../../../test/support/transitServer';
 import { getLocation } from '../../src/transit/locations/getLocation';
-
-let server;
-beforeAll(async () => {
-  server = await startTransitServer();
-});
-afterAll(() => server.stopServer());
+import { requestTransit } from '../requestTransit';
 
 function requestLocations(parameters) {
-  return request(server.baseUrl).get('/serveTransit/locations').query(parameters);
+  return requestTransit('/locations').query(parameters);
 }
 
 async function listLocations(parameters) {

@@ -1,12 +1,9 @@
 import layout from '../../../../data/layout.json';
 import { getTestNetwork } from '../../../../test/support/transitServer';
+import { getStation } from '../getStation';
 
 const { stations, timetable } = getTestNetwork();
 const stepFree = stations.getAccess('stepFree');
-
-function getStation(name) {
-  return stations.listStations().find((station) => station.name === name);
-}
 
 function getStopId(stationName, lineId, direction = '') {
   return getStation(stationName).platforms.find(

@@ -1,5 +1,5 @@
 import { buildDisruptions } from '../../src/live-feed/disruptions';
-import { requestTransit } from '../live-feed/requestTransit';
+import { requestTransit } from '../requestTransit';
 
 async function fetchStatus(scenario) {
   return (await requestTransit('/status', { scenario }).expect(200)).body;

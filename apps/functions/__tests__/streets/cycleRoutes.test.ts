@@ -2,7 +2,7 @@ import { cycleRoutesResponseSchema } from '@alight/core';
 import request from 'supertest';
 
 import { startTransitServer } from '../../../../test/support/transitServer';
-import { getStation } from './getStation';
+import { getStation } from '../getStation';
 
 const TUESDAY_MORNING = '2027-06-08T09:00:00+01:00';
 

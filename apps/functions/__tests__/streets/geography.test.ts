@@ -2,10 +2,9 @@ import { gzipSync } from 'node:zlib';
 
 import { geographySchema, projectCoordinates } from '@alight/core';
 import { buildPolylinesData, Polylines } from '@alight/routing';
-import request from 'supertest';
 
-import { startTransitServer } from '../../../../test/support/transitServer';
 import { formatLines, formatRings } from '../../src/transit/geography/formatLayer';
+import { requestTransit } from '../requestTransit';
 
 const WESTMINSTER = {
   minLat: 51.495,
@@ -15,14 +14,8 @@ const WESTMINSTER = {
   metersPerPixel: 4,
 };
 
-let server;
-beforeAll(async () => {
-  server = await startTransitServer();
-});
-afterAll(() => server.stopServer());
-
 function requestGeography(view) {
-  return request(server.baseUrl).get('/serveTransit/geography').query(view);
+  return requestTransit('/geography').query(view);
 }
 
 async function getGeography(view) {

@@ -2,7 +2,7 @@ import { projectCoordinates } from '@alight/core';
 import { findWalk, listNearbySites } from '@alight/routing';
 
 import { getTestNetwork } from '../../../../test/support/transitServer';
-import { getStation } from './getStation';
+import { getStation } from '../getStation';
 
 const { streets } = getTestNetwork();
 const WALK_OPTIONS = { maxMeters: 1500, isStepFree: false };

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import type { Instant } from '../time';
-import { isPeriodInForce, validityPeriodSchema } from './validityPeriod';
+import { validityPeriodSchema } from './validityPeriod';
 
 export const noticeEffectSchema = z.enum([
   /** No entry, exit or change. */
@@ -31,10 +30,3 @@ export const liftOutageSchema = z.object({
   text: z.string(),
 });
 export type LiftOutage = z.infer<typeof liftOutageSchema>;
-
-export function isStationClosed(notices: StationNotice[], stationId: string, at: Instant): boolean {
-  return notices.some(
-    (notice) =>
-      notice.stationId === stationId && notice.effect === 'closed' && isPeriodInForce(notice, at),
-  );
-}

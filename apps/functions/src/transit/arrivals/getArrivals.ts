@@ -3,7 +3,6 @@ import {
   formatLondonIso,
   getEpochMs,
   isDisrupted,
-  isStationClosed,
   sortLinesWorstFirst,
   updateCountdowns,
   type Arrival,
@@ -13,6 +12,7 @@ import {
 import { NotFoundError } from '../../http';
 import type { LiveDeparture } from '../../live-feed';
 import type { TransitDependencies } from '../TransitDependencies';
+import { createNoticeFilter } from './createNoticeFilter';
 import { listScheduledArrivals } from './listScheduledArrivals';
 
 /** A line with no live departure falls back to the timetable, as at a terminus. */
@@ -30,8 +30,9 @@ export async function getArrivals(
   ]);
   const now = getNow();
 
-  const departures = (snapshot?.data ?? []).filter(
-    ({ expectedAt }) => !isStationClosed(disruptions.stationNotices, stopId, expectedAt),
+  const isCalling = createNoticeFilter(disruptions.stationNotices, stopId);
+  const departures = (snapshot?.data ?? []).filter((departure) =>
+    isCalling(departure, departure.expectedAt),
   );
   const liveArrivals = convertDepartures(
     stopId,

@@ -3,7 +3,6 @@ import {
   formatLondonIso,
   groupItems,
   isRailLine,
-  isStationClosed,
   MS_PER_DAY,
   MS_PER_HOUR,
   type Arrival,
@@ -11,6 +10,7 @@ import {
 import type { Timetable } from '@alight/routing';
 
 import type { Disruptions } from '../../live-feed';
+import { createNoticeFilter } from './createNoticeFilter';
 import { findHeadwayMin, MAX_HEADWAY_MS } from './findHeadwayMin';
 import { listRunningDepartures, type RunningDeparture } from './listRunningDepartures';
 
@@ -45,9 +45,11 @@ export function listScheduledArrivals(
       .filter(
         (departure) => departure.departAtMs <= windowEndMs || firstDepartures.includes(departure),
       )
-      .map(({ departAtMs, ...departure }) => ({
-        ...departure,
+      .map(({ lineId, platform, destination, departAtMs }) => ({
         stopId: siteId,
+        lineId,
+        platform,
+        destination,
         expectedAt: formatLondonIso(departAtMs),
         isLive: false,
         isApproximate: timetable.isApproximate,
@@ -63,13 +65,13 @@ function listNextDepartures(
   siteId: string,
   nowMs: number,
 ): RunningDeparture[] {
-  const siteNotices = stationNotices.filter(({ stationId }) => stationId === siteId);
+  const isCalling = createNoticeFilter(stationNotices, siteId);
   const listInterval = (fromMs: number, durationMs: number) =>
     listRunningDepartures(timetable, statusesByLineId, {
       siteId,
       fromMs,
       toMs: fromMs + durationMs,
-    }).filter(({ departAtMs }) => !isStationClosed(siteNotices, siteId, departAtMs));
+    }).filter((departure) => isCalling(departure, departure.departAtMs));
 
   // An interchange has thousands of departures a day, so a station in service reads fewer hours.
   if (timetable.listSiteLines(siteId).some(({ id }) => isRailLine(id))) {

@@ -1,4 +1,4 @@
-import { getTestNetwork } from '../../../../test/support/transitServer';
+import { getTestNetwork } from '../../../test/support/transitServer';
 
 export function getStation(stationName) {
   return getTestNetwork()

@@ -1,10 +1,10 @@
 import request from 'supertest';
 
-import { FakeLiveFeed } from '../../../../test/fakes/FakeLiveFeed';
-import { getTestNetwork } from '../../../../test/support/transitServer';
-import { CachedFeed } from '../../src/live-feed';
-import { createTransitApp } from '../../src/transit/createTransitApp';
-import { NOW } from './feedFixtures';
+import { FakeLiveFeed } from '../../../test/fakes/FakeLiveFeed';
+import { getTestNetwork } from '../../../test/support/transitServer';
+import { CachedFeed } from '../src/live-feed';
+import { createTransitApp } from '../src/transit/createTransitApp';
+import { NOW } from './live-feed/feedFixtures';
 
 /** Sends one GET with a fixed clock. Without a `scenario`, no feed is configured. */
 export function requestTransit(route, { scenario, now = NOW } = {}) {
