@@ -52,12 +52,19 @@ async function fetchBody(route) {
   return (await request(transitServer).get(route).expect(200)).body;
 }
 
+async function planStepFreeJourney() {
+  const body = { from: 'HUBBRX', to: '940GZZLUGPK', modes: ['tube'], access: ['stepFreePlatform'] };
+  return (await request(transitServer).post('/journeys').send(body).expect(200)).body;
+}
+
 describe.each([
   ['hangs', (response) => response.write('[')],
   ['drops the connection', (response) => response.destroy()],
   ['returns 429', (response) => response.writeHead(429).end()],
   ['returns 503', (response) => response.writeHead(503).end()],
   ['returns HTML', (response) => response.end('<html>')],
+  ['returns truncated JSON', (response) => response.end('[{"id":')],
+  ['returns invalid rows', (response) => response.end('[null,1,{"id":[]}]')],
   ['returns an error object with 200', (response) => response.end('{"httpStatusCode":500}')],
 ])('when the feed %s', (_description, handleRequest) => {
   const startFault = () => feedServer.setHandler('/', handleRequest);
@@ -81,22 +88,17 @@ describe.each([
     expect(arrivals.filter(({ isLive }) => isLive)).toMatchObject([{ secondsAway: 180 }]);
   });
 
-  test('a step-free journey is planned, and says that lift status is unavailable', async () => {
+  test('10 concurrent step-free plans succeed, and say that lift status is unavailable', async () => {
     startFault();
 
-    const { body } = await request(transitServer)
-      .post('/journeys')
-      .send({
-        from: 'HUBBRX',
-        to: '940GZZLUGPK',
-        timeIs: 'depart',
-        modes: ['tube'],
-        access: ['stepFreePlatform'],
-      })
-      .expect(200);
+    const bodies = await Promise.all(Array.from({ length: 10 }, planStepFreeJourney));
 
-    expect(body.journeys.length).toBeGreaterThan(0);
-    expect(body.liftStatusUpdatedAt).toBeNull();
+    expect(bodies).toMatchObject(
+      Array(10).fill({
+        journeys: expect.arrayContaining([expect.anything()]),
+        liftStatusUpdatedAt: null,
+      }),
+    );
   });
 });
 

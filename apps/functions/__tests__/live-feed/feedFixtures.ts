@@ -2,6 +2,8 @@ export const NOW = '2027-01-12T09:00:00Z';
 export const OXFORD_CIRCUS = '940GZZLUOXC';
 export const EDGWARE_ROAD = '940GZZLUERC';
 
+export const ACTON_CENTRAL = '910GACTNCTL';
+export const BUS_STATUS_PATH = '/Line/Mode/bus/Status';
 export const RAIL_STATUS_PATH = '/Status?detail=true';
 export const NOTICES_PATH = '/StopPoint/Mode';
 export const LIFTS_PATH = '/Disruptions/Lifts';
@@ -19,6 +21,18 @@ export function buildPrediction(overrides = {}) {
     destinationNaptanId: '940GZZLUBXN',
     destinationName: 'Brixton Underground Station',
     expectedArrival: '2027-01-12T09:04:00Z',
+    ...overrides,
+  };
+}
+
+export function buildBoardRow(overrides = {}) {
+  return {
+    naptanId: ACTON_CENTRAL,
+    platformName: 'Platform 2',
+    destinationNaptanId: '910GSTFD',
+    scheduledTimeOfDeparture: '2027-01-12T09:05:00Z',
+    estimatedTimeOfDeparture: '2027-01-12T09:07:00Z',
+    departureStatus: 'Delayed',
     ...overrides,
   };
 }

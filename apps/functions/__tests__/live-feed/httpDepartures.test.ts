@@ -1,11 +1,16 @@
 import { startFeedServer } from '../../../../test/support/feedServer';
 import { getTestNetwork } from '../../../../test/support/transitServer';
 import { HttpLiveFeed } from '../../src/live-feed';
-import { buildPrediction, EDGWARE_ROAD, NOW, OXFORD_CIRCUS } from './feedFixtures';
+import {
+  ACTON_CENTRAL,
+  buildBoardRow,
+  buildPrediction,
+  EDGWARE_ROAD,
+  NOW,
+  OXFORD_CIRCUS,
+} from './feedFixtures';
 
 jest.mock('firebase-functions/logger');
-
-const ACTON_CENTRAL = '910GACTNCTL';
 
 let server;
 let feed;
@@ -25,18 +30,7 @@ async function fetchPredictions(...overrides) {
 }
 
 async function fetchBoard(...overrides) {
-  const boardRow = {
-    naptanId: ACTON_CENTRAL,
-    platformName: 'Platform 2',
-    destinationNaptanId: '910GSTFD',
-    scheduledTimeOfDeparture: '2027-01-12T09:05:00Z',
-    estimatedTimeOfDeparture: '2027-01-12T09:07:00Z',
-    departureStatus: 'Delayed',
-  };
-  server.setResponse(
-    '/ArrivalDepartures?lineIds=mildmay',
-    overrides.map((override) => ({ ...boardRow, ...override })),
-  );
+  server.setResponse('/ArrivalDepartures?lineIds=mildmay', overrides.map(buildBoardRow));
   return (await feed.fetchDepartures(ACTON_CENTRAL)).data;
 }
 

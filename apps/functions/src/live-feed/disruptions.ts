@@ -7,6 +7,7 @@ import {
   hasPeriodEnded,
   isPeriodInForce,
   MAX_STATUS_AGE_MS,
+  type Instant,
   type LiftOutage,
   type LineStatus,
   type StationNotice,
@@ -50,9 +51,6 @@ export function buildDisruptions(
   const isLiftStatusAvailable = isRecent(lifts?.updatedAt, now);
   // A notice can report a lift that failed after a stale lift feed was read.
   const currentOutages = isLiftStatusAvailable ? liftOutages : [];
-  const lineEntries = [rail, bus].flatMap((snapshot) =>
-    snapshot && isRecent(snapshot.updatedAt, now) ? [...snapshot.data] : [],
-  );
   const stationNotices = (notices?.data ?? [])
     .filter((notice) => !hasPeriodEnded(notice, now))
     .map((notice): StationNotice =>
@@ -62,12 +60,7 @@ export function buildDisruptions(
     );
 
   return {
-    statusesByLineId: new Map(
-      lineEntries.map(([lineId, statuses]) => [
-        lineId,
-        statuses.map((status) => closeOpenPeriods(status, now)),
-      ]),
-    ),
+    statusesByLineId: mergeLineStatuses([rail, bus], now),
     stationNotices: [...stationNotices, ...listUnidentifiedLiftNotices(liftOutages)],
     liftOutages,
     isStationStatusAvailable: isRecent(notices?.updatedAt, now),
@@ -77,17 +70,38 @@ export function buildDisruptions(
   };
 }
 
-/** A line status without an end lasts until the end of the service date. */
-function closeOpenPeriods(status: LineStatus, now: Date): LineStatus {
-  const getDefaultEnd = ({ startsAt }: ValidityPeriod) => {
-    const serviceDate = getServiceDate(Math.max(now.getTime(), getEpochMs(startsAt ?? now)));
-    return formatLondonIso(getServiceDateEndMs(serviceDate));
+function mergeLineStatuses(
+  snapshots: (FeedSnapshot<StatusesByLineId> | undefined)[],
+  now: Date,
+): StatusesByLineId {
+  const todayEndsAt = formatServiceDateEnd(now);
+  // A line status without an end lasts until the end of the service date.
+  const closePeriod = ({ startsAt, endsAt }: ValidityPeriod): ValidityPeriod => {
+    const isFuture = startsAt !== null && getEpochMs(startsAt) > now.getTime();
+    return {
+      startsAt,
+      endsAt: endsAt ?? (isFuture ? formatServiceDateEnd(startsAt) : todayEndsAt),
+    };
   };
-  const validityPeriods = status.validityPeriods.map((period) => ({
-    ...period,
-    endsAt: period.endsAt ?? getDefaultEnd(period),
-  }));
-  return { ...status, validityPeriods };
+
+  const statusesByLineId = new Map<string, LineStatus[]>();
+  for (const snapshot of snapshots) {
+    if (!snapshot || !isRecent(snapshot.updatedAt, now)) continue;
+    for (const [lineId, statuses] of snapshot.data) {
+      statusesByLineId.set(
+        lineId,
+        statuses.map((status) => ({
+          ...status,
+          validityPeriods: status.validityPeriods.map(closePeriod),
+        })),
+      );
+    }
+  }
+  return statusesByLineId;
+}
+
+function formatServiceDateEnd(instant: Instant): string {
+  return formatLondonIso(getServiceDateEndMs(getServiceDate(instant)));
 }
 
 /** An outage that names no known lift could be on any path, so it excludes its whole station. */

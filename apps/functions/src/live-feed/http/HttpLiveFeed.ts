@@ -30,7 +30,7 @@ const LIMITER_WINDOW_MS = 15 * MS_PER_SECOND;
 /** Any one minute overlaps this many of the limiter's fixed windows. */
 const WINDOWS_PER_MINUTE = MS_PER_MINUTE / LIMITER_WINDOW_MS + 1;
 
-export interface HttpLiveFeedOptions extends FeedClientOptions {
+interface HttpLiveFeedOptions extends FeedClientOptions {
   network: { readonly stations: StationNetwork };
   /** This instance's share of the feed's rate limit. Defaults to the whole limit. */
   requestsPerMinute?: number;

@@ -1,4 +1,4 @@
-import { formatLondonIso, instantSchema } from '@alight/core';
+import { dateTimeSchema, formatLondonIso } from '@alight/core';
 import type { StationNetwork } from '@alight/routing';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
@@ -16,10 +16,8 @@ export const textField = z
   .transform((text) => text.replace(/\s+/g, ' ').trim())
   .catch('');
 
-/** The feed writes an absent date as the year 0001. */
-export const timeField = instantSchema
-  .refine((time) => !time.startsWith('0001'))
-  .transform((time) => formatLondonIso(time));
+/** Accepts only this century. The feed writes an absent date as the year 0001. */
+export const timeField = dateTimeSchema.transform((time) => formatLondonIso(time));
 
 export const optionalTimeField = timeField.nullable().catch(null);
 
