@@ -11,9 +11,9 @@ import type { AccountDependencies } from '../AccountDependencies';
 /** Stores feedback with nothing that identifies its sender. */
 export async function postCycleFeedback(
   { database, getNow }: AccountDependencies,
-  request: CycleFeedbackRequest,
+  { idempotencyKey = randomUUID(), ...fields }: CycleFeedbackRequest,
 ): Promise<CycleFeedbackResponse> {
-  const feedback = { ...request, id: randomUUID(), createdAt: formatLondonIso(getNow()) };
-  await database.cycleFeedback.doc(feedback.id).create(feedback);
+  const feedback = { ...fields, id: idempotencyKey, createdAt: formatLondonIso(getNow()) };
+  await database.cycleFeedback.doc(feedback.id).set(feedback);
   return { feedback };
 }
