@@ -13,7 +13,7 @@ import { hasValue, readLedger, type CardIdentity } from './ledger';
 const DEFAULT_LABELS = { storedValue: 'Travel card', contactless: 'Contactless card' };
 
 /** The documents that adding a card to an account reads and writes. */
-export interface Registration {
+interface Registration {
   userId: string;
   account: AccountDocument;
   ledger: LedgerDocument;

@@ -1,5 +1,6 @@
 import {
   buildLine,
+  describeLineStatus,
   getPlannerEffect,
   getSeverityLabel,
   getSeverityRule,
@@ -88,4 +89,11 @@ test('an expired status is dropped', () => {
     statuses: [],
     plannedStatuses: [],
   });
+});
+
+test.each([
+  [6, 'Severe', 'Severe delays'],
+  [5, 'Part closed', 'Part closed'],
+])('in a sentence, severity %i labelled "%s" reads "%s"', (severity, statusText, expectedText) => {
+  expect(describeLineStatus({ severity, statusText })).toBe(expectedText);
 });

@@ -18,7 +18,7 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const cardTypeSchema = z.enum(['storedValue', 'contactless']);
+const cardTypeSchema = z.enum(['storedValue', 'contactless']);
 export type CardType = z.infer<typeof cardTypeSchema>;
 
 export const cardSchema = z.object({
@@ -36,7 +36,7 @@ export const cardSchema = z.object({
 });
 export type Card = z.infer<typeof cardSchema>;
 
-export const travelcardTermsSchema = z.object({
+const travelcardTermsSchema = z.object({
   zones: travelcardZonesSchema,
   duration: travelcardDurationSchema,
   startDate: dateSchema,

@@ -21,7 +21,7 @@ export const cycleRouteRequestSchema = journeyRequestSchema.pick({
 });
 export type CycleRouteRequest = z.input<typeof cycleRouteRequestSchema>;
 
-export const cycleRouteSchema = journeySchema.extend({
+const cycleRouteSchema = journeySchema.extend({
   profile: cycleProfileSchema,
   /** Ridden or pushed. A shuttle leg is not included. */
   distanceMeters: z.number(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { latLonSchema } from '../geo';
 
-export const maneuverSchema = z.enum([
+const maneuverSchema = z.enum([
   'depart',
   'straight',
   'slightLeft',
@@ -15,7 +15,7 @@ export const maneuverSchema = z.enum([
 ]);
 export type Maneuver = z.infer<typeof maneuverSchema>;
 
-export const wayKindSchema = z.enum([
+const wayKindSchema = z.enum([
   'mainRoad',
   'street',
   'cycleTrack',

@@ -1,6 +1,6 @@
 import type { DirectionStep, Maneuver, WayKind } from './directionStep';
 
-export interface InstructionInput extends Pick<
+interface InstructionInput extends Pick<
   DirectionStep,
   'maneuver' | 'streetName' | 'wayKind' | 'isDismounted'
 > {

@@ -1,16 +1,17 @@
+import type { TransitMode } from '../lines';
 import type { Instant } from '../time';
 import { createFareCapper } from './caps';
 import { createBusChargeFactory, createCableCarCharge, createRailCharge } from './charges';
 import { sumPence } from './money';
 import { hasPublishedFare, type RailJourney } from './railFare';
-import { hasZonalFare, isBusOrTram, type FareMode } from './schemas';
+import { hasZonalFare, isBusOrTram } from './schemas';
 
 /** These lines charge premium fares, which the tables do not hold. */
 const PREMIUM_LINE_IDS = ['heathrow-express', 'gatwick-express'];
 
-export interface FareRide {
+interface FareRide {
   lineId: string;
-  mode: FareMode;
+  mode: TransitMode;
   departAt: Instant;
   fromName: string;
   toName: string;

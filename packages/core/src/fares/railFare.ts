@@ -1,11 +1,11 @@
+import type { TransitMode } from '../lines';
 import { getServiceDate, type Instant } from '../time';
 import { getRailFares, type FareScale } from './fareTables';
 import { isEveningPeak, isMorningPeak } from './peak';
-import type { FareMode } from './schemas';
 
 interface RailJourneyEnd {
   name: string;
-  mode: FareMode;
+  mode: TransitMode;
 }
 
 /** Everything between one touch-in and its touch-out. */
@@ -13,7 +13,7 @@ export interface RailJourney {
   at: Instant;
   entry: RailJourneyEnd;
   exit: RailJourneyEnd;
-  modes: FareMode[];
+  modes: TransitMode[];
   /** The zones of each station on the route, in order. A boundary station has two. */
   stopZones: (readonly number[])[];
 }

@@ -1,26 +1,15 @@
 import { z } from 'zod';
 
+import { transitModeSchema, type TransitMode } from '../lines';
 import { dateTimeSchema } from '../time';
 
 export const MAX_ZONE = 9;
 
-export const fareModeSchema = z.enum([
-  'tube',
-  'overground',
-  'elizabeth-line',
-  'dlr',
-  'national-rail',
-  'bus',
-  'tram',
-  'cable-car',
-]);
-export type FareMode = z.infer<typeof fareModeSchema>;
-
-export function isBusOrTram(mode: FareMode): boolean {
+export function isBusOrTram(mode: TransitMode): boolean {
   return mode === 'bus' || mode === 'tram';
 }
 
-export function hasZonalFare(mode: FareMode): boolean {
+export function hasZonalFare(mode: TransitMode): boolean {
   return !isBusOrTram(mode) && mode !== 'cable-car';
 }
 
@@ -44,9 +33,9 @@ const tapLocationSchema = z.string().trim().min(1).max(100);
 
 /** What the operator reports about one ride: everything that its fare depends on. */
 export const tapDetailsSchema = z.object({
-  mode: fareModeSchema,
+  mode: transitModeSchema,
   /** The last mode of a rail journey that changed mode. */
-  exitMode: fareModeSchema.exclude(['bus', 'tram', 'cable-car']).nullable().default(null),
+  exitMode: transitModeSchema.exclude(['bus', 'tram', 'cable-car']).nullable().default(null),
   /** The touch-in time, or the touch-out time if the touch-in is missing. */
   at: dateTimeSchema,
   exitAt: dateTimeSchema.nullable().default(null),
@@ -63,7 +52,7 @@ export const tapDetailsSchema = z.object({
 export type TapDetails = z.infer<typeof tapDetailsSchema>;
 
 /** Why a fare differs from the single fare. */
-export const fareNoteSchema = z.enum([
+const fareNoteSchema = z.enum([
   'hopper',
   'dailyCap',
   'weeklyCap',

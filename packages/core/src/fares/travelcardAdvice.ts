@@ -20,7 +20,7 @@ const MIN_WEEK_COUNT = 2;
 const MIN_TAP_COUNT = 10;
 
 /** Estimates for the whole duration of the Travelcard. */
-export interface TravelcardAdvice {
+interface TravelcardAdvice {
   payAsYouGoPence: number;
   /** The Travelcard's price plus the fares that it would not cover. */
   travelcardPence: number;

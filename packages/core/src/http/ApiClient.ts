@@ -19,7 +19,7 @@ export interface ApiClient {
   ): Promise<T>;
 }
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   baseUrl: string;
   timeoutMs?: number;
   headers?: Record<string, string>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatLineName } from '../lines';
 import {
   getEpochMs,
   instantSchema,
@@ -60,12 +61,19 @@ export function updateCountdowns(
   });
 }
 
-export type Countdown =
-  { type: 'due' } | { type: 'minutes'; minutes: number } | { type: 'clockTime' };
+type Countdown = { type: 'due' } | { type: 'minutes'; minutes: number } | { type: 'clockTime' };
 
 /** "Due" under a minute, whole minutes rounded down under an hour, then the clock time. */
 export function getCountdown({ secondsAway }: Pick<Arrival, 'secondsAway'>): Countdown {
   if (secondsAway < SECONDS_PER_MINUTE) return { type: 'due' };
   if (secondsAway >= SECONDS_PER_HOUR) return { type: 'clockTime' };
   return { type: 'minutes', minutes: Math.floor(secondsAway / SECONDS_PER_MINUTE) };
+}
+
+/** "Bus 73 to Oxford Circus". */
+export function formatArrivalName({
+  lineId,
+  destination,
+}: Pick<Arrival, 'lineId' | 'destination'>): string {
+  return `${formatLineName(lineId)} to ${destination}`;
 }

@@ -13,7 +13,7 @@ export type SeverityLevel =
   | 'unavailable'
   | 'good';
 
-export type SeverityTone = 'error' | 'warning' | 'neutral' | 'success';
+type SeverityTone = 'error' | 'warning' | 'neutral' | 'success';
 
 export type PlannerEffect =
   /** Do not use the line. */
@@ -25,7 +25,7 @@ export type PlannerEffect =
   | 'flag'
   | 'none';
 
-export interface SeverityRule {
+interface SeverityRule {
   level: SeverityLevel;
   /** Ascending from the worst. A severity is a code, so its own value does not order. */
   rank: number;

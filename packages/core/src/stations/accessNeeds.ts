@@ -20,8 +20,7 @@ export const accessNeedsSchema = z.object({
 export type AccessNeeds = z.infer<typeof accessNeedsSchema>;
 
 /** The ways of changing level that a path through a station may use. */
-export const PATH_PROFILES = ['unrestricted', 'noStairs', 'noEscalators', 'stepFree'] as const;
-export type PathProfile = (typeof PATH_PROFILES)[number];
+export type PathProfile = 'unrestricted' | 'noStairs' | 'noEscalators' | 'stepFree';
 
 export function isStepFreeRequired(access: readonly AccessOption[]): boolean {
   return access.includes('stepFreePlatform') || access.includes('stepFreeVehicle');

@@ -5,7 +5,7 @@ import type { AccessNeeds } from './accessNeeds';
 export const LEVEL_GAP_MM = 85;
 export const LEVEL_STEP_MM = 50;
 
-export const boardingMethodSchema = z.enum(['level', 'manualRamp', 'staffAssist']);
+const boardingMethodSchema = z.enum(['level', 'manualRamp', 'staffAssist']);
 export type BoardingMethod = z.infer<typeof boardingMethodSchema>;
 
 /** How to cross between one platform and one line's trains. */
@@ -20,7 +20,7 @@ export const boardingAccessSchema = z.object({
 });
 export type BoardingAccess = z.infer<typeof boardingAccessSchema>;
 
-export interface BoardingFacts {
+interface BoardingFacts {
   gapMm: number | null;
   stepMm: number | null;
   hasLevelAccessPoint: boolean;

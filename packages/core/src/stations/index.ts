@@ -1,6 +1,5 @@
 export * from './accessNeeds';
 export * from './api';
-export * from './arrivalName';
 export * from './boarding';
 export * from './busStop';
 export * from './busyness';

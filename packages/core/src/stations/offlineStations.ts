@@ -32,7 +32,7 @@ const facilitiesRowSchema = z.tuple([
 ]);
 
 /** Rows are `unknown` so that each is validated when it is read, not all at start-up. */
-export interface OfflineStations {
+interface OfflineStations {
   summaries: unknown[];
   facilitiesByStationId: Record<string, unknown>;
   boardings: unknown[];

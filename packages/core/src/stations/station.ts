@@ -50,7 +50,6 @@ export const platformAccessSchema = platformSchema.extend({
   /** False when a reported fault cuts the platform off. See `liftStatusUpdatedAt`. */
   liftWorking: z.boolean(),
 });
-export type PlatformAccess = z.infer<typeof platformAccessSchema>;
 
 export const toiletFeatureSchema = z.enum([
   'accessible',

@@ -3,8 +3,14 @@ import { DAYS_PER_WEEK, MS_PER_DAY } from './units';
 
 const SATURDAY_INDEX = 5;
 
+/** `toISOString` is slow, and one plan formats the same date hundreds of times. */
+let lastDate = { dayIndex: NaN, text: '' };
+
 export function formatUtcDate(epochMs: number): string {
-  return new Date(epochMs).toISOString().slice(0, 10);
+  const dayIndex = Math.floor(epochMs / MS_PER_DAY);
+  if (dayIndex !== lastDate.dayIndex)
+    lastDate = { dayIndex, text: new Date(epochMs).toISOString().slice(0, 10) };
+  return lastDate.text;
 }
 
 export function addDays(date: string, dayCount: number): string {

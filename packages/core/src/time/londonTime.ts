@@ -1,7 +1,13 @@
 // Offsets are computed from the statutory rule, because dayjs's timezone plugin and
 // Intl.DateTimeFormat's timeZone option are unreliable on Hermes.
 import { formatUtcDate } from './calendar';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from './units';
+import {
+  MS_PER_DAY,
+  MS_PER_HOUR,
+  MS_PER_SECOND,
+  SECONDS_PER_HOUR,
+  SECONDS_PER_MINUTE,
+} from './units';
 
 /** A Date, epoch milliseconds, or an ISO 8601 string with an offset. */
 export type Instant = Date | number | string;
@@ -19,14 +25,24 @@ function getClockChangeMs(year: number, monthIndex: number): number {
   return lastDayMs - new Date(lastDayMs).getUTCDay() * MS_PER_DAY;
 }
 
+function getSummerTime(year: number) {
+  return {
+    yearStartMs: Date.UTC(year, 0),
+    yearEndMs: Date.UTC(year + 1, 0),
+    startMs: getClockChangeMs(year, MARCH_INDEX),
+    endMs: getClockChangeMs(year, OCTOBER_INDEX),
+  };
+}
+
+/** Successive calls nearly always concern one year. */
+let summerTime = getSummerTime(1970);
+
 /** Returns London's offset from UTC: one hour during British Summer Time, otherwise 0. */
-export function getLondonOffsetMs(instant: Instant): number {
+function getLondonOffsetMs(instant: Instant): number {
   const epochMs = getEpochMs(instant);
-  const year = new Date(epochMs).getUTCFullYear();
-  const isSummerTime =
-    epochMs >= getClockChangeMs(year, MARCH_INDEX) &&
-    epochMs < getClockChangeMs(year, OCTOBER_INDEX);
-  return isSummerTime ? MS_PER_HOUR : 0;
+  if (!(epochMs >= summerTime.yearStartMs && epochMs < summerTime.yearEndMs))
+    summerTime = getSummerTime(new Date(epochMs).getUTCFullYear());
+  return epochMs >= summerTime.startMs && epochMs < summerTime.endMs ? MS_PER_HOUR : 0;
 }
 
 /** Returns a timestamp whose UTC fields equal London's wall clock at instant. */
@@ -54,13 +70,22 @@ export function getLondonEpochMs(date: string, clockSeconds = 0): number {
   return wallClockMs - getLondonOffsetMs(wallClockMs - MS_PER_HOUR);
 }
 
+/** Formats as hh:mm:ss. */
+function formatClockTime(clockSeconds: number): string {
+  const formatField = (value: number) => String(Math.floor(value)).padStart(2, '0');
+  const hours = formatField(clockSeconds / SECONDS_PER_HOUR);
+  const minutes = formatField((clockSeconds % SECONDS_PER_HOUR) / SECONDS_PER_MINUTE);
+  return `${hours}:${minutes}:${formatField(clockSeconds % SECONDS_PER_MINUTE)}`;
+}
+
 /** Formats as ISO 8601 with London's offset, to the second: 2027-06-01T09:00:00+01:00. */
 export function formatLondonIso(instant: Instant): string {
-  const dateTime = new Date(getWallClockMs(instant)).toISOString().slice(0, 19);
-  return `${dateTime}${getLondonOffsetMs(instant) === 0 ? '+00:00' : '+01:00'}`;
+  const time = formatClockTime(getLondonClockSeconds(instant));
+  const offset = getLondonOffsetMs(instant) === 0 ? '+00:00' : '+01:00';
+  return `${getLondonDate(instant)}T${time}${offset}`;
 }
 
 /** Formats as 24-hour hh:mm in London. */
 export function formatLondonTime(instant: Instant): string {
-  return new Date(getWallClockMs(instant)).toISOString().slice(11, 16);
+  return formatClockTime(getLondonClockSeconds(instant)).slice(0, 5);
 }
