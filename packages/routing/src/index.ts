@@ -14,6 +14,7 @@ export {
   encodeOfflineStations,
   getDistanceMeters,
   getLineInfo,
+  groupItems,
   isRailLine,
   listBoardingMethods,
   listSearchWords,

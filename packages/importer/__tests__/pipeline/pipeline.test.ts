@@ -1,5 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { decodePackedData } from '@alight/routing';
@@ -7,6 +6,9 @@ import { decodePackedData } from '@alight/routing';
 import { importNetwork } from '../../src/pipeline/importNetwork';
 import { packNetwork } from '../../src/pipeline/packNetwork';
 import { summarizeNetwork } from '../../src/pipeline/summarizeNetwork';
+import { setUpTemporaryDirectory } from '../temporaryDirectory';
+
+const temporaryDirectory = setUpTemporaryDirectory();
 
 function createDataset(name, content) {
   const readContent = (directory) => readFileSync(join(directory, 'table.csv'), 'utf8');
@@ -25,12 +27,11 @@ function createDataset(name, content) {
 
 let options;
 beforeEach(async () => {
-  const rootDirectory = mkdtempSync(join(tmpdir(), 'alight-pipeline-'));
+  const rootDirectory = temporaryDirectory.path;
   options = { rootDirectory, datasets: [createDataset('timetable', 'winter')] };
   await importNetwork(rootDirectory, options);
   await summarizeNetwork(options);
 });
-afterEach(() => rmSync(options.rootDirectory, { recursive: true }));
 
 async function packTimetable(overrides = {}) {
   const { packedDirectory, networkName } = await packNetwork({ ...options, ...overrides });

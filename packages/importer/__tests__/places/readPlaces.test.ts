@@ -1,24 +1,18 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { readPlaces } from '../../src/places/readPlaces';
+import { setUpTemporaryDirectory } from '../temporaryDirectory';
 
-let directory;
-beforeEach(() => {
-  directory = mkdtempSync(join(tmpdir(), 'places-'));
-});
-afterEach(() => rmSync(directory, { recursive: true }));
+const directory = setUpTemporaryDirectory();
 
 function readSources({ osmRow = '', areaRow = '', geoNamesRow = '' }) {
-  writeFileSync(
-    join(directory, 'places.csv.gz'),
+  directory.writeFile(
+    'places.csv.gz',
     gzipSync(`name,category,lat,lon,borough,alt_names,wikidata\n${osmRow}`),
   );
-  writeFileSync(join(directory, 'neighbourhoods.csv'), `name,kind,lat,lon,borough\n${areaRow}`);
-  writeFileSync(join(directory, 'geonames-landmarks.csv'), `name,category,lat,lon\n${geoNamesRow}`);
-  return readPlaces(directory);
+  directory.writeFile('neighbourhoods.csv', `name,kind,lat,lon,borough\n${areaRow}`);
+  directory.writeFile('geonames-landmarks.csv', `name,category,lat,lon\n${geoNamesRow}`);
+  return readPlaces(directory.path);
 }
 
 test('merges two entries for one place', async () => {

@@ -1,23 +1,14 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { importBusyness } from '../../src/stations/importBusyness';
+import { setUpTemporaryDirectory } from '../temporaryDirectory';
+
+const directory = setUpTemporaryDirectory();
 
 const WEEKDAY_CODES = ['MON', 'TUE', 'WED', 'THU', 'FRI', 'SAT', 'SUN'];
 const QUARTER_HOURS = Array.from({ length: 96 }, (_, index) =>
   new Date(index * 900_000).toISOString().slice(11, 16),
 );
-
-let sourceDirectory;
-
-beforeEach(() => {
-  sourceDirectory = mkdtempSync(join(tmpdir(), 'alight-busyness-'));
-  mkdirSync(join(sourceDirectory, 'busyness'));
-});
-
-afterEach(() => rmSync(sourceDirectory, { recursive: true }));
 
 /** A day that is `value` throughout one hour and 0 otherwise. */
 function formatDay(hour, value) {
@@ -26,8 +17,7 @@ function formatDay(hour, value) {
 
 /** Station A has a crowding profile at 08:00. A and B have counts at 01:00 of NUMBAT's Friday. */
 async function importStation(stationId, crowdingPercent) {
-  const writeSource = (fileName, content) =>
-    writeFileSync(join(sourceDirectory, 'busyness', fileName), content);
+  const writeSource = (fileName, content) => directory.writeFile(`busyness/${fileName}`, content);
   const crowdingRows = WEEKDAY_CODES.flatMap((day) => [
     `A,${day},${formatDay('08', crowdingPercent)}`,
     `C,${day},${formatDay('08', 60)}`,
@@ -42,7 +32,7 @@ async function importStation(stationId, crowdingPercent) {
   );
   writeSource('numbat-naptan-mapping.csv', 'nlc,naptan_id\n1,A\n1,B');
 
-  const rows = await importBusyness(sourceDirectory, [{ stationId, naptanIds: [stationId] }]);
+  const rows = await importBusyness(directory.path, [{ stationId, naptanIds: [stationId] }]);
   return rows.find(({ weekdays }) => weekdays === '6').percents;
 }
 

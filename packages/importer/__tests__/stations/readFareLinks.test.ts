@@ -1,21 +1,13 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { readFareLinks } from '../../src/stations/readFareLinks';
+import { setUpTemporaryDirectory } from '../temporaryDirectory';
 
-const sourceDirectory = mkdtempSync(join(tmpdir(), 'fare-links-'));
-afterAll(() => rmSync(sourceDirectory, { recursive: true }));
+const directory = setUpTemporaryDirectory();
 
 test('links two stations in both directions by their names', async () => {
   const interchanges = [{ a: { name: 'Mill Lane (DLR)' }, b: { name: 'Dock and Quay' } }];
-  mkdirSync(join(sourceDirectory, 'rail'));
-  writeFileSync(
-    join(sourceDirectory, 'rail/out-of-station-interchanges.json'),
-    JSON.stringify({ interchanges }),
-  );
+  directory.writeFile('rail/out-of-station-interchanges.json', JSON.stringify({ interchanges }));
 
-  const fareLinks = await readFareLinks(sourceDirectory, [
+  const fareLinks = await readFareLinks(directory.path, [
     { id: 'mill', name: 'Mill Lane' },
     { id: 'dock', name: 'Dock & Quay' },
     { id: 'park', name: 'Park' },

@@ -1,12 +1,11 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { parsePath } from '../../../routing/__tests__/streets/buildStreets';
 import { measureSignedSquareMeters, orientRings } from '../../src/geography/rings';
 import { readGeoJsonPolygons } from '../../src/streets/readGeoJsonPolygons';
 import { readOsmHighways } from '../../src/streets/readOsmHighways';
+import { setUpTemporaryDirectory } from '../temporaryDirectory';
 import { encodeOsmPbf } from './encodeOsmPbf';
+
+const directory = setUpTemporaryDirectory();
 
 const NODES = [
   { id: 7, lat: 51.5, lon: -0.1 },
@@ -14,20 +13,9 @@ const NODES = [
 ];
 const ROAD = { id: 1, nodeIds: [7, 12_000_000_000], tags: { highway: 'residential' } };
 
-let directory;
-beforeEach(() => {
-  directory = mkdtempSync(join(tmpdir(), 'streets-'));
-});
-afterEach(() => rmSync(directory, { recursive: true }));
-
-function writeSource(fileName, content) {
-  writeFileSync(join(directory, fileName), content);
-  return join(directory, fileName);
-}
-
 function readExtract(extract) {
   return readOsmHighways(
-    writeSource('london.pbf', encodeOsmPbf({ nodes: NODES, ways: [ROAD], ...extract })),
+    directory.writeFile('london.pbf', encodeOsmPbf({ nodes: NODES, ways: [ROAD], ...extract })),
   );
 }
 
@@ -75,16 +63,18 @@ describe('an OpenStreetMap extract', () => {
     ['XML', '<?xml version="1.0"?><osm></osm>'],
     ['truncated', encodeOsmPbf({ nodes: NODES, ways: [ROAD] }).subarray(0, -10)],
   ])('is rejected by name if it is %s', async (_description, content) => {
-    await expect(readOsmHighways(writeSource('london.pbf', content))).rejects.toMatchObject({
-      name: 'DataError',
-      message: expect.stringContaining('london.pbf'),
-    });
+    await expect(readOsmHighways(directory.writeFile('london.pbf', content))).rejects.toMatchObject(
+      {
+        name: 'DataError',
+        message: expect.stringContaining('london.pbf'),
+      },
+    );
   });
 });
 
 describe('a GeoJSON file', () => {
   test('is rejected if it is not JSON', async () => {
-    await expect(readGeoJsonPolygons(writeSource('water.geojson', '{'))).rejects.toThrow(
+    await expect(readGeoJsonPolygons(directory.writeFile('water.geojson', '{'))).rejects.toThrow(
       'water.geojson: cannot be read as JSON',
     );
   });
@@ -94,9 +84,9 @@ describe('a GeoJSON file', () => {
       features: [{ geometry: { type: 'Point', coordinates: [0, 51] } }],
     });
 
-    await expect(readGeoJsonPolygons(writeSource('water.geojson', content))).rejects.toThrow(
-      'water.geojson, features.0.geometry.type',
-    );
+    await expect(
+      readGeoJsonPolygons(directory.writeFile('water.geojson', content)),
+    ).rejects.toThrow('water.geojson, features.0.geometry.type');
   });
 });
 

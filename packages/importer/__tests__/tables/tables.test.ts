@@ -1,7 +1,3 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import {
   booleanColumn,
   createListColumn,
@@ -12,21 +8,18 @@ import {
   readTable,
   writeTable,
 } from '../../src/tables';
+import { setUpTemporaryDirectory } from '../temporaryDirectory';
+
+const directory = setUpTemporaryDirectory();
 
 const gapsTable = defineTable('gaps.csv', {
   name: idColumn,
   gapMm: createNullableColumn(integerColumn),
 });
 
-let directory;
-beforeEach(() => {
-  directory = mkdtempSync(join(tmpdir(), 'alight-tables-'));
-});
-afterEach(() => rmSync(directory, { recursive: true }));
-
 function readGaps(content) {
-  writeFileSync(join(directory, 'gaps.csv'), content);
-  return readTable(directory, gapsTable);
+  directory.writeFile('gaps.csv', content);
+  return readTable(directory.path, gapsTable);
 }
 
 test('a written table reads back unchanged', async () => {
@@ -41,9 +34,9 @@ test('a written table reads back unchanged', async () => {
     { name: 'King’s Cross', isWorking: false, gapMm: null, liftIds: [] },
   ];
 
-  await writeTable(directory, table, rows);
+  await writeTable(directory.path, table, rows);
 
-  expect(await readTable(directory, table)).toEqual(rows);
+  expect(await readTable(directory.path, table)).toEqual(rows);
 });
 
 test.each([

@@ -1,12 +1,12 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { Readable } from 'node:stream';
 
 import { forEachCsvRow } from '../../src/tables';
 import { readGtfsPatterns } from '../../src/timetable/gtfsPatterns';
 import { readGtfsStops } from '../../src/timetable/gtfsStops';
 import { readPatterns, writePatterns } from '../../src/timetable/patternTables';
+import { setUpTemporaryDirectory } from '../temporaryDirectory';
+
+const directory = setUpTemporaryDirectory();
 
 const GTFS_FILES = {
   'stops.txt': [
@@ -80,12 +80,10 @@ test('a set-down call allows no boarding', async () => {
 });
 
 test('the tables keep run times to the second', async () => {
-  const directory = mkdtempSync(join(tmpdir(), 'alight-patterns-'));
   const patterns = await importPatterns();
 
-  await writePatterns(directory, patterns);
-  const storedPatterns = await readPatterns(directory);
-  rmSync(directory, { recursive: true });
+  await writePatterns(directory.path, patterns);
+  const storedPatterns = await readPatterns(directory.path);
 
   expect(storedPatterns).toEqual(patterns);
 });

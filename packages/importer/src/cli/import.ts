@@ -3,7 +3,8 @@ import { parseArgs } from 'node:util';
 
 import { importNetwork } from '../pipeline/importNetwork';
 import { DataError } from '../tables';
-import { runCommand, selectDatasets } from './runCommand';
+import { runCommand } from './runCommand';
+import { selectDatasets } from './selectDatasets';
 
 runCommand(async () => {
   const { values, positionals } = parseArgs({

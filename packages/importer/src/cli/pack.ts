@@ -1,7 +1,8 @@
 import { parseArgs } from 'node:util';
 
 import { packNetwork } from '../pipeline/packNetwork';
-import { runCommand, selectDatasets } from './runCommand';
+import { runCommand } from './runCommand';
+import { selectDatasets } from './selectDatasets';
 
 runCommand(async () => {
   const { values } = parseArgs({

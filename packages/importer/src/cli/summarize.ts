@@ -1,7 +1,8 @@
 import { parseArgs } from 'node:util';
 
 import { summarizeNetwork } from '../pipeline/summarizeNetwork';
-import { runCommand, selectDatasets } from './runCommand';
+import { runCommand } from './runCommand';
+import { selectDatasets } from './selectDatasets';
 
 runCommand(async () => {
   const { values } = parseArgs({ options: { only: { type: 'string' } } });

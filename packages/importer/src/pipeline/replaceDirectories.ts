@@ -2,7 +2,7 @@ import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 /** Returns an empty directory that will replace `targetDirectory`. */
-export type StageDirectory = (targetDirectory: string) => Promise<string>;
+type StageDirectory = (targetDirectory: string) => Promise<string>;
 
 /**
  * Replaces the staged targets only once `writeOutput` has succeeded, so that a failure in one

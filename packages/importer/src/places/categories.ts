@@ -30,5 +30,5 @@ export const PLACE_CATEGORIES = {
   worship: { label: 'Place of worship', importance: 2 },
 };
 
-export type PlaceCategory = keyof typeof PLACE_CATEGORIES;
+type PlaceCategory = keyof typeof PLACE_CATEGORIES;
 export const categoryColumn = z.enum(Object.keys(PLACE_CATEGORIES) as PlaceCategory[]);

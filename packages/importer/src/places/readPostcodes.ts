@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 
+import { groupItems } from '@alight/routing';
 import { z } from 'zod';
 
 import { latColumn, lonColumn, readCsvFile } from '../tables';
@@ -32,20 +33,11 @@ export async function readPostcodeUnits(placesDirectory: string): Promise<PointR
 
 /** Each district and sector, at the mean position of its units. */
 export function listPostcodeAreas(units: PointRow[]): PointRow[] {
-  const totalsByName = new Map<string, { lat: number; lon: number; unitCount: number }>();
-  for (const unit of units) {
-    for (const name of [getPostcodeDistrict(unit.name), unit.name.slice(0, -2)]) {
-      const { lat = 0, lon = 0, unitCount = 0 } = totalsByName.get(name) ?? {};
-      totalsByName.set(name, {
-        lat: lat + unit.lat,
-        lon: lon + unit.lon,
-        unitCount: unitCount + 1,
-      });
-    }
-  }
-  return Array.from(totalsByName, ([name, { lat, lon, unitCount }]) => ({
-    name,
-    lat: Number((lat / unitCount).toFixed(4)),
-    lon: Number((lon / unitCount).toFixed(4)),
-  }));
+  const districts = groupItems(units, ({ name }) => getPostcodeDistrict(name));
+  const sectors = groupItems(units, ({ name }) => name.slice(0, -2));
+  return [...districts, ...sectors].map(([name, areaUnits]) => {
+    const getMean = (axis: 'lat' | 'lon') =>
+      Number((areaUnits.reduce((sum, unit) => sum + unit[axis], 0) / areaUnits.length).toFixed(4));
+    return { name, lat: getMean('lat'), lon: getMean('lon') };
+  });
 }

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import { getDistanceMeters, type Coordinates, type Way } from '@alight/routing';
+import { getDistanceMeters, groupItems, type Way } from '@alight/routing';
 import { z } from 'zod';
 
 import { readCsvFile, textColumn } from '../tables';
@@ -16,19 +16,15 @@ export async function readStreets(
   placesDirectory: string,
   ways: Way[],
 ): Promise<Omit<StreetRow, 'locality'>[]> {
-  const mainPointsByName = new Map<string, Coordinates[]>();
-  for (const { name, wayClass, path } of ways) {
-    if (name === '' || !MAIN_WAY_CLASSES.includes(wayClass)) continue;
-    const [lat, lon] = path[0]!;
-    mainPointsByName.set(name, [...(mainPointsByName.get(name) ?? []), { lat, lon }]);
-  }
+  const mainWays = ways.filter(({ wayClass }) => MAIN_WAY_CLASSES.includes(wayClass));
+  const mainWaysByName = groupItems(mainWays, ({ name }) => name);
 
   const rows = await readCsvFile(join(placesDirectory, 'street-names.csv.gz'), sourceRowSchema);
   return rows.map(({ borough, ...street }) => {
-    const mainPoints = mainPointsByName.get(street.name) ?? [];
-    const isMain = mainPoints.some(
-      (point) => getDistanceMeters(point, street) < SAME_STREET_RADIUS_METERS,
-    );
+    const isMain = (mainWaysByName.get(street.name) ?? []).some(({ path }) => {
+      const [lat, lon] = path[0]!;
+      return getDistanceMeters({ lat, lon }, street) < SAME_STREET_RADIUS_METERS;
+    });
     return { ...street, keywords: borough, isMain };
   });
 }

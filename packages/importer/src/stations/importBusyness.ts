@@ -47,7 +47,9 @@ export async function importBusyness(
   const crowdingWeeks = await readCrowdingWeeks(directory);
   const numbatWeeks = await readNumbatWeeks(directory);
 
-  const peaks = [...crowdingWeeks.values()].map((week) => Math.max(...week)).sort((a, b) => a - b);
+  const peaks = [...crowdingWeeks.values()]
+    .map((week) => Math.max(...week))
+    .sort((first, second) => first - second);
   const medianPeak = peaks[Math.floor(peaks.length / 2)] ?? 0;
 
   return stations.flatMap(({ stationId, naptanIds }) => {

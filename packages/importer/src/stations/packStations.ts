@@ -9,7 +9,6 @@ import {
 } from '@alight/routing';
 
 import { DataError, readTable } from '../tables';
-import { parseZones } from '../timetable/buildTimetableInput';
 import { stationsTable } from '../timetable/tables';
 import { convertRowsToEdges } from './pathRows';
 import {
@@ -80,6 +79,11 @@ export async function packStations(
   return {
     stations: stations.sort((first, second) => first.name.localeCompare(second.name, 'en')),
   };
+}
+
+/** `2/3` is two zones; `tram` and an empty zone are none. */
+function parseZones(zone: string): number[] {
+  return (zone.match(/\d+/g) ?? []).map(Number);
 }
 
 function buildLayout(

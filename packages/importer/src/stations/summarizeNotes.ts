@@ -26,7 +26,7 @@ const NOTE_RULES: [pattern: RegExp, template: string][] = [
     /leaving the train at (.+?), please travel in the correct carriage/,
     'Only some carriages have a level exit at $1.',
   ],
-  [/not always in use/, 'Its platform is used at some times only.'],
+  [/not always in use/, 'This lift serves a platform that is only sometimes used.'],
   [/available on request/, 'Call staff with the button to use it.'],
   [/^Limited capacity/, 'Limited capacity.'],
 ];

@@ -1,7 +1,7 @@
 import { cp, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { encodeOfflineStations } from '@alight/routing';
+import { encodeOfflineStations, groupItems } from '@alight/routing';
 
 import type { SummarizeContext } from '../Dataset';
 import { readTable, writeTable } from '../tables';
@@ -51,8 +51,7 @@ export async function summarizeStations({
 }
 
 function mergeWorkingDays(rows: BusynessRow[]): BusynessRow[] {
-  return [...new Set(rows.map(({ stationId }) => stationId))].flatMap((stationId) => {
-    const days = rows.filter((row) => row.stationId === stationId);
+  return [...groupItems(rows, (row) => row.stationId)].flatMap(([stationId, days]) => {
     const workingDays = days.filter(({ weekdays }) => MONDAY_TO_FRIDAY.includes(weekdays));
     const percents = workingDays[0]!.percents.map((_, hour) => {
       const total = workingDays.reduce((sum, day) => sum + day.percents[hour]!, 0);

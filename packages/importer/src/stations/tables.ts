@@ -10,6 +10,7 @@ import {
   integerColumn,
   numberColumn,
   textColumn,
+  weekdaysColumn,
   type RowOf,
 } from '../tables';
 
@@ -86,8 +87,7 @@ export const indoorLinksTable = defineTable('indoor-links.csv', {
 
 export const busynessTable = defineTable('busyness.csv', {
   stationId: idColumn,
-  /** ISO weekday numbers: `12345` is Monday to Friday. */
-  weekdays: z.string().regex(/^[1-7]+$/, 'expected digits from 1 to 7'),
+  weekdays: weekdaysColumn,
   /** Percent of baseline for each hour from 00:00. */
   percents: createListColumn(integerColumn),
 });

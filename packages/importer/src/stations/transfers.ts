@@ -19,7 +19,7 @@ const transferSchema = z.object({
 /** Seconds, by origin stop id and then by destination stop id. */
 export type TransferTimes = Map<string, Map<string, number>>;
 
-export interface StationGraph {
+interface StationGraph {
   stopIds: string[];
   edges: PathEdge[];
 }

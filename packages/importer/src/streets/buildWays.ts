@@ -5,7 +5,7 @@ import { parseWayTags } from './parseWayTags';
 import { measurePathMeters, splitPath } from './paths';
 import type { OsmHighway } from './readOsmHighways';
 
-/** A longer road tunnel, such as Rotherhithe, can be legal on foot or cycle but is full of fumes. */
+/** A longer road tunnel, such as Rotherhithe, can be legal on foot or cycle but is unsafe for both. */
 const MAX_ROAD_TUNNEL_METERS = 400;
 const MAX_DRIVEWAY_METERS = 100;
 const MAX_PUSHED_LINK_METERS = 150;

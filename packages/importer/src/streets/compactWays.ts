@@ -1,4 +1,4 @@
-import { getPositionKey, indexNodes, type LatLon, type Way } from '@alight/routing';
+import { getPositionKey, groupItems, indexNodes, type LatLon, type Way } from '@alight/routing';
 
 import { joinPaths, simplifyPath } from './paths';
 
@@ -24,16 +24,11 @@ export function compactWays(ways: Way[]): Way[] {
 }
 
 function joinWays(ways: Way[]): Way[] {
-  const groups = new Map<string, { tags: Omit<Way, 'path'>; paths: LatLon[][] }>();
-  for (const { path, ...tags } of ways) {
-    const key = JSON.stringify(tags);
-    if (!groups.has(key)) groups.set(key, { tags, paths: [] });
-    groups.get(key)!.paths.push(path);
-  }
-  return [...groups.values()].flatMap(({ tags, paths }) =>
-    joinPaths(paths, { canReverse: tags.cycleAccess !== 'forward' }).map((path) => ({
-      ...tags,
-      path,
-    })),
-  );
+  const groups = groupItems(ways, ({ path, ...tags }) => JSON.stringify(tags));
+  return [...groups.values()].flatMap((group) => {
+    const [firstWay] = group;
+    const paths = group.map(({ path }) => path);
+    const canReverse = firstWay.cycleAccess !== 'forward';
+    return joinPaths(paths, { canReverse }).map((path) => ({ ...firstWay, path }));
+  });
 }

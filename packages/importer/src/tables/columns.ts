@@ -25,6 +25,9 @@ export const lonColumn = numberColumn.pipe(z.number().min(-180).max(180));
 /** Reads `1`, `true`, `yes` and their opposites, in any case. */
 export const booleanColumn = z.stringbool();
 
+/** ISO weekday numbers: `12345` is Monday to Friday. */
+export const weekdaysColumn = z.string().regex(/^[1-7]+$/, 'expected digits from 1 to 7');
+
 /** An empty cell is `null`. */
 export function createNullableColumn<T>(column: Column<T>) {
   return z

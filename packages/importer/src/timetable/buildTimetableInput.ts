@@ -1,10 +1,4 @@
-import {
-  CYCLE_SHUTTLE_LINE_ID,
-  getLineInfo,
-  type PatternInput,
-  type Stop,
-  type TimetableInput,
-} from '@alight/routing';
+import { getLineInfo, type PatternInput, type Stop, type TimetableInput } from '@alight/routing';
 
 import { DataError } from '../tables';
 import { listStartSeconds, type Pattern } from './patternTables';
@@ -17,7 +11,7 @@ export function buildTimetableInput(
 ): TimetableInput {
   const lines = [...new Set(patterns.map(({ lineId }) => lineId))].map((lineId) => {
     const { id, name, mode } = getLineInfo(lineId);
-    return { id, name, mode, isCyclistsOnly: id === CYCLE_SHUTTLE_LINE_ID };
+    return { id, name, mode };
   });
   return {
     isApproximate,
@@ -25,11 +19,6 @@ export function buildTimetableInput(
     stops: listStops(stops),
     patterns: patterns.map(buildPatternInput),
   };
-}
-
-/** `2/3` is two zones; `tram` and an empty zone are none. */
-export function parseZones(zone: string): number[] {
-  return (zone.match(/\d+/g) ?? []).map(Number);
 }
 
 function listStops({ stations, platforms, busStops }: Stops): Stop[] {
@@ -47,7 +36,6 @@ function listStops({ stations, platforms, busStops }: Stops): Stop[] {
       description,
       lat,
       lon,
-      zones: parseZones(station.zone),
     };
   });
   const roadStops = busStops.map(({ id, name, letter, towards, smsCode, lat, lon }) => {
@@ -61,7 +49,6 @@ function listStops({ stations, platforms, busStops }: Stops): Stop[] {
       description,
       lat,
       lon,
-      zones: [],
     };
   });
   return [...platformStops, ...roadStops];

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import {
   booleanColumn,
   createListColumn,
@@ -10,6 +8,7 @@ import {
   lonColumn,
   numberColumn,
   textColumn,
+  weekdaysColumn,
   type RowOf,
 } from '../tables';
 import { serviceTimeColumn } from './serviceTime';
@@ -74,8 +73,7 @@ export type RunTimeRow = RowOf<typeof runTimesTable>;
 /** The lists are parallel, with one item for each time band. An exact trip is a band of one. */
 export const servicesTable = defineTable('services.csv', {
   patternId: integerColumn,
-  /** ISO weekday numbers: `12345` is Monday to Friday. */
-  weekdays: z.string().regex(/^[1-7]+$/, 'expected digits from 1 to 7'),
+  weekdays: weekdaysColumn,
   firstDepartures: createListColumn(serviceTimeColumn),
   headwaysMin: createListColumn(numberColumn),
   tripCounts: createListColumn(integerColumn),

@@ -16,7 +16,7 @@ export interface WeeklyPattern {
   tripsByDay: Trip[][];
 }
 
-export function countTrips({ tripsByDay }: WeeklyPattern): number {
+function countTrips({ tripsByDay }: WeeklyPattern): number {
   return tripsByDay.reduce((count, trips) => count + trips.length, 0);
 }
 
