@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { ADDRESSES } from '../support/accountClient';
 import { setUpAccountServer } from '../support/accountServer';
 
@@ -24,6 +26,16 @@ test('stores anonymous feedback as it was typed', async () => {
     id: feedback.id,
     createdAt: '2026-11-20T20:00:00+00:00',
   });
+});
+
+test('two calls with one idempotency key store one document', async () => {
+  const body = { ...FEEDBACK, journeyHash: 'repeated', idempotencyKey: randomUUID() };
+
+  await server.callFunction('postCycleFeedback', body);
+  await server.callFunction('postCycleFeedback', body);
+
+  const { cycleFeedback } = server.dependencies.database;
+  expect((await cycleFeedback.where('journeyHash', '==', 'repeated').get()).size).toBe(1);
 });
 
 test.each([

@@ -39,6 +39,7 @@ export function buildRequestBodies({
       rating: 2,
       issue: 'unsafe',
       comment: 'No lights',
+      idempotencyKey: randomUUID(),
     },
     paymentWebhook: { providerRef: randomUUID(), state: 'succeeded' },
     recordTaps: { card, taps: [buildTap(DEFAULT_NOW, { exitAt: DEFAULT_NOW, exitMode: 'dlr' })] },
