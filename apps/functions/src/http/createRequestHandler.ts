@@ -1,5 +1,6 @@
-import { toUSVString } from 'node:util';
+import { promisify, toUSVString } from 'node:util';
 
+import compression from 'compression';
 import type { Response } from 'express';
 import type { Request } from 'firebase-functions/https';
 import type { z } from 'zod';
@@ -13,6 +14,8 @@ import { assertCountryInRegion, findClientAddress } from './region';
 import { sendError } from './sendError';
 
 const DEFAULT_REQUESTS_PER_MINUTE = 120;
+
+const enableCompression = promisify(compression());
 
 export interface Endpoint<C extends Caller | undefined, Body> {
   authenticate: (request: Request, dependencies: AccountDependencies) => Promise<C>;
@@ -40,6 +43,7 @@ export function createRequestHandler<C extends Caller | undefined, Body>(
   const countRequest = createRateLimit(requestsPerMinute);
 
   return async (request, response) => {
+    await enableCompression(request, response);
     try {
       const address = findClientAddress(request);
       const country = dependencies.findCountry(address);
