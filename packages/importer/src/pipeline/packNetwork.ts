@@ -1,11 +1,9 @@
-import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { encodePackedData, getPackedFileName, type DatasetName } from '@alight/routing';
 
-import type { Dataset } from '../Dataset';
 import { DATASETS } from '../datasets';
 import {
   getPackedDirectory,
@@ -13,6 +11,7 @@ import {
   REPOSITORY_DIRECTORY,
   type NetworkName,
 } from './directories';
+import { hashPackInputs } from './hashPackInputs';
 import type { PipelineOptions } from './PipelineOptions';
 
 export interface PackOptions extends PipelineOptions {
@@ -44,7 +43,7 @@ export async function packNetwork({
   for (const dataset of datasets) {
     const packedPath = join(packedDirectory, getPackedFileName(dataset.name));
     const hashPath = join(packedDirectory, `${dataset.name}.hash`);
-    const inputHash = hashInputs(dataset, getInputDirectory);
+    const inputHash = hashPackInputs(dataset, getInputDirectory);
     const isUpToDate =
       [packedPath, hashPath].every(existsSync) && readFileSync(hashPath, 'utf8') === inputHash;
     if (isUpToDate) continue;
@@ -62,26 +61,4 @@ export async function packNetwork({
     await writeFile(hashPath, inputHash);
   }
   return { packedDirectory, networkName };
-}
-
-/** Hashes the size and modification time of a dataset's tables and of the code that packs them. */
-function hashInputs(
-  { name, packDependencies = [] }: Dataset,
-  getInputDirectory: (datasetName: DatasetName) => string,
-): string {
-  const codeDirectories = [`importer/src/${name}`, `routing/src/${name}`, 'routing/src/packing']
-    .map((path) => join(REPOSITORY_DIRECTORY, 'packages', path))
-    .filter(existsSync);
-
-  const hash = createHash('sha256');
-  for (const directory of [
-    ...[name, ...packDependencies].map(getInputDirectory),
-    ...codeDirectories,
-  ]) {
-    for (const fileName of readdirSync(directory, { recursive: true, encoding: 'utf8' }).sort()) {
-      const { size, mtimeMs } = statSync(join(directory, fileName));
-      hash.update(`${fileName} ${size} ${mtimeMs}\n`);
-    }
-  }
-  return hash.digest('hex');
 }
