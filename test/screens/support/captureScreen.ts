@@ -38,7 +38,7 @@ function getControlPositions(page) {
   );
 }
 
-/** Sheets animate to their new size after a change of variant. */
+/** Sheets and lists take several layout passes after a change of variant. */
 async function waitForStableLayout(page) {
   let previousPositions;
   let positions;

@@ -4,6 +4,8 @@ import { startTransitServer } from '../../support/transitServer';
 import { captureScreen, DEFAULT_VARIANT } from './captureScreen';
 
 const FIRST_BUNDLE_TIMEOUT_MS = 180_000;
+/** The scenarios themselves cause these: they fail requests and emulate reduced motion. */
+const EXPECTED_MESSAGE_PATTERN = /^Failed to load resource|Reduced motion setting is enabled/;
 const CORS_HEADERS = { 'access-control-allow-origin': '*' };
 
 /** Each scenario has its own transit server, so that scenarios can set the feed in parallel. */
@@ -75,13 +77,15 @@ export const test = baseTest.extend({
   app: async ({ page, transit: _transit }, provideFixture) => {
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: DEFAULT_VARIANT.insets });
+    // Otherwise a screenshot captures each skeleton and sheet at an arbitrary animation frame.
+    await page.emulateMedia({ reducedMotion: 'reduce' });
     // Hot reloading would restart the app in the middle of a scenario.
     await page.routeWebSocket(/./, () => {});
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack));
     page.on('console', (message) => {
       const isProblem = ['error', 'warning'].includes(message.type());
-      if (isProblem && !message.text().startsWith('Failed to load resource'))
+      if (isProblem && !EXPECTED_MESSAGE_PATTERN.test(message.text()))
         console.warn(message.text().slice(0, 500));
     });
     await provideFixture(createAppDriver(page, devTools));

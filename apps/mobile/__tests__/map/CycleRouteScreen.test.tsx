@@ -2,23 +2,20 @@ import { HttpError } from '@alight/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { findMapElement } from '../../../../test/support/mapGestures';
-import { renderApp } from '../../../../test/support/renderApp';
+import { renderScreen } from '../../../../test/support/renderApp';
 import { setTextScale } from '../../src/stores/appearanceStore';
 
 const WEEKDAY_MORNING = '2027-01-13T09:00:00Z';
 const COMMENT_LABEL = 'Comment (optional)';
 const GREEN_PARK_TO_ANGEL = { from: '940GZZLUGPK', to: '940GZZLUAGL' };
 
-async function openCycleRoute(endpoints, options = {}) {
-  const app = await renderApp({ now: WEEKDAY_MORNING, ...options });
-  await app.openScreen('CycleRoute', { ...endpoints, time: WEEKDAY_MORNING });
-  return app;
+function openCycleRoute(endpoints, options = {}) {
+  const params = { ...endpoints, time: WEEKDAY_MORNING };
+  return renderScreen('CycleRoute', params, { now: WEEKDAY_MORNING, ...options });
 }
 
-async function openFeedback(options = {}) {
-  const app = await renderApp(options);
-  await app.openScreen('CycleFeedback', { journeyHash: 'abc' });
-  return app;
+function openFeedback(options = {}) {
+  return renderScreen('CycleFeedback', { journeyHash: 'abc' }, options);
 }
 
 async function submitFeedback(comment) {
@@ -128,6 +125,6 @@ describe('feedback', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
     fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
 
-    await waitFor(() => expect(screen.queryByLabelText(COMMENT_LABEL)).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText(COMMENT_LABEL)).not.toBeOnTheScreen());
   });
 });

@@ -242,7 +242,9 @@ describe('location', () => {
     await pressControl(LOCATE_LABEL);
 
     expect(await screen.findByText(/^Location is off for Alight/)).toBeOnTheScreen();
-    await waitFor(() => expect(screen.queryByRole('button', { name: LOCATE_LABEL })).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: LOCATE_LABEL })).not.toBeOnTheScreen(),
+    );
   });
 
   test.each([

@@ -1,4 +1,4 @@
-import { listSeparateLegEnds } from '../../src/components/journey-map/routeShape';
+import { listLegEndMarkers } from '../../src/components/journey-map/routeShape';
 import { findSchematicRoute } from '../../src/components/journey-map/schematicRoute';
 import { intersectsEdge, intersectsRect, listEdges } from '../../src/components/pan-zoom/geometry';
 import { projectToFrame } from '../../src/components/pan-zoom/mapFrame';
@@ -215,10 +215,13 @@ describe('journeys', () => {
     expect(findSchematicRoute(legs)).toBeUndefined();
   });
 
-  test("a transfer's marker is omitted where it would overlap the destination's", () => {
+  test('leg ends whose markers would overlap share one', () => {
     const legEnds = [0, 95, 100].map((x) => ({ point: { x, y: 0 } }));
 
-    expect(listSeparateLegEnds({ legEnds }, 14)).toEqual([legEnds[0], legEnds[2]]);
+    expect(listLegEndMarkers({ legEnds }, 14)).toEqual([
+      { point: { x: 0, y: 0 } },
+      { point: { x: 100, y: 0 }, endPoint: { x: 95, y: 0 } },
+    ]);
   });
 
   test('a walk alone is not on the diagram', () => {

@@ -16,7 +16,7 @@ import { formatCount } from '../formatCount';
 /** Beyond this, a clock time alone could be read as one that has just passed. */
 const MAX_UNDATED_SECONDS = 20 * SECONDS_PER_HOUR;
 
-export interface ArrivalTimeText {
+interface ArrivalTimeText {
   prefix?: string;
   value: string;
   unit?: string;

@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { Path } from 'react-native-svg';
 
 import { getLineStrokeColor, useTheme } from '../../theme';
-import { listSeparateLegEnds, type RouteShape, type RouteStroke } from './routeShape';
+import { listLegEndMarkers, type RouteShape, type RouteStroke } from './routeShape';
 import { StopMarkers } from './StopMarkers';
 
 // In points, at every scale. `dotInterval` makes a stroke dotted.
@@ -18,7 +18,7 @@ const INTERMEDIATE_MARKER = { radius: 1.6, ringWidth: 0 };
 
 export function RouteDrawing({ route, scale }: { route: RouteShape; scale: number }) {
   const { colors, isDark } = useTheme();
-  const legEnds = listSeparateLegEnds(route, (2 * LEG_END_MARKER.radius) / scale);
+  const legEndMarkers = listLegEndMarkers(route, (2 * LEG_END_MARKER.radius) / scale);
 
   function getStrokeColor(stroke: RouteStroke): string {
     if (stroke.kind === 'ride') return getLineStrokeColor(stroke.lineId, isDark);
@@ -52,9 +52,9 @@ export function RouteDrawing({ route, scale }: { route: RouteShape; scale: numbe
         {...INTERMEDIATE_MARKER}
         ringColor={colors.background}
       />
-      <StopMarkers stops={legEnds.slice(1)} scale={scale} {...LEG_END_MARKER} />
+      <StopMarkers stops={legEndMarkers.slice(1)} scale={scale} {...LEG_END_MARKER} />
       <StopMarkers
-        stops={legEnds.slice(0, 1)}
+        stops={legEndMarkers.slice(0, 1)}
         scale={scale}
         radius={LEG_END_MARKER.radius + LEG_END_MARKER.ringWidth}
         ringWidth={LEG_END_MARKER.ringWidth}

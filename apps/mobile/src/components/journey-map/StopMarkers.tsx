@@ -1,11 +1,11 @@
 import { Path } from 'react-native-svg';
 
 import { useTheme } from '../../theme';
-import type { Point } from '../pan-zoom/geometry';
 import { formatCapsulePath } from '../pan-zoom/svgPaths';
+import type { RouteMarker } from './routeShape';
 
 interface StopMarkersProps {
-  stops: { point: Point }[];
+  stops: RouteMarker[];
   scale: number;
   /** In points, as is `ringWidth`. */
   radius: number;
@@ -25,7 +25,7 @@ export function StopMarkers({
   const { colors } = useTheme();
   if (stops.length === 0) return null;
 
-  const path = stops.map(({ point }) => formatCapsulePath(point)).join('');
+  const path = stops.map(({ point, endPoint }) => formatCapsulePath(point, endPoint)).join('');
   return (
     <>
       <Path d={path} stroke={ringColor ?? colors.textPrimary} strokeWidth={(2 * radius) / scale} />

@@ -27,10 +27,19 @@ export function listLegEndsByPriority({ legEnds }: RouteShape): RouteStop[] {
   return [...legEnds.slice(0, 1), ...legEnds.slice(-1), ...legEnds.slice(1, -1)];
 }
 
-/** Omits each leg end that is within `minDistance` of one with a higher priority. */
-export function listSeparateLegEnds(route: RouteShape, minDistance: number): RouteStop[] {
-  return listLegEndsByPriority(route).filter(
-    (stop, index, stops) =>
-      !stops.slice(0, index).some(({ point }) => getDistance(point, stop.point) < minDistance),
-  );
+/** A disc at `point`, or a capsule from it to `endPoint`. */
+export interface RouteMarker {
+  point: Point;
+  endPoint?: Point;
+}
+
+/** Leg ends within `mergeDistance` of each other share a marker. The origin's is first. */
+export function listLegEndMarkers(route: RouteShape, mergeDistance: number): RouteMarker[] {
+  const markers: RouteMarker[] = [];
+  for (const { point } of listLegEndsByPriority(route)) {
+    const marker = markers.find((other) => getDistance(other.point, point) < mergeDistance);
+    if (marker) marker.endPoint = point;
+    else markers.push({ point });
+  }
+  return markers;
 }

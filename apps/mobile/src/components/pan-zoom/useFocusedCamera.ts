@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Dimensions, type LayoutChangeEvent } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
 
@@ -35,26 +35,24 @@ export function useFocusedCamera(
     scheduleOnUI(controller.animateCamera, target, motion.longMs);
   }
 
-  const handleFocusChange = useEffectEvent(resetCamera);
-  useEffect(() => handleFocusChange(), [focus]);
+  const previousRef = useRef({ focus, limits });
+  const updateCamera = useEffectEvent(() => {
+    const previous = previousRef.current;
+    previousRef.current = { focus, limits };
+    const hasNewFocus = focus !== previous.focus;
+    const isFollowingFocus = focus !== null && (hasNewFocus || !isMovedByUser.get());
 
-  // A parent can derive its insets from the same layout pass, so a resize applies after both commit.
-  const previousLimitsRef = useRef(limits);
-  const handleLimitsChange = useEffectEvent(() => {
-    const previousLimits = previousLimitsRef.current;
-    previousLimitsRef.current = limits;
-    const isFollowingFocus = focus !== null && !isMovedByUser.get();
-    const isResized = viewport !== previousLimits.viewport || maxScale !== previousLimits.maxScale;
-    if (isResized) {
-      const camera = convertCamera(controller.getCamera(), previousLimits, limits);
+    if (viewport !== previous.limits.viewport || maxScale !== previous.limits.maxScale) {
+      const camera = convertCamera(controller.getCamera(), previous.limits, limits);
       controller.replaceCamera(
         isFollowingFocus ? getFocusCamera(focus, limits, camera.scale) : camera,
       );
-    } else if (isFollowingFocus) {
+    } else if (isFollowingFocus && (hasNewFocus || limits !== previous.limits)) {
       resetCamera();
     }
   });
-  useLayoutEffect(() => handleLimitsChange(), [limits]);
+  // A parent can derive its insets from the same layout pass, so a resize applies after both commit.
+  useLayoutEffect(() => updateCamera(), [focus, limits]);
 
   function measureViewport({ nativeEvent }: LayoutChangeEvent) {
     const { width, height } = nativeEvent.layout;

@@ -63,21 +63,18 @@ function getBadgeSize(type: MapTarget['type'], { scale }: MapFrame): number {
   return scale < MIN_SYMBOL_SCALE ? BADGE_SIZES.zoomedOut : BADGE_SIZES[type];
 }
 
-/** At a free corner of the marker, or on the marker where no corner is free or zoomed out. */
+/** At a free corner of the marker, or on the marker where no corner is free. */
 function getStationBadgeBox(station: LayoutStation, options: BadgeOptions): Rect {
   const { frame, labels, isStepFreeMode } = options;
   const size = getBadgeSize('station', frame);
   const center = projectToFrame(getLabelledMarkerPoint(station), frame);
-  const centeredBox = createSquare(center, size);
-  if (frame.scale < MIN_SYMBOL_SCALE) return centeredBox;
-
   const radius = getMarkerRadius(station, frame.scale, isStepFreeMode) * frame.scale;
   const offset = (radius + size / 4) * Math.SQRT1_2;
   const labelBoxes = labels.map(({ box }) => box);
   const cornerBoxes = CORNER_DIRECTIONS.map(({ x, y }) =>
     createSquare({ x: center.x + x * offset, y: center.y + y * offset }, size),
   );
-  return cornerBoxes.find((box) => isClearOf(box, labelBoxes)) ?? centeredBox;
+  return cornerBoxes.find((box) => isClearOf(box, labelBoxes)) ?? createSquare(center, size);
 }
 
 function placeStationBadges(options: BadgeOptions): MapBadge[] {

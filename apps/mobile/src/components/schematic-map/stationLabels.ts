@@ -1,6 +1,7 @@
 import {
   isClearOf,
   listLabelAlternatives,
+  MIN_LABEL_FONT_SIZE,
   placeLabels,
   type MapLabel,
 } from '../map-labels/labelPlacement';
@@ -145,8 +146,9 @@ export function placeStationLabels(stations: LayoutStation[], options: LabelOpti
   if (minFontSize <= LAYOUT_STYLE.fontSize * frame.scale)
     return stationsInFrame.map((station) => createStationLabel(station, options));
 
+  const relativeScale = (frame.scale * MIN_LABEL_FONT_SIZE) / minFontSize;
   const prominentStations = stationsInFrame.filter((station) =>
-    isProminentAtScale(station, frame.scale),
+    isProminentAtScale(station, relativeScale),
   );
   const obstacles = getObstacles(prominentStations, frame);
   const isSelected = ({ id }: LayoutStation) => id === selectedStationId;

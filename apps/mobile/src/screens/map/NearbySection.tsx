@@ -1,9 +1,9 @@
 import type { Coordinates } from '@alight/core';
 
-import { RequestErrorState } from '../../components/RequestErrorState';
+import { isOfflineError } from '../../components/describeError';
 import { useCurrentLocation } from '../../queries/useCurrentLocation';
 import { useNearbyLocations } from '../../queries/useNearbyLocations';
-import { EmptyState, ListRow, OfflineState, RowGroup, Section, SkeletonRows } from '../../ui';
+import { Banner, ListRow, RowGroup, Section, SkeletonRows } from '../../ui';
 import { StopRow } from './StopRow';
 
 const SKELETON_ROW_COUNT = 3;
@@ -11,16 +11,10 @@ const SKELETON_ROW_COUNT = 3;
 function NearbyStops({ origin, isVisible }: { origin: Coordinates; isVisible: boolean }) {
   const { data: stops, error, isPaused, refetch } = useNearbyLocations(origin);
 
-  if (stops?.length === 0) {
+  if (stops?.length === 0)
     return (
-      <EmptyState
-        isCompact
-        icon="map-pin"
-        title="Nothing nearby"
-        message="There's no station or bus stop within walking distance."
-      />
+      <Banner icon="map-pin" message="There's no station or bus stop within walking distance." />
     );
-  }
   if (stops) {
     return (
       <RowGroup>
@@ -30,16 +24,22 @@ function NearbyStops({ origin, isVisible }: { origin: Coordinates; isVisible: bo
       </RowGroup>
     );
   }
-  const offlineMessage = "Nearby stops will appear when you're back online.";
-  if (isPaused) return <OfflineState isCompact message={offlineMessage} />;
+  if (isPaused || isOfflineError(error)) {
+    return (
+      <Banner
+        icon="wifi-off"
+        title="You're offline."
+        message="Nearby stops will appear when you're back online."
+      />
+    );
+  }
   if (error) {
     return (
-      <RequestErrorState
-        isCompact
-        title="Couldn't load nearby stops"
-        offlineMessage={offlineMessage}
-        error={error}
-        onRetry={refetch}
+      <Banner
+        tone="error"
+        title="Couldn't load nearby stops."
+        action={{ label: 'Try again', onPress: () => void refetch() }}
+        isAnnounced={isVisible}
       />
     );
   }
@@ -72,10 +72,8 @@ export function NearbySection({ isVisible }: { isVisible: boolean }) {
       );
     }
     return (
-      <EmptyState
-        isCompact
+      <Banner
         icon="map-pin"
-        title="No nearby stops"
         message={result.message}
         action={{ label: 'Try again', onPress: requestLocation }}
       />

@@ -1,4 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
@@ -22,12 +23,18 @@ export function NearbySheet({
   collapsedHeight,
   onCollapsedHeightChange,
 }: NearbySheetProps) {
+  const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const snapPoints = useMemo(
     () => [collapsedHeight, isLargeText ? '100%' : '60%'],
     [collapsedHeight, isLargeText],
   );
   const collapseSheet = useCallback(() => onExpansionChange(false), [onExpansionChange]);
+
+  // A covered screen can have a height of zero, at which the snap points coincide.
+  function handleSnap(index: number) {
+    if (navigation.isFocused()) onExpansionChange(index > 0);
+  }
 
   function measureHeader({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const isHidden = layout.height === 0;
@@ -39,7 +46,7 @@ export function NearbySheet({
       index={Number(isExpanded)}
       snapPoints={snapPoints}
       enableDynamicSizing={false}
-      onChange={(index) => onExpansionChange(index > 0)}
+      onChange={handleSnap}
       onBackPress={isExpanded ? collapseSheet : undefined}
     >
       <View onLayout={measureHeader}>

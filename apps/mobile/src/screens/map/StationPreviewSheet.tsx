@@ -46,8 +46,8 @@ export function StationPreviewSheet({
   const openStation = () => navigation.navigate('Station', { stationId });
 
   function handleSnap(index: number) {
-    if (index === EXPANDED_INDEX) openStation();
-    else setIsOnScreen(true);
+    if (index !== EXPANDED_INDEX) setIsOnScreen(true);
+    else if (navigation.isFocused()) openStation();
   }
 
   return (

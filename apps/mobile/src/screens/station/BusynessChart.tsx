@@ -38,7 +38,7 @@ export function BusynessChart({ info }: { info: StationInfo }) {
       <View style={styles.bars}>
         <View style={styles.bands}>
           <View style={styles.busyBand}>
-            <Text variant="caption" style={styles.bandLabel}>
+            <Text variant="caption" color="warning" style={styles.bandLabel}>
               {BUSYNESS_LABELS.busy}
             </Text>
           </View>
@@ -99,11 +99,11 @@ const useStyles = createThemedStyles(({ colors, fontScale }) => ({
     flex: 1,
     justifyContent: 'flex-end',
     borderRadius: radius.badge,
-    backgroundColor: colors.surfaceVariant,
+    backgroundColor: colors.warningContainer,
   },
   bandLabel: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   column: { flex: 1, gap: spacing.xs },
-  bar: { minHeight: 3, borderRadius: 3, backgroundColor: colors.outlineStrong, opacity: 0.55 },
+  bar: { minHeight: 3, borderRadius: 3, backgroundColor: colors.outlineStrong, opacity: 0.7 },
   currentBar: { backgroundColor: colors.primary, opacity: 1 },
   currentMarker: {
     alignSelf: 'center',
