@@ -55,7 +55,7 @@ export function createAccountFunctions(
     schema: z.ZodType<Body>,
     handleRequest: Endpoint<Caller, Body>['handleRequest'],
   ) {
-    return createFunction({ authenticate: authenticateUser, schema, handleRequest });
+    return createFunction({ authenticateRequest: authenticateUser, schema, handleRequest });
   }
 
   return {
@@ -70,7 +70,7 @@ export function createAccountFunctions(
     getPayment: createUserFunction(getPaymentRequestSchema, getPayment),
     history: createUserFunction(historyRequestSchema, getHistory),
     addCard: createFunction({
-      authenticate: authenticateUser,
+      authenticateRequest: authenticateUser,
       schema: addCardRequestSchema,
       handleRequest: (context, body) =>
         body.type === 'storedValue'
@@ -79,33 +79,33 @@ export function createAccountFunctions(
       requestsPerMinute: 30,
     }),
     getRegion: createFunction({
-      authenticate: skipAuthentication,
+      authenticateRequest: skipAuthentication,
       schema: z.object({}),
       handleRequest: ({ country }) => ({ region: country }),
       // Many phones share one address of a mobile network.
       requestsPerMinute: 6000,
     }),
     postCycleFeedback: createFunction({
-      authenticate: authenticateOptionalUser,
+      authenticateRequest: authenticateOptionalUser,
       schema: cycleFeedbackRequestSchema,
       handleRequest: postCycleFeedback,
       requestsPerMinute: 10,
     }),
     paymentWebhook: createFunction({
-      authenticate: authenticateGateway,
+      authenticateRequest: authenticateGateway,
       schema: webhookSchema,
       handleRequest: handleWebhook,
       requestsPerMinute: SERVICE_REQUESTS_PER_MINUTE,
     }),
     recordTaps: createFunction({
-      authenticate: authenticateOperator,
+      authenticateRequest: authenticateOperator,
       schema: recordTapsRequestSchema,
       handleRequest: recordTaps,
       requestsPerMinute: SERVICE_REQUESTS_PER_MINUTE,
       maxBodyBytes: MAX_RECORD_TAPS_BODY_BYTES,
     }),
     setCardStatus: createFunction({
-      authenticate: authenticateOperator,
+      authenticateRequest: authenticateOperator,
       schema: setCardStatusRequestSchema,
       handleRequest: setCardStatus,
       requestsPerMinute: SERVICE_REQUESTS_PER_MINUTE,

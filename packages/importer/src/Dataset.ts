@@ -29,10 +29,10 @@ export interface PackContext {
 /** One part of the network, and the three pipeline steps that produce it. */
 export interface Dataset {
   name: DatasetName;
-  /** Other datasets whose tables `pack` reads. A change to one of them repacks this dataset. */
+  /** Other datasets whose tables `packTables` reads. A change to one of them repacks this dataset. */
   packDependencies?: DatasetName[];
   importSource(context: ImportContext): Promise<void>;
-  summarize(context: SummarizeContext): Promise<void>;
+  summarizeTables(context: SummarizeContext): Promise<void>;
   /** Returns the value that the functions load. See `encodePackedData`. */
-  pack(context: PackContext): Promise<object>;
+  packTables(context: PackContext): Promise<object>;
 }

@@ -8,7 +8,7 @@ test('a large response is compressed', async () => {
   const body = { taps: Array(200).fill({ entry: 'Brixton' }) };
   const handleRequest = createRequestHandler(
     { findCountry: () => 'GB' },
-    { authenticate: async () => undefined, schema: z.object({}), handleRequest: () => body },
+    { authenticateRequest: async () => undefined, schema: z.object({}), handleRequest: () => body },
   );
 
   const response = await request(express().use(handleRequest)).post('/');

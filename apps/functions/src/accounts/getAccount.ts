@@ -9,7 +9,7 @@ import {
 import type { RequestContext } from '../AccountDependencies';
 import { getAccountDocument, readCards } from '../cards/accountCards';
 import type { UserDocument } from '../database/documents';
-import { describePayment } from '../payments/getPayment';
+import { describePayment } from '../payments/describePayment';
 
 function writeProfile(
   { database, caller, country, getNow }: RequestContext,

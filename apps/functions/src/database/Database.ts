@@ -60,10 +60,13 @@ export function createDatabase(firestore: Firestore) {
     cycleFeedback: getCollection<CycleFeedbackDocument>('cycleFeedback'),
     getTaps: (ledgerId: string) => getCollection<TapDocument>(`ledgers/${ledgerId}/taps`),
     createBatch: () => firestore.batch(),
-    runTransaction: <T>(update: (transaction: Transaction) => Promise<T>) =>
-      firestore.runTransaction((transaction) => update(transaction).catch(restoreAbortedCode), {
-        maxAttempts: MAX_TRANSACTION_ATTEMPTS,
-      }),
+    runTransaction: <T>(updateDocuments: (transaction: Transaction) => Promise<T>) =>
+      firestore.runTransaction(
+        (transaction) => updateDocuments(transaction).catch(restoreAbortedCode),
+        {
+          maxAttempts: MAX_TRANSACTION_ATTEMPTS,
+        },
+      ),
   };
 }
 

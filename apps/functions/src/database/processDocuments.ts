@@ -1,6 +1,6 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import { logError } from '../http';
+import { logError } from '../logError';
 
 const PAGE_SIZE = 20;
 

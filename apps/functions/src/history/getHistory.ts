@@ -9,7 +9,7 @@ import {
 import type { RequestContext } from '../AccountDependencies';
 import { createCardNotFoundError, getAccountDocument } from '../cards/accountCards';
 import type { TapDocument } from '../database/documents';
-import { describePayment } from '../payments/getPayment';
+import { describePayment } from '../payments/describePayment';
 import { getRetentionStartMs } from './retention';
 
 /** Resolves one of the caller's cards, current or removed within the retention period. */

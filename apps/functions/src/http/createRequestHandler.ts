@@ -18,7 +18,7 @@ const DEFAULT_REQUESTS_PER_MINUTE = 120;
 const enableCompression = promisify(compression());
 
 export interface Endpoint<C extends Caller | undefined, Body> {
-  authenticate: (request: Request, dependencies: AccountDependencies) => Promise<C>;
+  authenticateRequest: (request: Request, dependencies: AccountDependencies) => Promise<C>;
   schema: z.ZodType<Body>;
   handleRequest: (context: RequestContext<NoInfer<C>>, body: Body) => object | Promise<object>;
   /** Counted for each user, or for each address if the caller is anonymous. */
@@ -52,7 +52,7 @@ export function createRequestHandler<C extends Caller | undefined, Body>(
         throw new ValidationError(`method must be POST, received ${request.method}`);
       }
       assertBodySize(request, maxBodyBytes);
-      const caller = await endpoint.authenticate(request, dependencies);
+      const caller = await endpoint.authenticateRequest(request, dependencies);
       const body = replaceLoneSurrogates(parseInput(endpoint.schema, request.body ?? {}));
       countRequest(caller?.uid ?? `address:${address}`);
       response.json(await endpoint.handleRequest({ ...dependencies, caller, country }, body));

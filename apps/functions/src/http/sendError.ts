@@ -1,8 +1,8 @@
 import type { ErrorResponse } from '@alight/core';
 import type { ErrorRequestHandler, RequestHandler, Response } from 'express';
-import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
+import { logError } from '../logError';
 import {
   ApiError,
   NotFoundError,
@@ -32,11 +32,6 @@ function convertToApiError(error: unknown): ApiError {
   return new UnavailableError('request failed on the server; retry later', 'unavailable', {
     cause: error,
   });
-}
-
-/** Logs only the stack, because an error's other properties can hold headers and request bodies. */
-export function logError(message: string, cause: unknown): void {
-  logger.error(message, { cause: cause instanceof Error ? cause.stack : String(cause) });
 }
 
 /** Sends any thrown value in the API's error format. An unexpected one is logged and is a 503. */

@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import * as logger from 'firebase-functions/logger';
 import { LRUCache } from 'lru-cache';
 
@@ -31,7 +33,10 @@ export class SnapshotCache<T> {
     // The absolute value keeps a clock that steps backwards from suspending refreshes.
     if (Math.abs(nowMs - entry.refreshStartedAtMs) >= policy.refreshIntervalMs) {
       entry.refreshStartedAtMs = nowMs;
-      entry.refresh = waitWithTimeout(refreshEntry(entry, key, fetchSnapshot), policy.maxWaitMs);
+      entry.refresh = Promise.race([
+        refreshEntry(entry, key, fetchSnapshot),
+        setTimeout(policy.maxWaitMs, undefined, { ref: false }),
+      ]);
     }
     await entry.refresh;
     return entry.snapshot;
@@ -50,14 +55,4 @@ async function refreshEntry<T>(
     const writeLog = error instanceof FeedThrottledError ? logger.debug : logger.warn;
     writeLog('live feed read failed', { key, cause: String(error) });
   }
-}
-
-function waitWithTimeout(task: Promise<void>, timeoutMs: number): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, timeoutMs);
-    void task.then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
 }

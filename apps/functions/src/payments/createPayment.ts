@@ -16,7 +16,7 @@ import type { Order, PaymentDocument } from '../database/documents';
 import { ConflictError, ValidationError } from '../http';
 import { applyPaymentState } from './applyPaymentState';
 import { getPaymentGateway, getReturnUrl } from './checkouts';
-import { describePayment } from './getPayment';
+import { describePayment } from './describePayment';
 import { addReservation, findOrderConflict } from './orders';
 
 /** Payment ids derive from this value; changing it would let a retry create a second payment. */

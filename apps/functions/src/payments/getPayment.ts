@@ -1,23 +1,8 @@
-import { formatLondonIso, type Payment, type PaymentResponse } from '@alight/core';
+import type { PaymentResponse } from '@alight/core';
 
-import type { Caller, RequestContext } from '../AccountDependencies';
-import type { PaymentDocument } from '../database/documents';
+import type { RequestContext } from '../AccountDependencies';
 import { NotFoundError } from '../http';
-
-export function describePayment(payment: PaymentDocument, owner: Caller): Payment {
-  const { id, cardId, amountPence, state, providerRef, travelcard } = payment;
-  return {
-    id,
-    userId: owner.uid,
-    cardId,
-    kind: travelcard ? 'travelcard' : 'topUp',
-    amountPence,
-    state,
-    providerRef,
-    travelcard,
-    createdAt: formatLondonIso(payment.createdAtMs),
-  };
-}
+import { describePayment } from './describePayment';
 
 export async function getPayment(
   { database, caller }: RequestContext,

@@ -20,10 +20,15 @@ test.each(['1234 5678 901', '1234 5678 9012 3', '1234 5678 9O12'])(
   },
 );
 
-test('normalizes the e-mail address and leaves the password as typed', () => {
-  expect(signInFormSchema.parse({ email: ' Name@Example.com ', password: ' Secret ' })).toEqual({
-    email: 'name@example.com',
-    password: ' Secret ',
+describe('the sign-in form', () => {
+  const form = { email: ' Name@Example.com ', password: ' Secret ' };
+
+  test('normalizes the e-mail address', () => {
+    expect(signInFormSchema.parse(form).email).toBe('name@example.com');
+  });
+
+  test('leaves the password as typed', () => {
+    expect(signInFormSchema.parse(form).password).toBe(' Secret ');
   });
 });
 

@@ -1,19 +1,16 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-
 import { z } from 'zod';
 
+import { startLoopbackServer } from '../../../../test/support/loopbackServer';
 import { createApiClient } from '../../src';
 
 const responseSchema = z.object({ rowCount: z.number() });
 let server;
 
-afterEach(() => server.close().closeAllConnections());
+afterEach(() => server.stopServer());
 
 async function requestFromServer(handleRequest, timeoutMs = undefined) {
-  server = createServer(handleRequest).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const api = createApiClient({ baseUrl: `http://127.0.0.1:${server.address().port}`, timeoutMs });
+  server = await startLoopbackServer(handleRequest);
+  const api = createApiClient({ baseUrl: server.baseUrl, timeoutMs });
   return api.getJson('/rows', responseSchema);
 }
 

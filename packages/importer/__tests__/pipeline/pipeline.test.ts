@@ -16,9 +16,9 @@ function createDataset(name, content) {
   return {
     name,
     importSource: async ({ outputDirectory }) => writeContent(outputDirectory, content),
-    summarize: async ({ inputDirectory, outputDirectory }) =>
+    summarizeTables: async ({ inputDirectory, outputDirectory }) =>
       writeContent(outputDirectory, `summary of ${readContent(inputDirectory)}`),
-    pack: jest.fn(async ({ inputDirectory, isApproximate }) => ({
+    packTables: jest.fn(async ({ inputDirectory, isApproximate }) => ({
       content: readContent(inputDirectory),
       isApproximate,
     })),
@@ -64,7 +64,7 @@ test('skips a dataset whose packed file is up to date', async () => {
   await packTimetable();
   await packTimetable();
 
-  expect(options.datasets[0].pack).toHaveBeenCalledTimes(1);
+  expect(options.datasets[0].packTables).toHaveBeenCalledTimes(1);
 });
 
 test('packs again after an import', async () => {

@@ -44,12 +44,15 @@ test('a break in service gets no trips', () => {
   expect(listSummaryTimes(['10:00', '10:10', '15:00'])).toEqual(['10:00', '10:10', '15:00']);
 });
 
-test('similar days are merged, and a day that ends later is not', () => {
+test.each([
+  ['a similar day is merged', ['08:01', '23:02'], ['12']],
+  ['a day that ends later stays separate', ['08:00', '26:00'], ['1', '2']],
+])('%s', (_title, tuesdayTimes, expectedWeekdays) => {
   const [{ bandsByWeekdays }] = summarizePatterns(
-    buildPattern({ 1: ['08:00', '23:00'], 2: ['08:01', '23:02'], 5: ['08:00', '26:00'] }),
+    buildPattern({ 1: ['08:00', '23:00'], 2: tuesdayTimes }),
   );
 
-  expect([...bandsByWeekdays.keys()]).toEqual(['12', '5']);
+  expect([...bandsByWeekdays.keys()]).toEqual(expectedWeekdays);
 });
 
 test('platform variants merge into the most frequent one', () => {

@@ -48,7 +48,7 @@ export const geographyDataset: Dataset = {
     await writeTable(outputDirectory, areasTable, rows);
   },
 
-  async summarize({ inputDirectory, outputDirectory }) {
+  async summarizeTables({ inputDirectory, outputDirectory }) {
     const rows = (await readTable(inputDirectory, areasTable)).flatMap((row) => {
       const ring = simplifyPath(decode(row.ring), BUILT_IN_TOLERANCE_METERS);
       const isLarge = Math.abs(measureSignedSquareMeters(ring)) >= BUILT_IN_MIN_SQUARE_METERS;
@@ -57,7 +57,7 @@ export const geographyDataset: Dataset = {
     await writeTable(outputDirectory, areasTable, rows);
   },
 
-  async pack({ inputDirectory, getInputDirectory }): Promise<GeographyData> {
+  async packTables({ inputDirectory, getInputDirectory }): Promise<GeographyData> {
     const areas = await readTable(inputDirectory, areasTable);
     const ways = await readWays(getInputDirectory('streets'));
     return {

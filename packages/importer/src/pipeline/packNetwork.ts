@@ -49,7 +49,7 @@ export async function packNetwork({
     if (isUpToDate) continue;
 
     reportProgress?.(`Packing ${dataset.name}`);
-    const data = await dataset.pack({
+    const data = await dataset.packTables({
       inputDirectory: getInputDirectory(dataset.name),
       getInputDirectory,
       isApproximate: networkName === 'built-in',

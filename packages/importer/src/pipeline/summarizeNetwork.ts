@@ -27,7 +27,7 @@ export async function summarizeNetwork({
       const outputDirectory = await stageDirectory(
         getTablesDirectory(rootDirectory, 'built-in', dataset.name),
       );
-      await dataset.summarize({ inputDirectory, outputDirectory, getFullDirectory });
+      await dataset.summarizeTables({ inputDirectory, outputDirectory, getFullDirectory });
     }
   });
 }

@@ -24,8 +24,8 @@ export const placesDataset: Dataset = {
   name: 'places',
   packDependencies: ['timetable'],
   importSource: importPlaces,
-  summarize: summarizePlaces,
-  pack: packPlaces,
+  summarizeTables: summarizePlaces,
+  packTables: packPlaces,
 };
 
 async function importPlaces({

@@ -7,7 +7,7 @@ export const stationsDataset: Dataset = {
   name: 'stations',
   packDependencies: ['timetable'],
   importSource: importStations,
-  summarize: summarizeStations,
-  pack: ({ inputDirectory, getInputDirectory }) =>
+  summarizeTables: summarizeStations,
+  packTables: ({ inputDirectory, getInputDirectory }) =>
     packStations(inputDirectory, getInputDirectory('timetable')),
 };

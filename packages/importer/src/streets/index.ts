@@ -27,14 +27,14 @@ export const streetsDataset: Dataset = {
     await writeWays(outputDirectory, buildWays(highways));
   },
 
-  async summarize({ inputDirectory, outputDirectory, getFullDirectory }) {
+  async summarizeTables({ inputDirectory, outputDirectory, getFullDirectory }) {
     const input = await readStreetNetworkInput(inputDirectory, getFullDirectory('timetable'));
     const riverRings = input.riverRings.map((ring) => simplifyPath(ring, RIVER_TOLERANCE_METERS));
     await writeRiverRings(outputDirectory, riverRings);
     await writeWays(outputDirectory, compactWays(selectBuiltInWays(input)));
   },
 
-  async pack({ inputDirectory, getInputDirectory }) {
+  async packTables({ inputDirectory, getInputDirectory }) {
     return buildStreetNetworkData(
       await readStreetNetworkInput(inputDirectory, getInputDirectory('timetable')),
     );

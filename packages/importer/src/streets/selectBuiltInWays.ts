@@ -30,22 +30,22 @@ interface WalkQuery {
 
 /** Keeps classified roads and signed routes, and the streets that real routes to sites use. */
 export function selectBuiltInWays(input: StreetNetworkInput): Way[] {
-  const full = new StreetNetwork(buildStreetNetworkData(input));
+  const fullStreets = new StreetNetwork(buildStreetNetworkData(input));
   const selection = new SegmentSelection(input.ways, isAlwaysKept);
-  addCyclePaths(selection, full, input.sites);
+  addCyclePaths(selection, fullStreets, input.sites);
 
   // Walks follow pavements that duplicate kept roads, so only the inaccurate ones are added.
-  const reduced = new StreetNetwork(
+  const reducedStreets = new StreetNetwork(
     buildStreetNetworkData({ ...input, ways: selection.listWays() }),
   );
-  for (const query of listWalkQueries(input, full)) {
-    for (const target of listInaccurateTargets(full, reduced, input.sites, query)) {
-      const path = full.walkRouter.findPath(
-        full.sites.snapCoordinates(query.origin),
-        full.sites.snapCoordinates(target),
+  for (const query of listWalkQueries(input, fullStreets)) {
+    for (const target of listInaccurateTargets(fullStreets, reducedStreets, input.sites, query)) {
+      const path = fullStreets.walkRouter.findPath(
+        fullStreets.sites.snapCoordinates(query.origin),
+        fullStreets.sites.snapCoordinates(target),
         { maxMeters: Infinity, isStepFree: query.isStepFree },
       );
-      selection.addPath(full.walkRouter.graph, path);
+      selection.addPath(fullStreets.walkRouter.graph, path);
     }
   }
   return selection.listWays();
@@ -113,19 +113,19 @@ function listWalkQueries(
 }
 
 function listInaccurateTargets(
-  full: StreetNetwork,
-  reduced: StreetNetwork,
+  fullStreets: StreetNetwork,
+  reducedStreets: StreetNetwork,
   sites: StreetSite[],
   { origin, isStepFree, isTarget }: WalkQuery,
 ): StreetSite[] {
-  const reducedSites = listNearbySites(reduced, origin, {
+  const reducedSites = listNearbySites(reducedStreets, origin, {
     maxMeters: addWalkTolerance(MAX_WALK_METERS),
     isStepFree,
   });
   const reducedMetersById = new Map(
     reducedSites.map(({ siteId, distanceMeters }) => [siteId, distanceMeters]),
   );
-  return listNearbySites(full, origin, { maxMeters: MAX_WALK_METERS, isStepFree })
+  return listNearbySites(fullStreets, origin, { maxMeters: MAX_WALK_METERS, isStepFree })
     .filter(
       ({ siteId, distanceMeters }) =>
         (reducedMetersById.get(siteId) ?? Infinity) > addWalkTolerance(distanceMeters),

@@ -21,7 +21,7 @@ export const timetableDataset: Dataset = {
     await writePatterns(outputDirectory, await readGtfsPatterns(gtfs, stopIds));
   },
 
-  async summarize({ inputDirectory, outputDirectory }) {
+  async summarizeTables({ inputDirectory, outputDirectory }) {
     const stops = await readStops(inputDirectory);
     const patterns = mergePlatformVariants(await readPatterns(inputDirectory), stops.platforms);
     const summaries = patterns
@@ -31,7 +31,7 @@ export const timetableDataset: Dataset = {
     await writePatterns(outputDirectory, summaries);
   },
 
-  async pack({ inputDirectory, isApproximate }) {
+  async packTables({ inputDirectory, isApproximate }) {
     const stops = await readStops(inputDirectory);
     const patterns = await readPatterns(inputDirectory);
     return buildTimetableData(buildTimetableInput(stops, patterns, isApproximate));

@@ -14,9 +14,10 @@ import { FeedThrottledError } from '../errors';
 import type { FeedSnapshot, LineGroup, LiveDeparture, LiveFeed } from '../LiveFeed';
 import { FeedClient, type FeedClientOptions } from './FeedClient';
 import { removeDuplicates } from './feedRows';
+import { parseBusyness } from './parseBusyness';
 import { parseDepartureBoard, parsePredictions } from './parseDepartures';
 import { parseLineStatuses } from './parseLineStatuses';
-import { parseBusyness, parseLiftOutages, parseStationNotices } from './parseStationStatus';
+import { parseLiftOutages, parseStationNotices } from './parseStationStatus';
 
 const RAIL_MODES = TRANSIT_MODES.filter((mode) => mode !== 'bus').join(',');
 const METRO_NAPTAN_PREFIX = '940G';

@@ -1,7 +1,6 @@
 import { getEpochMs, type LiftOutage, type NoticeEffect, type StationNotice } from '@alight/core';
 import { z } from 'zod';
 
-import type { BusynessReading } from '../LiveFeed';
 import {
   optionalTimeField,
   parseRows,
@@ -26,12 +25,6 @@ const liftRowSchema = z.object({
   stationUniqueId: z.string(),
   disruptedLiftUniqueIds: z.array(z.string().trim()),
   message: textField,
-});
-
-const crowdingSchema = z.object({
-  dataAvailable: z.boolean(),
-  percentageOfBaseline: z.number().nonnegative(),
-  timeUtc: optionalTimeField,
 });
 
 /** A "Part Closure" is a line closure repeated at each station on it: the station is open. */
@@ -74,12 +67,4 @@ export function parseLiftOutages(body: unknown, stations: StationLookup): LiftOu
       : [];
   });
   return removeDuplicates(outages);
-}
-
-/** Without data the feed sends a value of 0, which means unknown and not quiet. */
-export function parseBusyness(body: unknown): BusynessReading | null {
-  const { dataAvailable, percentageOfBaseline: fraction, timeUtc } = crowdingSchema.parse(body);
-  return dataAvailable && timeUtc
-    ? { percentOfBaseline: Math.round(fraction * 100), measuredAt: timeUtc }
-    : null;
 }
