@@ -118,6 +118,16 @@ describe('the payment result', () => {
     expect(getPayButton()).toBeEnabled();
   });
 
+  test('does not open the checkout offline', async () => {
+    const app = await renderCardScreen('TopUp', await createUserWithCard());
+    await confirmPayment('Pay £10.00');
+    await screen.findByText('Payment pending');
+
+    await app.setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Open checkout' })).toBeDisabled();
+  });
+
   test('resumes a payment whose checkout never opened', async () => {
     const { user, card } = await createUserWithCard();
     const wrapApi = interceptFirstRequest('/createTopUp', async (sendRequest) => {

@@ -1,11 +1,9 @@
 import { DEFAULT_TRAVEL_OPTIONS } from '@alight/core';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getLinkingURL } from 'expo-linking';
 
 import { pressControl } from '../../../../test/support/controls';
 import { chooseStation, fillPlan, listJourneyLabels } from '../../../../test/support/planDriver';
-import { renderApp } from '../../../../test/support/renderApp';
 import { setStepFreeMode, useStepFreeModeStore } from '../../src/stores/stepFreeModeStore';
 import { setDefaultOptions } from '../../src/stores/travelDefaultsStore';
 import { getFirstDepartureTime, renderPlan } from './renderPlan';
@@ -63,11 +61,9 @@ describe('the form', () => {
   });
 
   test('fills the form from a plan link at a cold start', async () => {
-    getLinkingURL.mockReturnValue(
-      'alight://plan?from=HUBBRX&to=51.50761,-0.09935&toName=Tate+Modern',
-    );
-
-    await renderApp();
+    await renderPlan({
+      launchUrl: 'alight://plan?from=HUBBRX&to=51.50761,-0.09935&toName=Tate+Modern',
+    });
 
     await listJourneyLabels();
     expect(screen.getByRole('button', { name: 'From Brixton' })).toBeOnTheScreen();

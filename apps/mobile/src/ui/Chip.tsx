@@ -1,6 +1,6 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MIN_TOUCH_TARGET, radius, shadows, spacing, useTheme, type ColorName } from '../theme';
+import { MIN_TOUCH_TARGET, shadows, spacing, useTheme, type ColorName } from '../theme';
 import { playHaptic } from './haptics';
 import { Icon, type IconColor, type IconName } from './Icon';
 import { Pressable } from './Pressable';
@@ -90,7 +90,8 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
-    borderRadius: radius.full,
+    // A full radius would cut into a label that wraps.
+    borderRadius: 28,
   },
   label: { flexShrink: 1 },
 });

@@ -9,11 +9,11 @@ const UNBREAKABLE_PATTERNS = [
 
 /**
  * Prevents the line breaks that would isolate a number or start a line with a separator, and lets
- * an e-mail address break before its "@".
+ * a leading e-mail address break before its "@".
  */
 export function adjustLineBreaks(text: string): string {
   return UNBREAKABLE_PATTERNS.reduce(
     (result, pattern) => result.replace(pattern, (match) => match.replaceAll(' ', NO_BREAK_SPACE)),
-    text.replaceAll('@', `${ZERO_WIDTH_SPACE}@`),
+    text.replace(/^(\S+)@/, `$1${ZERO_WIDTH_SPACE}@`),
   );
 }

@@ -79,7 +79,7 @@ function DeleteAccountForm({ account }: { account: Account }) {
         <Banner
           tone="warning"
           title="You still have a Travelcard."
-          message="It stays on its card until it ends and is not refunded."
+          message="It stays on its card and is not refunded."
         />
       )}
       {hasPendingPayment ? (

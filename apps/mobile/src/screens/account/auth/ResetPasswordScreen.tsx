@@ -33,7 +33,7 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPas
           icon="mail"
           tone="primary"
           title={SENT_TITLE}
-          message={`If ${mutation.variables.email} has an account, we've sent it a link to choose a new password.`}
+          message={`If ${mutation.variables.email} has an account, we've sent it a password reset link.`}
           action={{ label: 'Back to sign in', onPress: navigation.goBack }}
           secondaryAction={{ label: 'Use another e-mail', onPress: mutation.reset }}
         />

@@ -1,6 +1,7 @@
 import type { PaymentResponse } from '@alight/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
+import { useIsOnline } from '../../../queries/useIsOnline';
 import { useHasIdempotencyKey } from '../../../stores/checkoutStore';
 import { Button, EqualWidthRow } from '../../../ui';
 import { WriteError } from '../WriteError';
@@ -11,6 +12,7 @@ export function PaymentActions({ response }: { response: PaymentResponse }) {
   const navigation = useNavigation();
   const openPaymentCheckout = useOpenPaymentCheckout();
   const { startPayment, isStarting, error } = useStartPayment(response.payment);
+  const isOnline = useIsOnline();
   const canResume = useHasIdempotencyKey(response.payment);
   const { cardId, kind, state } = response.payment;
 
@@ -33,10 +35,19 @@ export function PaymentActions({ response }: { response: PaymentResponse }) {
       <EqualWidthRow>
         <Button variant="secondary" label="Close" onPress={navigation.goBack} />
         {state === 'created' && canResume && (
-          <Button label="Continue" isLoading={isStarting} onPress={startPayment} />
+          <Button
+            label="Continue"
+            isDisabled={!isOnline}
+            isLoading={isStarting}
+            onPress={startPayment}
+          />
         )}
         {state === 'pending' && (
-          <Button label="Open checkout" onPress={() => openPaymentCheckout(response)} />
+          <Button
+            label="Open checkout"
+            isDisabled={!isOnline}
+            onPress={() => openPaymentCheckout(response)}
+          />
         )}
         {state === 'failed' && (
           <Button
