@@ -1,4 +1,3 @@
-import { TransportError } from '@alight/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
@@ -86,33 +85,6 @@ export async function returnFromCheckout(app, state) {
 /** Reads the server's copy of the account while the app keeps rendering. */
 export function getServerAccount(user) {
   return act(() => accounts.getAccount(user));
-}
-
-/** Returns a `wrapApi` that passes the first request to `path` through `handleRequest`. */
-export function interceptFirstRequest(path, handleRequest) {
-  let isIntercepted = false;
-  return (api) => ({
-    ...api,
-    postJson(requestPath, body, ...otherArguments) {
-      const sendRequest = () => api.postJson(requestPath, body, ...otherArguments);
-      if (requestPath !== path || isIntercepted) return sendRequest();
-      isIntercepted = true;
-      return handleRequest(sendRequest, body);
-    },
-  });
-}
-
-/** The first request to `path` fails without reaching the server. */
-export function failFirstRequest(path, error = new TransportError('unreachable', 'request lost')) {
-  return interceptFirstRequest(path, () => Promise.reject(error));
-}
-
-/** The server applies the first request to `path`, but its response never arrives. */
-export function dropFirstResponse(path) {
-  return interceptFirstRequest(path, async (sendRequest) => {
-    await sendRequest();
-    throw new TransportError('timeout', 'response lost');
-  });
 }
 
 export async function readAllStorage() {

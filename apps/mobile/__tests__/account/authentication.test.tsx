@@ -4,12 +4,9 @@ import { HttpError } from '@alight/core';
 import { act, screen } from '@testing-library/react-native';
 
 import { getAuthUrl, PROJECT_ID } from '../../../../dev/addresses';
-import {
-  failFirstRequest,
-  renderAccountTab,
-  renderSignedIn,
-} from '../../../../test/support/accountDriver';
+import { renderAccountTab, renderSignedIn } from '../../../../test/support/accountDriver';
 import { fillFields, pressControl } from '../../../../test/support/controls';
+import { failFirstRequest } from '../../../../test/support/requestFaults';
 import { createTestUser } from '../../../../test/support/testUsers';
 
 afterEach(() => jest.spyOn(globalThis, 'fetch').mockRestore());

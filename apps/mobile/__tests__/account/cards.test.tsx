@@ -7,15 +7,17 @@ import {
   createUserWithCard,
   createUserWithCards,
   dragCard,
-  dropFirstResponse,
-  failFirstRequest,
-  interceptFirstRequest,
   listCardLabels,
   renderCardScreen,
   renderSignedIn,
   returnFromCheckout,
 } from '../../../../test/support/accountDriver';
 import { fillFields, pressControl } from '../../../../test/support/controls';
+import {
+  dropFirstResponse,
+  failFirstRequest,
+  interceptFirstRequest,
+} from '../../../../test/support/requestFaults';
 import { createTestUser } from '../../../../test/support/testUsers';
 
 describe('adding a card', () => {

@@ -7,16 +7,15 @@ import {
   accounts,
   confirmPayment,
   createUserWithCard,
-  dropFirstResponse,
   getPayButton,
   getServerAccount,
-  interceptFirstRequest,
   renderCardScreen,
   renderSignedIn,
   returnFromCheckout,
 } from '../../../../test/support/accountDriver';
 import { pressControl } from '../../../../test/support/controls';
 import { revertPaymentToCreated } from '../../../../test/support/emulatorDocuments';
+import { dropFirstResponse, interceptFirstRequest } from '../../../../test/support/requestFaults';
 import { createTestUser } from '../../../../test/support/testUsers';
 
 afterEach(() => jest.spyOn(Date, 'now').mockRestore());

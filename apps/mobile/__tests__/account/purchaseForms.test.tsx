@@ -6,13 +6,12 @@ import {
   accounts,
   confirmPayment,
   createUserWithCard,
-  failFirstRequest,
   getPayButton,
   getServerAccount,
-  interceptFirstRequest,
   renderCardScreen,
 } from '../../../../test/support/accountDriver';
 import { fillFields, pressControl } from '../../../../test/support/controls';
+import { failFirstRequest, interceptFirstRequest } from '../../../../test/support/requestFaults';
 import { formatLongDay } from '../../src/screens/account/formatCards';
 import { setTextScale } from '../../src/stores/appearanceStore';
 

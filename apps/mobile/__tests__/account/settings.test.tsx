@@ -6,15 +6,17 @@ import {
   accounts,
   confirmPayment,
   createUserWithCard,
-  dropFirstResponse,
-  failFirstRequest,
-  interceptFirstRequest,
   readAllStorage,
   renderAccountTab,
   renderCardScreen,
   renderSignedIn,
 } from '../../../../test/support/accountDriver';
 import { fillFields, pressControl } from '../../../../test/support/controls';
+import {
+  dropFirstResponse,
+  failFirstRequest,
+  interceptFirstRequest,
+} from '../../../../test/support/requestFaults';
 import { createTestUser } from '../../../../test/support/testUsers';
 import { darkColors } from '../../src/theme';
 
