@@ -28,7 +28,8 @@ function failAuthCalls(methodName, lostMessage) {
   return jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
     if (!url.includes(`accounts:${methodName}`)) return sendRequest(url, options);
     if (lostMessage === 'response') await sendRequest(url, options);
-    throw new TypeError('Network request failed');
+    // The body fails, not the call: a rejected fetch leaves the SDK's timeout running after the test.
+    return { json: () => Promise.reject(new TypeError('Network request failed')) };
   });
 }
 
@@ -56,7 +57,7 @@ describe('signing in', () => {
 
   test('reports an unreachable authentication server as offline', async () => {
     await renderAuthScreen('SignIn');
-    jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+    failAuthCalls('signInWithPassword', 'request');
 
     await submitSignIn('name@example.com', 'any-password');
 
