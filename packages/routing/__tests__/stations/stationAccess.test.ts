@@ -4,7 +4,7 @@ const NODE_NAMES = ['street', 'P1', 'P2', 'hall'];
 const STOP_IDS = ['P1', 'P2'];
 
 /** Each row is a two-way edge: `<node> <type or lift:id> <seconds> <node>`. */
-function buildStations(rows, { changeSeconds = [] } = {}) {
+function buildStations(rows, { changeSeconds = [], lineIds = ['victoria', 'victoria'] } = {}) {
   const edges = rows.flatMap((row) => {
     const [firstName, label, seconds, secondName] = row.split(' ');
     const [type, liftId = null] = label.split(':');
@@ -18,7 +18,11 @@ function buildStations(rows, { changeSeconds = [] } = {}) {
     naptanIds: [],
     hasLiftStatus: true,
     lifts: [...liftIds].map((id) => ({ id, name: `Lift ${id}`, notes: [] })),
-    platforms: STOP_IDS.map((stopId) => ({ stopId, lineIds: ['victoria'], isAccessKnown: true })),
+    platforms: STOP_IDS.map((stopId, index) => ({
+      stopId,
+      lineIds: [lineIds[index]],
+      isAccessKnown: true,
+    })),
     layout: { stopIds: STOP_IDS, edges, changeSeconds, streetCrossingSeconds: 200 },
     indoorLinks: [],
   });
@@ -107,6 +111,22 @@ describe('with a broken lift', () => {
   });
 });
 
+describe('an unsurveyed path', () => {
+  const stations = buildStations([
+    'street declaredStepFree 180 P1',
+    'street lift:A 60 hall',
+    'hall lift:B 90 P2',
+  ]);
+
+  test('is closed by a fault in a lift that it may take', () => {
+    expect(stations.getAccess('stepFree', ['A']).findPath(ENTRY)).toBeUndefined();
+  });
+
+  test('does not depend on a lift to a Tube platform', () => {
+    expect(stations.getAccess('stepFree', ['B']).findPath(ENTRY).possibleLiftIds).toEqual(['A']);
+  });
+});
+
 describe('change times', () => {
   const changeSeconds = [
     [60, 180],
@@ -144,3 +164,11 @@ test.each([
     expect(stations.findStation('S').stepFreeLevel).toBe(expectedLevel);
   },
 );
+
+test('an interchange note gives the time once if the step-free route is as fast', () => {
+  const stations = buildStations(['P1 lift:A 300 P2'], { lineIds: ['victoria', 'jubilee'] });
+
+  expect(stations.findStation('S').interchangeNotes).toEqual([
+    'Victoria to Jubilee: 5 min, step-free with 1 lift.',
+  ]);
+});

@@ -6,6 +6,7 @@ export type { LineSection } from './lineSections';
 export * from './Raptor';
 export * from './Ride';
 export * from './searchFastestPath';
+export * from './searchLowestCostPath';
 export * from './SearchQuery';
 export * from './ServiceFilter';
 export * from './StationWalks';

@@ -3,7 +3,7 @@ import { getPlatformLineName, SECONDS_PER_MINUTE } from '@alight/core';
 import { findPathCost } from './pathCosts';
 import type { PathCost } from './StationAccess';
 import { getPlatformNode } from './stationGraph';
-import type { StationRecord } from './stationRecord';
+import type { CostMatrix, StationRecord } from './stationRecord';
 
 type InterchangeFacts = Pick<StationRecord, 'platforms' | 'layout' | 'costs'>;
 

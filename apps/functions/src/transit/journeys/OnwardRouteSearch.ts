@@ -9,6 +9,7 @@ import {
   FORWARD,
   getEgressSeconds,
   listTransfers,
+  searchLowestCostPath,
   type Itinerary,
   type Path,
   type Ride,
@@ -21,7 +22,6 @@ import { describeStationPath } from './describeRide';
 import { addBrokenLifts, removeLifts } from './liftFaults';
 import { buildUsualSpace, formatPlanTime, type PlanContext } from './PlanContext';
 import { restrictFilter, type Restrictions } from './restrictions';
-import { searchLowestCostPath } from './searchLowestCostPath';
 import type { TransitResult } from './searchTransit';
 import { getRidePathEnds } from './stationPathEnds';
 
@@ -77,7 +77,8 @@ export class OnwardRouteSearch {
     );
     this.context = context;
     this.restrictions = { ...restrictions, closures };
-    this.requestedSpace = this.restrictSpace(space);
+    const remainingLiftIds = restrictions.liftFaults ? [] : context.brokenLiftIds;
+    this.requestedSpace = this.restrictSpace(space, remainingLiftIds);
   }
 
   findRoute(itinerary: Itinerary, ride: Ride, lifts: Lift[]): LiftFallback['onwardRoute'] {
@@ -120,13 +121,14 @@ export class OnwardRouteSearch {
     const request = { ...this.context.request, modes: [...TRANSIT_MODES] };
     this.widenedSpace ??= this.restrictSpace(
       buildUsualSpace({ ...this.context, request }, { shouldWalkFurther: true }),
+      this.context.brokenLiftIds,
     );
     return this.widenedSpace;
   }
 
-  private restrictSpace(space: SearchSpace): SearchSpace {
+  private restrictSpace(space: SearchSpace, liftIds: string[]): SearchSpace {
     const { context } = this;
     const filter = restrictFilter(context, space.filter, this.restrictions);
-    return removeLifts(context, { ...space, filter }, context.brokenLiftIds);
+    return removeLifts(context, { ...space, filter }, liftIds);
   }
 }

@@ -1,10 +1,4 @@
-import {
-  findJourneyFare,
-  getPlannerEffect,
-  isLineStatusInForce,
-  isStepFreeRequired,
-  SECONDS_PER_HOUR,
-} from '@alight/core';
+import { getPlannerEffect, isLineStatusInForce, isStepFreeRequired } from '@alight/core';
 import {
   buildItinerary,
   CHANGE_PENALTY_SECONDS,
@@ -15,27 +9,22 @@ import {
   getSiteId,
   listRideCalls,
   scheduleItinerary,
+  searchLowestCostPath,
   type Itinerary,
   type SearchSpace,
   type TimetableLine,
 } from '@alight/routing';
 
 import { getPlanEpochMs, type PlanContext } from './PlanContext';
-import { searchLowestCostPath } from './searchLowestCostPath';
 
 const RIDE_PENALTY_SECONDS = 60;
 const SLOW_RIDE_PENALTY_SECONDS = 180;
-/** The longest wait at a change that is accepted without looking for another journey. */
-export const MAX_WAIT_SECONDS = SECONDS_PER_HOUR;
 
 /** An itinerary with the figures by which the results are chosen. */
 export interface Candidate extends Itinerary {
   /** The arrival, or the negated departure of an arrive-by request: lower is better. */
   endSeconds: number;
   generalizedCost: number;
-  farePence: number | null;
-  /** The fare is unknown and includes a National Rail ride. */
-  hasOperatorFare: boolean;
   /** At any one change, without the walk. */
   longestWaitSeconds: number;
   /** The stations and bus stops that each ride calls at. */
@@ -76,10 +65,16 @@ function isLineUnreliable(context: PlanContext, line: TimetableLine, times: Inte
 
 /** A loop within one ride and a change at one site are not repeats. */
 function hasRepeatedSite(siteIdsByRide: string[][]): boolean {
-  const siteIds = siteIdsByRide
-    .flatMap((rideSiteIds) => [...new Set(rideSiteIds)])
-    .filter((siteId, index, all) => siteId !== all[index - 1]);
-  return new Set(siteIds).size < siteIds.length;
+  const earlierSiteIds = new Set<string>();
+  let changeSiteId: string | undefined;
+  for (const siteIds of siteIdsByRide) {
+    const onwardSiteIds =
+      siteIds[0] === changeSiteId ? siteIds.filter((siteId) => siteId !== changeSiteId) : siteIds;
+    if (onwardSiteIds.some((siteId) => earlierSiteIds.has(siteId))) return true;
+    for (const siteId of siteIds) earlierSiteIds.add(siteId);
+    changeSiteId = siteIds.at(-1);
+  }
+  return false;
 }
 
 function getRidePenaltySeconds({ profile }: PlanContext, { mode }: TimetableLine): number {
@@ -88,47 +83,16 @@ function getRidePenaltySeconds({ profile }: PlanContext, { mode }: TimetableLine
     : RIDE_PENALTY_SECONDS;
 }
 
-function findFarePence(
-  context: PlanContext,
-  { rides, transfers }: Itinerary,
-  siteIdsByRide: string[][],
-): number | null {
-  const { timetable, stations } = context.network;
-  return findJourneyFare(
-    rides.map((ride, rideIndex) => ({
-      lineId: timetable.lines[ride.lineIndex]!.id,
-      mode: timetable.lines[ride.lineIndex]!.mode,
-      departAt: getPlanEpochMs(context, ride.departSeconds),
-      fromName: timetable.getStop(ride.fromStopIndex).name,
-      toName: timetable.getStop(ride.toStopIndex).name,
-      startsNewFare:
-        typeof transfers[rideIndex - 1]?.streetMeters === 'number' &&
-        !stations.isFareContinued(
-          siteIdsByRide[rideIndex - 1]!.at(-1)!,
-          siteIdsByRide[rideIndex]![0]!,
-        ),
-      stopZones: siteIdsByRide[rideIndex]!.map(
-        (siteId) => stations.findStation(siteId)?.zones ?? [],
-      ),
-    })),
-  );
-}
-
 function buildCandidate(context: PlanContext, itinerary: Itinerary): Candidate {
   const { timetable } = context.network;
   const { rides } = itinerary;
   const siteIdsByRide = rides.map((ride) =>
     listRideCalls(ride).map((callIndex) => getSiteId(timetable.getCallStop(callIndex))),
   );
-  const farePence = findFarePence(context, itinerary, siteIdsByRide);
   return {
     ...itinerary,
     endSeconds: getEndSeconds(itinerary, context.direction),
     generalizedCost: getGeneralizedCost(itinerary, context.direction),
-    farePence,
-    hasOperatorFare:
-      farePence === null &&
-      rides.some(({ lineIndex }) => timetable.lines[lineIndex]!.mode === 'national-rail'),
     longestWaitSeconds: getLongestWaitSeconds(itinerary),
     siteIdsByRide,
     doublesBack: hasRepeatedSite([[context.from.id], ...siteIdsByRide, [context.to.id]]),

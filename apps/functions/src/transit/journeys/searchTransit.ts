@@ -3,6 +3,8 @@ import { isChristmasDay, type SearchSpace } from '@alight/routing';
 
 import { findCandidateWithoutMainLine, listCandidates, type Candidate } from './candidates';
 import { buildUsualSpace, type PlanContext } from './PlanContext';
+import { priceCandidate, type PricedCandidate } from './priceCandidate';
+import { removePointlessCandidates } from './removePointlessCandidates';
 import {
   applyRestrictions,
   buildInitialRestrictions,
@@ -16,7 +18,7 @@ export interface TransitResult {
   /** The times of `candidates` count from its `referenceMs`. */
   context: PlanContext;
   /** The fastest comes first. */
-  candidates: Candidate[];
+  candidates: PricedCandidate[];
   /** The space in which `candidates` were found. */
   space: SearchSpace;
   restrictions: Restrictions;
@@ -42,14 +44,16 @@ function selectWithinLimits(
   context: PlanContext,
   candidates: Candidate[],
   { maxCount, maxWalkSeconds }: TransitLimits,
-): Candidate[] {
-  return selectCandidates(
+): PricedCandidate[] {
+  const shouldMinimizeLifts = isStepFreeRequired(context.request.access);
+  const usefulCandidates = removePointlessCandidates(
     candidates.filter(
       (candidate) => candidate.walkSeconds <= maxWalkSeconds || isDirectRide(context, candidate),
     ),
-    maxCount,
-    isStepFreeRequired(context.request.access),
+    shouldMinimizeLifts,
   );
+  const pricedCandidates = usefulCandidates.map((candidate) => priceCandidate(context, candidate));
+  return selectCandidates(pricedCandidates, maxCount, shouldMinimizeLifts);
 }
 
 /**

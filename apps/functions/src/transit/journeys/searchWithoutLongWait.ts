@@ -1,5 +1,6 @@
-import { getDurationSeconds, MAX_WAIT_SECONDS } from './candidates';
+import { getDurationSeconds } from './candidates';
 import { getPlanEpochMs, type PlanContext } from './PlanContext';
+import { MAX_WAIT_SECONDS } from './removePointlessCandidates';
 import { searchTransit, type TransitLimits, type TransitResult } from './searchTransit';
 
 const MAX_RETRY_COUNT = 3;

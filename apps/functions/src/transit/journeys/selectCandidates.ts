@@ -1,9 +1,9 @@
 import { SECONDS_PER_MINUTE } from '@alight/core';
 
-import { getDurationSeconds, MAX_WAIT_SECONDS, type Candidate } from './candidates';
+import { getDurationSeconds } from './candidates';
+import type { PricedCandidate } from './priceCandidate';
+import { MIN_WALK_SAVING_SECONDS } from './removePointlessCandidates';
 
-const MIN_DOUBLING_BACK_GAIN_SECONDS = 5 * SECONDS_PER_MINUTE;
-const MIN_WALK_SAVING_SECONDS = 5 * SECONDS_PER_MINUTE;
 const MIN_DURATION_SAVING_SECONDS = 2 * SECONDS_PER_MINUTE;
 const MIN_FARE_SAVING_PENCE = 30;
 const BASE_ALLOWANCE_SECONDS = 8 * SECONDS_PER_MINUTE;
@@ -13,7 +13,7 @@ const OTHER_ROUTE = { maxSharedFraction: 0.5, allowance: 0.1 };
 const SECOND_ROUTE = { maxSharedFraction: 0.7, allowance: 0.25 };
 
 interface Criterion {
-  getValue(candidate: Candidate): number;
+  getValue(candidate: PricedCandidate): number;
   /** The least improvement on every chosen result that justifies another. */
   minSaving: number;
   /** The extra generalized cost allowed, as a fraction of the fastest journey's duration. */
@@ -53,67 +53,17 @@ const COMMON_CRITERIA: Criterion[] = [
   },
 ];
 
-function getSlackSeconds(fastest: Candidate, allowance: number): number {
+function getSlackSeconds(fastest: PricedCandidate, allowance: number): number {
   return Math.round(BASE_ALLOWANCE_SECONDS + allowance * getDurationSeconds(fastest));
 }
 
 /** How much worse than `fastest` another route may be when there is no other result. */
-export function getSecondRouteSlackSeconds(fastest: Candidate): number {
+export function getSecondRouteSlackSeconds(fastest: PricedCandidate): number {
   return getSlackSeconds(fastest, SECOND_ROUTE.allowance);
 }
 
-/** `simpler` omits some of the candidate's rides, and the candidate gains nothing by them. */
-function hasPointlessChange(
-  candidate: Candidate,
-  simpler: Candidate,
-  shouldMinimizeLifts: boolean,
-): boolean {
-  return (
-    candidate.rides.length > simpler.rides.length &&
-    simpler.rides.every(({ lineIndex }) =>
-      candidate.rides.some((ride) => ride.lineIndex === lineIndex),
-    ) &&
-    simpler.endSeconds - candidate.endSeconds <
-      candidate.ridePenaltySeconds - simpler.ridePenaltySeconds &&
-    simpler.walkSeconds - candidate.walkSeconds < MIN_WALK_SAVING_SECONDS &&
-    !(shouldMinimizeLifts && candidate.liftCount < simpler.liftCount)
-  );
-}
-
-/** `other` has no long wait, and loses less time than the candidate's wait takes. */
-function hasPointlessWait(
-  { longestWaitSeconds, endSeconds }: Candidate,
-  other: Candidate,
-): boolean {
-  return (
-    longestWaitSeconds > MAX_WAIT_SECONDS &&
-    other.longestWaitSeconds <= MAX_WAIT_SECONDS &&
-    other.endSeconds <= endSeconds + longestWaitSeconds
-  );
-}
-
-function removePointlessCandidates(
-  candidates: Candidate[],
-  shouldMinimizeLifts: boolean,
-): Candidate[] {
-  const directCandidates = candidates.filter(({ doublesBack }) => !doublesBack);
-  const directEndSeconds = Math.min(...directCandidates.map(({ endSeconds }) => endSeconds));
-  return candidates
-    .filter(
-      // Going past a station and back can be the only step-free way to its other platform.
-      (candidate) =>
-        !candidate.doublesBack ||
-        candidate.endSeconds <= directEndSeconds - MIN_DOUBLING_BACK_GAIN_SECONDS,
-    )
-    .filter((candidate, _index, all) => !all.some((other) => hasPointlessWait(candidate, other)))
-    .filter(
-      (candidate, _index, all) =>
-        !all.some((other) => hasPointlessChange(candidate, other, shouldMinimizeLifts)),
-    );
-}
-
 /** Ride for ride, the two have the same line or the same two ends. */
-function isSameRoute(candidate: Candidate, other: Candidate): boolean {
+function isSameRoute(candidate: PricedCandidate, other: PricedCandidate): boolean {
   return (
     candidate.rides.length === other.rides.length &&
     candidate.isUnreliable === other.isUnreliable &&
@@ -130,7 +80,7 @@ function isSameRoute(candidate: Candidate, other: Candidate): boolean {
 }
 
 /** The share of riding time that `candidate` spends between sites that `other` also calls at. */
-function getSharedFraction(candidate: Candidate, other: Candidate): number {
+function getSharedFraction(candidate: PricedCandidate, other: PricedCandidate): number {
   const otherSiteIds = other.siteIdsByRide.flat();
   let sharedSeconds = 0;
   let totalSeconds = 0;
@@ -147,9 +97,9 @@ function getSharedFraction(candidate: Candidate, other: Candidate): number {
 /** Of the candidates within one `minSaving` of the best value, returns the first. */
 function findImprovement(
   { getValue, minSaving }: Criterion,
-  candidates: Candidate[],
-  chosen: Candidate[],
-): Candidate | undefined {
+  candidates: PricedCandidate[],
+  chosen: PricedCandidate[],
+): PricedCandidate | undefined {
   const chosenValue = Math.min(...chosen.map(getValue));
   const bestValue = Math.min(...candidates.map(getValue));
   return candidates.find(
@@ -160,14 +110,12 @@ function findImprovement(
 
 /** Chooses the fastest, then the best by each criterion, then other routes. Most important first. */
 export function selectCandidates(
-  allCandidates: Candidate[],
+  allCandidates: PricedCandidate[],
   maxCount: number,
   shouldMinimizeLifts: boolean,
-): Candidate[] {
-  const candidates = removePointlessCandidates(allCandidates, shouldMinimizeLifts).sort(
-    (a, b) => a.generalizedCost - b.generalizedCost,
-  );
-  const getRank = ({ endSeconds, ridePenaltySeconds }: Candidate) =>
+): PricedCandidate[] {
+  const candidates = allCandidates.toSorted((a, b) => a.generalizedCost - b.generalizedCost);
+  const getRank = ({ endSeconds, ridePenaltySeconds }: PricedCandidate) =>
     endSeconds + ridePenaltySeconds;
   const [fastest] = candidates.toSorted((a, b) => getRank(a) - getRank(b));
   if (!fastest) return [];
@@ -189,7 +137,7 @@ export function selectCandidates(
     const improvement = findImprovement(criterion, eligible, chosen);
     if (improvement) chosen.push(improvement);
   }
-  const isOtherRoute = (candidate: Candidate, maxSharedFraction: number) =>
+  const isOtherRoute = (candidate: PricedCandidate, maxSharedFraction: number) =>
     chosen.every(
       (other) =>
         !isSameRoute(candidate, other) && getSharedFraction(candidate, other) < maxSharedFraction,

@@ -1,4 +1,7 @@
-import { searchFastestPath, type FastestPathQuery, type Path, type Raptor } from '@alight/routing';
+import { estimateRemainingSeconds } from './estimateRemainingSeconds';
+import type { Raptor } from './Raptor';
+import { searchFastestPath, type FastestPathQuery } from './searchFastestPath';
+import type { Path } from './SearchQuery';
 
 interface PathPreferences {
   horizonSeconds: number;
@@ -15,7 +18,11 @@ export function searchLowestCostPath(
   const fastest = searchFastestPath(raptor, start, [horizonSeconds]);
   if (!fastest) return undefined;
   const simplerPaths = raptor.findPaths(
-    { ...fastest.query, deadlineSeconds: fastest.path.endSeconds + ridePenaltySeconds },
+    {
+      ...fastest.query,
+      deadlineSeconds: fastest.path.endSeconds + ridePenaltySeconds,
+      lowerBounds: estimateRemainingSeconds(raptor.timetable, fastest.path, fastest.query),
+    },
     fastest.path.rides.length - 1,
   );
   const getCost = ({ rides, endSeconds }: Path) => endSeconds + rides.length * ridePenaltySeconds;
