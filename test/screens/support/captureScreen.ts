@@ -27,6 +27,8 @@ async function applyVariant(page, devTools, { viewport, insets, colorScheme, tex
   await page.emulateMedia({ colorScheme });
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize(viewport);
+  // The resize must reach the map's camera before the text scale zooms it.
+  await page.waitForTimeout(LAYOUT_POLL_INTERVAL_MS);
   await page.evaluate((scale) => globalThis.alight.setTextScale(scale), textScale);
 }
 
@@ -79,6 +81,7 @@ export async function captureScreen(page, devTools, screenName, anchor = undefin
     images.push(await saveScreenshot(page, variant, screenName, anchor));
   }
   await applyVariant(page, devTools, DEFAULT_VARIANT);
+  await waitForStableLayout(page);
 
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await sharp(images, {

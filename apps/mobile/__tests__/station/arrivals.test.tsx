@@ -18,7 +18,10 @@ const BRIXTON_TRAIN = {
   secondsAway: 350,
 };
 
-beforeEach(installPollingClock);
+beforeEach(() => {
+  installPollingClock();
+  jest.setSystemTime(new Date(TUESDAY_MORNING));
+});
 
 function openGreenPark(options = {}) {
   return renderScreen(

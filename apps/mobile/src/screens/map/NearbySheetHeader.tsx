@@ -59,8 +59,8 @@ function FeaturedStop({ ref, stop, onPress }: FeaturedStopProps) {
             </View>
             <ArrivalTime arrival={arrival} />
           </View>
-          <Text variant="caption" numberOfLines={1}>
-            {arrival.isLive ? `to ${arrival.destination}` : 'Scheduled'}
+          <Text variant="caption" align="right">
+            {arrival.isLive ? `to ${arrival.destination.replace(/ via .+/, '')}` : 'Scheduled'}
           </Text>
         </View>
       )}

@@ -8,14 +8,14 @@ import { View } from 'react-native';
 
 import { BUSYNESS_LABELS } from '../../components/station/stationLabels';
 import { getBusyness, type StationInfo } from '../../components/station/useStationInfo';
-import { createThemedStyles, radius, spacing, useTheme } from '../../theme';
+import { createThemedStyles, spacing, useTheme } from '../../theme';
 import { Card, Text } from '../../ui';
 
 const CHART_HEIGHT = 104;
 // The axis always extends this far, so that a quiet hour never has a bar of full height.
-const MIN_AXIS_PERCENT = 1.6 * BUSY_PERCENT;
+const MIN_AXIS_PERCENT = 1.4 * BUSY_PERCENT;
 
-/** Today's typical busyness by hour, over a band that marks the busy range. */
+/** Today's typical busyness by hour, over the quiet and busy ranges. */
 export function BusynessChart({ info }: { info: StationInfo }) {
   const styles = useStyles();
   const { fontScale, isLargeText } = useTheme();
@@ -38,7 +38,7 @@ export function BusynessChart({ info }: { info: StationInfo }) {
       <View style={styles.bars}>
         <View style={styles.bands}>
           <View style={styles.busyBand}>
-            <Text variant="caption" color="warning" style={styles.bandLabel}>
+            <Text variant="caption" style={styles.bandLabel}>
               {BUSYNESS_LABELS.busy}
             </Text>
           </View>
@@ -89,7 +89,7 @@ function formatHour(hour: number): string {
 
 const useStyles = createThemedStyles(({ colors, fontScale }) => ({
   bars: {
-    height: CHART_HEIGHT * fontScale + spacing.md,
+    height: CHART_HEIGHT * fontScale + spacing.sm,
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: 3,
@@ -98,10 +98,10 @@ const useStyles = createThemedStyles(({ colors, fontScale }) => ({
   busyBand: {
     flex: 1,
     justifyContent: 'flex-end',
-    borderRadius: radius.badge,
-    backgroundColor: colors.warningContainer,
+    borderBottomWidth: 1,
+    borderColor: colors.outlineStrong,
   },
-  bandLabel: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  bandLabel: { paddingVertical: spacing.xs },
   column: { flex: 1, gap: spacing.xs },
   bar: { minHeight: 3, borderRadius: 3, backgroundColor: colors.outlineStrong, opacity: 0.7 },
   currentBar: { backgroundColor: colors.primary, opacity: 1 },
