@@ -6,7 +6,8 @@ import { LRUCache } from 'lru-cache';
 import { FeedThrottledError } from './errors';
 import type { CachePolicy, FeedSnapshot } from './LiveFeed';
 
-const MAX_ENTRY_COUNT = 1000;
+/** Over twice the 160 stops that a key's rate limit can keep refreshed. */
+const MAX_ENTRY_COUNT = 400;
 
 interface CacheEntry<T> {
   /** The last successful read. */

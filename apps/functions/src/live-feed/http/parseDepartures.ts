@@ -117,21 +117,26 @@ function isSameCall(first: Prediction, second: Prediction): boolean {
 
 function buildDeparture(rows: Prediction[], stations: StationLookup): LiveDeparture {
   const row = rows[0]!;
-  const departure = { lineId: row.lineId, expectedAt: row.expectedArrival, isCancelled: false };
-  if (!isRailLine(row.lineId)) {
-    // A bus's `towards` describes the stop, and a stop with no letter has the text "null".
-    return {
-      ...departure,
-      platform: row.platformName === 'null' ? '' : row.platformName,
-      destination: row.destinationName,
-    };
-  }
+  const { lineId, expectedArrival: expectedAt } = row;
+  const { platform, destination } = isRailLine(lineId)
+    ? describeTrain(rows, stations)
+    : describeBus(row);
+  return { lineId, platform, destination, expectedAt, isCancelled: false };
+}
+
+/** A bus's `towards` describes the stop, and a stop with no letter has the text "null". */
+function describeBus({ platformName, destinationName }: Prediction) {
+  return { platform: platformName === 'null' ? '' : platformName, destination: destinationName };
+}
+
+function describeTrain(rows: Prediction[], stations: StationLookup) {
+  const row = rows[0]!;
   const isPlatformCertain = rows.every(({ platformName }) => platformName === row.platformName);
   const platform = isPlatformCertain
     ? formatPlatformName(row.platformName)
     : (findDirection(row.platformName) ?? '');
   const via = startsCircleLoop(row) ? ' via Aldgate' : '';
-  return { ...departure, platform, destination: getTrainDestination(row, stations) + via };
+  return { platform, destination: getTrainDestination(row, stations) + via };
 }
 
 function getTrainDestination(row: CommonFields, stations: StationLookup): string {
