@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
-import { Linking } from 'react-native';
+import { NavigationBar } from 'expo-navigation-bar';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { renderApp } from '../../../../test/support/renderApp';
-import { useAppearanceStore } from '../../src/stores/appearanceStore';
+import { setAppearance, useAppearanceStore } from '../../src/stores/appearanceStore';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -35,6 +36,26 @@ test('a link opens its screen while the app is running', async () => {
   await act(async () => handleUrl({ url: 'alight://settings' }));
 
   expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+test("the dark theme has light buttons in Android's navigation bar", async () => {
+  setAppearance('dark');
+
+  await renderApp();
+
+  expect(screen.UNSAFE_getByType(NavigationBar).props.style).toBe('light');
+});
+
+test('a screen opens without an animation once Reduce Motion is switched on', async () => {
+  // Reanimated warns that its launch setting is overridden.
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const app = await renderApp();
+  const [, notifyChange] = AccessibilityInfo.addEventListener.mock.lastCall;
+  await act(async () => notifyChange(true));
+
+  await app.openScreen('Privacy');
+
+  expect(screen.UNSAFE_getAllByType('RNSScreen').at(-1).props.stackAnimation).toBe('none');
 });
 
 test('starts when the stored query cache is corrupt', async () => {

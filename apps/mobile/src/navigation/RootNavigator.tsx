@@ -33,6 +33,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme} linking={linking}>
       <StatusBar style={barStyle} />
+      {/* Its `enforceContrast` option must stay true: see docs/architecture.md. */}
       <NavigationBar style={barStyle} />
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={Tabs} />
