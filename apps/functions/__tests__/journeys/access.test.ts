@@ -1,4 +1,4 @@
-import { listLegDisruptions, listPathLiftIds } from '@alight/core';
+import { listLegDisruptions, listPathLiftIds, UNLISTED_LIFTS_NOTE } from '@alight/core';
 
 import {
   BRIXTON,
@@ -157,6 +157,38 @@ describe('a broken lift', () => {
     expect(journeys[0].legs.at(-1).distanceMeters).toBeGreaterThan(1500);
   });
 
+  describe('at a destination that has no other stop within a walk', () => {
+    const LANGLEY = '910GLANGLEY';
+    const requestLangley = () =>
+      requestJourneys(WESTMINSTER, LANGLEY, STEP_FREE, {
+        brokenLiftIds: [1, 2, 3].map((liftNumber) => `${LANGLEY}-Lift-${liftNumber}`),
+      });
+
+    test('leads to a platform that needs no lift', async () => {
+      const { journeys } = await requestLangley();
+
+      expect(journeys[0].legs.at(-1)).toMatchObject({
+        toId: LANGLEY,
+        toPlatform: expect.stringContaining('Platform 4'),
+        exitPath: { lifts: [], stairCount: 0 },
+      });
+    });
+
+    test('gives a partial adjustment', async () => {
+      const { adjustments } = await requestLangley();
+
+      expect(adjustments).toMatchObject([{ stationId: LANGLEY, isPartial: true }]);
+    });
+  });
+
+  test('with no other platform or stop gives the reason liftOutage', async () => {
+    const response = await requestJourneys(WESTMINSTER, '910GBNHAM', STEP_FREE, {
+      brokenLiftIds: ['910GBNHAM-Lift-1'],
+    });
+
+    expect(response).toMatchObject({ journeys: [], reason: 'liftOutage' });
+  });
+
   test('is also avoided when only the alternative to another would need it', async () => {
     const alternative = await requestJourneys(GREEN_PARK, WEMBLEY_PARK, STEP_FREE, scenario);
     const brokenLiftIds = [GREEN_PARK_LIFT, listLiftIds(listPaths(alternative.journeys[0]))[0]];
@@ -290,9 +322,10 @@ describe('an unsurveyed platform', () => {
   });
 
   test('is not affected by a lift to the Tube', async () => {
-    const response = await requestWithBrokenLift('HUBCLJ', 'HUBWAT', 'HUBWAT-Lift-2');
+    const response = await requestWithBrokenLift('HUBRMD', 'HUBWAT', 'HUBWAT-Lift-2');
 
-    expect(response).toEqual(await requestJourneys('HUBCLJ', 'HUBWAT', STEP_FREE));
+    expect(response.journeys[0].legs.at(-1).exitPath.notes).toContain(UNLISTED_LIFTS_NOTE);
+    expect(response).toEqual(await requestJourneys('HUBRMD', 'HUBWAT', STEP_FREE));
   });
 
   test('blocks an open journey when a lift that it may need fails', async () => {

@@ -51,7 +51,7 @@ export const accessAdjustmentSchema = z.object({
   stationId: z.string(),
   stationName: z.string(),
   lifts: z.array(z.object({ id: z.string(), name: z.string() })),
-  /** Only the unsurveyed platforms are avoided, so a result can still use the station. */
+  /** Only the platforms that may need `lifts` are avoided, so a result can still use the station. */
   isPartial: z.boolean().optional(),
 });
 export type AccessAdjustment = z.infer<typeof accessAdjustmentSchema>;
@@ -86,7 +86,7 @@ export const journeysResponseSchema = z.object({
   reason: noJourneyReasonSchema.optional(),
   suggestion: journeySuggestionSchema.optional(),
   adjustments: z.array(accessAdjustmentSchema),
-  /** `null` when no journey has a ride. */
+  /** `null` when every journey is a walk or a cycle route. */
   earlier: requestTimeSchema.nullable(),
   later: requestTimeSchema.nullable(),
   isApproximate: z.boolean(),

@@ -8,8 +8,8 @@ import { listPathEnds } from './stationPathEnds';
 export interface LiftFaults {
   /** The broken lifts on paths that have no alternative. Their stations are excluded. */
   blockingLiftIds: string[];
-  /** The broken lifts that unsurveyed paths may take. Only those paths are lost. */
-  possibleLiftIds: string[];
+  /** Their stations stay in use. Only the paths that take or may take them are lost. */
+  partialLiftIds: string[];
 }
 
 /** `itineraries` were planned with every lift working. Returns `undefined` if none meets a fault. */
@@ -31,8 +31,13 @@ export function findLiftFaults(
     blockingLiftIds: lostPaths
       .flatMap(({ ends }) => stationAccess.listBlockingLifts(ends))
       .map(({ id }) => id),
-    possibleLiftIds: lostPaths.flatMap(({ possibleLiftIds }) => possibleLiftIds.filter(isBroken)),
+    partialLiftIds: lostPaths.flatMap(({ possibleLiftIds }) => possibleLiftIds.filter(isBroken)),
   };
+}
+
+/** Excludes no station. The broken lifts stay removed. */
+export function relaxLiftFaults({ blockingLiftIds, partialLiftIds }: LiftFaults): LiftFaults {
+  return { blockingLiftIds: [], partialLiftIds: [...blockingLiftIds, ...partialLiftIds] };
 }
 
 export function addBrokenLifts(context: PlanContext, lifts: Lift[]): PlanContext {

@@ -94,20 +94,20 @@ export function listAdjustments(
   context: PlanContext,
   { closures, liftFaults }: Restrictions,
 ): AccessAdjustment[] {
-  const { blockingLiftIds = [], possibleLiftIds = [] } = liftFaults ?? {};
+  const { blockingLiftIds = [], partialLiftIds = [] } = liftFaults ?? {};
   const excludedStationIds = [
     ...listLiftStationIds(context, blockingLiftIds),
     ...closures.flatMap((closure) => (closure.type === 'access' ? closure.stationId : [])),
   ];
   const stationIds = new Set([
     ...excludedStationIds,
-    ...listLiftStationIds(context, possibleLiftIds),
+    ...listLiftStationIds(context, partialLiftIds),
   ]);
   return Array.from(stationIds, (stationId) => {
     const station = context.network.stations.findStation(stationId)!;
     const isPartial = !excludedStationIds.includes(stationId);
     const lifts = station.lifts
-      .filter(({ id }) => (isPartial ? possibleLiftIds : blockingLiftIds).includes(id))
+      .filter(({ id }) => (isPartial ? partialLiftIds : blockingLiftIds).includes(id))
       .map(({ id, name }) => ({ id, name }));
     return { stationId, stationName: station.name, lifts, isPartial };
   });

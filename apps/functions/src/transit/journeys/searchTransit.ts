@@ -2,6 +2,7 @@ import { getLondonDate, getServiceDate, isStepFreeRequired } from '@alight/core'
 import { isChristmasDay, type SearchSpace } from '@alight/routing';
 
 import { findCandidateWithoutMainLine, listCandidates, type Candidate } from './candidates';
+import { relaxLiftFaults } from './liftFaults';
 import { buildUsualSpace, type PlanContext } from './PlanContext';
 import { priceCandidate, type PricedCandidate } from './priceCandidate';
 import { removePointlessCandidates } from './removePointlessCandidates';
@@ -88,7 +89,25 @@ async function addSecondRoute(
   return { ...result, candidates: selectWithinLimits(context, [fastest, other], limits) };
 }
 
-/** If a disruption leaves an end of the journey with no usable stop, longer walks are tried. */
+/**
+ * For a disruption that leaves an end of the journey with no usable stop. Tries longer walks, and
+ * then the platforms of the excluded stations that need no broken lift.
+ */
+async function searchWithRelaxedEnds(
+  { context, restrictions }: TransitResult,
+  usualSpace: SearchSpace,
+  limits: TransitLimits,
+): Promise<TransitResult> {
+  const widenedSpace = buildUsualSpace(context, { shouldWalkFurther: true });
+  const result = await searchUntilUsable(context, widenedSpace, restrictions, limits);
+  const { liftFaults } = result.restrictions;
+  if (result.candidates.length > 0 || !liftFaults?.blockingLiftIds.length) return result;
+
+  const relaxedRestrictions = { ...result.restrictions, liftFaults: relaxLiftFaults(liftFaults) };
+  const relaxedResult = await searchUntilUsable(context, usualSpace, relaxedRestrictions, limits);
+  return relaxedResult.candidates.length > 0 ? relaxedResult : result;
+}
+
 export async function searchTransit(
   context: PlanContext,
   limits: TransitLimits,
@@ -99,7 +118,7 @@ export async function searchTransit(
 
   const result = await searchUntilUsable(context, space, restrictions, limits);
   if (result.candidates.length > 0) return addSecondRoute(result, limits);
-  if (!isEndRestricted(context, space, result.restrictions)) return result;
-  const widenedSpace = buildUsualSpace(context, { shouldWalkFurther: true });
-  return searchUntilUsable(context, widenedSpace, result.restrictions, limits);
+  return isEndRestricted(context, space, result.restrictions)
+    ? searchWithRelaxedEnds(result, space, limits)
+    : result;
 }
