@@ -121,6 +121,24 @@ describe('options', () => {
     ]);
   });
 
+  test('of two journeys that arrive together, the one that leaves later comes first', async () => {
+    const {
+      journeys: [first, second],
+    } = await requestJourneys('940GZZDLABR', 'HUBSRU');
+
+    expect(first.arriveAt).toBe(second.arriveAt);
+    expect(first.durationMin).toBeLessThan(second.durationMin);
+  });
+
+  test('a much longer way to the same first train is not offered', async () => {
+    const { journeys } = await requestJourneys('910GBATRSPK', '910GBROXBRN', {
+      time: '2027-02-03T03:00:00Z',
+    });
+
+    const maxDurationMin = Math.max(...journeys.map(({ durationMin }) => durationMin));
+    expect(maxDurationMin).toBeLessThan(journeys[0].durationMin * 1.4);
+  });
+
   test('the Heathrow Express, which has no zonal fare, comes with a journey that has one', async () => {
     const { journeys } = await requestJourneys(PADDINGTON, 'HUBHX5');
 
@@ -149,6 +167,15 @@ describe('options', () => {
     const { journeys } = await requestJourneys(BRIXTON, WESTMINSTER, { modes: [mode] });
 
     expect(journeys[0].legs.map((leg) => leg.mode)).toContain(mode);
+  });
+
+  test('a cycle route by the shuttle has no Earlier or Later', async () => {
+    const { journeys, later } = await requestJourneys('940GZZLUNGW', '940GZZDLRVC', {
+      modes: ['cycle'],
+    });
+
+    expect(listRides(...journeys)).toMatchObject([{ isShuttle: true }]);
+    expect(later).toBeNull();
   });
 
   test('a short walk comes first, with directions', async () => {

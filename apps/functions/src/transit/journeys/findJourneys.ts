@@ -37,6 +37,6 @@ export async function findJourneys(context: PlanContext): Promise<JourneyResults
     context.request.timeIs === 'depart' ? getEpochMs(arriveAt) : -getEpochMs(departAt);
   const journeys = [...describeJourneys(transit), ...streetJourneys]
     .map((journey) => ({ ...journey, isAdjustedForAccess: adjustments.length > 0 }))
-    .sort((a, b) => getRank(a) - getRank(b));
+    .sort((a, b) => getRank(a) - getRank(b) || a.durationMin - b.durationMin);
   return { journeys: labelJourneys(journeys), adjustments };
 }

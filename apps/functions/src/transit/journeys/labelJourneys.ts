@@ -1,8 +1,10 @@
-import { isRideLeg, type Journey, type JourneyLabel } from '@alight/core';
+import type { Journey, JourneyLabel } from '@alight/core';
+
+import { isTransitJourney } from './isTransitJourney';
 
 type GetValue = (journey: Journey) => number | null;
 
-/** Walking and cycling would win each of these trivially, so only journeys with a ride compete. */
+/** Walking and cycling would win each of these trivially, so only transit journeys compete. */
 const RIDE_MEASURES: [JourneyLabel, GetValue][] = [
   ['fewestLifts', ({ liftCount, access }) => (access.length > 0 ? liftCount : null)],
   ['fewestChanges', ({ changeCount }) => changeCount],
@@ -20,7 +22,7 @@ function findBestJourney(journeys: Journey[], getValue: GetValue): Journey | und
 }
 
 export function labelJourneys(journeys: Journey[]): Journey[] {
-  const rideJourneys = journeys.filter(({ legs }) => legs.some(isRideLeg));
+  const transitJourneys = journeys.filter(isTransitJourney);
   const winners = [
     {
       label: 'fastest' as const,
@@ -28,7 +30,7 @@ export function labelJourneys(journeys: Journey[]): Journey[] {
     },
     ...RIDE_MEASURES.map(([label, getValue]) => ({
       label,
-      winner: findBestJourney(rideJourneys, getValue),
+      winner: findBestJourney(transitJourneys, getValue),
     })),
   ];
   return journeys.map((journey) => ({

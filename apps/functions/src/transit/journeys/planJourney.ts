@@ -3,7 +3,6 @@ import {
   getEpochMs,
   getServiceDate,
   isBankHoliday,
-  isRideLeg,
   MS_PER_SECOND,
   type Journey,
   type JourneysResponse,
@@ -14,14 +13,15 @@ import { isSameLocation } from '../locations/isSameLocation';
 import type { TransitDependencies } from '../TransitDependencies';
 import { explainNoJourney } from './explainNoJourney';
 import { findJourneys, type JourneyResults } from './findJourneys';
+import { isTransitJourney } from './isTransitJourney';
 import { buildPlanContext, type PlanContext } from './PlanContext';
 
 /**
- * Both pages step from the first journey with a ride. Stepping from an alternative, which can leave
+ * Both pages step from the first transit journey. Stepping from an alternative, which can leave
  * much later, would skip departures of the best route.
  */
 function getPaging(journeys: Journey[]): Pick<JourneysResponse, 'earlier' | 'later'> {
-  const journey = journeys.find(({ legs }) => legs.some(isRideLeg));
+  const journey = journeys.find(isTransitJourney);
   if (!journey) return { earlier: null, later: null };
   return {
     earlier: {

@@ -117,7 +117,9 @@ export function selectCandidates(
   const candidates = allCandidates.toSorted((a, b) => a.generalizedCost - b.generalizedCost);
   const getRank = ({ endSeconds, ridePenaltySeconds }: PricedCandidate) =>
     endSeconds + ridePenaltySeconds;
-  const [fastest] = candidates.toSorted((a, b) => getRank(a) - getRank(b));
+  const [fastest] = candidates.toSorted(
+    (a, b) => getRank(a) - getRank(b) || getDurationSeconds(a) - getDurationSeconds(b),
+  );
   if (!fastest) return [];
 
   const listWithin = (allowance: number) => {
@@ -137,7 +139,10 @@ export function selectCandidates(
     const improvement = findImprovement(criterion, eligible, chosen);
     if (improvement) chosen.push(improvement);
   }
+  // The generalized cost ignores the start, which can be hours earlier for the same infrequent train.
+  const maxDurationSeconds = getDurationSeconds(fastest) + getSecondRouteSlackSeconds(fastest);
   const isOtherRoute = (candidate: PricedCandidate, maxSharedFraction: number) =>
+    getDurationSeconds(candidate) <= maxDurationSeconds &&
     chosen.every(
       (other) =>
         !isSameRoute(candidate, other) && getSharedFraction(candidate, other) < maxSharedFraction,
