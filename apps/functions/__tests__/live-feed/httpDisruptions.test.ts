@@ -170,13 +170,19 @@ describe('lift outages', () => {
     ]);
   });
 
-  test('a lift that the topology does not know ends step-free access at its station', async () => {
-    server.setResponse(LIFTS_PATH, [buildLiftRow({ disruptedLiftUniqueIds: ['HUBBRX-Lift-9'] })]);
+  test.each([
+    ['alone', ['HUBBRX-Lift-9']],
+    ['beside a known one', ['HUBBRX-Lift-1', 'HUBBRX-Lift-9']],
+  ])(
+    'an unknown lift, %s, ends step-free access at its station',
+    async (_description, disruptedLiftUniqueIds) => {
+      server.setResponse(LIFTS_PATH, [buildLiftRow({ disruptedLiftUniqueIds })]);
 
-    const { stationNotices } = await new CachedFeed(feed, () => new Date(NOW)).getDisruptions();
+      const { stationNotices } = await new CachedFeed(feed, () => new Date(NOW)).getDisruptions();
 
-    expect(stationNotices).toMatchObject([{ stationId: 'HUBBRX', effect: 'noStepFreeAccess' }]);
-  });
+      expect(stationNotices).toMatchObject([{ stationId: 'HUBBRX', effect: 'noStepFreeAccess' }]);
+    },
+  );
 
   test('a body with no valid row is an error, not an absence of faults', async () => {
     server.setResponse(LIFTS_PATH, [{ station: 'HUBBRX' }]);

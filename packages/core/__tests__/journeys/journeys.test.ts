@@ -1,4 +1,9 @@
-import { DEFAULT_TRAVEL_OPTIONS, isCustomOptions, listLegDisruptions } from '../../src/journeys';
+import {
+  DEFAULT_TRAVEL_OPTIONS,
+  isCustomOptions,
+  listLegDisruptions,
+  UNLISTED_LIFTS_NOTE,
+} from '../../src/journeys';
 
 describe('isCustomOptions', () => {
   test('ignores the order of modes', () => {
@@ -81,6 +86,23 @@ describe('listLegDisruptions', () => {
 
     expect(listDisruptions({ access: ['noStairs'], liftOutages })).toMatchObject([
       { kind: 'lift', isBlocking: false },
+    ]);
+  });
+
+  test('any fault at the station is flagged on an unsurveyed path without possibleLiftIds', () => {
+    const storedRide = {
+      ...ride,
+      exitPath: { lifts: [], notes: [UNLISTED_LIFTS_NOTE] },
+      disruptions: [],
+    };
+    const source = {
+      lines: [],
+      stationNotices: [],
+      liftOutages: [{ stationId: 'C', liftIds: ['C-2'] }],
+    };
+
+    expect(listLegDisruptions(storedRide, ['stepFreePlatform'], source)).toMatchObject([
+      { kind: 'lift' },
     ]);
   });
 

@@ -93,12 +93,15 @@ function listLiftDisruptions(
 ): LegDisruption[] {
   const paths = listStationPaths(ride);
   const pathLiftIds = paths.flatMap(listPathLiftIds);
-  const canTakeLift =
-    pathLiftIds.length > 0 || paths.some(({ notes }) => notes.includes(UNLISTED_LIFTS_NOTE));
+  const unsurveyedPaths = paths.filter(({ notes }) => notes.includes(UNLISTED_LIFTS_NOTE));
+  const canTakeLift = pathLiftIds.length > 0 || unsurveyedPaths.length > 0;
+  // A stored journey can lack `possibleLiftIds`.
+  const canTakeAnyLift = unsurveyedPaths.some(({ possibleLiftIds }) => !possibleLiftIds);
   const isOnPath = ({ liftIds }: LiftOutage) => liftIds.some((id) => pathLiftIds.includes(id));
   // An outage that names no lift can concern any lift of its station.
   const canBeOnPath = ({ stationId, liftIds }: LiftOutage) =>
-    canTakeLift && liftIds.length === 0 && [ride.fromId, ride.toId].includes(stationId);
+    [ride.fromId, ride.toId].includes(stationId) &&
+    (canTakeAnyLift || (canTakeLift && liftIds.length === 0));
 
   return source.liftOutages
     .filter((outage) => isOnPath(outage) || canBeOnPath(outage))

@@ -62,9 +62,12 @@ export function parseLiftOutages(body: unknown, stations: StationLookup): LiftOu
     const liftIds = lifts.map(({ id }) => id);
     // Two stations can share a hub id, so a lift identifies its station more precisely.
     const station = stations.findStationByNaptanId(lifts[0]?.stationId ?? row.stationUniqueId);
-    return station
-      ? { stationId: station.id, stationName: station.name, liftIds, text: row.message }
-      : [];
+    if (!station) return [];
+    const outage = { stationId: station.id, stationName: station.name, liftIds, text: row.message };
+    // An unknown lift could be on any path, even if the row also names known ones.
+    return liftIds.length > 0 && liftIds.length < row.disruptedLiftUniqueIds.length
+      ? [outage, { ...outage, liftIds: [], text: 'Another lift is also out of service.' }]
+      : outage;
   });
   return removeDuplicates(outages);
 }
