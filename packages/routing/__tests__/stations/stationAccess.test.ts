@@ -169,6 +169,6 @@ test('an interchange note gives the time once if the step-free route is as fast'
   const stations = buildStations(['P1 lift:A 300 P2'], { lineIds: ['victoria', 'jubilee'] });
 
   expect(stations.findStation('S').interchangeNotes).toEqual([
-    'Victoria to Jubilee: 5 min, step-free with 1 lift.',
+    'Victoria to Jubilee: 5 min. Step-free with 1 lift.',
   ]);
 });

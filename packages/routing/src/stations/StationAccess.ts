@@ -37,6 +37,6 @@ export interface StationAccess {
   findWalks(stopId: string): PlatformWalks | undefined;
   /** Runs a search, so it suits the few paths of a result and not the router's set-up. */
   findPath(ends: PathEnds): StationPath | undefined;
-  /** The broken lifts that the path takes or may take; empty when another path remains. */
+  /** The broken lifts that the path takes, not those that it may take; empty if another path remains. */
   listBlockingLifts(ends: PathEnds): Lift[];
 }

@@ -57,7 +57,7 @@ function describeChange(station: InterchangeFacts, from: LineGroup, to: LineGrou
   }
   const isComplete = costs.length === from.nodes.length * to.nodes.length;
   if (isComplete && formatMinutes(costs) === walkTime)
-    return `${walkTime}, step-free with ${formatLiftCount(costs)}`;
+    return `${walkTime}. Step-free with ${formatLiftCount(costs)}`;
   const scope = isComplete ? 'Step-free' : 'Step-free between some platforms only,';
   return `${walkTime}. ${scope} in ${formatMinutes(costs)} with ${formatLiftCount(costs)}`;
 }
