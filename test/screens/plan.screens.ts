@@ -6,7 +6,7 @@ const LOCATIONS_URL = '**/serveTransit/locations*';
 const GREEN_PARK_JUBILEE_LIFT = '940GZZLUGPK-Lift-2';
 const MINOR_DELAYS = {
   severity: 9,
-  reason: 'An earlier faulty train.',
+  reason: 'Victoria Line: Minor delays due to an earlier faulty train.',
 };
 
 const getFirstResult = (page) => page.getByTestId('journey-card').locator('visible=true').first();
@@ -116,7 +116,7 @@ test('result states', async ({ app, page }) => {
 test('step-free journey', async ({ app, page, transit }) => {
   transit.setScenario({
     brokenLiftIds: [GREEN_PARK_JUBILEE_LIFT],
-    lineStatuses: [{ ...MINOR_DELAYS, lineId: 'jubilee' }],
+    lineStatuses: [{ lineId: 'jubilee', severity: MINOR_DELAYS.severity }],
   });
   await requireStepFree(app);
   await planJourney(app, page, 'Brixton', 'Wembley Park');

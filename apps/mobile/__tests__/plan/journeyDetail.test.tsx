@@ -135,14 +135,27 @@ describe('live disruptions', () => {
     expect(await screen.findByText('Diverted for roadworks.')).toBeOnTheScreen();
   });
 
-  test('does not repeat a status that starts its reason', async () => {
-    const reason = 'Minor delays due to a faulty train.';
+  test.each([
+    [9, 'Minor delays due to a faulty train.', 'Minor delays due to a faulty train.'],
+    [9, 'Minor delays.', 'Minor delays.'],
+    [6, 'Jubilee Line: Severe delays due to flooding.', 'Severe delays due to flooding.'],
+  ])(
+    'repeats neither line nor status for severity %i and "%s"',
+    async (severity, reason, expectedText) => {
+      await openGreenParkJourney({
+        scenario: { lineStatuses: [{ lineId: 'jubilee', severity, reason }] },
+      });
 
+      expect(screen.getByLabelText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  test("does not repeat the station's name in its notice", async () => {
     await openGreenParkJourney({
-      scenario: { lineStatuses: [{ lineId: 'jubilee', severity: 9, reason }] },
+      scenario: { notices: [{ stationId: 'HUBBRX', text: 'Brixton Station: No ticket office.' }] },
     });
 
-    expect(screen.getByLabelText(reason)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Brixton: No ticket office.')).toBeOnTheScreen();
   });
 
   test('announces the failure of a lift that the open journey uses', async () => {
@@ -160,6 +173,14 @@ describe('live disruptions', () => {
 
     expect(screen.getByText('Adjusted for access')).toBeOnTheScreen();
     expect(screen.queryByRole('heading', { name: /^Green Park/ })).toBeNull();
+  });
+
+  test('does not label a slower replacement as the fastest', async () => {
+    await openBlockedJourney();
+
+    const replacement = await screen.findByRole('button', { name: /Adjusted for access/ });
+
+    expect(replacement).not.toHaveAccessibleName(/Fastest/);
   });
 
   test('makes the replacement the main action of a blocked journey', async () => {

@@ -95,6 +95,16 @@ describe('travel options', () => {
     await pressControl('Save limits');
   }
 
+  test('says that the limits ignore ramps with "No staff ramp"', async () => {
+    await renderPlan();
+    await pressControl('Options');
+    await pressControl(/^No staff ramp/, 'switch');
+
+    await pressControl(/^Largest gap and step/);
+
+    expect(screen.getByText(/even if there is a ramp/)).toBeOnTheScreen();
+  });
+
   test('sends the personal limits, the ramp choice and the walking pace', async () => {
     const app = await renderPlan();
     await fillPlan('Westminster', 'Stratford');

@@ -24,7 +24,6 @@ export function CurrentLocationRow({ title, onLocated }: { title: string; onLoca
       tone="primary"
       title={title}
       subtitle={isLocating ? 'Finding your location…' : failureMessage}
-
       onPress={locatePhone}
     />
   );

@@ -22,7 +22,7 @@ export function LocationRow({ location, onPress }: { location: Location; onPress
   const { name: typeName, icon, tone } = LOCATION_TYPES[type];
   const { requestOptions } = useTravelOptions();
   const station = isStepFreeRequired(requestOptions.access) ? findStation(id) : undefined;
-  // `full` has no label: the bundled level ignores lift faults, so it must not read as good news.
+  // `full` has no label: the bundled level ignores lift faults, so it may not hold now.
   const warning =
     station && station.stepFreeLevel !== 'full' && STEP_FREE_LABELS[station.stepFreeLevel];
 
@@ -34,7 +34,6 @@ export function LocationRow({ location, onPress }: { location: Location; onPress
       title={name}
       subtitle={description}
       accessibilityLabel={joinSpokenParts([name, typeName, description, warning])}
-
       onPress={onPress}
     >
       {warning && <Pill tone="warning" icon="stairs" label={warning} />}

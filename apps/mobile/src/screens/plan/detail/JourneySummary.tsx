@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../../components/formatCount';
 import { joinDetails } from '../../../components/joinParts';
 import { useNow } from '../../../queries/useNow';
-import { spacing } from '../../../theme';
+import { spacing, useTheme } from '../../../theme';
 import { Text, WrapRow } from '../../../ui';
 import { listBlockingDisruptions } from '../journey/disruptions';
 import { listAccessPills } from '../journey/journeyPills';
@@ -19,13 +19,14 @@ export function JourneySummary({
   destinationName: string;
 }) {
   const nowMs = useNow(MS_PER_MINUTE);
+  const { fontScale } = useTheme();
   const { durationMin, access, liftCount } = journey;
   const isBlocked = listBlockingDisruptions(journey.legs).length > 0;
   const pills = isBlocked ? [] : listAccessPills(journey);
 
   return (
     <View style={styles.summary}>
-      <WrapRow gap={0} columnGap={6} style={styles.titleRow}>
+      <WrapRow gap={0} columnGap={6 * fontScale} style={styles.titleRow}>
         <Text
           role="heading"
           variant="figure"

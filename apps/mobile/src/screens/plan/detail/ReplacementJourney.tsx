@@ -1,11 +1,16 @@
 import { useIsJourneyGuided } from '../../../stores/guidanceStore';
-import { type PlannedJourney } from '../../../stores/plannedJourney';
+import type { PlannedJourney } from '../../../stores/plannedJourney';
 import { Banner, Section } from '../../../ui';
 import { JourneyCard } from '../journey/JourneyCard';
 import { getNamedEndpoints } from '../journey/journeyText';
 import { useOpenJourney } from '../journey/useOpenJourney';
 import { JourneySkeletons } from '../results/JourneySkeletons';
 import { useReplacements } from './useReplacements';
+
+/** Labels such as `fastest` compare a journey with the other results, not with the original. */
+function omitLabels(planned: PlannedJourney): PlannedJourney {
+  return { ...planned, journey: { ...planned.journey, labels: [] } };
+}
 
 /** Offers the best replacement for a blocked journey. */
 export function ReplacementJourney({ planned }: { planned: PlannedJourney }) {
@@ -42,7 +47,7 @@ export function ReplacementJourney({ planned }: { planned: PlannedJourney }) {
       }
     >
       {replacement ? (
-        <JourneyCard planned={replacement} onPress={() => openJourney(replacement)} />
+        <JourneyCard planned={omitLabels(replacement)} onPress={() => openJourney(replacement)} />
       ) : (
         <JourneySkeletons cardCount={1} />
       )}

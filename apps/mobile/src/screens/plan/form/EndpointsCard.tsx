@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingLeft: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
   divider: { paddingLeft: spacing.lg + ICON_SIZE + spacing.md },
   wideDivider: { paddingLeft: spacing.lg },

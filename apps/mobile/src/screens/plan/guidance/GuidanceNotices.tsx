@@ -40,8 +40,8 @@ export function GuidanceNotices() {
       )}
       {alertState === 'scheduled' && <ExactAlarmBanner />}
       <Text variant="caption">
-        Steps follow the clock, so they work with no signal. If you are ahead or behind, use
-        Previous and Next.
+        Steps follow the clock, so they work with no signal. If you are ahead or behind, use the
+        buttons below.
         {alertState === 'scheduled' && " We'll alert you before each stop where you get off."}
       </Text>
     </>

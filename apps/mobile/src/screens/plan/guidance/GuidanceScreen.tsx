@@ -18,7 +18,6 @@ import {
 } from '../../../ui';
 import { BlockedJourneyBanner } from '../journey/BlockedJourneyBanner';
 import { DataFreshnessBanners } from '../journey/DataFreshnessBanners';
-import { listDisruptions } from '../journey/disruptions';
 import { FooterActions } from '../journey/FooterActions';
 import { formatOtherDay, formatShortClockTime } from '../journey/journeyText';
 import { NoJourneyScreen } from '../journey/NoJourneyScreen';
@@ -71,9 +70,7 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
     .filter(isRideLeg)
     .filter((ride) => ride.liftFallbacks.length > 0);
   const arrivalMs = getArrivalMs(guidance);
-  const advisories = nextStep
-    ? listDisruptions([step.leg]).filter(({ isBlocking }) => !isBlocking)
-    : [];
+  const currentRide = nextStep && isRideLeg(step.leg) ? step.leg : undefined;
 
   function openFallback(ride: RideLeg) {
     navigation.navigate('LiftFallback', { ride, needs: planned.options });
@@ -148,9 +145,11 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
         />
       </StepCard>
       <DataFreshnessBanners live={live} />
-      {advisories.map((disruption, disruptionIndex) => (
-        <DisruptionBanner key={disruptionIndex} disruption={disruption} />
-      ))}
+      {currentRide?.disruptions
+        .filter(({ isBlocking }) => !isBlocking)
+        .map((disruption, disruptionIndex) => (
+          <DisruptionBanner key={disruptionIndex} disruption={disruption} ride={currentRide} />
+        ))}
       <RowGroup>
         {/* The clock moves on while a broken lift holds the traveller, so no step hides these. */}
         {ridesWithFallbacks.map((ride) => (

@@ -35,11 +35,12 @@ function formatLimits({ maxGapMm, maxStepMm }: BoardingLimits): string {
 
 interface BoardingLimitsRowProps {
   limits: BoardingLimits;
+  isRampAllowed: boolean;
   onChange: (limits: BoardingLimits) => void;
 }
 
 /** The form's state lives outside the sheet, so closing the sheet keeps what was typed. */
-export function BoardingLimitsRow({ limits, onChange }: BoardingLimitsRowProps) {
+export function BoardingLimitsRow({ limits, isRampAllowed, onChange }: BoardingLimitsRowProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(limitsFormSchema),
@@ -86,7 +87,9 @@ export function BoardingLimitsRow({ limits, onChange }: BoardingLimitsRowProps) 
           returnKeyType="done"
           onSubmitEditing={() => submitLimits()}
         />
-        <Banner message="We avoid platforms with a larger gap or step to the train, unless there is a ramp." />
+        <Banner
+          message={`We avoid platforms with a larger gap or step to the train, ${isRampAllowed ? 'unless' : 'even if'} there is a ramp.`}
+        />
       </ModalSheet>
     </>
   );

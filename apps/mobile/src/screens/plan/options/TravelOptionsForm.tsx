@@ -95,7 +95,11 @@ export function TravelOptionsForm({ options, onChange }: TravelOptionsFormProps)
               onValueChange={(isOn) => setAccessOption(row, isOn)}
             />
           ))}
-          <BoardingLimitsRow limits={options} onChange={changeOptions} />
+          <BoardingLimitsRow
+            limits={options}
+            isRampAllowed={!options.avoidStaffRamp}
+            onChange={changeOptions}
+          />
           <SwitchRow
             icon="slope-uphill"
             title="No staff ramp"

@@ -18,7 +18,7 @@ function formatFootnote({
     hasAccessOptions &&
       liftStatusUpdatedAt &&
       `Lift faults checked at ${formatLondonTime(liftStatusUpdatedAt)}.`,
-    isApproximate && 'Times are estimates from how often services run.',
+    isApproximate && 'Times marked ~ are estimates.',
     journeys.some((journey) => journey.farePence) && 'Fares are adult pay as you go.',
   ]
     .filter(Boolean)

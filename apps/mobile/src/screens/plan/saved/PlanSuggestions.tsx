@@ -24,11 +24,7 @@ export function PlanSuggestions() {
   return (
     <>
       {!isOnline && (
-        <Banner
-          icon="wifi-off"
-          title="You're offline."
-          message="Planning needs a connection. Saved journeys still open."
-        />
+        <Banner icon="wifi-off" title="You're offline." message="Connect to plan a journey." />
       )}
       {missingField === 'from' && isLocationAvailable && (
         <RowGroup>

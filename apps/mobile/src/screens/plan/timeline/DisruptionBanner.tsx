@@ -1,23 +1,37 @@
-import type { LegDisruption } from '@alight/core';
+import type { LegDisruption, RouteRide } from '@alight/core';
 import { useState } from 'react';
 
+import { removeSubjectPrefix } from '../../../components/removeSubjectPrefix';
 import { Banner } from '../../../ui';
 import { formatDisruptionTitle, getDisruptionAppearance } from '../journey/disruptions';
 
 /** The feed's notices can fill a screen, which would hide the steps. */
 const MAX_COLLAPSED_LENGTH = 120;
 
-/** The feed's text often starts with the status: "Minor delays due to a faulty train". */
-function splitText(disruption: LegDisruption): { title: string; text: string } {
+function getSubjectName({ kind, stationId }: LegDisruption, ride: RouteRide): string {
+  if (kind === 'line') return ride.lineName;
+  return stationId === ride.fromId ? ride.fromName : ride.toName;
+}
+
+/** The feed's text often repeats the subject and the status: "Central Line: Minor delays due to…". */
+function splitText(disruption: LegDisruption, ride: RouteRide): { title: string; text: string } {
   const title = formatDisruptionTitle(disruption);
-  const { text } = disruption;
-  return text.toLowerCase().startsWith(`${title.toLowerCase()} `)
-    ? { title, text: text.slice(title.length + 1) }
+  const text = removeSubjectPrefix(disruption.text, getSubjectName(disruption, ride));
+  const repeatedTitle = [title, `${title}.`].find((prefix) =>
+    `${text} `.toLowerCase().startsWith(`${prefix} `.toLowerCase()),
+  );
+  return repeatedTitle
+    ? { title: repeatedTitle, text: text.slice(repeatedTitle.length + 1) }
     : { title: text ? `${title}:` : title, text };
 }
 
-export function DisruptionBanner({ disruption }: { disruption: LegDisruption }) {
-  const { title, text } = splitText(disruption);
+interface DisruptionBannerProps {
+  disruption: LegDisruption;
+  ride: RouteRide;
+}
+
+export function DisruptionBanner({ disruption, ride }: DisruptionBannerProps) {
+  const { title, text } = splitText(disruption, ride);
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsed = !isExpanded && text.length > MAX_COLLAPSED_LENGTH;
   return (

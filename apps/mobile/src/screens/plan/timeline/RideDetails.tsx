@@ -23,7 +23,7 @@ export function RideDetails({ ride, needs, isApproximate }: RideDetailsProps) {
       {ride.entryPath && <NoteRow note={describePath(ride.entryPath, 'entry', needs)} />}
       <RideHeading ride={ride} isApproximate={isApproximate} />
       {ride.disruptions.map((disruption, disruptionIndex) => (
-        <DisruptionBanner key={disruptionIndex} disruption={disruption} />
+        <DisruptionBanner key={disruptionIndex} disruption={disruption} ride={ride} />
       ))}
       {listBoardingNotes(ride, needs).map((note) => (
         <NoteRow key={note.text} note={note} />
