@@ -122,8 +122,11 @@ test('map preview', async ({ app, page, transit }) => {
   await app.captureScreen('map-preview-loading');
 
   await app.failRequests('**/arrivals');
+  await tapStation(page, '940GZZLULSQ');
+  await app.captureWithText('map-preview-error', "Couldn't load departures");
+
   await tapStation(page, '940GZZLUCGN');
-  await app.captureWithText('map-preview-closed', "Couldn't load departures");
+  await app.captureWithText('map-preview-closed', 'Station closed.');
 });
 
 test('map nearby and favourites', async ({ app, page, context }) => {

@@ -26,9 +26,11 @@ const OTHER_VARIANTS = [
 async function applyVariant(page, devTools, { viewport, insets, colorScheme, textScale }) {
   await page.emulateMedia({ colorScheme });
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  await page.setViewportSize(viewport);
-  // The resize must reach the map's camera before the text scale zooms it.
-  await page.waitForTimeout(LAYOUT_POLL_INTERVAL_MS);
+  if (page.viewportSize().width !== viewport.width) {
+    await page.setViewportSize(viewport);
+    // The resize must reach the map's camera and the sheets before the text scale changes them.
+    await waitForStableLayout(page);
+  }
   await page.evaluate((scale) => globalThis.alight.setTextScale(scale), textScale);
 }
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { FakeLocationService } from '../../../../test/fakes/FakeLocationService';
 import { pressControl } from '../../../../test/support/controls';
@@ -21,6 +22,9 @@ const GREEN_PARK_ARRIVALS = [
   { stopId: GREEN_PARK_ID, lineId: 'jubilee', destination: 'Stanmore', secondsAway: 300 },
   { stopId: GREEN_PARK_ID, lineId: 'piccadilly', destination: 'Uxbridge', secondsAway: 400 },
 ];
+const DEFAULT_WINDOW = Dimensions.get('window');
+
+beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
 
 function renderAppWithLocation(locationOptions, scenario = {}) {
   return renderApp({ scenario, services: { location: new FakeLocationService(locationOptions) } });
@@ -81,6 +85,18 @@ describe('step-free mode', () => {
 });
 
 describe('the station preview', () => {
+  test.each([
+    [844, 3],
+    [667, 2],
+  ])('in a window %d pt high, lists %d departures', async (height, expectedCount) => {
+    Dimensions.set({ window: { width: 375, height, scale: 2, fontScale: 1 } });
+    await renderApp({ scenario: { arrivals: GREEN_PARK_ARRIVALS } });
+
+    await tapStation(GREEN_PARK_ID);
+
+    expect(await screen.findAllByLabelText(/ line to /)).toHaveLength(expectedCount);
+  });
+
   test('shows the next departures', async () => {
     await renderApp({ scenario: { arrivals: GREEN_PARK_ARRIVALS } });
 
@@ -126,6 +142,16 @@ describe('the station preview', () => {
     await tapStation(COVENT_GARDEN_ID);
 
     expect(await screen.findByText('Station closed.')).toBeOnTheScreen();
+  });
+
+  test('gives the closure as the only reason for no departures', async () => {
+    const app = await renderApp({ scenario: { closedStationIds: [COVENT_GARDEN_ID] } });
+    await tapStation(COVENT_GARDEN_ID);
+    await screen.findByText('Station closed.');
+
+    await app.setOnline(false);
+
+    expect(screen.queryByText(/^No departure/)).toBeNull();
   });
 });
 

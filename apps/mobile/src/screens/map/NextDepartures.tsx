@@ -7,16 +7,24 @@ import { ArrivalTime } from '../../components/arrivals/ArrivalTime';
 import { joinDetails } from '../../components/joinParts';
 import { LineBar } from '../../components/LineBar';
 import { useArrivals } from '../../queries/useArrivals';
-import { createThemedStyles, MIN_TOUCH_TARGET, spacing } from '../../theme';
-import { Banner, RowGroup, Skeleton, SkeletonGroup, StaleBanner, Text } from '../../ui';
+import { createThemedStyles, MIN_TOUCH_TARGET, spacing, useIsLargeText } from '../../theme';
+import { Banner, RowGroup, Skeleton, SkeletonGroup, StaleBanner, Text, WrapRow } from '../../ui';
 import { findNoDeparturesNote } from './findNoDeparturesNote';
 
-export function NextDepartures({ stationId, rowCount }: { stationId: string; rowCount: number }) {
+interface NextDeparturesProps {
+  stationId: string;
+  rowCount: number;
+  /** The closure warning then explains an empty list. */
+  isStationClosed: boolean;
+}
+
+export function NextDepartures({ stationId, rowCount, isStationClosed }: NextDeparturesProps) {
   const state = useArrivals(stationId);
   const { query, updatedAt, isOnline, isStale, isLive } = state;
   const arrivals = removeRepeatedHeadways(state.arrivals).slice(0, rowCount);
 
   if (arrivals.length === 0) {
+    if (isStationClosed) return null;
     const note = findNoDeparturesNote(state);
     if (!note) return <DeparturesSkeleton rowCount={rowCount} />;
     const retryAction = { label: 'Try again', onPress: () => void query.refetch() };
@@ -43,20 +51,30 @@ export function NextDepartures({ stationId, rowCount }: { stationId: string; row
 
 function DepartureRow({ arrival, isAmongLive }: { arrival: Arrival; isAmongLive: boolean }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { lineId, destination, isLive } = arrival;
+  const time = <ArrivalTime arrival={arrival} />;
+  const caption = (
+    <Text variant="caption">
+      {joinDetails([formatLineName(lineId), isAmongLive && !isLive && 'Scheduled'])}
+    </Text>
+  );
 
   return (
     <View accessible accessibilityLabel={describeArrival(arrival)} style={styles.row}>
       <LineBar lineId={lineId} />
-      <View style={styles.content}>
-        <View style={styles.names}>
-          <Text variant="rowTitle">{destination}</Text>
-          <Text variant="caption">
-            {joinDetails([formatLineName(lineId), isAmongLive && !isLive && 'Scheduled'])}
-          </Text>
-        </View>
-        <ArrivalTime arrival={arrival} />
+      <View style={styles.names}>
+        <Text variant="rowTitle">{destination}</Text>
+        {isLargeText ? (
+          <WrapRow style={styles.captionAndTime}>
+            {caption}
+            {time}
+          </WrapRow>
+        ) : (
+          caption
+        )}
       </View>
+      {!isLargeText && time}
     </View>
   );
 }
@@ -77,7 +95,7 @@ function DeparturesSkeleton({ rowCount }: { rowCount: number }) {
   );
 }
 
-const useStyles = createThemedStyles(({ isLargeText, isNarrow }) => ({
+const useStyles = createThemedStyles(({ isNarrow }) => ({
   row: {
     minHeight: isNarrow ? MIN_TOUCH_TARGET + spacing.md : MIN_TOUCH_TARGET,
     flexDirection: 'row',
@@ -87,10 +105,8 @@ const useStyles = createThemedStyles(({ isLargeText, isNarrow }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  content: isLargeText
-    ? { flex: 1, gap: spacing.xs }
-    : { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  captionAndTime: { width: '100%', justifyContent: 'space-between' },
   names: isNarrow
-    ? { flexGrow: 1, flexShrink: 1 }
+    ? { flex: 1 }
     : { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
 }));

@@ -6,7 +6,9 @@ import { useCallback, useState, type RefObject } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PlanActions } from '../../components/PlanActions';
+import { getStationBadgeKinds } from '../../components/schematic-map/mapStatus';
 import { findStation } from '../../data/stations';
+import { useStatus } from '../../queries/useStatus';
 import { spacing, useTheme } from '../../theme';
 import { IconButton, Sheet, SHEET_HANDLE_HEIGHT, Text, useAccessibilityFocus } from '../../ui';
 import { NextDepartures } from './NextDepartures';
@@ -24,6 +26,7 @@ interface StationPreviewSheetProps {
 const EXPANDED_SNAP_POINTS = ['100%'];
 const EXPANDED_INDEX = 1;
 const MAX_HEIGHT_RATIO = 0.66;
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 /** A station's next departures. Dragging the sheet up opens the Station screen. */
 export function StationPreviewSheet({
@@ -33,8 +36,11 @@ export function StationPreviewSheet({
   onClose,
 }: StationPreviewSheetProps) {
   const navigation = useNavigation();
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const { height: windowHeight } = useWindowDimensions();
+  const maxHeight = windowHeight * MAX_HEIGHT_RATIO;
   const { isLargeText, isNarrow } = useTheme();
+  const isSmallScreen = isNarrow || windowHeight < MIN_REGULAR_WINDOW_HEIGHT;
+  const warningKind = getStationBadgeKinds(useStatus().data, true).get(stationId);
   // The sheet mounts off screen, where a screen reader cannot focus it.
   const [isOnScreen, setIsOnScreen] = useState(false);
   const titleRef = useAccessibilityFocus(isOnScreen ? stationId : undefined);
@@ -54,7 +60,7 @@ export function StationPreviewSheet({
     <Sheet
       ref={sheetRef}
       // Content scrolls only at the highest snap point, and a small screen needs to scroll.
-      snapPoints={isNarrow ? undefined : EXPANDED_SNAP_POINTS}
+      snapPoints={isSmallScreen ? undefined : EXPANDED_SNAP_POINTS}
       maxDynamicContentSize={maxHeight}
       enablePanDownToClose
       onChange={handleSnap}
@@ -88,8 +94,12 @@ export function StationPreviewSheet({
           </View>
         </View>
         <StationPills station={station} />
-        <StationWarning stationId={stationId} onPress={openStation} />
-        <NextDepartures stationId={stationId} rowCount={isNarrow ? 2 : 3} />
+        {warningKind && <StationWarning kind={warningKind} onPress={openStation} />}
+        <NextDepartures
+          stationId={stationId}
+          rowCount={isSmallScreen ? 2 : 3}
+          isStationClosed={warningKind === 'closed'}
+        />
         <PlanActions location={station} />
       </BottomSheetScrollView>
     </Sheet>

@@ -1,9 +1,5 @@
 import { LIFT_ICON } from '../../components/accessIcons';
-import {
-  getStationBadgeKinds,
-  type StationBadgeKind,
-} from '../../components/schematic-map/mapStatus';
-import { useStatus } from '../../queries/useStatus';
+import type { StationBadgeKind } from '../../components/schematic-map/mapStatus';
 import { Banner, type BannerProps } from '../../ui';
 
 export const STATION_WARNINGS = {
@@ -17,11 +13,7 @@ export const STATION_WARNINGS = {
 } satisfies Record<StationBadgeKind, BannerProps>;
 
 /** Explains the badge that the map shows on a station. */
-export function StationWarning({ stationId, onPress }: { stationId: string; onPress: () => void }) {
-  const { data: status } = useStatus();
-  const kind = getStationBadgeKinds(status, true).get(stationId);
-  if (!kind) return null;
-
+export function StationWarning({ kind, onPress }: { kind: StationBadgeKind; onPress: () => void }) {
   const { title, ...bannerProps } = STATION_WARNINGS[kind];
   return <Banner {...bannerProps} title={`${title}.`} action={{ label: 'Details', onPress }} />;
 }
