@@ -215,6 +215,21 @@ describe('journeys', () => {
     expect(findSchematicRoute(legs)).toBeUndefined();
   });
 
+  test.each([
+    [150, true],
+    [900, false],
+  ])(
+    'a journey that ends with a walk of %d m is on the diagram: %s',
+    (distanceMeters, expected) => {
+      const legs = [
+        buildRide('victoria', ['940GZZLUGPK', '940GZZLUOXC']),
+        { mode: 'walking', distanceMeters },
+      ];
+
+      expect(findSchematicRoute(legs) !== undefined).toBe(expected);
+    },
+  );
+
   test('leg ends whose markers would overlap share one', () => {
     const legEnds = [0, 95, 100].map((x) => ({ point: { x, y: 0 } }));
 

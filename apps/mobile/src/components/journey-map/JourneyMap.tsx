@@ -17,7 +17,7 @@ interface JourneyMapProps {
   selectedPoint?: LatLon;
 }
 
-/** Shows `legs` on the line diagram if it draws every ride, and otherwise on the street map. */
+/** Shows `legs` on the line diagram if it can draw them, and otherwise on the street map. */
 export function JourneyMap({ ref, legs, insets: { top, bottom }, selectedPoint }: JourneyMapProps) {
   const schematicRoute = useMemo(() => findSchematicRoute(legs), [legs]);
   const route = useMemo(() => schematicRoute ?? buildGeographicRoute(legs), [schematicRoute, legs]);

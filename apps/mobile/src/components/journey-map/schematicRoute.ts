@@ -5,6 +5,9 @@ import { findLayoutLine, findLayoutStation, type LayoutSegment } from '../schema
 import { findSection, joinSegmentPaths } from '../schematic-map/sections';
 import type { RouteShape, RouteStop, RouteStroke } from './routeShape';
 
+// The diagram has no streets, so it omits the leg to the first station and from the last.
+const MAX_OMITTED_LEG_METERS = 400;
+
 /**
  * Each segment's points in the direction of travel from `stationId`, and the station it reaches.
  */
@@ -40,8 +43,14 @@ function findSchematicRide({ lineId, fromId, stops }: RouteRide) {
   return { stroke, stops: routeStops };
 }
 
-/** `undefined` unless `legs` has a ride and the diagram draws every one of its rides. */
+function isLongStreetLeg(leg: RouteLeg | undefined): boolean {
+  return leg !== undefined && !isRideLeg(leg) && leg.distanceMeters > MAX_OMITTED_LEG_METERS;
+}
+
+/** `undefined` unless `legs` has a ride, the diagram draws every ride, and both ends are near one. */
 export function findSchematicRoute(legs: RouteLeg[]): RouteShape | undefined {
+  if (isLongStreetLeg(legs[0]) || isLongStreetLeg(legs.at(-1))) return undefined;
+
   const rideLegs = legs.filter(isRideLeg);
   const rides = rideLegs.flatMap((leg) => findSchematicRide(leg) ?? []);
   if (rides.length === 0 || rides.length < rideLegs.length) return undefined;
