@@ -98,7 +98,7 @@ test('station access', async ({ app, page, transit }) => {
   await app.failRequests(DETAIL_URL);
   await app.openScreen('Station', { stationId: 'HUBWAT' });
   await app.pressControl('Access', 'tab');
-  await app.captureWithText('station-access-error', "Couldn't check lifts and busyness.");
+  await app.captureWithText('station-access-error', "Couldn't check lifts and crowds.");
 
   await app.setOnline(false);
   await app.openScreen('Station', { stationId: 'HUBZWL' });

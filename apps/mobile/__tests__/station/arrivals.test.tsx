@@ -122,6 +122,12 @@ describe('Station', () => {
     expect(getArrivalTimeText(arrival).spokenText).toBe('at about 09:41');
   });
 
+  test('distinguishes bus stops that have one name and no direction', async () => {
+    await renderScreen('Station', { stationId: 'HUBHX5' }, { now: TUESDAY_MORNING });
+
+    expect(await screen.findByText('Stop 7 · Heathrow Terminal 5')).toBeOnTheScreen();
+  });
+
   test('stacks the time below an untruncated name at 200% text', async () => {
     const destination = 'Heathrow Terminals 2 & 3';
     setTextScale(2);

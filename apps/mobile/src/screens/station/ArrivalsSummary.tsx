@@ -14,12 +14,14 @@ import { getArrivalTimeText } from '../../components/arrivals/arrivalText';
 import { formatUpdateTime } from '../../components/formatUpdateTime';
 import { SEVERITY_ICONS } from '../../components/severityIcons';
 import type { ArrivalsState } from '../../queries/useArrivals';
-import { Banner, StaleBanner, Text, WrapRow } from '../../ui';
+import { radius } from '../../theme';
+import { Banner, Skeleton, StaleBanner, Text, WrapRow } from '../../ui';
 
 /** What qualifies a list of departures: its source, its age, and what is not running. */
 export function ArrivalsSummary({ state }: { state: ArrivalsState }) {
   const { query, arrivals, cancellations, updatedAt, isStale } = state;
   const [nextArrival] = arrivals;
+  if (query.isLoading) return <Skeleton width="45%" height={24} radius={radius.full} />;
   if (!updatedAt) return null;
 
   return (

@@ -90,7 +90,7 @@ function BusStopContent({ stopId }: { stopId: string }) {
   );
 }
 
-/** Reserves the height of the sign, the route filter and the source line. */
+/** Reserves the height of the sign and the route filter. */
 function SignSkeleton() {
   return (
     <>
@@ -99,7 +99,6 @@ function SignSkeleton() {
         <Skeleton width="55%" height={16} />
       </View>
       <Skeleton width="60%" height={MIN_TOUCH_TARGET} radius={radius.full} />
-      <Skeleton width="45%" height={24} radius={radius.full} />
     </>
   );
 }

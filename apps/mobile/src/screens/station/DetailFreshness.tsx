@@ -12,10 +12,10 @@ export function DetailFreshness({ query }: { query: UseQueryResult }) {
 
   return isOnline ? (
     <Banner
-      title="Couldn't check lifts and busyness."
+      title="Couldn't check lifts and crowds."
       action={{ label: 'Try again', onPress: () => void query.refetch() }}
     />
   ) : (
-    <Banner icon="wifi-off" title="You're offline." message="We can't check lifts or busyness." />
+    <Banner icon="wifi-off" title="You're offline." message="We can't check lifts or crowds." />
   );
 }

@@ -25,6 +25,8 @@ export function PlatformArrivals({
 }: PlatformArrivalsProps) {
   const [{ platform, lineId }] = arrivals;
   const hasOneLine = listLineIds(arrivals).length === 1;
+  const shownArrivals = arrivals.slice(0, maxRowCount);
+  const hasBellColumn = shownArrivals.some(({ isApproximate }) => !isApproximate);
 
   return (
     <RowGroup style={styles.group}>
@@ -32,7 +34,7 @@ export function PlatformArrivals({
         title={platform || 'Departures'}
         trailing={hasOneLine && <LineBadge lineId={lineId} />}
       />
-      {arrivals.slice(0, maxRowCount).map((arrival, index) => (
+      {shownArrivals.map((arrival, index) => (
         <ListRow
           key={index}
           leading={<LineBar lineId={arrival.lineId} />}
@@ -42,7 +44,7 @@ export function PlatformArrivals({
             stop.isLive && !arrival.isLive && 'Scheduled',
           ])}
           trailing={<ArrivalTime arrival={arrival} />}
-          action={<AlertBell stop={stop} arrivals={[arrival]} />}
+          action={hasBellColumn && <AlertBell stop={stop} arrivals={[arrival]} />}
           accessibilityLabel={describeArrival(arrival)}
         />
       ))}

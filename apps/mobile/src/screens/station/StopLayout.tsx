@@ -63,7 +63,7 @@ export function StopLayout({
         ListFooterComponent={
           <View style={styles.stack}>
             {afterList}
-            {isLargeText && actions}
+            {isLargeText && <View style={styles.actions}>{actions}</View>}
           </View>
         }
       />
@@ -74,4 +74,5 @@ export function StopLayout({
 const styles = StyleSheet.create({
   stack: { gap: spacing.md },
   header: { paddingBottom: spacing.md },
+  actions: { paddingTop: spacing.md },
 });
