@@ -39,7 +39,7 @@ test('line detail', async ({ app, transit }) => {
 test('status with a stale or partial feed', async ({ app, transit }) => {
   transit.setScenario({ dataAgeSeconds: 900 });
   await app.openApp('lines');
-  await app.captureWithText('status-stale', 'No live information');
+  await app.captureWithText('status-stale', 'No live status right now.');
 
   await app.pressControl(/^Lifts/, 'tab');
   await app.captureWithText('status-lifts-unavailable', 'Lift status unavailable');

@@ -30,6 +30,22 @@ describe('Status tab', () => {
     ).toBeOnTheScreen();
   });
 
+  test.each([
+    ['dlr', 'DOCKLANDS LIGHT RAILWAY: A faulty train.'],
+    ['tram', 'London Tramlink: A faulty train.'],
+  ])("the reason for %s omits the feed's name for the line", async (lineId, reason) => {
+    await openStatusTab({ scenario: { lineStatuses: [{ lineId, severity: 9, reason }] } });
+
+    expect(await screen.findByText('A faulty train.')).toBeOnTheScreen();
+  });
+
+  test('the heading does not repeat the banner when no line has a status', async () => {
+    await openStatusTab({ scenario: { failingResources: ['lineStatuses'] } });
+
+    expect(await screen.findByText('No live status right now.')).toBeOnTheScreen();
+    expect(screen.getByText('All lines')).toBeOnTheScreen();
+  });
+
   test('a line that the feed omits is unavailable, not Good', async () => {
     await openStatusTab({ scenario: { omittedLineIds: ['mildmay'] } });
 

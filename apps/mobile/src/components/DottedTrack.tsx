@@ -5,6 +5,8 @@ import { useTheme } from '../theme';
 
 const DOT_SIZE = 4;
 const DOT_INTERVAL = 7.5;
+// The native renderers do not recompute a percentage on resize, so the view clips a longer line.
+const LINE_LENGTH = 10_000;
 
 /** A vertical dotted line that fills its parent. */
 export function DottedTrack() {
@@ -14,7 +16,7 @@ export function DottedTrack() {
         x1="50%"
         x2="50%"
         y1={DOT_INTERVAL / 2}
-        y2="100%"
+        y2={LINE_LENGTH}
         stroke={useTheme().colors.outlineStrong}
         strokeWidth={DOT_SIZE}
         strokeLinecap="round"

@@ -5,13 +5,14 @@ import { joinSpokenSentences } from '../../components/joinParts';
 import { removeSubjectPrefix } from '../../components/removeSubjectPrefix';
 import { StatusPill } from '../../components/StatusPill';
 import { spacing } from '../../theme';
-import { ListRow, RowGroup, RowGroupHeader, Text, useToast } from '../../ui';
+import { ListRow, Pill, RowGroup, RowGroupHeader, Text, useToast } from '../../ui';
 import { listDistinctSections } from './lineBranches';
 import { LineStrip, type LineStripProps } from './LineStrip';
 
 interface LineStatusCardProps extends Pick<LineStripProps, 'findPill'> {
   line: LineInfo;
   status: LineStatus;
+  /** Set for a planned status, which must not look like a current one. */
   periodText?: string;
 }
 
@@ -35,8 +36,14 @@ export function LineStatusCard({ line, status, periodText, findPill }: LineStatu
         accessibilityLabel={joinSpokenSentences([status.statusText, periodText, reason])}
         style={styles.summary}
       >
-        <StatusPill {...status} mode={line.mode} />
-        {periodText ? <Text variant="bodyStrong">{periodText}</Text> : null}
+        {periodText ? (
+          <>
+            <Pill icon="calendar" label={status.statusText} />
+            <Text variant="bodyStrong">{periodText}</Text>
+          </>
+        ) : (
+          <StatusPill {...status} mode={line.mode} />
+        )}
         {reason ? <Text>{reason}</Text> : null}
       </View>
       {detailsUrl ? (

@@ -108,7 +108,8 @@ const useStyles = createThemedStyles(({ colors, fontScale, isLargeText }) => ({
         height: spacing.sm + (typography.bodyStrong.lineHeight * fontScale - MARKER_SIZE) / 2,
       }
     : { width: TRACK_WIDTH, flex: 1 },
-  trackBelow: { width: TRACK_WIDTH, flex: 1 },
+  // Overlaps the next row, whose top edge can fall between pixels.
+  trackBelow: { width: TRACK_WIDTH, flex: 1, marginBottom: -1 },
   // The negative margin hides the track's square ends under the ring.
   marker: {
     zIndex: 1,

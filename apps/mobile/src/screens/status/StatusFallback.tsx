@@ -4,7 +4,7 @@ import { RequestErrorState } from '../../components/RequestErrorState';
 import type { StatusView } from '../../components/useStatusView';
 import { OfflineState } from '../../ui';
 
-const OFFLINE_MESSAGE = "Status will appear as soon as you're back online.";
+const OFFLINE_MESSAGE = "Status will appear when you're back online.";
 
 interface StatusFallbackProps {
   view: StatusView;

@@ -37,7 +37,11 @@ export interface StatusSection {
 
 /** `lines` are sorted worst first, so the sections are too. */
 export function listLineSections(lines: Line[], isStale: boolean): StatusSection[] {
-  const linesByTitle = groupItems(lines, (line) => getSectionTitle(line, isStale));
+  // With no status at all, the screen's banner gives the reason.
+  const hasStatus = lines.some(({ severity }) => severity !== null);
+  const linesByTitle = groupItems(lines, (line) =>
+    hasStatus ? getSectionTitle(line, isStale) : 'All lines',
+  );
   return Array.from(linesByTitle, ([title, sectionLines]) => ({
     title,
     entries: sectionLines.map((line) => buildLineEntry(line, isStale)),
