@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { ADDRESSES } from '../../../../test/support/accountClient';
@@ -127,20 +127,23 @@ test('signing out leaves nothing of the account in storage', async () => {
 
 test('a card link whose response arrives after sign-out is not stored', async () => {
   let cardLink;
+  let releaseResponse;
   const wrapApi = interceptFirstRequest('/addCard', async (sendRequest) => {
     const response = await sendRequest();
-    await app.services.auth.signOut();
-    await screen.findByText('Top up anywhere');
     cardLink = response.cardLink;
+    await new Promise((resolve) => (releaseResponse = resolve));
     return response;
   });
   const app = await renderSignedIn(await createTestUser(), { wrapApi });
   await pressControl('Add card');
   await pressControl('Contactless', 'tab');
-
   await pressControl('Link bank card');
-
   await waitFor(() => expect(cardLink).toBeDefined());
+  await act(() => app.services.auth.signOut());
+  await screen.findByText('Top up anywhere');
+
+  await act(async () => releaseResponse());
+
   expect(await readAllStorage()).not.toContain(cardLink.id);
 });
 
