@@ -53,6 +53,14 @@ describe('adding a card', () => {
     expect(await screen.findByText('Enter the 12 digits on your card.')).toBeVisible();
   });
 
+  test('disables Add card offline', async () => {
+    const app = await renderAddCard();
+
+    await app.setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Add card' })).toBeDisabled();
+  });
+
   test("accepts a used card only with its last journey's start", async () => {
     const cardNumber = createCardNumber();
     await accounts.recordTaps({ type: 'storedValue', cardNumber }, [

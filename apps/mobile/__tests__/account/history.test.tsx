@@ -150,6 +150,12 @@ describe('fare advice', () => {
     expect(screen.getByLabelText(/^Weekly cap · Bus and tram, £1\.85 of/)).toBeVisible();
   });
 
+  test('gives the whole cap before the first fare', async () => {
+    await renderCardScreen('CardDetail', await createUserWithCard());
+
+    expect(await screen.findByText(/^After £[\d.]+, the rest of today is free/)).toBeVisible();
+  });
+
   test('shows no cap while a Travelcard is valid', async () => {
     await renderWithTravelcard();
 

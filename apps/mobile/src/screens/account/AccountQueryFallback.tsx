@@ -35,14 +35,7 @@ export function AccountQueryFallback({
     return <OfflineState message={OFFLINE_MESSAGE} />;
   }
   if (query.isError) {
-    return (
-      <RequestErrorState
-        error={query.error}
-        title={errorTitle}
-
-        onRetry={retryQuery}
-      />
-    );
+    return <RequestErrorState error={query.error} title={errorTitle} onRetry={retryQuery} />;
   }
   return skeleton;
 }

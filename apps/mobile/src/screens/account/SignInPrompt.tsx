@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { Button, EqualWidthRow, IconCircle, Text, type IconName } from '../../ui';
 import { CardSurface, CardText } from './cards/CardSurface';
 
@@ -25,6 +25,7 @@ const BENEFITS: { icon: IconName; title: string; description: string }[] = [
 
 export function SignInPrompt() {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
     <>
@@ -42,7 +43,7 @@ export function SignInPrompt() {
       <View style={styles.benefits}>
         {BENEFITS.map(({ icon, title, description }) => (
           <View key={title} accessible style={styles.benefit}>
-            <IconCircle icon={icon} tone="primary" shape="square" />
+            {!isLargeText && <IconCircle icon={icon} tone="primary" shape="square" />}
             <View style={styles.benefitText}>
               <Text variant="rowTitle">{title}</Text>
               <Text variant="caption">{description}</Text>

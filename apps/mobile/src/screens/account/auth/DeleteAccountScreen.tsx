@@ -65,8 +65,8 @@ function DeleteAccountForm({ account }: { account: Account }) {
       }
     >
       <Text>
-        This removes your sign-in and all your cards, and cannot be undone. Their journeys are
-        erased after 8 weeks.
+        This deletes your account and unlinks your cards. It cannot be undone. Your journey history
+        is erased after 8 weeks.
       </Text>
       {balancePence > 0 && (
         <Banner

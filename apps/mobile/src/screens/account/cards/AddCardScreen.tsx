@@ -8,6 +8,7 @@ import {
   useAddStoredValueCard,
   useLinkContactlessCard,
 } from '../../../queries/account/cardMutations';
+import { useIsOnline } from '../../../queries/useIsOnline';
 import { setPendingCardLinkId } from '../../../stores/checkoutStore';
 import { Banner, Button, FormTextField, Screen, SegmentedControl, useToast } from '../../../ui';
 import { createSubmitHandler } from '../createSubmitHandler';
@@ -37,6 +38,7 @@ const verifiedCardFormSchema = addCardFormSchema.refine(
 export function AddCardScreen({ navigation }: ScreenProps<'AddCard'>) {
   const { showToast } = useToast();
   const openCheckout = useOpenCheckout();
+  const isOnline = useIsOnline();
   const [cardType, setCardType] = useState<CardType>('storedValue');
   const [isVerificationRequired, setIsVerificationRequired] = useState(false);
 
@@ -80,11 +82,17 @@ export function AddCardScreen({ navigation }: ScreenProps<'AddCard'>) {
 
   const isStoredValue = cardType === 'storedValue';
   const submitButton = isStoredValue ? (
-    <Button label="Add card" isLoading={addMutation.isPending} onPress={addCard} />
+    <Button
+      label="Add card"
+      isDisabled={!isOnline}
+      isLoading={addMutation.isPending}
+      onPress={addCard}
+    />
   ) : (
     <Button
       icon="lock"
       label="Link bank card"
+      isDisabled={!isOnline}
       isLoading={linkMutation.isPending}
       onPress={linkCard}
     />

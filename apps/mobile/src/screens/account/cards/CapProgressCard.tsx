@@ -60,8 +60,11 @@ function describeProgress(
   if (remainingPence === 0) {
     return `Capped. The rest of ${period} is free.`;
   }
-  return remainingPence < capPence - spentPence
-    ? "You'll reach the weekly cap first."
+  if (remainingPence < capPence - spentPence) {
+    return "You'll reach the weekly cap first.";
+  }
+  return spentPence === 0
+    ? `After ${formatPence(capPence)}, the rest of ${period} is free.`
     : `${formatPence(remainingPence)} more and the rest of ${period} is free.`;
 }
 

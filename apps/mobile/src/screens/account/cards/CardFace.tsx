@@ -1,7 +1,7 @@
 import type { Card } from '@alight/core';
 import { StyleSheet, View } from 'react-native';
 
-import { brandColors, spacing, type CardGradientName } from '../../../theme';
+import { brandColors, spacing, useIsLargeText, type CardGradientName } from '../../../theme';
 import { Icon, WrapRow, type IconName } from '../../../ui';
 import { formatMaskedNumber } from '../formatCards';
 import { CardSurface, CardText } from './CardSurface';
@@ -29,11 +29,12 @@ interface CardFaceProps {
 }
 
 export function CardFace({ card, summary, ...surfaceProps }: CardFaceProps) {
+  const isLargeText = useIsLargeText();
   return (
     <CardSurface gradient={getCardGradient(card)} {...surfaceProps}>
       {summary.pendingNote ? (
         <View style={styles.pendingNote}>
-          <Icon name="clock" size={13} color={brandColors.foreground} />
+          {!isLargeText && <Icon name="clock" size={13} color={brandColors.foreground} />}
           <CardText variant="captionStrong" style={styles.pendingText}>
             {summary.pendingNote}
           </CardText>

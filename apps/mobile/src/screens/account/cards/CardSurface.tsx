@@ -7,7 +7,7 @@ import {
   cardGradients,
   radius,
   spacing,
-  useIsLargeText,
+  useTheme,
   type CardGradientName,
 } from '../../../theme';
 import { Icon, Text, type IconName, type TextProps } from '../../../ui';
@@ -29,7 +29,7 @@ export function CardSurface({
   size = 'regular',
   children,
 }: CardSurfaceProps) {
-  const isLargeText = useIsLargeText();
+  const { isNarrow } = useTheme();
   const gradientId = useId();
   const [startColor, endColor] = cardGradients[gradient];
 
@@ -45,7 +45,7 @@ export function CardSurface({
           </Defs>
           <Rect width={100} height={100} fill={`url(#${gradientId})`} />
         </Svg>
-        {!isLargeText && (
+        {!isNarrow && (
           <Svg width={220} height={100} style={styles.artwork}>
             <G opacity={0.12} fill="none" stroke={brandColors.foreground} strokeWidth={14}>
               <Path d="M10 110L78 42Q88 32 102 32H138" />

@@ -88,7 +88,6 @@ function TopUpForm({ card, pendingPayments }: LoadedCardProps) {
       <View accessible style={styles.amount}>
         <Text variant="overline">Amount</Text>
         <Text
-          adjustsFontSizeToFit
           numberOfLines={1}
           variant="display"
           color={amountError ? 'textSecondary' : 'textPrimary'}
