@@ -291,6 +291,15 @@ describe('times', () => {
     expect(journeys.filter(({ durationMin }) => durationMin > 180)).toEqual([]);
   });
 
+  test('a request at night walks past nearer stops to a night bus', async () => {
+    const { journeys } = await requestJourneys('910GHKBG', '940GZZDLWFE', {
+      time: '2027-02-03T01:30:00Z',
+    });
+
+    expect(journeys[0].legs[0].distanceMeters).toBeGreaterThan(700);
+    expect(Date.parse(journeys[0].arriveAt)).toBeLessThan(Date.parse('2027-02-03T05:00:00Z'));
+  });
+
   test('a bank holiday uses the Sunday timetable and says so', async () => {
     const response = await requestJourneys(WATERLOO, BANK, { time: '2027-05-03T09:00:00+01:00' });
 

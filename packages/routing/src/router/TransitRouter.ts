@@ -1,7 +1,9 @@
 import {
   canBoard,
   CYCLE_SHUTTLE_LINE_ID,
+  getLondonClockSeconds,
   getPathProfile,
+  SECONDS_PER_HOUR,
   WALKING_METERS_PER_SECOND,
   type AccessNeeds,
   type Coordinates,
@@ -26,21 +28,31 @@ import { TransferModel, type WalkingRates } from './TransferModel';
 export type JourneyEnd = Coordinates & { id: string };
 
 interface EndWalkLimits {
-  maxMeters: number;
+  /** Each applies only if those before it reach no usable stop. */
+  maxDistancesMeters: number[];
   /** How much further than the nearest site a bus stop may be. */
   maxBusStopDetourMeters: number;
 }
 
-/** The second limits apply where the first reach no usable stop. */
-const END_WALK_LIMITS: EndWalkLimits[] = [
-  { maxMeters: 1500, maxBusStopDetourMeters: 700 },
-  { maxMeters: 4000, maxBusStopDetourMeters: 700 },
-];
-const FURTHER_END_WALK_LIMITS: EndWalkLimits[] = [
-  { maxMeters: 4000, maxBusStopDetourMeters: 4000 },
-];
+const USUAL_END_WALK_METERS = 1500;
+const MAX_END_WALK_METERS = 4000;
+const MAX_BUS_STOP_DETOUR_METERS = 700;
+const NIGHT_START_SECONDS = 23 * SECONDS_PER_HOUR;
+const NIGHT_END_SECONDS = 7 * SECONDS_PER_HOUR;
 /** Lifts and escalators do not follow the pace, so it matters less inside a station. */
 const STATION_TIME_FACTORS: Record<WalkingPace, number> = { slow: 1.3, average: 1, fast: 0.85 };
+
+/** At night the nearest bus stops often have no service, so the further ones count too. */
+function getEndWalkLimits(referenceMs: number, shouldWalkFurther: boolean): EndWalkLimits {
+  if (shouldWalkFurther)
+    return { maxDistancesMeters: [MAX_END_WALK_METERS], maxBusStopDetourMeters: Infinity };
+  const clockSeconds = getLondonClockSeconds(referenceMs);
+  const isNight = clockSeconds >= NIGHT_START_SECONDS || clockSeconds < NIGHT_END_SECONDS;
+  return {
+    maxDistancesMeters: [USUAL_END_WALK_METERS, MAX_END_WALK_METERS],
+    maxBusStopDetourMeters: isNight ? Infinity : MAX_BUS_STOP_DETOUR_METERS,
+  };
+}
 
 function getWalkingRates(walkingPace: WalkingPace): WalkingRates {
   return {
@@ -109,7 +121,7 @@ export class TransitRouter {
       maxStepMm,
       avoidStaffRamp,
     ].join();
-    const walkLimits = shouldWalkFurther ? FURTHER_END_WALK_LIMITS : END_WALK_LIMITS;
+    const walkLimits = getEndWalkLimits(referenceMs, shouldWalkFurther);
     const canEnter = (stopIndex: number) => transfers.hasPassage(stopIndex, 'entry');
     const canExit = (stopIndex: number) => transfers.hasPassage(stopIndex, 'exit');
     return {
@@ -127,11 +139,11 @@ export class TransitRouter {
     end: JourneyEnd,
     isStepFree: boolean,
     isStopUsable: (stopIndex: number) => boolean,
-    walkLimits: EndWalkLimits[],
+    { maxDistancesMeters, maxBusStopDetourMeters }: EndWalkLimits,
   ): EndWalks {
     const { timetable } = this;
     const walks = new Map<number, number>();
-    for (const { maxMeters, maxBusStopDetourMeters } of walkLimits) {
+    for (const maxMeters of maxDistancesMeters) {
       const sites = listNearbySites(this.streets, end, { maxMeters, isStepFree });
       for (const { siteId, distanceMeters } of [...sites, { siteId: end.id, distanceMeters: 0 }]) {
         const isNear = distanceMeters <= (sites[0]?.distanceMeters ?? 0) + maxBusStopDetourMeters;
