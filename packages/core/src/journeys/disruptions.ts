@@ -20,7 +20,7 @@ import {
 import { isCallSkipped } from './skippedCalls';
 
 /** The part of `NetworkStatus` that can affect a journey. */
-export interface DisruptionSource extends Pick<NetworkStatus, 'stationNotices' | 'liftOutages'> {
+interface DisruptionSource extends Pick<NetworkStatus, 'stationNotices' | 'liftOutages'> {
   lines: Pick<Line, 'id' | 'severity' | 'statuses' | 'plannedStatuses'>[];
 }
 

@@ -8,7 +8,7 @@ import { travelOptionsSchema } from './travelOptions';
 
 export const MAX_JOURNEY_COUNT = 5;
 
-export const journeyLabelSchema = z.enum([
+const journeyLabelSchema = z.enum([
   'fastest',
   'fewestLifts',
   'fewestChanges',
@@ -56,7 +56,7 @@ export const accessAdjustmentSchema = z.object({
 });
 export type AccessAdjustment = z.infer<typeof accessAdjustmentSchema>;
 
-export const noJourneyReasonSchema = z.enum([
+const noJourneyReasonSchema = z.enum([
   'sameLocation',
   'christmasDay',
   'modes',
@@ -73,7 +73,7 @@ export const requestTimeSchema = z.object({ time: instantSchema, timeIs: timeIsS
 export type RequestTime = z.infer<typeof requestTimeSchema>;
 
 /** The replacement for one part of the request with which the planner found a journey. */
-export const journeySuggestionSchema = z.object({
+const journeySuggestionSchema = z.object({
   options: travelOptionsSchema.optional(),
   when: requestTimeSchema.optional(),
 });

@@ -6,7 +6,7 @@ import { transitModeSchema } from '../lines';
 import { boardingAccessSchema, liftSchema } from '../stations';
 import { instantSchema } from '../time';
 
-export const legDisruptionSchema = z.object({
+const legDisruptionSchema = z.object({
   kind: z.enum(['line', 'station', 'lift']),
   /** "Minor delays", "Bank", "Lift out at Green Park". */
   title: z.string(),
@@ -24,7 +24,7 @@ export type LegDisruption = z.infer<typeof legDisruptionSchema>;
 export const UNLISTED_LIFTS_NOTE = 'Lift status not available';
 
 /** A walk inside a station. */
-export const legStationPathSchema = z.object({
+const legStationPathSchema = z.object({
   durationMin: z.int(),
   /** In the order in which they are taken. */
   lifts: z.array(liftSchema),
@@ -51,7 +51,7 @@ const legBaseSchema = z.object({
   isShuttle: z.boolean(),
 });
 
-export const streetLegSchema = legBaseSchema.extend({
+const streetLegSchema = legBaseSchema.extend({
   mode: z.enum(['walking', 'cycle']),
   distanceMeters: z.number(),
   steps: z.array(directionStepSchema),
@@ -90,7 +90,7 @@ const routeLegSchema = z.discriminatedUnion('mode', [streetLegSchema, routeRideS
 export type RouteLeg = z.infer<typeof routeLegSchema>;
 
 /** What to do if one of `lifts` is out. With neither alternative, no step-free way is known. */
-export const liftFallbackSchema = z.object({
+const liftFallbackSchema = z.object({
   lifts: z.array(liftSchema),
   /** Another way through the same station; the rest of the journey is unchanged. */
   otherPath: legStationPathSchema.nullable(),
@@ -108,7 +108,7 @@ export const liftFallbackSchema = z.object({
 });
 export type LiftFallback = z.infer<typeof liftFallbackSchema>;
 
-export const rideLegSchema = routeRideSchema.extend({
+const rideLegSchema = routeRideSchema.extend({
   /** On a step-free request, these cover every lift of `changePath` or `exitPath`. */
   liftFallbacks: z.array(liftFallbackSchema),
 });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MODES, modeSchema, TRANSIT_MODES } from '../lines';
 import { accessNeedsSchema } from '../stations';
 
-export const walkingPaceSchema = z.enum(['slow', 'average', 'fast']);
+const walkingPaceSchema = z.enum(['slow', 'average', 'fast']);
 export type WalkingPace = z.infer<typeof walkingPaceSchema>;
 
 export const WALKING_METERS_PER_SECOND: Record<WalkingPace, number> = {

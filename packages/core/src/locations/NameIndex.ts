@@ -51,19 +51,22 @@ export class NameIndex {
 
     for (const { wordIndex, similarity } of this.vocabulary.listMatches(word)) {
       const wordPoints = (SIMILARITY_POINTS * similarity) / queryWordCount;
-      const endIndex = postingOffsets[wordIndex + 1]!;
-      for (let postingIndex = postingOffsets[wordIndex]!; postingIndex < endIndex; postingIndex++) {
-        const entryIndex = postingEntryIndexes[postingIndex]!;
+      const startIndex = postingOffsets[wordIndex] ?? 0;
+      const endIndex = postingOffsets[wordIndex + 1] ?? startIndex;
+      for (let postingIndex = startIndex; postingIndex < endIndex; postingIndex++) {
+        const entryIndex = postingEntryIndexes[postingIndex] ?? 0;
         // A lower count missed an earlier word; a higher one already has a more similar match.
         if (this.matchedWordCounts[entryIndex] !== position) continue;
 
         const role = postingRoles[postingIndex];
+        const nameWordCount = nameWordCounts[entryIndex] ?? 1;
         const points =
           role === WORD_ROLES.keyword
             ? wordPoints * KEYWORD_WEIGHT
-            : wordPoints + (NAME_COVERAGE_POINTS * similarity) / nameWordCounts[entryIndex]!;
+            : wordPoints + (NAME_COVERAGE_POINTS * similarity) / nameWordCount;
         const isFirstWord = position === 0 && role === WORD_ROLES.firstInName;
-        this.scores[entryIndex]! += isFirstWord ? points + FIRST_WORD_POINTS : points;
+        const score = this.scores[entryIndex] ?? 0;
+        this.scores[entryIndex] = score + (isFirstWord ? points + FIRST_WORD_POINTS : points);
         this.matchedWordCounts[entryIndex] = position + 1;
         entryIndexes.push(entryIndex);
       }
@@ -74,11 +77,13 @@ export class NameIndex {
   /** A one-letter query matches tens of thousands of entries: too many to sort. */
   private selectTopMatches(entryIndexes: number[], limit: number): NameMatch[] {
     const matches: NameMatch[] = [];
+    let thresholdScore = -Infinity;
     for (const entryIndex of entryIndexes) {
-      const score = this.scores[entryIndex]!;
-      if (matches.length === limit && score <= matches[limit - 1]!.score) continue;
+      const score = this.scores[entryIndex] ?? 0;
+      if (score <= thresholdScore) continue;
       matches.push({ entryIndex, score });
       matches.sort((first, second) => second.score - first.score).splice(limit);
+      thresholdScore = matches[limit - 1]?.score ?? -Infinity;
     }
     return matches;
   }

@@ -58,8 +58,10 @@ export class Vocabulary {
     const { words, characterMasks } = this;
     const typedMask = getCharacterMask(typedWord);
     for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
-      const missingMask = typedMask & ~characterMasks[wordIndex]!;
-      if (hasAtMostBits(missingMask, maxEditCount)) handleWord(words[wordIndex]!, wordIndex);
+      const missingMask = typedMask & ~(characterMasks[wordIndex] ?? 0);
+      if (!hasAtMostBits(missingMask, maxEditCount)) continue;
+      const word = words[wordIndex];
+      if (word !== undefined) handleWord(word, wordIndex);
     }
   }
 }

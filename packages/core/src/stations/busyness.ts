@@ -4,7 +4,7 @@ export const busynessSchema = z.enum(['quiet', 'busy', 'veryBusy', 'unknown']);
 export type Busyness = z.infer<typeof busynessSchema>;
 
 export const BUSY_PERCENT = 40;
-export const VERY_BUSY_PERCENT = 70;
+const VERY_BUSY_PERCENT = 70;
 
 /** TfL's thresholds. The baseline is the busiest that the station has been since July 2019. */
 export function classifyBusyness(percentOfBaseline: number): Busyness {
