@@ -168,7 +168,19 @@ test('leads from the failure of a lift ahead to its fallback', async () => {
 
   await pressControl(/^Lift out at Green Park\..*See what to do$/);
 
+  expect(screen.getByRole('heading', { name: 'A lift is out' })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Without Lift 2' })).toBeOnTheScreen();
+});
+
+test('states a reported lift outage as a fact, at its station only', async () => {
+  const { app } = await startGuidance();
+
+  app.setScenario({ brokenLiftIds: [GREEN_PARK_JUBILEE_LIFT] });
+  await advanceMinutes(1);
+
+  expect(await screen.findByText('A lift is out at Green Park')).toBeOnTheScreen();
+  expect(screen.queryByText('If a lift is out at Green Park')).toBeNull();
+  expect(screen.getByText('If a lift is out at Wembley Park')).toBeOnTheScreen();
 });
 
 test('keeps a lift fallback available after the clock has passed its step', async () => {

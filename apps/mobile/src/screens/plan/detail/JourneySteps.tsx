@@ -10,7 +10,7 @@ import { HeaderButton, SectionHeading } from '../../../ui';
 import { AdjustmentBanners } from '../journey/AdjustmentBanners';
 import { BlockedJourneyBanner } from '../journey/BlockedJourneyBanner';
 import { DataFreshnessBanners } from '../journey/DataFreshnessBanners';
-import { listBlockingDisruptions } from '../journey/disruptions';
+import { formatFallbackLabel, listBlockingDisruptions } from '../journey/disruptions';
 import { useLiveJourney } from '../journey/useLiveJourney';
 import { JourneyTimeline } from '../timeline/JourneyTimeline';
 import { TimelineLink } from '../timeline/TimelineLink';
@@ -32,8 +32,8 @@ export function JourneySteps({ planned }: { planned: PlannedJourney }) {
     if (!isRideLeg(leg) || leg.liftFallbacks.length === 0) return null;
     return (
       <TimelineLink
-        label="If a lift is out here"
-        accessibilityLabel={`If a lift is out at ${leg.toName}`}
+        label={formatFallbackLabel(leg, 'here')}
+        accessibilityLabel={formatFallbackLabel(leg)}
         onPress={() => navigation.navigate('LiftFallback', { ride: leg, needs: planned.options })}
       />
     );

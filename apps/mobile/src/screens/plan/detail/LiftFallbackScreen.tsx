@@ -24,7 +24,10 @@ export function LiftFallbackScreen({ route }: ScreenProps<'LiftFallback'>) {
   const fallback = chosenFallback ?? liftFallbacks.find(isReportedOut) ?? liftFallbacks[0];
 
   return (
-    <Screen title="If a lift is out" subtitle={ride.toName}>
+    <Screen
+      title={fallback && isReportedOut(fallback) ? 'A lift is out' : 'If a lift is out'}
+      subtitle={ride.toName}
+    >
       {liftFallbacks.length > 1 && (
         <Section title="Which lift?">
           <RowGroup role="radiogroup">

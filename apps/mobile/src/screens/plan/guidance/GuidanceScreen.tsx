@@ -18,6 +18,7 @@ import {
 } from '../../../ui';
 import { BlockedJourneyBanner } from '../journey/BlockedJourneyBanner';
 import { DataFreshnessBanners } from '../journey/DataFreshnessBanners';
+import { formatFallbackLabel } from '../journey/disruptions';
 import { FooterActions } from '../journey/FooterActions';
 import { formatOtherDay, formatShortClockTime } from '../journey/journeyText';
 import { NoJourneyScreen } from '../journey/NoJourneyScreen';
@@ -156,7 +157,7 @@ function ActiveGuidance({ guidance }: { guidance: Guidance }) {
           <ListRow
             key={ride.departAt}
             icon={LIFT_ICON}
-            title={`If a lift is out at ${ride.toName}`}
+            title={formatFallbackLabel(ride)}
             onPress={() => openFallback(ride)}
           />
         ))}

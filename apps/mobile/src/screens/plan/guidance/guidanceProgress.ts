@@ -1,7 +1,7 @@
 import { getEpochMs, MS_PER_HOUR, type LegDisruption, type RideLeg } from '@alight/core';
 
 import type { Guidance } from '../../../stores/guidanceStore';
-import { listBlockingDisruptions } from '../journey/disruptions';
+import { hasAlightingLiftOutage, listBlockingDisruptions } from '../journey/disruptions';
 import { listGuidanceSteps, type GuidanceStep } from './guidanceSteps';
 
 const EXPIRY_AFTER_ARRIVAL_MS = 2 * MS_PER_HOUR;
@@ -69,9 +69,7 @@ export function findRideWithBrokenLift(
   return steps
     .slice(stepIndex)
     .flatMap(({ kind, leg }) => (kind === 'stationPath' && leg.liftFallbacks.length > 0 ? leg : []))
-    .find(({ disruptions, toId }) =>
-      disruptions.some(({ kind, stationId }) => kind === 'lift' && stationId === toId),
-    );
+    .find(hasAlightingLiftOutage);
 }
 
 /** How far the traveller is behind the plan. It keeps growing while guidance is paused. */

@@ -11,6 +11,7 @@ import {
   type LegDisruption,
   type NetworkStatus,
   type RouteLeg,
+  type RouteRide,
 } from '@alight/core';
 
 import { LIFT_ICON } from '../../../components/accessIcons';
@@ -70,6 +71,18 @@ export function listDisruptions(legs: RouteLeg[]): LegDisruption[] {
 
 export function listBlockingDisruptions(legs: RouteLeg[]): LegDisruption[] {
   return listDisruptions(legs).filter((disruption) => disruption.isBlocking);
+}
+
+/** True if a lift outage affects `ride` at its alighting station. */
+export function hasAlightingLiftOutage({ disruptions, toId }: RouteRide): boolean {
+  return disruptions.some(({ kind, stationId }) => kind === 'lift' && stationId === toId);
+}
+
+/** The label of a link to the lift fallbacks of `ride`. */
+export function formatFallbackLabel(ride: RouteRide, locationText = `at ${ride.toName}`): string {
+  return hasAlightingLiftOutage(ride)
+    ? `A lift is out ${locationText}`
+    : `If a lift is out ${locationText}`;
 }
 
 /** One sentence for each distinct disruption. `legs` supplies the name of a disrupted line. */
