@@ -14,6 +14,7 @@ import { CapProgressCard } from './CapProgressCard';
 import { CardFace } from './CardFace';
 import { CardLoader, type LoadedCardProps } from './CardLoader';
 import { CardNotice } from './CardNotice';
+import { getCardGradient } from './getCardGradient';
 import { RemoveCardDialog } from './RemoveCardDialog';
 import { RenameCardSheet } from './RenameCardSheet';
 import { summarizeCard } from './summarizeCard';
@@ -55,6 +56,7 @@ function CardDetail({
       <View accessible accessibilityLabel={summary.accessibilityLabel}>
         <CardFace
           card={card}
+          gradient={getCardGradient(card, account.cards)}
           summary={summary}
           title={card.type === 'storedValue' ? 'Alight' : 'Bank card'}
           icon="contactless-payment"

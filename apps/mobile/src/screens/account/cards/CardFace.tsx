@@ -7,21 +7,9 @@ import { formatMaskedNumber } from '../formatCards';
 import { CardSurface, CardText } from './CardSurface';
 import type { CardSummary } from './summarizeCard';
 
-const STORED_VALUE_GRADIENTS: CardGradientName[] = ['plum', 'blue', 'teal', 'azure'];
-
-/** The colour depends on the card's number, so it survives reordering and renaming. */
-function getCardGradient({ status, type, last4 }: Card): CardGradientName {
-  if (status === 'blocked') {
-    return 'grey';
-  }
-  if (type === 'contactless') {
-    return 'graphite';
-  }
-  return STORED_VALUE_GRADIENTS[Number(last4) % STORED_VALUE_GRADIENTS.length] ?? 'blue';
-}
-
 interface CardFaceProps {
   card: Card;
+  gradient: CardGradientName;
   summary: CardSummary;
   title: string;
   icon?: IconName;
@@ -31,7 +19,7 @@ interface CardFaceProps {
 export function CardFace({ card, summary, ...surfaceProps }: CardFaceProps) {
   const isLargeText = useIsLargeText();
   return (
-    <CardSurface gradient={getCardGradient(card)} {...surfaceProps}>
+    <CardSurface {...surfaceProps}>
       {summary.pendingNote ? (
         <View style={styles.pendingNote}>
           {!isLargeText && <Icon name="clock" size={13} color={brandColors.foreground} />}

@@ -6,6 +6,7 @@ import { useSharedValue, type AnimatedRef } from 'react-native-reanimated';
 import { CardListItem } from './CardListItem';
 import { CARD_MIN_HEIGHTS } from './CardSurface';
 import { DraggableItem, ITEM_GAP } from './DraggableItem';
+import { getCardGradient } from './getCardGradient';
 import { useAutoScroll } from './useAutoScroll';
 import { useCardOrder } from './useCardOrder';
 
@@ -39,6 +40,7 @@ export function CardList({ account, scrollRef }: CardListProps) {
         >
           <CardListItem
             card={card}
+            gradient={getCardGradient(card, account.cards)}
             pendingPayments={account.pendingPayments}
             index={index}
             cardCount={cardIds.length}

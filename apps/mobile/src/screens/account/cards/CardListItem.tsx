@@ -2,6 +2,7 @@ import type { Card, Payment } from '@alight/core';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import type { CardGradientName } from '../../../theme';
 import { playHaptic, Pressable } from '../../../ui';
 import { CardFace } from './CardFace';
 import { DRAG_DELAY_MS } from './DraggableItem';
@@ -12,6 +13,7 @@ const LONG_PRESS_DELAY_MS = DRAG_DELAY_MS - 50;
 
 interface CardListItemProps {
   card: Card;
+  gradient: CardGradientName;
   pendingPayments: Payment[];
   index: number;
   cardCount: number;
@@ -20,6 +22,7 @@ interface CardListItemProps {
 
 export function CardListItem({
   card,
+  gradient,
   pendingPayments,
   index,
   cardCount,
@@ -47,6 +50,7 @@ export function CardListItem({
     >
       <CardFace
         card={card}
+        gradient={gradient}
         summary={summary}
         title={card.label}
         icon={isMovable ? 'drag-horizontal-variant' : 'chevron-right'}
