@@ -112,6 +112,12 @@ describe('predictions', () => {
       await fetchPredictions({ lineId: '73', platformName: 'B', destinationNaptanId: '' }),
     ).toMatchObject([{ platform: 'B' }]);
   });
+
+  test('a bus destination is spelled as in the timetable', async () => {
+    expect(await fetchPredictions({ lineId: '73', destinationName: 'Victoria Stn' })).toMatchObject(
+      [{ destination: 'Victoria Station' }],
+    );
+  });
 });
 
 describe('departure boards', () => {

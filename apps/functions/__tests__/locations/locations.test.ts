@@ -10,6 +10,16 @@ async function listLocations(parameters) {
   return (await requestLocations(parameters).expect(200)).body.locations;
 }
 
+test('no packed stop name, description or headsign contains "Stn" or "Portand"', () => {
+  const { timetable } = getTestNetwork();
+  const texts = [
+    ...timetable.stops.flatMap(({ name, description }) => [name, description]),
+    ...Array.from({ length: timetable.patternCount }, (_, index) => timetable.getHeadsign(index)),
+  ];
+
+  expect(texts.filter((text) => /\bStns?\b|Portand/i.test(text))).toEqual([]);
+});
+
 describe('search', () => {
   test.each([
     ['kings cross', 'station', "King's Cross St Pancras"],
@@ -44,6 +54,12 @@ describe('search', () => {
     const locations = await listLocations({ query: busStop.smsCode });
 
     expect(locations).toMatchObject([{ id: busStop.id, type: 'stop' }]);
+  });
+
+  test.each(['station', 'stn'])('finds a bus stop published with "Stn" by "%s"', async (word) => {
+    const [firstLocation] = await listLocations({ query: `westminster ${word} parliament square` });
+
+    expect(firstLocation.name).toBe('Westminster Station / Parliament Square');
   });
 
   test('describes namesakes differently', async () => {

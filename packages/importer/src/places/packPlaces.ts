@@ -2,6 +2,7 @@ import {
   buildNamedPoints,
   buildNameIndex,
   getDistanceMeters,
+  normalizeStopName,
   type GazetteerData,
   type PlacesData,
 } from '@alight/routing';
@@ -54,7 +55,11 @@ export async function packPlaces({
 }
 
 function createBusStopEntry({ name, letter, smsCode }: RowOf<typeof busStopsTable>) {
-  return { name, keywords: `bus stop ${letter} ${smsCode}`, importance: BUS_STOP_IMPORTANCE };
+  return {
+    name: normalizeStopName(name),
+    keywords: `bus stop ${letter} ${smsCode}`,
+    importance: BUS_STOP_IMPORTANCE,
+  };
 }
 
 function createPlaceEntry(place: PlaceRow): GazetteerEntry {

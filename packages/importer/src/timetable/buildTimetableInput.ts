@@ -1,4 +1,10 @@
-import { getLineInfo, type PatternInput, type Stop, type TimetableInput } from '@alight/routing';
+import {
+  getLineInfo,
+  normalizeStopName,
+  type PatternInput,
+  type Stop,
+  type TimetableInput,
+} from '@alight/routing';
 
 import { DataError } from '../tables';
 import { listStartSeconds, type Pattern } from './patternTables';
@@ -39,10 +45,11 @@ function listStops({ stations, platforms, busStops }: Stops): Stop[] {
     };
   });
   const roadStops = busStops.map(({ id, name, letter, towards, smsCode, lat, lon }) => {
-    const description = towards && `Towards ${towards.replaceAll(' Or ', ' or ')}`;
+    const description =
+      towards && `Towards ${normalizeStopName(towards).replaceAll(' Or ', ' or ')}`;
     return {
       id,
-      name,
+      name: normalizeStopName(name),
       stationId: null,
       platformCode: letter,
       smsCode,
@@ -55,7 +62,8 @@ function listStops({ stations, platforms, busStops }: Stops): Stop[] {
 }
 
 function buildPatternInput(pattern: Pattern): PatternInput {
-  const { lineId, headsign, profiles, continuesOnward } = pattern;
+  const { lineId, profiles, continuesOnward } = pattern;
+  const headsign = normalizeStopName(pattern.headsign);
   const calls = pattern.stopIds.map((stopId, position) => ({
     stopId,
     canBoard: !pattern.noBoardingPositions.includes(position),

@@ -1,6 +1,7 @@
 export * from './buildTimetableData';
 export * from './departures';
 export * from './hops';
+export * from './normalizeStopName';
 export * from './rangeOffsets';
 export * from './serviceDays';
 export * from './Timetable';

@@ -1,4 +1,5 @@
 import { getEpochMs, isRailLine, MS_PER_MINUTE } from '@alight/core';
+import { normalizeStopName } from '@alight/routing';
 import { z } from 'zod';
 
 import type { LiveDeparture } from '../LiveFeed';
@@ -126,7 +127,10 @@ function buildDeparture(rows: Prediction[], stations: StationLookup): LiveDepart
 
 /** A bus's `towards` describes the stop, and a stop with no letter has the text "null". */
 function describeBus({ platformName, destinationName }: Prediction) {
-  return { platform: platformName === 'null' ? '' : platformName, destination: destinationName };
+  return {
+    platform: platformName === 'null' ? '' : platformName,
+    destination: normalizeStopName(destinationName),
+  };
 }
 
 function describeTrain(rows: Prediction[], stations: StationLookup) {
