@@ -26,7 +26,7 @@ const NOTE_RULES: [pattern: RegExp, template: string][] = [
     /leaving the train at (.+?), please travel in the correct carriage/,
     'Only some carriages have a level exit at $1.',
   ],
-  [/not always in use/, 'This lift serves a platform that is only sometimes used.'],
+  [/not always in use/, 'Platforms vary by time of day. Check yours before taking the lift.'],
   [/available on request/, 'Call staff with the button to use it.'],
   [/^Limited capacity/, 'Limited capacity.'],
 ];
