@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import type { Endpoint } from '../../../stores/journeyEndpoint';
-import { MIN_CONTROL_HEIGHT, spacing, useIsLargeText } from '../../../theme';
+import { MIN_CONTROL_HEIGHT, MIN_TOUCH_TARGET, spacing, useIsLargeText } from '../../../theme';
 import { Card, Divider, Icon, IconButton, Pressable, Text } from '../../../ui';
 import { useEndpoints } from './useEndpoints';
 
@@ -18,18 +18,16 @@ export function EndpointsCard() {
   const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
-      <View style={styles.fields}>
-        <EndpointField purpose="from" endpoint={from} />
-        <View style={isLargeText ? styles.wideDivider : styles.divider}>
-          <Divider />
-        </View>
-        <EndpointField purpose="to" endpoint={to} />
+      <EndpointField purpose="from" endpoint={from} />
+      <View style={styles.swapRow}>
+        <Divider style={[styles.divider, !isLargeText && styles.indentedDivider]} />
+        <IconButton
+          icon="swap-vertical"
+          accessibilityLabel="Swap from and to"
+          onPress={swapEndpoints}
+        />
       </View>
-      <IconButton
-        icon="swap-vertical"
-        accessibilityLabel="Swap from and to"
-        onPress={swapEndpoints}
-      />
+      <EndpointField purpose="to" endpoint={to} />
     </Card>
   );
 }
@@ -64,18 +62,28 @@ function EndpointField({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: spacing.md },
-  fields: { flex: 1 },
+  card: { gap: 0, padding: 0, paddingRight: spacing.md },
   field: {
     minHeight: MIN_CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    marginRight: MIN_TOUCH_TARGET + spacing.sm,
     paddingLeft: spacing.lg,
     paddingVertical: spacing.md,
   },
-  divider: { paddingLeft: spacing.lg + ICON_SIZE + spacing.md },
-  wideDivider: { paddingLeft: spacing.lg },
+  // The row overlaps both fields, so that only its 1 pt divider adds to the card's height.
+  swapRow: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: (1 - MIN_TOUCH_TARGET) / 2,
+    paddingLeft: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  divider: { flex: 1 },
+  indentedDivider: { marginLeft: ICON_SIZE + spacing.md },
   name: { flex: 1 },
   placeholder: { fontWeight: '400' },
 });
