@@ -1,6 +1,7 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Appearance, Dimensions, Modal } from 'react-native';
+import { AccessibilityInfo, Appearance, Dimensions, Modal, ScrollView } from 'react-native';
 import { ReducedMotionConfig, ReduceMotion } from 'react-native-reanimated';
 
 import { listAnnouncements } from '../../../../test/support/announcements';
@@ -9,12 +10,14 @@ import {
   Button,
   ListRow,
   ModalSheet,
+  ScreenFooter,
   StaleBanner,
   SwitchRow,
   Text,
   TextField,
   ToastProvider,
   useRefreshControl,
+  useScrollDivider,
   useToast,
 } from '../../src/ui';
 
@@ -74,11 +77,33 @@ test('follows a change of Reduce Motion while the app runs', () => {
 test.each([
   ['Heathrow Terminals 2 & 3', 'Heathrow Terminals 2_&_3'],
   ['Platform 1 · Every 2 min', 'Platform_1_· Every_2_min'],
+  ['Sat 16 Jan 04:30 to Mon 18 Jan 01:29', 'Sat_16_Jan_04:30 to Mon_18_Jan_01:29'],
   ['£2 more', '£2 more'],
 ])('"%s" has no-break spaces at the underscores of "%s"', (text, expectedText) => {
   render(<Text>{text}</Text>, createProviders());
 
   expect(screen.getByText(text).props.children).toBe(expectedText.replaceAll('_', '\u00A0'));
+});
+
+test.each([{ width: 320 }, { textScale: 2 }, { systemFontScale: 3 }])(
+  'a comma replaces the "·" separator with %j',
+  (options) => {
+    render(<Text>Platform 1 · Westbound</Text>, createProviders(options));
+
+    expect(screen.getByText('Platform 1, Westbound')).toBeOnTheScreen();
+  },
+);
+
+test('a scroll event does not render the owner of a scroll divider', () => {
+  const List = jest.fn(function List() {
+    return <ScrollView testID="list" onScroll={useScrollDivider().onScroll} />;
+  });
+  render(<List />, createProviders());
+  List.mockClear();
+
+  fireEvent.scroll(screen.getByTestId('list'), { nativeEvent: { contentOffset: { y: 40 } } });
+
+  expect(List).not.toHaveBeenCalled();
 });
 
 describe('a pull to refresh whose request stays pending', () => {
@@ -180,6 +205,10 @@ describe('toast', () => {
     expect(listAnnouncements()).toContainEqual('Journey saved');
   });
 
+  test('is at the bottom edge of a screen without a bottom bar', () => {
+    expect(screen.getByTestId('toast')).toHaveStyle({ bottom: 12 });
+  });
+
   test('is dismissed after its timeout', () => {
     const toast = screen.getByText('Journey saved');
 
@@ -187,4 +216,24 @@ describe('toast', () => {
 
     expect(toast).not.toBeOnTheScreen();
   });
+});
+
+test('a toast is above the footer', () => {
+  function SaveButton() {
+    const { showToast } = useToast();
+    return <Button label="Save" onPress={() => showToast({ message: 'Journey saved' })} />;
+  }
+  render(
+    <NavigationContainer>
+      <ScreenFooter testID="footer">
+        <SaveButton />
+      </ScreenFooter>
+    </NavigationContainer>,
+    createProviders(),
+  );
+  fireEvent(screen.getByTestId('footer'), 'layout', { nativeEvent: { layout: { height: 100 } } });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(screen.getByTestId('toast')).toHaveStyle({ bottom: 112 });
 });

@@ -7,7 +7,7 @@ import { MapScreen } from '../screens/map/MapScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import { StatusScreen } from '../screens/status/StatusScreen';
 import { spacing, useTheme } from '../theme';
-import { Icon, type IconName } from '../ui';
+import { Icon, useToastOffset, type IconName } from '../ui';
 import type { TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 58;
@@ -22,7 +22,8 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function Tabs() {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const tabBarHeight = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
+  useToastOffset(tabBarHeight);
   useOpenTappedAlerts();
 
   return (
@@ -32,7 +33,7 @@ export function Tabs() {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarStyle: {
-          height: TAB_BAR_HEIGHT + insets.bottom,
+          height: tabBarHeight,
           paddingTop: spacing.xxs,
           elevation: 0,
         },

@@ -7,6 +7,7 @@ import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useListContentStyle } from './useListContentStyle';
 import { useRefreshControl } from './useRefreshControl';
+import { useScrollDivider } from './useScrollDivider';
 
 export interface ScreenProps extends Omit<ScreenHeaderProps, 'trailing'> {
   children: ReactNode;
@@ -35,6 +36,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const contentStyle = useListContentStyle();
+  const { divider, onScroll } = useScrollDivider();
   const refreshControl = useRefreshControl(onRefresh);
   // At large text sizes a pinned header would cover most of a small screen.
   const isHeaderScrolled = useIsLargeText() && isScrollable;
@@ -51,9 +53,11 @@ export function Screen({
       ]}
     >
       {!isHeaderScrolled && header}
+      {isScrollable && divider}
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
+          onScroll={onScroll}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
         >

@@ -16,9 +16,6 @@ import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
-/** Exceeds the height of the tab bar and of a one-row `ScreenFooter`. */
-const BOTTOM_OFFSET = 84;
-
 export interface ToastContent {
   message: string;
   icon?: IconName;
@@ -29,18 +26,18 @@ export function Toast({
   message,
   icon,
   action,
+  barHeight,
   onDismiss,
-}: ToastContent & { onDismiss: () => void }) {
+}: ToastContent & { barHeight: number; onDismiss: () => void }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
+  const bottom = Math.max(barHeight, insets.bottom) + spacing.md;
 
   return (
     <View
-      style={[
-        styles.container,
-        { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? 'box-none' : 'none' },
-      ]}
+      testID="toast"
+      style={[styles.container, { bottom, pointerEvents: action ? 'box-none' : 'none' }]}
     >
       <Animated.View entering={FadeIn.duration(motion.shortMs)} style={styles.toast}>
         {icon && !isLargeText && <Icon name={icon} size={18} color="onInverseSurface" />}
@@ -66,13 +63,11 @@ export function Toast({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, fontScale, isLargeText }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   container: {
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    // The footer grows with its button's label.
-    marginBottom: spacing.lg * (fontScale - 1),
   },
   toast: {
     minHeight: MIN_CONTROL_HEIGHT,

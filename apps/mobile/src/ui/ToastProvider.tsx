@@ -1,4 +1,13 @@
-import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Keyboard } from 'react-native';
 
 import { announceMessage } from './announcements';
@@ -11,13 +20,23 @@ const MAX_SHORT_MESSAGE_LENGTH = 60;
 interface ToastControls {
   /** Replaces the visible toast, if any, and announces `content.message`. */
   showToast: (content: ToastContent) => void;
+  /** Keeps toasts above a bottom bar until the returned function is called. */
+  registerBottomBar: (height: number) => () => void;
 }
 
 const ToastContext = createContext<ToastControls | undefined>(undefined);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<ToastContent>();
-  const controls = useMemo(() => ({ showToast: setToast }), []);
+  const [bottomBars, setBottomBars] = useState<{ height: number }[]>([]);
+  const controls = useMemo(() => {
+    function registerBottomBar(height: number) {
+      const bar = { height };
+      setBottomBars((bars) => [...bars, bar]);
+      return () => setBottomBars((bars) => bars.filter((other) => other !== bar));
+    }
+    return { showToast: setToast, registerBottomBar };
+  }, []);
 
   useEffect(() => {
     if (!toast) {
@@ -35,7 +54,14 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={controls}>
       {children}
-      {toast && <Toast key={toast.message} {...toast} onDismiss={() => setToast(undefined)} />}
+      {toast && (
+        <Toast
+          key={toast.message}
+          {...toast}
+          barHeight={Math.max(0, ...bottomBars.map(({ height }) => height))}
+          onDismiss={() => setToast(undefined)}
+        />
+      )}
     </ToastContext>
   );
 }
@@ -46,4 +72,10 @@ export function useToast(): ToastControls {
     throw new Error('useToast requires a ToastProvider ancestor');
   }
   return controls;
+}
+
+/** Keeps toasts above a bottom bar while its screen is focused. `height` includes the inset. */
+export function useToastOffset(height: number): void {
+  const { registerBottomBar } = useToast();
+  useFocusEffect(useCallback(() => registerBottomBar(height), [registerBottomBar, height]));
 }

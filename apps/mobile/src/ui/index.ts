@@ -49,6 +49,7 @@ export * from './ToastProvider';
 export * from './useAndroidBack';
 export * from './useListContentStyle';
 export * from './useRefreshControl';
+export * from './useScrollDivider';
 export * from './useScrollReset';
 export * from './ValueRow';
 export * from './WrapRow';

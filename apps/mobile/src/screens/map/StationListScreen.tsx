@@ -18,6 +18,7 @@ import {
   SectionHeading,
   useAnnouncement,
   useListContentStyle,
+  useScrollDivider,
 } from '../../ui';
 import { StationListRow } from './StationListRow';
 
@@ -43,6 +44,7 @@ export function StationListScreen() {
   const { data: status } = useStatus();
   const isStepFreeMode = useStepFreeModeStore((state) => state.isStepFreeMode);
   const [query, setQuery] = useState('');
+  const { divider, onScroll } = useScrollDivider(query);
 
   const stations = useMemo(() => listMapStations(isStepFreeMode), [isStepFreeMode]);
   const searchStations = useMemo(() => createStationSearch(stations), [stations]);
@@ -83,6 +85,7 @@ export function StationListScreen() {
           accessibilityLabel="Filter stations by name"
         />
       </View>
+      {divider}
       <FlashList
         // A new query starts at the top of its results.
         key={query}
@@ -93,6 +96,7 @@ export function StationListScreen() {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={contentStyle}
+        onScroll={onScroll}
         ListEmptyComponent={
           <EmptyState
             isCompact

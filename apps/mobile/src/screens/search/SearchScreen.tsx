@@ -15,7 +15,14 @@ import {
   type ShortcutKind,
 } from '../../stores/savedLocationsStore';
 import { spacing } from '../../theme';
-import { ListRow, RowGroup, Screen, SearchField, useListContentStyle } from '../../ui';
+import {
+  ListRow,
+  RowGroup,
+  Screen,
+  SearchField,
+  useListContentStyle,
+  useScrollDivider,
+} from '../../ui';
 import { EndpointShortcuts } from './EndpointShortcuts';
 import { RecentSearches } from './RecentSearches';
 import { SearchResults } from './SearchResults';
@@ -31,6 +38,7 @@ const TITLES: Record<SearchPurpose, string> = {
 export function SearchScreen({ navigation, route }: ScreenProps<'Search'>) {
   const { purpose } = route.params;
   const contentStyle = useListContentStyle();
+  const { divider, onScroll } = useScrollDivider();
   const openPlan = useOpenPlan();
   const [text, setText] = useState('');
   const query = text.trim();
@@ -73,7 +81,9 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>) {
           accessibilityLabel="Station, bus stop, place or postcode"
         />
       </View>
+      {divider}
       <ScrollView
+        onScroll={onScroll}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={[contentStyle, styles.content]}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ArrivalGroup } from '../../components/arrivals/arrivalGroups';
 import { spacing, useIsLargeText } from '../../theme';
-import { Screen, Text, useListContentStyle, useRefreshControl } from '../../ui';
+import { Screen, Text, useListContentStyle, useRefreshControl, useScrollDivider } from '../../ui';
 
 // Rows change order on a refresh, and anchoring one would scroll the list.
 const NO_SCROLL_ANCHOR = { disabled: true };
@@ -35,17 +35,20 @@ export function StopLayout({
 }: StopLayoutProps) {
   const isLargeText = useIsLargeText();
   const contentStyle = useListContentStyle();
+  const { divider, onScroll } = useScrollDivider();
   const refreshControl = useRefreshControl(onRefresh);
   const pinnedProps = isLargeText ? {} : { title, subtitle, footer: actions };
 
   return (
     <Screen {...pinnedProps} headerTrailing={headerTrailing} isScrollable={false}>
+      {divider}
       <FlashList
         data={groups}
         keyExtractor={({ key }) => key}
         renderItem={({ item, index }) => renderGroup(item, index)}
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
         contentContainerStyle={contentStyle}
+        onScroll={onScroll}
         refreshControl={refreshControl}
         ListHeaderComponent={
           <View style={[styles.stack, styles.header]}>

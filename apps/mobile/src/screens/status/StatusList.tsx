@@ -3,7 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
-import { RowGroupItem, SectionHeading, useListContentStyle, useRefreshControl } from '../../ui';
+import {
+  RowGroupItem,
+  SectionHeading,
+  useListContentStyle,
+  useRefreshControl,
+  useScrollDivider,
+} from '../../ui';
 import { StatusRow } from './StatusRow';
 import type { StatusEntry, StatusSection } from './statusSections';
 
@@ -23,18 +29,24 @@ interface StatusListProps {
 }
 
 export function StatusList({ sections, header, emptyState, onRefresh }: StatusListProps) {
+  const { divider, onScroll } = useScrollDivider();
+
   return (
-    <FlashList
-      data={sections.flatMap(listItems)}
-      renderItem={renderItem}
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-      contentContainerStyle={useListContentStyle()}
-      refreshControl={useRefreshControl(onRefresh)}
-    />
+    <>
+      {divider}
+      <FlashList
+        data={sections.flatMap(listItems)}
+        renderItem={renderItem}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+        contentContainerStyle={useListContentStyle()}
+        refreshControl={useRefreshControl(onRefresh)}
+        onScroll={onScroll}
+      />
+    </>
   );
 }
 

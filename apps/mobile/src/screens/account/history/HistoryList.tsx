@@ -10,6 +10,7 @@ import {
   Text,
   useListContentStyle,
   useRefreshControl,
+  useScrollDivider,
 } from '../../../ui';
 import { formatLongDay } from '../formatCards';
 import type { HistoryEntry } from './historyEntries';
@@ -32,21 +33,26 @@ export function HistoryList({
   onRefresh,
 }: HistoryListProps) {
   const contentStyle = useListContentStyle();
+  const { divider, onScroll } = useScrollDivider();
   const refreshControl = useRefreshControl(onRefresh);
   const items = useMemo(() => listHistoryItems(entries), [entries]);
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      renderItem={({ item }) => <HistoryListItem item={item} todayDate={todayDate} />}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={contentStyle}
-      refreshControl={refreshControl}
-    />
+    <>
+      {divider}
+      <FlashList
+        data={items}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        renderItem={({ item }) => <HistoryListItem item={item} todayDate={todayDate} />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={contentStyle}
+        refreshControl={refreshControl}
+        onScroll={onScroll}
+      />
+    </>
   );
 }
 
