@@ -113,6 +113,17 @@ describe('labels', () => {
     expect(new Set(priorities)).toEqual(new Set([1]));
   });
 
+  test("keep a gap from another station's marker where there is room", () => {
+    const scale = 0.6;
+    const { shapes, radius } = findLayoutStation('940GZZLUSJP');
+    const markerBottom =
+      projectToFrame(shapes[0].end, buildWholeMapFrame(scale)).y + radius * scale;
+
+    const { box } = placeLabelsAtScale(scale).find(({ id }) => id === 'HUBWSM');
+
+    expect(box.y - markerBottom).toBeGreaterThanOrEqual(3);
+  });
+
   test('name a hub that has no clear position', () => {
     expect(listUnlabelledNames(0.3)).not.toContain("King's Cross St Pancras");
   });

@@ -14,6 +14,7 @@ import {
   intersectsEdge,
   listEdges,
   type Edge,
+  type Point,
   type Rect,
 } from '../pan-zoom/geometry';
 import { projectToFrame, type MapFrame } from '../pan-zoom/mapFrame';
@@ -103,7 +104,16 @@ function getObstacles(stations: LayoutStation[], frame: MapFrame): Obstacles {
   };
 }
 
-/** The positions at which an enlarged label covers no track, the layout's own first. */
+/** Moves `label` vertically, `MARKER_GAP_POINTS` further from `point`. */
+function shiftLabelOutwards(label: MapLabel, point: Point): MapLabel {
+  const offsetY = Math.sign(getCenter(label.box).y - point.y) * MARKER_GAP_POINTS;
+  return { ...label, box: { ...label.box, y: label.box.y + offsetY } };
+}
+
+/**
+ * The positions at which an enlarged label covers no track, the layout's own first. Those within
+ * `MARKER_GAP_POINTS` of another station's marker are last.
+ */
 function listClearLabels(
   station: LayoutStation,
   options: LabelOptions,
@@ -126,13 +136,27 @@ function listClearLabels(
     .flatMap(({ boxes }) => boxes);
 
   const trackRadius = (LAYOUT_STYLE.lineWidth / 2) * frame.scale * getMagnification(frame.scale);
-  return [label, ...listLabelAlternatives(label, point, offset)].filter(({ box, fontSize }) => {
+  const clearLabels = [
+    label,
+    shiftLabelOutwards(label, point),
+    ...listLabelAlternatives(label, point, offset),
+  ].filter(({ box, fontSize }) => {
     const paddedBox = expandRect(box, trackRadius);
     return (
       !nearbyEdges.some((edge) => intersectsEdge(paddedBox, edge)) &&
       isClearOf(expandRect(box, fontSize * GAP_RATIO, 0), nearbyMarkerBoxes)
     );
   });
+
+  // A marker box is half as wide as its marker.
+  const paddedMarkerBoxes = nearbyMarkerBoxes.map((box) =>
+    expandRect(box, box.width / 2 + MARKER_GAP_POINTS),
+  );
+  const hasMarkerGap = ({ box }: MapLabel) => isClearOf(box, paddedMarkerBoxes);
+  return [
+    ...clearLabels.filter(hasMarkerGap),
+    ...clearLabels.filter((candidate) => !hasMarkerGap(candidate)),
+  ];
 }
 
 /**
