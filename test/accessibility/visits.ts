@@ -33,7 +33,7 @@ const STATION_VISITS = [
 const STATUS_VISITS = [
   { route: 'Status', text: 'Disrupted' },
   { route: 'Status', action: createPress(/^Stations/, 'tab'), text: 'Closed now' },
-  { route: 'Status', action: createPress(/^Lifts/, 'tab'), text: 'Out of service' },
+  { route: 'Status', action: createPress(/^Lifts/, 'tab'), text: 'Affected stations' },
   { route: 'LineStatus', params: { lineId: 'bakerloo' }, text: 'All stations' },
 ];
 

@@ -75,7 +75,7 @@ export function listStationSections(status: NetworkStatus, now: Instant): Status
 
 export function listLiftSections({ liftOutages }: NetworkStatus): StatusSection[] {
   const entries = listStationEntries(liftOutages, LIFT_OUT_PILL);
-  return entries.length > 0 ? [{ title: 'Out of service', entries }] : [];
+  return entries.length > 0 ? [{ title: 'Affected stations', entries }] : [];
 }
 
 export function countDisruptedLines({ lines }: NetworkStatus): number {
