@@ -216,6 +216,18 @@ describe('findItineraries', () => {
     expect(itinerary).toBe('A 08:15 red B 08:25, B 08:30 blue C 08:40');
   });
 
+  test('omits a route that starts hours earlier only to wait for the same first trip', () => {
+    const timetable = buildTimetable([
+      'red: A 23:10, B 23:20',
+      'green: A 05:45, B 05:55',
+      'blue: B 06:00, C 06:10',
+    ]);
+
+    expect(listItineraries(timetable, buildSpace(timetable, 'A', 'C', 'mon 23:00'))).toEqual([
+      'A 05:45 green B 05:55, B 06:00 blue C 06:10',
+    ]);
+  });
+
   test('includes a slower route on another line', () => {
     const timetable = buildTimetable(['red: A 08:00, B 08:10', 'blue: A 08:00, C 08:07, B 08:15']);
 

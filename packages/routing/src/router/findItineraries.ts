@@ -25,6 +25,8 @@ const BUS_FARE_MODES: TransitMode[] = ['bus', 'tram'];
 /** National Rail has its own fares, and the Elizabeth line has a premium at Heathrow. */
 const HIGHER_FARE_MODES: TransitMode[][] = [['national-rail'], ['national-rail', 'elizabeth-line']];
 const MAX_ITINERARY_COUNT = 16;
+/** A journey that ends later than this has usually waited for the first service of the day. */
+const LONG_JOURNEY_SECONDS = 150 * SECONDS_PER_MINUTE;
 
 interface SlowerSearch {
   modes: readonly TransitMode[];
@@ -83,7 +85,7 @@ function penalizeWalks(
 ): SearchQuery {
   const space = { ...query.space, transfers: query.space.transfers.raiseRates(rates) };
   const penaltySeconds = buildItinerary(space, fastest.rides).walkSeconds - fastest.walkSeconds;
-  return { ...query, space, startSeconds: negateSeconds(penaltySeconds) };
+  return { ...query, space, startSeconds: query.startSeconds - penaltySeconds };
 }
 
 function listVariantQueries(
@@ -132,6 +134,22 @@ function listSlowerSearches(timetable: Timetable, fastest: Itinerary): SlowerSea
 }
 
 /**
+ * Finds the fastest path. If it could start much later, the returned query does: with hours to
+ * spare, every stop in the network would be on some alternative.
+ */
+function searchFromUsefulStart(raptor: Raptor, space: SearchSpace, direction: Direction) {
+  const result = searchFastestPath(raptor, { space, direction });
+  if (!result || result.path.endSeconds <= LONG_JOURNEY_SECONDS) return result;
+  const latest = searchFastestPath(raptor, {
+    space,
+    direction: reverseDirection(direction),
+    startSeconds: -result.path.endSeconds,
+  })!;
+  const startSeconds = -latest.path.endSeconds - MAX_EXTRA_SECONDS;
+  return startSeconds > 0 ? searchFastestPath(raptor, { space, direction, startSeconds }) : result;
+}
+
+/**
  * Finds the fastest itinerary and candidates for the alternatives to it. The inward search runs
  * within the labels of the outward one, which leaves the stops that can be on a journey within
  * `SLACK_SECONDS` of the fastest; the variants search only those.
@@ -141,8 +159,9 @@ export function findItineraries(
   { space, direction, shouldMinimizeLifts }: ItineraryQuery,
 ): Itinerary[] {
   const { timetable } = raptor;
-  const result = searchFastestPath(raptor, { space, direction });
+  const result = searchFromUsefulStart(raptor, space, direction);
   if (!result) return [];
+  const { startSeconds } = result.query;
   const deadlineSeconds = result.path.endSeconds + SLACK_SECONDS;
   const searchItineraries = (query: SearchQuery, maxRideCount = result.path.rides.length + 1) =>
     raptor.findPaths(query, maxRideCount).map(({ rides }) => buildItinerary(space, rides));
@@ -159,13 +178,13 @@ export function findItineraries(
     space,
     direction: reverseDirection(direction),
     startSeconds: -deadlineSeconds,
-    deadlineSeconds: 0,
+    deadlineSeconds: negateSeconds(startSeconds),
     slackSeconds: UNREACHABLE,
     shouldSetAllLabels: true,
     limits: raptor.buildOppositeLimits(),
   });
   const limits = raptor.buildOppositeLimits();
-  const query = { space, direction, startSeconds: 0, deadlineSeconds, slackSeconds: 0, limits };
+  const query = { space, direction, startSeconds, deadlineSeconds, slackSeconds: 0, limits };
   const fastest = outward[0]!;
   const variants = listVariantQueries(timetable, query, fastest, shouldMinimizeLifts).flatMap(
     (variant) => searchItineraries(variant),
