@@ -7,13 +7,13 @@ import { Text } from './Text';
 interface FigureTileProps {
   label: string;
   value: string;
+  /** With an icon, `label` is a caption below `value`; without one, an overline above it. */
   icon?: IconName;
   size?: 'regular' | 'large';
   color?: ColorName;
   accessibilityLabel?: string;
 }
 
-/** `value` is above `label`, so the values of a row align whichever text wraps. */
 export function FigureTile({
   label,
   value,
@@ -25,12 +25,22 @@ export function FigureTile({
   const styles = useStyles();
 
   return (
-    <View accessible accessibilityLabel={accessibilityLabel} style={styles.tile}>
-      {icon && <Icon name={icon} color={color} />}
+    <View
+      accessible
+      accessibilityLabel={accessibilityLabel}
+      style={[styles.tile, !icon && styles.bottomAlignedValue]}
+    >
+      {icon ? (
+        <Icon name={icon} color={color} />
+      ) : (
+        <Text variant="overline" style={styles.overline}>
+          {label}
+        </Text>
+      )}
       <Text variant={size === 'large' ? 'section' : 'bodyStrong'} color={color}>
         {value}
       </Text>
-      <Text variant="caption">{label}</Text>
+      {icon && <Text variant="caption">{label}</Text>}
     </View>
   );
 }
@@ -45,4 +55,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surfaceVariant,
   },
+  bottomAlignedValue: { justifyContent: 'space-between' },
+  overline: { letterSpacing: 0.5 },
 }));

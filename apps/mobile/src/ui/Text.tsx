@@ -10,6 +10,9 @@ import { adjustLineBreaks } from './adjustLineBreaks';
 
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
+/** Above this, words that are joined by no-break spaces can be wider than a line. */
+const MAX_NO_BREAK_FONT_SCALE = 2;
+
 const IsNestedContext = createContext(false);
 
 export interface TextProps extends NativeTextProps {
@@ -29,7 +32,7 @@ export function Text({
   children,
   ...textProps
 }: TextProps) {
-  const { colors, fontScale, textScale, isNarrow } = useTheme();
+  const { colors, fontScale, textScale } = useTheme();
   const isNested = use(IsNestedContext);
 
   const ownVariant = variant ?? (isNested ? undefined : 'body');
@@ -49,8 +52,8 @@ export function Text({
           style,
         ]}
       >
-        {typeof children === 'string'
-          ? adjustLineBreaks(children, { fontScale, isNarrow })
+        {typeof children === 'string' && fontScale <= MAX_NO_BREAK_FONT_SCALE
+          ? adjustLineBreaks(children)
           : children}
       </NativeText>
     </IsNestedContext>

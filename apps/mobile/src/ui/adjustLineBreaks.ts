@@ -8,22 +8,13 @@ const UNBREAKABLE_PATTERNS = [
   / ·/g,
 ];
 
-/** Above this, words that are joined by no-break spaces can be wider than a line. */
-const MAX_NO_BREAK_FONT_SCALE = 2;
-
 /**
  * Prevents the line breaks that would isolate a number or start a line with a separator, and lets
- * a leading e-mail address break before its "@". When `isNarrow`, most details wrap, so a comma,
- * which can end a line, replaces each "·" separator.
+ * a leading e-mail address break before its "@".
  */
-export function adjustLineBreaks(
-  text: string,
-  { fontScale, isNarrow }: { fontScale: number; isNarrow: boolean },
-): string {
-  const separatedText = isNarrow ? text.replaceAll(' · ', ', ') : text;
-  if (fontScale > MAX_NO_BREAK_FONT_SCALE) return separatedText;
+export function adjustLineBreaks(text: string): string {
   return UNBREAKABLE_PATTERNS.reduce(
     (result, pattern) => result.replace(pattern, (match) => match.replaceAll(' ', NO_BREAK_SPACE)),
-    separatedText.replace(/^(\S+)@/, `$1${ZERO_WIDTH_SPACE}@`),
+    text.replace(/^(\S+)@/, `$1${ZERO_WIDTH_SPACE}@`),
   );
 }
