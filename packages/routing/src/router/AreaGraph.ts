@@ -1,32 +1,40 @@
 import { NO_SERVICE_SECONDS, STREET_MARGIN_SECONDS, type Timetable } from '../timetable';
-import { FORWARD, type Direction } from './direction';
+import { orderByDirection, type Direction } from './direction';
 import {
   buildDurationGraph,
+  EdgeList,
   findEdgeIndex,
-  reverseEdge,
+  visitEdges,
   type DurationGraph,
-  type Edge,
 } from './durationGraph';
 import { NO_INDEX } from './StopLabels';
 
 /** A larger radius makes the lower bounds quicker to find, but weaker. */
 const AREA_RADIUS_SECONDS = 120;
 
-/** Each stop that has no area yet starts one, with its neighbours that have none. */
-function assignAreas(stopCount: number, walks: Edge[]) {
-  const { firstEdgeByNode, toNodes } = buildDurationGraph(
-    stopCount,
-    walks.filter(({ seconds }) => seconds <= AREA_RADIUS_SECONDS),
-  );
-  const areaByStop = new Int32Array(stopCount).fill(NO_INDEX);
+/** The margin of a transfer to a bus pays for the tolerance of the bus's hop times. */
+function getBoundSeconds(
+  { platformCount }: Timetable,
+  toStopIndex: number,
+  seconds: number,
+): number {
+  return toStopIndex < platformCount ? seconds : seconds - STREET_MARGIN_SECONDS;
+}
+
+/** Each stop that has no area yet starts one, with the near stops of its kind that have none. */
+function assignAreas(timetable: Timetable, walks: DurationGraph) {
+  const isPlatform = (stopIndex: number) => stopIndex < timetable.platformCount;
+  const areaByStop = new Int32Array(timetable.stops.length).fill(NO_INDEX);
   let areaCount = 0;
-  for (let stopIndex = 0; stopIndex < stopCount; stopIndex++) {
-    if (areaByStop[stopIndex] !== NO_INDEX) continue;
-    const neighbours = toNodes.subarray(firstEdgeByNode[stopIndex], firstEdgeByNode[stopIndex + 1]);
-    for (const memberIndex of [stopIndex, ...neighbours]) {
-      if (areaByStop[memberIndex] === NO_INDEX) areaByStop[memberIndex] = areaCount;
-    }
-    areaCount++;
+  for (let from = 0; from < areaByStop.length; from++) {
+    if (areaByStop[from] !== NO_INDEX) continue;
+    const area = areaCount++;
+    areaByStop[from] = area;
+    visitEdges(walks, from, (to, seconds) => {
+      const isNear = getBoundSeconds(timetable, to, seconds) <= AREA_RADIUS_SECONDS;
+      if (isNear && isPlatform(from) === isPlatform(to) && areaByStop[to] === NO_INDEX)
+        areaByStop[to] = area;
+    });
   }
   return { areaByStop, areaCount };
 }
@@ -41,31 +49,29 @@ export class AreaGraph {
   private readonly graph: DurationGraph;
   private readonly edgeIndexByHop: Uint32Array;
 
-  /** `transfers` are in travel order. The graph's edges follow `direction`. */
-  constructor({ stops, platformCount, hops }: Timetable, transfers: Edge[], direction: Direction) {
-    // The margin of a transfer to a bus pays for the tolerance of the bus's hop times.
-    const walks = transfers.map(({ from, to, seconds }) => ({
-      from,
-      to,
-      seconds: to < platformCount ? seconds : seconds - STREET_MARGIN_SECONDS,
-    }));
-    const { areaByStop, areaCount } = assignAreas(
-      stops.length,
-      walks.filter(({ from, to }) => from < platformCount === to < platformCount),
-    );
-    function buildAreaEdge({ from, to, seconds }: Edge): Edge {
-      const edge = { from: areaByStop[from]!, to: areaByStop[to]!, seconds };
-      return direction === FORWARD ? edge : reverseEdge(edge);
-    }
+  /** `walks` are in travel order. The graph's edges follow `direction`. */
+  constructor(timetable: Timetable, walks: DurationGraph, direction: Direction) {
+    const { areaByStop, areaCount } = assignAreas(timetable, walks);
+    const getArea = (stopIndex: number) => areaByStop[stopIndex]!;
+    const fromAreas = timetable.hops.fromStopIndexes.map(getArea);
+    const toAreas = timetable.hops.toStopIndexes.map(getArea);
 
-    const walkEdges = walks.map(buildAreaEdge).filter(({ from, to }) => from !== to);
-    const hopEdges = Array.from(hops.fromStopIndexes, (from, hopIndex) =>
-      buildAreaEdge({ from, to: hops.toStopIndexes[hopIndex]!, seconds: NO_SERVICE_SECONDS }),
+    const edges = new EdgeList(walks.toNodes.length + fromAreas.length);
+    areaByStop.forEach((area, from) =>
+      visitEdges(walks, from, (to, seconds) => {
+        if (getArea(to) !== area)
+          edges.addEdge(area, getArea(to), getBoundSeconds(timetable, to, seconds));
+      }),
     );
+    fromAreas.forEach((area, hopIndex) =>
+      edges.addEdge(area, toAreas[hopIndex]!, NO_SERVICE_SECONDS),
+    );
+
+    const [tailAreas, headAreas] = orderByDirection([fromAreas, toAreas], direction);
     this.areaByStop = areaByStop;
-    this.graph = buildDurationGraph(areaCount, walkEdges.concat(hopEdges));
-    this.edgeIndexByHop = new Uint32Array(
-      hopEdges.map(({ from, to }) => findEdgeIndex(this.graph, from, to)),
+    this.graph = buildDurationGraph(areaCount, edges, direction);
+    this.edgeIndexByHop = Uint32Array.from(tailAreas!, (area, hopIndex) =>
+      findEdgeIndex(this.graph, area, headAreas![hopIndex]!),
     );
   }
 

@@ -41,6 +41,10 @@ export class StationWalks {
     return this.walksByPlatform[stopIndex];
   }
 
+  countChanges(): number {
+    return this.walksByPlatform.reduce((count, { changes }) => count + changes.length, 0);
+  }
+
   private replacePlatforms(stopIndexes: Iterable<number>, access: WalkSource): StationWalks {
     const { timetable, platformIndexById } = this;
     const walksByPlatform = this.walksByPlatform.slice();

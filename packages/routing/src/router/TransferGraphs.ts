@@ -1,13 +1,7 @@
 import type { Timetable } from '../timetable';
 import { AreaGraph } from './AreaGraph';
-import { FORWARD, type Direction } from './direction';
-import {
-  buildDurationGraph,
-  listEdges,
-  reverseEdge,
-  type DurationGraph,
-  type Edge,
-} from './durationGraph';
+import { BACKWARD, FORWARD, type Direction } from './direction';
+import { buildDurationGraph, type DurationGraph, type EdgeList } from './durationGraph';
 
 /** One traveller's transfers, in the forms that the searches read. */
 export class TransferGraphs {
@@ -17,10 +11,10 @@ export class TransferGraphs {
 
   constructor(
     private readonly timetable: Timetable,
-    transfers: Edge[],
+    transfers: EdgeList,
   ) {
-    this.forwardWalks = buildDurationGraph(timetable.stops.length, transfers);
-    this.backwardWalks = buildDurationGraph(timetable.stops.length, transfers.map(reverseEdge));
+    this.forwardWalks = buildDurationGraph(timetable.stops.length, transfers, FORWARD);
+    this.backwardWalks = buildDurationGraph(timetable.stops.length, transfers, BACKWARD);
   }
 
   /** The transfers between stops, in search order. */
@@ -31,7 +25,7 @@ export class TransferGraphs {
   getAreas(direction: Direction): AreaGraph {
     const areas =
       this.areasByDirection.get(direction) ??
-      new AreaGraph(this.timetable, listEdges(this.forwardWalks), direction);
+      new AreaGraph(this.timetable, this.forwardWalks, direction);
     this.areasByDirection.set(direction, areas);
     return areas;
   }

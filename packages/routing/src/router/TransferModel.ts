@@ -1,6 +1,6 @@
 import type { PathCost, StationAccess } from '../stations';
 import { STREET_MARGIN_SECONDS } from '../timetable';
-import type { Edge } from './durationGraph';
+import { EdgeList } from './durationGraph';
 import type { StationWalks } from './StationWalks';
 import type { StopFootpaths } from './stopFootpaths';
 import { UNREACHABLE } from './StopLabels';
@@ -141,12 +141,12 @@ export class TransferModel {
     return new TransferModel(stationWalks, this.footpaths, rates, this.baseModel ?? this);
   }
 
-  private listTransferEdges(): Edge[] {
+  private listTransferEdges(): EdgeList {
     const { firstFootpathByStop, stopIndexes, distancesMeters } = this.footpaths;
-    const edges: Edge[] = [];
+    const edges = new EdgeList(stopIndexes.length + this.stationWalks.countChanges());
     for (let from = 0; from < firstFootpathByStop.length - 1; from++) {
       for (const change of this.stationWalks.findWalks(from)?.changes ?? []) {
-        edges.push({ from, to: change.stopIndex, seconds: this.getPathSeconds(change) });
+        edges.addEdge(from, change.stopIndex, this.getPathSeconds(change));
       }
       for (
         let index = firstFootpathByStop[from]!;
@@ -155,7 +155,7 @@ export class TransferModel {
       ) {
         const to = stopIndexes[index]!;
         const seconds = this.getStreetTransferSeconds(from, to, distancesMeters[index]!);
-        if (seconds < UNREACHABLE) edges.push({ from, to, seconds });
+        if (seconds < UNREACHABLE) edges.addEdge(from, to, seconds);
       }
     }
     return edges;

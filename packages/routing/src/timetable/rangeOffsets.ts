@@ -8,7 +8,7 @@ export function buildRangeOffsets(rangeLengths: number[]): Uint32Array {
 }
 
 /** A counting sort: the indexes at which `keys` holds `k` fill the range `k` of `indexes`, in order. */
-export function groupIndexesByKey(keys: number[], keyCount: number) {
+export function groupIndexesByKey(keys: number[] | Uint16Array, keyCount: number) {
   const counts = new Array<number>(keyCount).fill(0);
   for (const key of keys) counts[key]!++;
   const offsets = buildRangeOffsets(counts);
