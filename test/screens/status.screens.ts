@@ -42,7 +42,7 @@ test('status with a stale or partial feed', async ({ app, transit }) => {
   await app.captureWithText('status-stale', 'No live status right now.');
 
   await app.pressControl(/^Lifts/, 'tab');
-  await app.captureWithText('status-lifts-unavailable', 'Lift status unavailable');
+  await app.captureWithText('status-lifts-unavailable', 'Lift status not available');
 
   await app.openScreen('LineStatus', { lineId: 'bakerloo' });
   await app.captureWithText('line-stale', 'All stations');
@@ -54,7 +54,7 @@ test('status with nothing to list', async ({ app }) => {
   await app.captureWithText('status-empty', 'No fault reported');
 
   await app.setOnline(false);
-  await app.captureWithText('status-empty-offline', 'Lift status unavailable');
+  await app.captureWithText('status-empty-offline', 'Lift status not available');
 });
 
 test('status while loading', async ({ app }) => {

@@ -68,7 +68,7 @@ describe('Status tab', () => {
 
   test.each([
     [[], 'No fault reported'],
-    [['liftOutages'], 'Lift status unavailable'],
+    [['liftOutages'], 'Lift status not available'],
   ])(
     'with the failing resources %j, an empty lift list reads "%s"',
     async (failingResources, title) => {
@@ -97,7 +97,7 @@ describe('Status tab', () => {
 
     await app.setOnline(false);
 
-    expect(await screen.findByText('Lift status unavailable')).toBeOnTheScreen();
+    expect(await screen.findByText('Lift status not available')).toBeOnTheScreen();
   });
 
   test('no line is running well offline', async () => {

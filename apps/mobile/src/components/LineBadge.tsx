@@ -38,6 +38,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: 7,
     paddingVertical: spacing.xxs,

@@ -28,7 +28,7 @@ export function FigureTile({
     <View
       accessible
       accessibilityLabel={accessibilityLabel}
-      style={[styles.tile, !icon && styles.bottomAlignedValue]}
+      style={[styles.tile, size === 'large' && styles.bottomAlignedValue]}
     >
       {icon ? (
         <Icon name={icon} color={color} />

@@ -33,6 +33,7 @@ const LABEL_METRICS = {
 };
 const LEG_END_SPACING = 28;
 const ROUTE_CLEARANCE = 4;
+const MARKER_CLEARANCE = 9;
 const LABEL_GAP = 2;
 // An upper estimate for bold system fonts, as a ratio of the font size.
 const CHARACTER_WIDTH_RATIO = 0.6;
@@ -112,9 +113,17 @@ export function placeRouteLabels(route: RouteShape, options: RouteLabelOptions):
     return routeEdges.filter((edge) => intersectsEdge(paddedBox, edge)).length;
   }
 
+  const markerStops = projectStops(route.legEnds);
+  function countCoveredMarkers({ box }: MapLabel): number {
+    const paddedBox = expandRect(box, MARKER_CLEARANCE);
+    return markerStops.filter(({ point }) => containsPoint(paddedBox, point)).length;
+  }
+
   const isClear = (label: MapLabel) => !isClipped(label) && countCoveredEdges(label) === 0;
   const getCost = (label: MapLabel) =>
-    countCoveredEdges(label) + (isVisible(label) ? 0 : OFF_SCREEN_COST);
+    countCoveredEdges(label) +
+    countCoveredMarkers(label) +
+    (isVisible(label) ? 0 : OFF_SCREEN_COST);
 
   const endpointNames = [route.legEnds[0]?.name, route.legEnds.at(-1)?.name];
   const legEnds = selectSpacedStops(projectStops(listLegEndsByPriority(route)), LEG_END_SPACING);

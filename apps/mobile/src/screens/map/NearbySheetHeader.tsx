@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { listReachableArrivals } from '../../components/arrivals/arrivalGroups';
 import { describeArrival } from '../../components/arrivals/arrivalText';
 import { ArrivalTime } from '../../components/arrivals/ArrivalTime';
-import { joinSpokenSentences } from '../../components/joinParts';
+import { joinDetails, joinSpokenSentences } from '../../components/joinParts';
 import { LineBadge } from '../../components/LineBadge';
 import { useArrivals } from '../../queries/useArrivals';
 import { useCurrentLocation } from '../../queries/useCurrentLocation';
 import { useNearbyLocations } from '../../queries/useNearbyLocations';
 import { useFavouritesStore } from '../../stores/favouritesStore';
-import { MIN_TOUCH_TARGET, spacing, useIsLargeText } from '../../theme';
+import { MIN_TOUCH_TARGET, spacing, useIsLargeText, useTheme } from '../../theme';
 import { Icon, Pressable, Text, useAccessibilityFocus } from '../../ui';
 import type { ListedStop } from './StopRow';
 import { useStopWarnings } from './useStopWarnings';
@@ -33,6 +33,7 @@ function FeaturedStop({ ref, stop, onPress }: FeaturedStopProps) {
   const { arrivals, isStale } = useArrivals(stop.id);
   const arrival = isStale ? undefined : listReachableArrivals(arrivals, stop.walkMin)[0];
   const overline = stop.walkMin === undefined ? 'Favourite' : `${stop.walkMin} min walk`;
+  const hasNearestPrefix = !useTheme().isNarrow && stop.walkMin !== undefined;
 
   return (
     <Pressable
@@ -48,7 +49,7 @@ function FeaturedStop({ ref, stop, onPress }: FeaturedStopProps) {
       style={styles.header}
     >
       <View style={styles.text}>
-        <Text variant="overline">{overline}</Text>
+        <Text variant="overline">{joinDetails([hasNearestPrefix && 'Nearest', overline])}</Text>
         <Text variant="rowTitle">{stop.name}</Text>
       </View>
       {arrival && (

@@ -12,7 +12,12 @@ import {
 import { useArrivals } from '../../queries/useArrivals';
 import { Pill, WrapRow } from '../../ui';
 
-export function StationPills({ station }: { station: StationSummary }) {
+interface StationPillsProps {
+  station: StationSummary;
+  isStationClosed: boolean;
+}
+
+export function StationPills({ station, isStationClosed }: StationPillsProps) {
   const { info, query } = useStationInfo(station);
   const { arrivals, isLive, isStale, query: arrivalsQuery } = useArrivals(station.id);
   const { isBusynessLive } = info.station;
@@ -25,7 +30,7 @@ export function StationPills({ station }: { station: StationSummary }) {
     <WrapRow gap={6}>
       {/* Departures name their lines. */}
       {arrivals.length === 0 &&
-        !arrivalsQuery.isLoading &&
+        (isStationClosed || !arrivalsQuery.isLoading) &&
         station.lineIds.map((lineId) => <LineBadge key={lineId} lineId={lineId} />)}
       {arrivals.length > 0 && !(isLive && isStale) && <ArrivalSourcePill isLive={isLive} />}
       <StepFreePill info={info} />

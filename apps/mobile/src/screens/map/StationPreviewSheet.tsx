@@ -41,6 +41,7 @@ export function StationPreviewSheet({
   const { isLargeText, isNarrow } = useTheme();
   const isSmallScreen = isNarrow || windowHeight < MIN_REGULAR_WINDOW_HEIGHT;
   const warningKind = getStationBadgeKinds(useStatus().data, true).get(stationId);
+  const isStationClosed = warningKind === 'closed';
   // The sheet mounts off screen, where a screen reader cannot focus it.
   const [isOnScreen, setIsOnScreen] = useState(false);
   const titleRef = useAccessibilityFocus(isOnScreen ? stationId : undefined);
@@ -93,12 +94,12 @@ export function StationPreviewSheet({
             />
           </View>
         </View>
-        <StationPills station={station} />
+        <StationPills station={station} isStationClosed={isStationClosed} />
         {warningKind && <StationWarning kind={warningKind} onPress={openStation} />}
         <NextDepartures
           stationId={stationId}
           rowCount={isSmallScreen ? 2 : 3}
-          isStationClosed={warningKind === 'closed'}
+          isStationClosed={isStationClosed}
         />
         <PlanActions location={station} />
       </BottomSheetScrollView>

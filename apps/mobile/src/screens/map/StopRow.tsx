@@ -48,7 +48,9 @@ function DepartureLine({ arrival }: { arrival: Arrival }) {
     </View>
   ) : (
     <View style={styles.departure}>
-      <LineBadge lineId={arrival.lineId} />
+      <View style={styles.badge}>
+        <LineBadge lineId={arrival.lineId} />
+      </View>
       {destination}
       <ArrivalTime arrival={arrival} />
     </View>
@@ -111,6 +113,8 @@ export function StopRow({ stop, isVisible }: { stop: ListedStop; isVisible: bool
 
 const styles = StyleSheet.create({
   departure: { minHeight: 26, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // Fits a bus route of three characters, so that the destinations of a bus stop align.
+  badge: { minWidth: 60 },
   destination: { flex: 1 },
   stackedDeparture: { gap: spacing.xxs, paddingTop: spacing.sm },
   badgeAndTime: { justifyContent: 'space-between' },

@@ -12,7 +12,7 @@ export interface PillContent {
 
 export const CLOSED_PILL: PillContent = { label: 'Closed', tone: 'error', icon: 'x-circle' };
 export const NO_STEP_FREE_PILL: PillContent = {
-  label: 'Not step-free',
+  label: 'Not step-free now',
   tone: 'warning',
   icon: 'stairs',
 };

@@ -66,7 +66,7 @@ export const STATUS_TABS: Record<StatusTabName, StatusTab> = {
     problem: 'out of service',
     icon: LIFT_ICON,
     unavailable: {
-      title: 'Lift status unavailable',
+      title: 'Lift status not available',
       message: 'If you rely on a lift, check with staff before you travel.',
     },
     empty: {

@@ -20,7 +20,7 @@ function findUnknownStatusPill(live: LiveJourney): JourneyPill | undefined {
   if (live.isStale || live.isServiceStatusMissing)
     return { label: 'Status unavailable', icon: 'help-circle' };
   const isLiftStatusMissing = needsLiftStatus(live.journey) && !live.isLiftStatusAvailable;
-  return isLiftStatusMissing ? { label: 'Lift status unavailable', icon: LIFT_ICON } : undefined;
+  return isLiftStatusMissing ? { label: 'Lift status not available', icon: LIFT_ICON } : undefined;
 }
 
 export function StoredJourneyCard({ stored }: { stored: PlannedJourney }) {
