@@ -25,6 +25,7 @@ import {
   type PathRow,
   type PlatformNodeRow,
 } from './tables';
+import { summarizeLevelAccessLocation } from './summarizeNotes';
 import { INDOOR_METERS_PER_SECOND } from './topologyEdges';
 
 const DEFAULT_STREET_CROSSING_METERS = 60;
@@ -120,7 +121,7 @@ function buildPlatform(
     gapMm,
     stepMm,
     boarding,
-    levelAccessLocation,
+    levelAccessLocation: summarizeLevelAccessLocation(levelAccessLocation) ?? levelAccessLocation,
     notes,
   };
 }

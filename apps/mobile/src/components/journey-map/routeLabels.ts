@@ -129,11 +129,15 @@ export function placeRouteLabels(route: RouteShape, options: RouteLabelOptions):
   const legEnds = selectSpacedStops(projectStops(listLegEndsByPriority(route)), LEG_END_SPACING);
   const legEndCandidates = legEnds.map((stop) => {
     const labels = listStopLabels(stop, 'strong', minFontSize);
-    return endpointNames.includes(stop.name) ? sortByCost(labels, getCost) : labels.filter(isClear);
+    // The first two alternatives are beside the marker. An endpoint with room there is always named.
+    const isRequired = endpointNames.includes(stop.name) && labels.slice(0, 2).some(isVisible);
+    return isRequired ? sortByCost(labels, getCost) : labels.filter(isClear);
   });
   const spacedStops = selectSpacedStops(projectStops(secondaryStops), secondarySpacing, legEnds);
   const secondaryCandidates = spacedStops.map((stop) =>
-    listStopLabels(stop, 'muted', minFontSize).filter(isClear),
+    listStopLabels(stop, 'muted', minFontSize).filter(
+      (label) => isClear(label) && (containsPoint(visibleRect, stop.point) || !isVisible(label)),
+    ),
   );
   return placeLabels([...legEndCandidates, ...secondaryCandidates], LABEL_GAP);
 }

@@ -32,7 +32,7 @@ interface LabelOptions {
 /** In points from the frame's top left. */
 interface Obstacles {
   trackEdges: Edge[];
-  markers: { stationId: string; boxes: Rect[] }[];
+  markers: { stationId: string; isProminent: boolean; boxes: Rect[] }[];
 }
 
 const TRACK_EDGES = LAYOUT_LINES.flatMap(listDrawnSegments).flatMap(({ points }) =>
@@ -43,6 +43,7 @@ const MAX_FONT_SIZE_RATIO = 1.75;
 // An enlarged label keeps this multiple of its font size from other labels and stations.
 const GAP_RATIO = 0.4;
 const MARKER_GAP_POINTS = 3;
+const LABEL_SHIFTS_POINTS = [0, 3, 6];
 // A hub orients the reader, so it is named even where its label must cross a line.
 const MIN_HUB_LINE_COUNT = 4;
 const ANCHOR_FRACTIONS = { left: 0, center: 0.5, right: 1 };
@@ -89,7 +90,11 @@ function isHub({ label, lineIds }: LayoutStation): boolean {
   return label.priority === 1 && lineIds.length >= MIN_HUB_LINE_COUNT;
 }
 
-function getObstacles(stations: LayoutStation[], frame: MapFrame): Obstacles {
+function getObstacles(
+  stations: LayoutStation[],
+  frame: MapFrame,
+  relativeScale: number,
+): Obstacles {
   return {
     trackEdges: TRACK_EDGES.filter((edge) => intersectsEdge(frame.region, edge)).map(
       ({ start, end }) => ({
@@ -99,14 +104,15 @@ function getObstacles(stations: LayoutStation[], frame: MapFrame): Obstacles {
     ),
     markers: stations.map((station) => ({
       stationId: station.id,
+      isProminent: isProminentAtScale(station, relativeScale),
       boxes: listMarkerBoxes(station, frame),
     })),
   };
 }
 
-/** Moves `label` vertically, `MARKER_GAP_POINTS` further from `point`. */
-function shiftLabelOutwards(label: MapLabel, point: Point): MapLabel {
-  const offsetY = Math.sign(getCenter(label.box).y - point.y) * MARKER_GAP_POINTS;
+/** Moves `label` vertically, `shiftPoints` further from `point`. */
+function shiftLabelOutwards(label: MapLabel, point: Point, shiftPoints: number): MapLabel {
+  const offsetY = Math.sign(getCenter(label.box).y - point.y) * shiftPoints;
   return { ...label, box: { ...label.box, y: label.box.y + offsetY } };
 }
 
@@ -131,27 +137,29 @@ function listClearLabels(
     label.box.height + 4 * offset,
   );
   const nearbyEdges = trackEdges.filter((edge) => intersectsEdge(searchRect, edge));
-  const nearbyMarkerBoxes = markers
-    .filter(({ stationId, boxes }) => stationId !== station.id && !isClearOf(searchRect, boxes))
+  const nearbyMarkers = markers.filter(
+    ({ stationId, boxes }) => stationId !== station.id && !isClearOf(searchRect, boxes),
+  );
+  const prominentMarkerBoxes = nearbyMarkers
+    .filter(({ isProminent }) => isProminent)
     .flatMap(({ boxes }) => boxes);
 
   const trackRadius = (LAYOUT_STYLE.lineWidth / 2) * frame.scale * getMagnification(frame.scale);
-  const clearLabels = [
-    label,
-    shiftLabelOutwards(label, point),
-    ...listLabelAlternatives(label, point, offset),
-  ].filter(({ box, fontSize }) => {
+  const candidates = [label, ...listLabelAlternatives(label, point, offset)].flatMap((candidate) =>
+    LABEL_SHIFTS_POINTS.map((points) => shiftLabelOutwards(candidate, point, points)),
+  );
+  const clearLabels = candidates.filter(({ box, fontSize }) => {
     const paddedBox = expandRect(box, trackRadius);
     return (
       !nearbyEdges.some((edge) => intersectsEdge(paddedBox, edge)) &&
-      isClearOf(expandRect(box, fontSize * GAP_RATIO, 0), nearbyMarkerBoxes)
+      isClearOf(expandRect(box, fontSize * GAP_RATIO, 0), prominentMarkerBoxes)
     );
   });
 
   // A marker box is half as wide as its marker.
-  const paddedMarkerBoxes = nearbyMarkerBoxes.map((box) =>
-    expandRect(box, box.width / 2 + MARKER_GAP_POINTS),
-  );
+  const paddedMarkerBoxes = nearbyMarkers
+    .flatMap(({ boxes }) => boxes)
+    .map((box) => expandRect(box, box.width / 2 + MARKER_GAP_POINTS));
   const hasMarkerGap = ({ box }: MapLabel) => isClearOf(box, paddedMarkerBoxes);
   return [
     ...clearLabels.filter(hasMarkerGap),
@@ -174,7 +182,7 @@ export function placeStationLabels(stations: LayoutStation[], options: LabelOpti
   const prominentStations = stationsInFrame.filter((station) =>
     isProminentAtScale(station, relativeScale),
   );
-  const obstacles = getObstacles(prominentStations, frame);
+  const obstacles = getObstacles(stationsInFrame, frame, relativeScale);
   const isSelected = ({ id }: LayoutStation) => id === selectedStationId;
   const candidates = [
     ...stationsInFrame.filter(isSelected),

@@ -113,8 +113,8 @@ export function StopRow({ stop, isVisible }: { stop: ListedStop; isVisible: bool
 
 const styles = StyleSheet.create({
   departure: { minHeight: 26, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  // Fits a bus route of three characters, so that the destinations of a bus stop align.
-  badge: { minWidth: 60 },
+  // Fits every bus route and most Tube lines, so that their destinations align.
+  badge: { minWidth: 72 },
   destination: { flex: 1 },
   stackedDeparture: { gap: spacing.xxs, paddingTop: spacing.sm },
   badgeAndTime: { justifyContent: 'space-between' },
