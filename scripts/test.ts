@@ -4,7 +4,7 @@ import { BUILT_IN_PACKED_DIRECTORY } from './support/paths';
 import { runCommand, runScript } from './support/processes';
 
 /** The coverage thresholds need every test, and a worker's heap grows with each app test file. */
-const WHOLE_SUITE_ARGUMENTS = ['--coverage', '--workerIdleMemoryLimit=1500MB'];
+const WHOLE_SUITE_ARGUMENTS = ['--coverage', '--workerIdleMemoryLimit=900MB'];
 
 runScript(async () => {
   await assertEmulatorsCanStart();
